@@ -1,0 +1,2 @@
+export * from './builtin-barges';
+export * from './starter-equipment';

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { aboveZero, idText, MAX_NAME_LENGTH, textUpTo, zeroOrMore } from './fields';
+
+export const bargeSchema = z
+  .object({
+    id: idText,
+    source: z.enum(['builtin', 'company'], 'must be builtin or company').default('company'),
+    kind: z.enum(['hopper', 'deck'], 'must be hopper or deck'),
+    name: textUpTo(MAX_NAME_LENGTH),
+    lengthFt: aboveZero,
+    widthFt: aboveZero,
+    hullDepthFt: aboveZero,
+    cargoLengthFt: aboveZero,
+    cargoWidthFt: aboveZero,
+    lightDraftFt: aboveZero,
+    maxDraftFt: aboveZero,
+    tonsPerInchImmersion: aboveZero,
+    maxTons: aboveZero,
+    /** From the main deck down to the cargo floor; null on a deck barge. */
+    hopperDepthFt: zeroOrMore.nullable().default(null),
+    coamingFt: zeroOrMore.nullable().default(null),
+    specSheetUrl: textUpTo(2000).nullable().default(null),
+  })
+  .refine((barge) => barge.maxDraftFt > barge.lightDraftFt, {
+    path: ['maxDraftFt'],
+    message: 'must be more than the light draft',
+  });
+export type Barge = z.infer<typeof bargeSchema>;

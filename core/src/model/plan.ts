@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+const unitFields = { pieceId: z.string(), unitNo: z.int() };
+
+export const placementSchema = z.object({
+  ...unitFields,
+  /** The piece's own front-left corner, from the front of the deck and the left edge of its usable width. */
+  xIn: z.number(),
+  yIn: z.number(),
+  /** Its underside above its deck segment, cribbing included. */
+  zIn: z.number(),
+  rotated: z.boolean(),
+  /** The `unitKey` of the piece below. */
+  onTopOf: z.string().nullable(),
+});
+export type Placement = z.infer<typeof placementSchema>;
+
+export const loadSchema = z.object({
+  carrier: z.enum(['barge', 'own', 'broker']),
+  /** The id of the equipment or of the barge. */
+  equipmentId: z.string(),
+  /** The load's number, from 1 and unique in its plan. */
+  index: z.int(),
+  /** The rig and its cargo; on a barge, the cargo alone. */
+  grossLb: z.number(),
+  cgFromFrontIn: z.number(),
+  /** From the road; on a barge, from the cargo floor. */
+  overallHeightIn: z.number(),
+  needsPermit: z.boolean(),
+  draftFt: z.number().nullable(),
+  airDraftFt: z.number().nullable(),
+  placements: z.array(placementSchema),
+  /** Re-stack plans around a locked load. */
+  locked: z.boolean().optional(),
+  /** A move by hand changed this load. */
+  adjusted: z.boolean().optional(),
+});
+export type Load = z.infer<typeof loadSchema>;
+export type Carrier = Load['carrier'];
+
+export const CARRIER_NAMES: Record<Carrier, string> = {
+  barge: 'Barge',
+  own: 'Own truck',
+  broker: 'Broker truck',
+};
+
+export const planSchema = z.object({
+  /** Barges first, then own trucks, then broker trucks. */
+  loads: z.array(loadSchema),
+  unassigned: z.array(z.object({ ...unitFields, reason: z.string() })),
+  /** No plan takes the pieces that are on trucks on fewer trucks than this. */
+  truckLowerBound: z.int(),
+  /** How many more trucks the last barge's cargo would take; absent without a barge. */
+  lastBargeSavesTrucks: z.int().optional(),
+  elapsedMs: z.number(),
+});
+export type Plan = z.infer<typeof planSchema>;
+export type UnassignedUnit = Plan['unassigned'][number];
+
+export function countTrucks(plan: Pick<Plan, 'loads'>): number {
+  return plan.loads.filter((load) => load.carrier !== 'barge').length;
+}
