@@ -1,2 +1,3 @@
 export * from './builtin-barges';
 export * from './starter-equipment';
+export * from './samples';

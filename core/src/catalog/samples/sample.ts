@@ -1,0 +1,44 @@
+import { KG_PER_LB, MM_PER_IN, type Piece, type Units } from '../../model';
+
+export interface Sample {
+  id: string;
+  name: string;
+  summary: string;
+  units: Units;
+  pieces: Piece[];
+  /** The barge in each slot of the tow. */
+  bargeIds: string[];
+  /** By equipment id. Empty where the defaults serve. */
+  equipmentSwitches: Record<string, boolean>;
+}
+
+/** Inches and pounds, or millimetres and kilograms in a metric sample. */
+type Row = [
+  mark: string,
+  description: string,
+  length: number,
+  width: number,
+  height: number,
+  weight: number,
+  qty: number,
+  stackable?: 'stackable',
+];
+
+type Listing = Pick<Sample, 'id' | 'name' | 'summary'> & Partial<Omit<Sample, 'pieces'>>;
+
+export function defineSample(listing: Listing, rows: Row[]): Sample {
+  const [perInch, perPound] = listing.units === 'metric' ? [MM_PER_IN, KG_PER_LB] : [1, 1];
+  const pieces = rows.map(([mark, description, length, width, height, weight, qty, stackable]) => ({
+    id: mark,
+    mark,
+    description,
+    lengthIn: length / perInch,
+    widthIn: width / perInch,
+    heightIn: height / perInch,
+    weightLb: weight / perPound,
+    qty,
+    stackable: stackable !== undefined,
+    included: true,
+  }));
+  return { units: 'imperial', bargeIds: [], equipmentSwitches: {}, ...listing, pieces };
+}
