@@ -1,0 +1,80 @@
+import { formatNumber } from '@truckload/core/model';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
+
+import { bytesOf, sizeOf } from './pick-file-bytes';
+
+export type FileKind = 'list' | 'image' | 'job';
+
+export interface PickedFile {
+  name: string;
+  mimeType: string | null;
+  /** A local address: a file in the cache, or a blob in a browser. */
+  uri: string;
+  bytes: Uint8Array;
+}
+
+/** Its message is fit to show. */
+export class PickFileError extends Error {
+  constructor(
+    readonly reason: 'too-large' | 'denied',
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+const BYTES_PER_MB = 1024 * 1024;
+
+const MIME_TYPES: Record<FileKind, string[]> = {
+  // Android's providers label a .csv in many ways, and the picker greys out whatever is not listed.
+  list: [
+    'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    'application/vnd.ms-excel',
+    'application/csv',
+    'application/octet-stream',
+    'text/csv',
+    'text/comma-separated-values',
+    'text/tab-separated-values',
+    'text/plain',
+  ],
+  image: ['image/png', 'image/jpeg', 'image/webp'],
+  job: ['application/json', 'application/octet-stream'],
+};
+
+const EXTENSIONS: Record<FileKind, string[]> = {
+  list: ['.xlsx', '.xlsm', '.xls', '.csv', '.tsv', '.txt'],
+  image: ['.png', '.jpg', '.jpeg', '.webp'],
+  job: ['.json'],
+};
+
+/** Lets the user choose one file; null if they cancel. A file over `maxBytes` is refused before it is read. */
+export async function pickFile(kinds: FileKind[], maxBytes: number): Promise<PickedFile | null> {
+  const filters = Platform.OS === 'web' ? EXTENSIONS : MIME_TYPES;
+  try {
+    const { assets } = await getDocumentAsync({
+      type: kinds.flatMap((kind) => filters[kind]),
+      base64: false,
+    });
+    const asset = assets?.[0];
+    if (!asset) return null;
+    if (sizeOf(asset) > maxBytes) {
+      throw new PickFileError(
+        'too-large',
+        `The file is larger than ${formatNumber(maxBytes / BYTES_PER_MB)} MB.`,
+      );
+    }
+    return {
+      name: asset.name,
+      mimeType: asset.mimeType ?? null,
+      uri: asset.uri,
+      bytes: await bytesOf(asset),
+    };
+  } catch (error) {
+    if (error instanceof PickFileError) throw error;
+    throw new PickFileError(
+      'denied',
+      'The device did not let the app open the file. Allow access to files in its settings, or copy the file onto the device.',
+    );
+  }
+}
