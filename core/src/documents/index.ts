@@ -1,0 +1,1 @@
+export { PAGE_MARGIN_PT } from './paper-style';

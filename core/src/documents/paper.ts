@@ -1,0 +1,65 @@
+import { html, type Content, type Markup } from './html';
+import { PAPER_STYLE } from './paper-style';
+
+/** A label and its value. An empty value prints as a line to fill in. */
+export type Field = readonly [label: string, value: Content];
+
+export interface Column<Row> {
+  head: string;
+  cell: (row: Row, position: number) => string | number;
+  /** Figures are right-aligned and never wrap; names keep a readable width. */
+  kind?: 'figure' | 'name';
+  total?: string;
+}
+
+export function paperDocument(title: string, sheets: Content): string {
+  // prettier-ignore
+  return html`<!doctype html>
+<html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
+<title>${title}</title><style>${{ markup: PAPER_STYLE }}</style></head>
+<body>${sheets}</body></html>`.markup;
+}
+
+/** Starts a new page, under a two-sided head. */
+export function sheet(head: { issuer: Content; title: string; subtitle: string }, body: Content): Markup {
+  return html`<section class="sheet">
+    <header class="head">
+      <div class="issuer">${head.issuer}</div>
+      <div class="subject">
+        <h1>${head.title}</h1>
+        <p>${head.subtitle}</p>
+      </div>
+    </header>
+    ${body}
+  </section>`;
+}
+
+export const BLANK_LINE = html`<span class="blank"></span>`;
+
+export function fieldGrid(fields: readonly Field[], split: 'halves' | 'thirds' | 'quarters'): Markup {
+  // prettier-ignore
+  const cells = fields.map(([label, value]) => html`<div><dt>${label}</dt><dd>${value === '' ? BLANK_LINE : value}</dd></div>`);
+  return html`<dl class="fields ${split}">${cells}</dl>`;
+}
+
+export function notice(lines: readonly string[]): Content {
+  return lines.length > 0 && html`<div class="notice">${lines.map((line) => html`<p>${line}</p>`)}</div>`;
+}
+
+export function note(text: string): Markup {
+  return html`<p class="note">${text}</p>`;
+}
+
+/** The caption is part of the head, so that a page that continues the table says whose it is. */
+// prettier-ignore
+export function ruledTable<Row>(caption: string, columns: readonly Column<Row>[], rows: readonly Row[]): Markup {
+  const line = (text: (column: Column<Row>) => string | number): Markup[] =>
+    columns.map((column) => html`<td class="${column.kind ?? ''}">${text(column)}</td>`);
+  return html`<table>
+<thead><tr class="caption"><th colspan="${columns.length}">${caption}</th></tr>
+<tr>${columns.map(({ head, kind }) => html`<th class="${kind ?? ''}">${head}</th>`)}</tr></thead>
+<tbody>${rows.map((row, position) => html`<tr>${line(({ cell }) => cell(row, position))}</tr>`)}
+${columns.some(({ total }) => total) && html`<tr class="total">${line(({ total }) => total ?? '')}</tr>`}
+</tbody></table>`;
+}

@@ -1,0 +1,34 @@
+import { PAGE_MARGIN_PT } from '@truckload/core/documents';
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+
+import { shareFile } from './share';
+import type { PaperDocument } from './share-types';
+
+/** A phone can share a PDF file as well as print; a browser has only its print dialog. */
+export const CAN_SHARE_PDF: boolean = true;
+
+/** iOS rejects with this code when the user closes the print dialog. */
+const CANCELLED = 'ERR_PRINT_INCOMPLETE';
+
+/** Only iOS reads these. The page is US Letter, the library's default. */
+const margins = { top: PAGE_MARGIN_PT, right: PAGE_MARGIN_PT, bottom: PAGE_MARGIN_PT, left: PAGE_MARGIN_PT };
+
+/** Makes a PDF and opens the share sheet. */
+export async function sharePdf({ name, html }: PaperDocument): Promise<void> {
+  // Android's web view would otherwise scale the text by the phone's font size.
+  const { uri } = await printToFileAsync({ html, margins, textZoom: 100 });
+  const printed = new File(uri);
+  const content = await printed.bytes();
+  printed.delete();
+  await shareFile({ name: `${name}.pdf`, mimeType: 'application/pdf', content });
+}
+
+/** Opens the print dialog. Closing it is not a failure. */
+export async function printDocument({ html }: PaperDocument): Promise<void> {
+  try {
+    await printAsync({ html, margins });
+  } catch (error) {
+    if ((error as { code?: string }).code !== CANCELLED) throw error;
+  }
+}
