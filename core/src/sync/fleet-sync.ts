@@ -1,0 +1,174 @@
+import type { FleetRemote, FleetRows, SyncOp } from './fleet-wire';
+import {
+  EMPTY_REPLICA,
+  liveFleet,
+  mergeRound,
+  queueEdit,
+  replicaSchema,
+  type FleetEdit,
+  type Replica,
+  type SyncNotice,
+} from './replica';
+
+/** Small enough to cross a weak signal within the app's timeout. */
+const OPS_PER_BATCH = 250;
+const FIRST_RETRY_MS = 2_000;
+const LONGEST_RETRY_MS = 300_000;
+
+export interface FleetState extends FleetRows {
+  /** The device's copy has been read. */
+  ready: boolean;
+  /** The copy has been filled from the server at least once. */
+  hasPulled: boolean;
+  waiting: SyncOp[];
+  notices: SyncNotice[];
+  syncing: boolean;
+  /** What the remote or the storage last threw; null again after a sync that works. */
+  failure: unknown;
+}
+
+export const INITIAL_FLEET_STATE: FleetState = {
+  ready: false,
+  hasPulled: false,
+  equipment: [],
+  barges: [],
+  waiting: [],
+  notices: [],
+  syncing: false,
+  failure: null,
+};
+
+export interface FleetSyncOptions {
+  companyId: string;
+  remote: FleetRemote;
+  /** One text value on the device, for this company alone. */
+  storage: { read(): Promise<string | null>; write(text: string): Promise<void> };
+  now(): number;
+  newId(): string;
+  /** Runs `task` after `ms`, and returns a function that cancels it. */
+  schedule(task: () => void, ms: number): () => void;
+  onChange(state: FleetState): void;
+}
+
+/** Keeps one signed-in session's fleet: writes locally first, sends edits in order, and pulls. */
+export class FleetSync {
+  private state = INITIAL_FLEET_STATE;
+  private stored: { text: string | null; replica: Replica } = { text: null, replica: EMPTY_REPLICA };
+  private lastUpdate: Promise<unknown> = Promise.resolve();
+  private running: Promise<void> | null = null;
+  private needsRound = false;
+  private stopped = false;
+  private retryMs = FIRST_RETRY_MS;
+  private cancelRetry?: () => void;
+
+  constructor(private readonly options: FleetSyncOptions) {}
+
+  /** Resolves once the edit is saved on the device, and then sends it. If it rejects, nothing has changed. */
+  async edit(edit: FleetEdit): Promise<void> {
+    const { companyId, newId, now } = this.options;
+    await this.update((replica) => queueEdit(replica, edit, { opId: newId(), companyId, now: now() }));
+    void this.sync();
+  }
+
+  async dismissNotice(opId: string): Promise<void> {
+    await this.update((replica) => ({
+      ...replica,
+      notices: replica.notices.filter((notice) => notice.op.id !== opId),
+    }));
+  }
+
+  /**
+   * Publishes the device's copy, then pushes and pulls. One sync runs at a time. It never rejects: a failure
+   * shows in the state and is retried with back-off.
+   */
+  sync(): Promise<void> {
+    if (this.stopped) return Promise.resolve();
+    this.needsRound = true;
+    this.running ??= this.run();
+    return this.running;
+  }
+
+  /** Ends the session: nothing more is sent or published, and late replies are dropped. The copy stays. */
+  stop(): void {
+    this.stopped = true;
+    this.cancelRetry?.();
+  }
+
+  private async run(): Promise<void> {
+    this.publish({ syncing: true });
+    let failure: unknown = null;
+    while (this.needsRound && !this.stopped) {
+      this.needsRound = false;
+      this.cancelRetry?.();
+      try {
+        await this.round();
+        failure = null;
+        this.retryMs = FIRST_RETRY_MS;
+      } catch (error) {
+        failure = error;
+        this.retryLater();
+      }
+    }
+    this.running = null;
+    this.publish({ syncing: false, failure });
+  }
+
+  private retryLater(): void {
+    if (this.stopped) return;
+    this.cancelRetry = this.options.schedule(() => void this.sync(), this.retryMs);
+    this.retryMs = Math.min(this.retryMs * 2, LONGEST_RETRY_MS);
+  }
+
+  private async round(): Promise<void> {
+    const { remote } = this.options;
+    const { queue, since } = await this.update((replica) => replica);
+    if (this.stopped) return;
+    const batch = queue.slice(0, OPS_PER_BATCH);
+    const results = batch.length > 0 ? (await remote.push(batch)).results : [];
+    if (batch.some((op, i) => results[i]?.id !== op.id)) throw new Error('The server left edits unanswered.');
+    if (this.stopped) return;
+    const pulled = await remote.pull(since);
+    if (this.stopped || (batch.length === 0 && pulled.since === since)) return;
+    // If another browser tab pulled meanwhile, this reply may be the older one.
+    const merged = await this.update((replica) =>
+      replica.since === since ? mergeRound(replica, results, pulled) : replica,
+    );
+    if (merged.queue.length > 0 || merged.since !== pulled.since) this.needsRound = true;
+  }
+
+  /** One change at a time, each made to what the storage holds now, since browser tabs share it. */
+  private update(change: (replica: Replica) => Replica): Promise<Replica> {
+    const update = this.lastUpdate.then(async () => {
+      const before = this.stored;
+      const text = await this.options.storage.read();
+      const current = text === before.text ? before.replica : parseReplica(text);
+      const replica = change(current);
+      const newText = replica === current ? text : JSON.stringify(replica);
+      if (newText !== null && newText !== text) await this.options.storage.write(newText);
+      this.stored = { text: newText, replica };
+      if (newText !== before.text || !this.state.ready) this.publishReplica(replica);
+      return replica;
+    });
+    this.lastUpdate = update.catch(() => undefined);
+    return update;
+  }
+
+  private publishReplica(replica: Replica): void {
+    const { queue: waiting, notices, since } = replica;
+    this.publish({ ...liveFleet(replica), waiting, notices, ready: true, hasPulled: since !== null });
+  }
+
+  private publish(change: Partial<FleetState>): void {
+    this.state = { ...this.state, ...change };
+    if (!this.stopped) this.options.onChange(this.state);
+  }
+}
+
+/** A damaged copy starts again empty, and the next pull refills it. */
+function parseReplica(text: string | null): Replica {
+  try {
+    return text === null ? EMPTY_REPLICA : replicaSchema.parse(JSON.parse(text));
+  } catch {
+    return EMPTY_REPLICA;
+  }
+}

@@ -1,0 +1,6 @@
+export * from './account-wire';
+export * from './fleet-sync';
+export * from './fleet-wire';
+export * from './memory-remote';
+export * from './replica';
+export * from './settle-ops';

@@ -1,0 +1,118 @@
+import { z } from 'zod';
+
+import { EQUIPMENT_TYPES, type Barge, type Equipment } from '../model';
+import {
+  pullReplySchema,
+  syncOpSchema,
+  type FleetBarge,
+  type FleetEquipment,
+  type FleetRows,
+  type OpResult,
+  type PullReply,
+  type SyncOp,
+} from './fleet-wire';
+
+/** An edit that the server did not take. It keeps the whole row, so nothing typed is lost. */
+const syncNoticeSchema = z.object({
+  op: syncOpSchema,
+  status: z.enum(['superseded', 'rejected']),
+  message: z.string(),
+});
+export type SyncNotice = z.infer<typeof syncNoticeSchema>;
+
+/** A device's copy of the fleet: the rows as last pulled, and its own edits waiting on top of them. */
+export const replicaSchema = pullReplySchema.extend({
+  since: pullReplySchema.shape.since.nullable(),
+  queue: z.array(syncOpSchema),
+  notices: z.array(syncNoticeSchema),
+});
+export type Replica = z.infer<typeof replicaSchema>;
+
+export const EMPTY_REPLICA: Replica = { equipment: [], barges: [], since: null, queue: [], notices: [] };
+
+export type FleetEdit = { op: SyncOp['op'] } & (
+  { entity: 'equipment'; row: Equipment & { typical?: boolean } } | { entity: 'barge'; row: Barge }
+);
+
+type Row = SyncOp['payload'];
+
+function byId<T extends Row>(rows: readonly T[]): Map<string, T> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+function latestLiveRows<T extends Row>(pulled: readonly T[], edited: readonly T[]): T[] {
+  const rows = byId(pulled);
+  for (const row of edited) {
+    const current = rows.get(row.id);
+    if (!current || Date.parse(row.updatedAt) >= Date.parse(current.updatedAt)) rows.set(row.id, row);
+  }
+  return [...rows.values()].filter((row) => !row.deleted);
+}
+
+function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+function byTypeThenTare(a: FleetEquipment, b: FleetEquipment): number {
+  const byType = EQUIPMENT_TYPES.indexOf(a.type) - EQUIPMENT_TYPES.indexOf(b.type);
+  return byType || a.tareLb - b.tareLb || compareText(a.id, b.id);
+}
+
+function byName(a: FleetBarge, b: FleetBarge): number {
+  return compareText(a.name.toLowerCase(), b.name.toLowerCase()) || compareText(a.id, b.id);
+}
+
+/** What the device plans with: waiting edits applied, deleted rows gone, in the same order on every device. */
+export function liveFleet({ equipment, barges, queue }: Replica): FleetRows {
+  const editedEquipment = queue.flatMap((op) => (op.entity === 'equipment' ? [op.payload] : []));
+  const editedBarges = queue.flatMap((op) => (op.entity === 'barge' ? [op.payload] : []));
+  return {
+    equipment: latestLiveRows(equipment, editedEquipment).sort(byTypeThenTare),
+    barges: latestLiveRows(barges, editedBarges).sort(byName),
+  };
+}
+
+/** Queues an edit, stamped after every version of the row seen here, so a slow clock cannot lose it. */
+export function queueEdit(
+  replica: Replica,
+  { entity, op, row }: FleetEdit,
+  { opId, companyId, now }: { opId: string; companyId: string; now: number },
+): Replica {
+  const isSameRow = (other: SyncOp): boolean => other.entity === entity && other.payload.id === row.id;
+  const pulled: Row[] = entity === 'equipment' ? replica.equipment : replica.barges;
+  const editedAt = pulled
+    .filter(({ id }) => id === row.id)
+    .concat(replica.queue.filter(isSameRow).map(({ payload }) => payload))
+    .reduce((time, seen) => Math.max(time, Date.parse(seen.updatedAt) + 1), now);
+  const queued = syncOpSchema.parse({
+    id: opId,
+    entity,
+    op,
+    payload: { ...row, companyId, updatedAt: new Date(editedAt).toISOString(), deleted: op === 'delete' },
+    createdAt: new Date(now).toISOString(),
+  });
+  return {
+    ...replica,
+    queue: [...replica.queue, queued],
+    notices: replica.notices.filter((notice) => !isSameRow(notice.op)),
+  };
+}
+
+/**
+ * Takes in a push's results together with the pull that followed it. An op leaves the queue only as its
+ * outcome arrives in the rows, so the fleet never falls back to an older version in between.
+ */
+export function mergeRound(replica: Replica, results: readonly OpResult[], pulled: PullReply): Replica {
+  const answers = new Map(results.map((result) => [result.id, result]));
+  const notices = replica.queue.flatMap((op) => {
+    const { status = 'applied', message = '' } = answers.get(op.id) ?? {};
+    return status === 'applied' ? [] : [{ op, status, message }];
+  });
+  return {
+    equipment: [...byId([...replica.equipment, ...pulled.equipment]).values()],
+    barges: [...byId([...replica.barges, ...pulled.barges]).values()],
+    since: pulled.since,
+    queue: replica.queue.filter((op) => !answers.has(op.id)),
+    notices: [...replica.notices, ...notices],
+  };
+}
