@@ -1,0 +1,82 @@
+import { BUILTIN_BARGES_LABEL } from '../catalog';
+import {
+  formatFeet,
+  formatNumber,
+  formatTons,
+  IN_PER_FT,
+  KG_PER_LB,
+  LB_PER_TON,
+  MM_PER_IN,
+  type Barge,
+  type Units,
+} from '../model';
+import { bargeCapacityLb, bargeDraftFt } from '../rules';
+import { fieldGrid, note, paperDocument, ruledTable, sheet } from './paper';
+
+export interface DraftRow {
+  draftFt: number;
+  cargoLb: number;
+}
+
+const MOST_STEPS = 30;
+
+/** Cargo at each round draft, from the light barge to the full one. */
+export function tonsByDraft(barge: Barge, units: Units): DraftRow[] {
+  const capacityLb = bargeCapacityLb(barge);
+  const fullDraftFt = bargeDraftFt(barge, capacityLb);
+  const sinkageFt = fullDraftFt - barge.lightDraftFt;
+  const roundFt = units === 'metric' ? 200 / MM_PER_IN / IN_PER_FT : 0.5;
+  const stepFt = roundFt * Math.ceil(sinkageFt / roundFt / MOST_STEPS);
+
+  const rows = [{ draftFt: barge.lightDraftFt, cargoLb: 0 }];
+  const first = Math.floor(barge.lightDraftFt / stepFt) + 1;
+  for (let step = first; step < first + MOST_STEPS && step * stepFt < fullDraftFt - 0.01; step++) {
+    const draftFt = step * stepFt;
+    rows.push({ draftFt, cargoLb: (capacityLb * (draftFt - barge.lightDraftFt)) / sinkageFt });
+  }
+  return [...rows, { draftFt: fullDraftFt, cargoLb: capacityLb }];
+}
+
+/** A barge's figures as labels and values, for the screen and for paper. */
+export function bargeParticulars(barge: Barge, units: Units): [label: string, value: string][] {
+  const feet = (...figures: number[]): string => figures.map((ft) => formatFeet(ft, units)).join(' × ');
+  const tonnesPerCm = (barge.tonsPerInchImmersion * LB_PER_TON * KG_PER_LB) / 100 / MM_PER_IN;
+  const particulars: [string, string][] = [
+    ['Hull', feet(barge.lengthFt, barge.widthFt, barge.hullDepthFt)],
+    ['Cargo space', feet(barge.cargoLengthFt, barge.cargoWidthFt)],
+    ['Light draft', feet(barge.lightDraftFt)],
+    ['Greatest draft', feet(barge.maxDraftFt)],
+    ['Rated cargo', formatTons(barge.maxTons * LB_PER_TON, units)],
+    units === 'metric'
+      ? ['Tonnes per cm', formatNumber(tonnesPerCm, 2)]
+      : ['Tons per inch', formatNumber(barge.tonsPerInchImmersion, 1)],
+  ];
+  if (barge.hopperDepthFt) particulars.push(['Hopper depth', feet(barge.hopperDepthFt)]);
+  if (barge.coamingFt) particulars.push(['Coaming', feet(barge.coamingFt)]);
+  return particulars;
+}
+
+export function bargeSpecSheetHtml(barge: Barge, units: Units): string {
+  const subtitle = barge.kind === 'hopper' ? 'Hopper barge' : 'Deck barge';
+  return paperDocument(
+    `${barge.name} spec sheet`,
+    sheet({ issuer: barge.name, title: 'Spec sheet', subtitle }, [
+      fieldGrid(bargeParticulars(barge, units), 'halves'),
+      ruledTable<DraftRow>(
+        'Cargo by draft',
+        [
+          { head: 'Draft', cell: (row) => formatFeet(row.draftFt, units) },
+          {
+            head: 'Freeboard',
+            kind: 'figure',
+            cell: (row) => formatFeet(barge.hullDepthFt - row.draftFt, units),
+          },
+          { head: 'Cargo', kind: 'figure', cell: (row) => formatTons(row.cargoLb, units) },
+        ],
+        tonsByDraft(barge, units),
+      ),
+      note('Drafts are worked out from the immersion figure, at level trim.'),
+      barge.source === 'builtin' && note(`${BUILTIN_BARGES_LABEL}.`),
+    ]),
+  );
+}
