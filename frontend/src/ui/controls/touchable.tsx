@@ -1,0 +1,37 @@
+import type { KeyboardEvent, ReactElement } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { sizes } from '../theme';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+/** The base of every control: a thumb-sized target that shows when it is pressed. */
+export function Touchable({ role = 'button', style, onPress, disabled, ...rest }: Props): ReactElement {
+  // react-native-web presses only buttons with the space bar, which switches and radios also need.
+  const webKeys = {
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.key !== ' ' || role === 'button' || disabled) return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+  return (
+    <Pressable
+      {...rest}
+      {...webKeys}
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: sizes.target, minHeight: sizes.target },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});
