@@ -1,0 +1,11 @@
+export { checkEdit } from './check-edit';
+export { MAX_JOB_FILE_BYTES, planInputOfFile, readJobFile, writeJobFile, type FiledJob } from './job-file';
+export { reviewLocks, unlockedAdjustedLoads, withLock, type LockReview } from './locks';
+export { newJob, unusedName, type JobSeed } from './new-job';
+export { outlineOf, outlineState, type JobOutline } from './outline';
+export { withoutPiece, withPiece, withPiecesSorted, type PieceOrder, type SortField } from './piece-edits';
+export { readRecord, readRecordOutline, writeRecord, type RecordProblem } from './record';
+export { describeSaving } from './savings';
+export { explainStale, jobState } from './staleness';
+export { isSwitchedOn, planInputOf, planSettingOf, type Fleet } from './today';
+export { withBargeCount, withBargeInSlot } from './tow';

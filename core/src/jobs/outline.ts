@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { countPieces, jobSchema, planInputSchema, type Job, type JobState, type Limits } from '../model';
+import { coversPieces, isSameSetting } from './staleness';
+import { planSettingOf, type Fleet } from './today';
+
+export const planSettingSchema = planInputSchema.omit({ pieces: true });
+
+/** A job without its long lists: enough to show it in Jobs, and to tell its state. */
+export const outlineSchema = z.object({
+  job: jobSchema.omit({ pieces: true, badRows: true, stacked: true }),
+  pieceCount: z.int(),
+  plan: z.object({ loadCount: z.int(), coversPieces: z.boolean(), setting: planSettingSchema }).nullable(),
+});
+export type JobOutline = z.infer<typeof outlineSchema>;
+
+export function outlineOf({ pieces, badRows: _badRows, stacked, ...job }: Job): JobOutline {
+  const pieceCount = countPieces(pieces);
+  if (!stacked) return { job, pieceCount, plan: null };
+  const { pieces: _snapshot, ...setting } = stacked.input;
+  const loadCount = stacked.plan.loads.length;
+  return { job, pieceCount, plan: { loadCount, coversPieces: coversPieces(stacked, pieces), setting } };
+}
+
+export function outlineState({ job, plan }: JobOutline, fleet: Fleet, limits: Limits): JobState {
+  if (!plan) return 'draft';
+  const isCurrent = plan.coversPieces && isSameSetting(plan.setting, planSettingOf(job, fleet, limits));
+  return isCurrent ? 'stacked' : 'stale';
+}

@@ -1,0 +1,36 @@
+import type { Job, Piece } from '../model';
+
+/** Replaces the piece with this id, or adds it at the end. */
+export function withPiece(job: Job, piece: Piece): Job {
+  const isNew = !job.pieces.some(({ id }) => id === piece.id);
+  const pieces = isNew
+    ? [...job.pieces, piece]
+    : job.pieces.map((row) => (row.id === piece.id ? piece : row));
+  return { ...job, pieces };
+}
+
+export function withoutPiece(job: Job, pieceId: string): Job {
+  return { ...job, pieces: job.pieces.filter(({ id }) => id !== pieceId) };
+}
+
+export type SortField = 'mark' | 'lengthIn' | 'widthIn' | 'heightIn' | 'weightLb' | 'qty';
+export interface PieceOrder {
+  field: SortField;
+  descending: boolean;
+}
+
+/** Pads the numbers in a mark, so that B-2 comes before B-10. */
+function sortKeyOf(piece: Piece, field: SortField): string | number {
+  if (field !== 'mark') return piece[field];
+  return piece.mark.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
+}
+
+/** Ties keep their order. */
+export function withPiecesSorted(job: Job, { field, descending }: PieceOrder): Job {
+  const direction = descending ? -1 : 1;
+  const pieces = job.pieces
+    .map((piece, place) => ({ piece, place, key: sortKeyOf(piece, field) }))
+    .sort((a, b) => (a.key === b.key ? a.place - b.place : a.key < b.key ? -direction : direction))
+    .map(({ piece }) => piece);
+  return { ...job, pieces };
+}

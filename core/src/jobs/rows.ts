@@ -1,0 +1,17 @@
+import { dequal } from 'dequal';
+
+interface Row {
+  id: string;
+}
+
+export function indexById<T extends Row>(rows: readonly T[]): Map<string, T> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** The same rows, in any order. */
+export function sameRows<T extends Row>(before: readonly T[], after: readonly T[]): boolean {
+  if (before === after) return true;
+  if (before.length !== after.length) return false;
+  const afterById = indexById(after);
+  return before.every((row) => dequal(row, afterById.get(row.id)));
+}

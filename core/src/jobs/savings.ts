@@ -1,0 +1,17 @@
+import { countTrucks, formatCount, type Plan } from '../model';
+
+const COUNTS: [noun: string, count: (plan: Plan) => number][] = [
+  ['unassigned piece', (plan) => plan.unassigned.length],
+  ['barge', (plan) => plan.loads.length - countTrucks(plan)],
+  ['truck', countTrucks],
+  ['broker load', (plan) => plan.loads.filter((load) => load.carrier === 'broker').length],
+  ['permit', (plan) => plan.loads.filter((load) => load.needsPermit).length],
+];
+
+/** The first count that a longer search brought down, as in "2 trucks fewer: 31, down from 33". */
+export function describeSaving(before: Plan, after: Plan): string | null {
+  const fallen = COUNTS.find(([, count]) => count(after) < count(before));
+  if (!fallen) return null;
+  const [noun, count] = fallen;
+  return `${formatCount(count(before) - count(after), noun)} fewer: ${count(after)}, down from ${count(before)}`;
+}

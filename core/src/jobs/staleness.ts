@@ -1,0 +1,37 @@
+import { dequal } from 'dequal';
+
+import type { Job, JobState, PlanInput, Stacked } from '../model';
+import { isSound } from '../rules';
+import { sameRows } from './rows';
+import type { PlanSetting } from './today';
+
+function changedSettings(snapshot: PlanSetting, today: PlanSetting): string[] {
+  const changed: string[] = [];
+  if (!dequal(snapshot.clearance, today.clearance)) changed.push('the clearance');
+  if (!sameRows(snapshot.equipment, today.equipment)) changed.push('the trucks');
+  if (!sameRows(snapshot.barges, today.barges)) changed.push('the barges');
+  if (!dequal(snapshot.limits, today.limits)) changed.push('the legal limits');
+  return changed;
+}
+
+export function isSameSetting(snapshot: PlanSetting, today: PlanSetting): boolean {
+  return changedSettings(snapshot, today).length === 0;
+}
+
+/** The half of staleness that the job decides alone, whatever the fleet and the limits are today. */
+export function coversPieces(stacked: Stacked, pieces: Job['pieces']): boolean {
+  return sameRows(stacked.input.pieces, pieces) && isSound(stacked);
+}
+
+export function jobState({ stacked }: Pick<Job, 'stacked'>, today: PlanInput): JobState {
+  if (!stacked) return 'draft';
+  return isSameSetting(stacked.input, today) && coversPieces(stacked, today.pieces) ? 'stacked' : 'stale';
+}
+
+/** Why a stale plan is stale, as a sentence for its banner. */
+export function explainStale(stacked: Stacked, today: PlanInput): string {
+  const changed = changedSettings(stacked.input, today);
+  if (!sameRows(stacked.input.pieces, today.pieces)) changed.unshift('the pieces');
+  if (changed.length === 0) return 'Some pieces are not planned yet, or a load no longer meets the rules.';
+  return `Changed since this plan was made: ${changed.join(', ')}.`;
+}

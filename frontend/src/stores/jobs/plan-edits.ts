@@ -1,0 +1,37 @@
+import { withLock } from '@truckload/core/jobs';
+import type { Stacked, UnitRef } from '@truckload/core/model';
+import { moveUnit, type MoveTarget } from '@truckload/core/planner';
+
+import { requireOpen, saveEdit } from './edits';
+
+const UNDO_DEPTH = 30;
+
+/** Keeps the plan that it replaces for Undo, under the name of the action. */
+export function replacePlan(id: string, action: string, stacked: Stacked): void {
+  const entry = requireOpen(id);
+  const { job, history } = entry;
+  const steps = job.stacked ? [...history, { action, stacked: job.stacked }].slice(-UNDO_DEPTH) : history;
+  saveEdit(entry, { ...job, stacked }, steps);
+}
+
+/** Null when the piece has moved; otherwise the rule that refuses it, in figures. */
+export function movePiece(id: string, unit: UnitRef, target: MoveTarget): string | null {
+  const { stacked, units } = requireOpen(id).job;
+  if (!stacked) return 'Stack this job first.';
+  const result = moveUnit(stacked, unit, target, units);
+  if ('refusal' in result) return result.refusal;
+  replacePlan(id, 'move', { ...stacked, plan: result.plan });
+  return null;
+}
+
+export function setLocked(id: string, loadIndex: number, locked: boolean): void {
+  const { stacked } = requireOpen(id).job;
+  if (stacked) replacePlan(id, locked ? 'lock' : 'unlock', withLock(stacked, loadIndex, locked));
+}
+
+/** Brings back the previous plan with its own snapshot, so it reads as stale if the job has changed since. */
+export function undo(id: string): void {
+  const entry = requireOpen(id);
+  const step = entry.history[entry.history.length - 1];
+  if (step) saveEdit(entry, { ...entry.job, stacked: step.stacked }, entry.history.slice(0, -1));
+}

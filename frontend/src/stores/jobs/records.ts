@@ -1,0 +1,120 @@
+import { readRecord, readRecordOutline, unusedName, writeRecord } from '@truckload/core/jobs';
+
+import { newId } from '@/platform/ids';
+import { readText, removeStored, writeText } from '@/platform/storage';
+
+import { idOf, openEntry, openEntryAt, setEntry, takenNames, useShelf } from './shelf';
+import type { Entry, OpenEntry } from './shelf';
+
+/** The record that each open job was last read from or written as. Any other text is another tab's work. */
+const lastSeen = new Map<string, string>();
+const unsavedKeys = new Set<string>();
+const turns = new Map<string, Promise<unknown>>();
+
+/** Reads and writes of one job run one after another. */
+function inTurn<T>(key: string, task: () => Promise<T>): Promise<T> {
+  const turn = (turns.get(key) ?? Promise.resolve()).then(task, task);
+  turns.set(key, turn);
+  return turn;
+}
+
+export function isUnsaved(key: string): boolean {
+  return unsavedKeys.has(key);
+}
+
+function setSaveError(key: string, error: string | undefined): void {
+  const { saveErrors } = useShelf.getState();
+  if (saveErrors[key] !== error) useShelf.setState({ saveErrors: { ...saveErrors, [key]: error } });
+}
+
+function listedEntry(text: string): Entry {
+  const reading = readRecordOutline(text);
+  return 'value' in reading ? { kind: 'listed', outline: reading.value } : { kind: 'unreadable', ...reading };
+}
+
+function wholeEntry(key: string, text: string): Entry {
+  const reading = readRecord(text);
+  if (!('value' in reading)) return { kind: 'unreadable', ...reading };
+  lastSeen.set(key, text);
+  return openEntry({ ...reading.value, id: idOf(key) });
+}
+
+export async function readEntry(key: string, depth: 'outline' | 'whole'): Promise<Entry | undefined> {
+  try {
+    const text = await readText(key);
+    if (text === null) return undefined;
+    return depth === 'whole' ? wholeEntry(key, text) : listedEntry(text);
+  } catch {
+    return { kind: 'unreadable', problem: 'refused' };
+  }
+}
+
+/** Reads a job's pieces and plan, unless they are in memory already. */
+export function openRecord(key: string): Promise<void> {
+  return inTurn(key, async () => {
+    if (!openEntryAt(key)) setEntry(key, await readEntry(key, 'whole'));
+  });
+}
+
+/** Takes up another tab's write. Unsaved edits stay, and their own write then finds the conflict. */
+export function refreshRecord(key: string): Promise<void> {
+  return inTurn(key, async () => {
+    if (isUnsaved(key)) return;
+    const seen = lastSeen.get(key);
+    const entry = await readEntry(key, openEntryAt(key) ? 'whole' : 'outline');
+    if (!isUnsaved(key)) setEntry(key, entry);
+    else if (seen !== undefined) lastSeen.set(key, seen);
+  });
+}
+
+/** Neither side of a conflict is dropped: the stored record keeps the key, and these edits get a new one. */
+function splitOff(key: string, { job }: OpenEntry, stored: string): void {
+  const id = newId();
+  const copyKey = key.slice(0, -idOf(key).length) + id;
+  saveEntry(copyKey, openEntry({ ...job, id, name: unusedName(job.name, takenNames()) }));
+  setEntry(key, wholeEntry(key, stored));
+  useShelf.setState(({ splitCopies }) => ({ splitCopies: [...splitCopies, copyKey] }));
+}
+
+async function writeLatest(key: string): Promise<void> {
+  if (!isUnsaved(key)) return;
+  try {
+    const stored = await readText(key);
+    const entry = openEntryAt(key);
+    if (!entry) return;
+    if (stored !== null && stored !== lastSeen.get(key)) {
+      splitOff(key, entry, stored);
+      unsavedKeys.delete(key);
+    } else {
+      const text = writeRecord(entry.job);
+      await writeText(key, text);
+      lastSeen.set(key, text);
+      if (openEntryAt(key) === entry) unsavedKeys.delete(key);
+    }
+    setSaveError(key, undefined);
+  } catch (error) {
+    setSaveError(key, error instanceof Error ? error.message : String(error));
+  }
+}
+
+/** Shows the edit at once and writes it behind. Edits made during a write go out together in the next. */
+export function saveEntry(key: string, entry: OpenEntry): void {
+  unsavedKeys.add(key);
+  setEntry(key, entry);
+  void inTurn(key, () => writeLatest(key));
+}
+
+/** Resolves once every unsaved job has been written, or has failed again. */
+export async function retrySaves(): Promise<void> {
+  await Promise.all([...unsavedKeys].map((key) => inTurn(key, () => writeLatest(key))));
+}
+
+export function removeRecord(key: string): Promise<void> {
+  return inTurn(key, async () => {
+    await removeStored(key);
+    unsavedKeys.delete(key);
+    lastSeen.delete(key);
+    setEntry(key, undefined);
+    setSaveError(key, undefined);
+  });
+}

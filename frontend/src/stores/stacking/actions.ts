@@ -1,0 +1,112 @@
+import { describeSaving, reviewLocks, unlockedAdjustedLoads, type LockReview } from '@truckload/core/jobs';
+import { countTrucks, formatCount, parsePlanInput } from '@truckload/core/model';
+import type { Job, Load, Plan, PlanInput, Stacked } from '@truckload/core/model';
+import { fillBarges, stackInSlices } from '@truckload/core/planner';
+
+import { requireOpen } from '../jobs/edits';
+import { todaysInput } from '../jobs/today';
+import { pause, startRun, updateRun, useStacking, type StackNotice } from './runs';
+
+/** Puts a question to the user. Screens pass `confirm`, which a store may not import. */
+export type Ask = (question: {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}) => Promise<boolean>;
+
+interface Start {
+  job: Job;
+  input: PlanInput;
+  locks: LockReview | null;
+}
+
+function startOf(id: string): Start {
+  const { job } = requireOpen(id);
+  const input = todaysInput(job);
+  return { job, input, locks: job.stacked && reviewLocks(job.stacked, input, job.units) };
+}
+
+function unlockNotices(locks: LockReview | null): StackNotice[] {
+  return (locks?.notices ?? []).map((text) => ({ tone: 'warning', text }));
+}
+
+async function mayDiscardMoves(stacked: Stacked | undefined, action: string, ask: Ask): Promise<boolean> {
+  const numbers = stacked ? unlockedAdjustedLoads(stacked).map(({ index }) => index) : [];
+  if (numbers.length === 0) return true;
+  const loads = `${numbers.length === 1 ? 'load' : 'loads'} ${numbers.join(', ')}`;
+  return ask({
+    title: 'Discard your moves?',
+    message: `You moved pieces on ${loads}. ${action} keeps a load as it is only while it is locked.`,
+    confirmLabel: action,
+    cancelLabel: 'Keep my moves',
+  });
+}
+
+function search(input: PlanInput, locked: Load[] | undefined, longerThan?: Plan): Promise<Plan> {
+  // A plan made from inputs past the format's limits could be saved but not read back.
+  parsePlanInput(input);
+  return stackInSlices(input, {
+    locked,
+    longerThan,
+    now: Date.now,
+    pause,
+    onProgress: updateRun,
+    shouldStop: () => useStacking.getState().run?.isStopping === true,
+  });
+}
+
+/** Stack or Re-stack. Resolves with true once it has started, or with false if the user keeps their moves. */
+export async function runStack(id: string, ask: Ask): Promise<boolean> {
+  if (useStacking.getState().run?.jobId === id) return true;
+  const { job, input, locks } = startOf(id);
+  if (!(await mayDiscardMoves(locks?.stacked, 'Re-stack', ask))) return false;
+  await startRun(id, job.stacked ? 'Re-stack' : 'Stack', job.stacked, async () => ({
+    stacked: { input, plan: await search(input, locks?.kept) },
+    notices: unlockNotices(locks),
+  }));
+  return true;
+}
+
+/** Carries on from the plan as it is, with that plan's own inputs, and replaces it only with a better one. */
+export async function searchLonger(id: string, ask: Ask): Promise<void> {
+  const { stacked } = requireOpen(id).job;
+  if (!stacked || !(await mayDiscardMoves(stacked, 'Search longer', ask))) return;
+  const { input, plan: before } = stacked;
+  const locked = before.loads.filter((load) => load.locked);
+  await startRun(id, 'Search longer', stacked, async () => {
+    const plan = await search(input, locked, before);
+    const saving = describeSaving(before, plan);
+    const text = saving
+      ? `The longer search found a plan with ${saving}.`
+      : `The longer search found nothing better. The plan stays at ${formatCount(countTrucks(before), 'truck')}.`;
+    return { stacked: saving ? { input, plan } : null, notices: [{ tone: 'info', text }] };
+  });
+}
+
+/** Adds the pieces that have no place, then asks whether to move aboard the truck pieces that also fit. */
+export async function runFillBarges(id: string, ask: Ask): Promise<void> {
+  if (useStacking.getState().run?.jobId === id) return;
+  const { job, input, locks } = startOf(id);
+  await startRun(id, 'Fill barges', job.stacked, async () => {
+    parsePlanInput(input);
+    const { stacked, added, offer } = fillBarges(input, locks?.stacked ?? null);
+    const isTaken =
+      offer !== null &&
+      (await ask({
+        title: 'Move truck pieces aboard?',
+        message: `The barges also have room for ${formatCount(offer.moved, 'piece')} now on trucks. That saves ${formatCount(offer.trucksSaved, 'truck')}.`,
+        confirmLabel: 'Move aboard',
+        cancelLabel: 'Leave on trucks',
+      }));
+    const lines = [
+      added > 0 && `Added ${formatCount(added, 'piece')} to the barges.`,
+      isTaken && `Moved ${formatCount(offer.moved, 'piece')} aboard from trucks.`,
+    ];
+    const text = lines.filter(Boolean).join(' ') || 'No piece was added to the barges.';
+    return {
+      stacked: isTaken ? offer.stacked : stacked,
+      notices: [{ tone: 'info', text }, ...unlockNotices(locks)],
+    };
+  });
+}
