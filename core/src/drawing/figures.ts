@@ -1,0 +1,66 @@
+import { formatFeet, formatLength, formatNumber, formatTons, formatWeight, type Units } from '../model';
+import type { LimitName, LoadReport } from '../rules';
+
+export interface LoadFigure {
+  id: 'pieces' | 'gross' | 'cg' | 'height' | 'width' | 'draft' | 'airClearance';
+  label: string;
+  value: string;
+  /** What the figure is measured from or held against. */
+  caption: string;
+  /** It is past a legal limit. */
+  isOver: boolean;
+}
+
+function figure(
+  id: LoadFigure['id'],
+  label: string,
+  value: string,
+  caption: string,
+  isOver = false,
+): LoadFigure {
+  return { id, label, value, caption, isOver };
+}
+
+/** A load's figures, as its card, its screen and its page all give them. */
+export function loadFigures(report: LoadReport, units: Units): LoadFigure[] {
+  const { load, vehicle, limits, envelope, cargoLb, cgFromFrontIn } = report;
+  const count = formatNumber(report.boxes.length);
+  const share = Math.round((100 * cgFromFrontIn) / vehicle.lengthIn);
+  const cg = figure('cg', 'CG from front', formatLength(cgFromFrontIn, units), `${share} % of the deck`);
+
+  if (vehicle.kind === 'barge') {
+    const capacity = formatTons(vehicle.payloadLb, units);
+    return [
+      figure('pieces', 'Pieces', count, formatWeight(cargoLb, units)),
+      figure('gross', 'Cargo', formatTons(cargoLb, units), `of ${capacity}`),
+      cg,
+      figure('height', 'Height', formatLength(envelope.heightIn, units), 'from the floor'),
+      figure(
+        'draft',
+        'Draft',
+        formatFeet(load.draftFt ?? 0, units),
+        `max ${formatFeet(vehicle.barge.maxDraftFt, units)}`,
+      ),
+      figure('airClearance', 'Air clearance', formatFeet(load.airDraftFt ?? 0, units), 'above the water'),
+    ];
+  }
+
+  const against = (id: LoadFigure['id'], label: string, limit: LimitName): LoadFigure => {
+    const format = limit === 'grossLb' ? formatWeight : formatLength;
+    const value = format(envelope[limit], units, limits[limit]);
+    return figure(
+      id,
+      label,
+      value,
+      `legal ${format(limits[limit], units)}`,
+      report.permit?.broken.includes(limit),
+    );
+  };
+  return [
+    figure('pieces', 'Pieces', count, formatWeight(cargoLb, units)),
+    against('gross', 'Gross', 'grossLb'),
+    cg,
+    against('height', 'Height', 'heightIn'),
+    against('width', 'Width', 'widthIn'),
+  ];
+}

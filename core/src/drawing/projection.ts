@@ -1,0 +1,70 @@
+import type { Part } from './outline';
+import type { Elevation, Silhouette } from './scene';
+import type { Rect, Role, Span, ViewOptions } from './shapes';
+import { circlePath, linePath, type Sheet } from './sheet';
+
+/** Turns inches into pixels at one scale along and up, with the span across the width and `highIn` at `top`. */
+export class Projection {
+  readonly scale: number;
+  private readonly zeroX: number;
+  private readonly zeroY: number;
+
+  constructor(span: Span, frame: { left: number; width: number; top: number }, highIn: number) {
+    this.scale = frame.width / (span.toIn - span.fromIn);
+    this.zeroX = frame.left - span.fromIn * this.scale;
+    this.zeroY = frame.top + highIn * this.scale;
+  }
+
+  x(inches: number): number {
+    return this.zeroX + inches * this.scale;
+  }
+
+  y(inches: number): number {
+    return this.zeroY - inches * this.scale;
+  }
+
+  rect(fromIn: number, toIn: number, lowIn: number, highIn: number): Rect {
+    return { left: this.x(fromIn), top: this.y(highIn), right: this.x(toIn), bottom: this.y(lowIn) };
+  }
+
+  pieceRect({ box, lowIn, highIn }: Silhouette): Rect {
+    return this.rect(box.xIn, box.xIn + box.alongIn, lowIn, highIn);
+  }
+
+  partPath(part: Part): string {
+    if ('radius' in part) return circlePath(this.x(part.x), this.y(part.up), part.radius * this.scale);
+    return `${linePath(part.points.map((value, i) => (i % 2 ? this.y(value) : this.x(value))))}Z`;
+  }
+}
+
+/** A piece in view, in pixels. */
+export interface Sighting extends Silhouette {
+  rect: Rect;
+  role: Role;
+}
+
+export function pieceRole({ box }: Silhouette): Role {
+  return box.tier > 1 ? 'stackedPiece' : 'piece';
+}
+
+/** The pieces within the width, in painting order: other tiers first, so that they hide nothing. */
+export function sight(view: Elevation, projection: Projection, options: ViewOptions): Sighting[] {
+  const ghosts: Sighting[] = [];
+  const solids: Sighting[] = [];
+  for (const piece of view.pieces) {
+    const rect = projection.pieceRect(piece);
+    if (rect.right <= 0 || rect.left >= options.width) continue;
+    const { box, number, lowIn, highIn } = piece;
+    const role = box.key === options.selectedKey ? 'selectedPiece' : pieceRole(piece);
+    if (options.tier && box.tier !== options.tier) {
+      ghosts.push({ box, number, lowIn, highIn, rect, role: 'otherTier' });
+    } else {
+      solids.push({ box, number, lowIn, highIn, rect, role });
+    }
+  }
+  return ghosts.concat(solids);
+}
+
+export function drawParts(sheet: Sheet, projection: Projection, parts: Part[]): void {
+  for (const part of parts) sheet.path(part.role, projection.partPath(part));
+}

@@ -1,0 +1,60 @@
+import type { Rect } from './shapes';
+
+export function widthOf(rect: Rect): number {
+  return rect.right - rect.left;
+}
+
+export function heightOf(rect: Rect): number {
+  return rect.bottom - rect.top;
+}
+
+export function centreOf(rect: Rect): { x: number; y: number } {
+  return { x: (rect.left + rect.right) / 2, y: (rect.top + rect.bottom) / 2 };
+}
+
+export function rectAround(x: number, y: number, width: number, height: number): Rect {
+  return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
+}
+
+export function overlaps(a: Rect, b: Rect): boolean {
+  return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+}
+
+export function clamp(value: number, least: number, most: number): number {
+  return Math.max(least, Math.min(most, value));
+}
+
+function contains(outer: Rect, inner: Rect): boolean {
+  return (
+    outer.left <= inner.left &&
+    outer.right >= inner.right &&
+    outer.top <= inner.top &&
+    outer.bottom >= inner.bottom
+  );
+}
+
+/** The largest rectangles within `rect` that no cover touches and that are at least of the size given. */
+export function uncoveredParts(rect: Rect, covers: Rect[], width: number, height: number): Rect[] {
+  const isRoomy = (part: Rect): boolean => widthOf(part) >= width && heightOf(part) >= height;
+  let parts = [rect].filter(isRoomy);
+  for (let i = 0; i < covers.length && parts.length > 0; i++) {
+    const cover = covers[i];
+    if (!overlaps(rect, cover)) continue;
+    const cut = parts
+      .flatMap((part) =>
+        overlaps(part, cover)
+          ? [
+              { ...part, right: cover.left },
+              { ...part, left: cover.right },
+              { ...part, bottom: cover.top },
+              { ...part, top: cover.bottom },
+            ]
+          : [part],
+      )
+      .filter(isRoomy);
+    parts = cut.filter(
+      (part, at) => !cut.some((other, i) => contains(other, part) && (i < at || !contains(part, other))),
+    );
+  }
+  return parts;
+}

@@ -1,0 +1,69 @@
+import type { Box, LoadReport } from '../rules';
+import { bargeOutline } from './barge-outline';
+import type { Outline, Profile } from './outline';
+import type { Span } from './shapes';
+import { truckOutline } from './truck-outline';
+
+/** Room at each end of the vehicle, as a share of its length. The rear holds the height's dimension line. */
+const FRONT_MARGIN = 0.01;
+const REAR_MARGIN = 0.035;
+
+/** A piece as one view sees it, in inches up that view. */
+export interface Silhouette {
+  box: Box;
+  /** Its place in the loading order, from 1. */
+  number: number;
+  lowIn: number;
+  highIn: number;
+}
+
+export interface Elevation extends Profile {
+  /** Farthest from the eye first. */
+  pieces: Silhouette[];
+}
+
+/** The vehicle and its cargo, from above and from the left. */
+export interface Scene {
+  whole: Span;
+  top: Elevation;
+  side: Elevation;
+}
+
+function withCargo(profile: Profile, pieces: Silhouette[]): Elevation {
+  return {
+    parts: profile.parts,
+    pieces,
+    lowIn: Math.min(profile.lowIn, ...pieces.map((piece) => piece.lowIn)),
+    highIn: Math.max(profile.highIn, ...pieces.map((piece) => piece.highIn)),
+  };
+}
+
+function buildScene({ vehicle, boxes }: LoadReport): Scene {
+  const outline: Outline = vehicle.kind === 'truck' ? truckOutline(vehicle) : bargeOutline(vehicle);
+  const top = withCargo(
+    outline.top,
+    boxes
+      .map((box, i) => ({ box, number: i + 1, lowIn: box.yIn, highIn: box.yIn + box.acrossIn }))
+      .sort((a, b) => a.box.tier - b.box.tier || a.number - b.number),
+  );
+  const side = withCargo(
+    outline.side,
+    boxes
+      .map((box, i) => ({ box, number: i + 1, lowIn: box.bottomIn, highIn: box.topIn }))
+      .sort((a, b) => b.box.yIn - a.box.yIn || a.number - b.number),
+  );
+  // However tall or wide the cargo, neither view comes out higher than it is long.
+  const lengthIn = Math.max(outline.toIn - outline.fromIn, top.highIn - top.lowIn, side.highIn - side.lowIn);
+  const fromIn = (outline.fromIn + outline.toIn - lengthIn) / 2;
+  const whole = { fromIn: fromIn - lengthIn * FRONT_MARGIN, toIn: fromIn + lengthIn * (1 + REAR_MARGIN) };
+  return { whole, top, side };
+}
+
+const scenes = new WeakMap<LoadReport, Scene>();
+
+/** Remembered, since zooming and panning draw the same report many times a second. */
+export function sceneOf(report: LoadReport): Scene {
+  const scene = scenes.get(report) ?? buildScene(report);
+  scenes.set(report, scene);
+  return scene;
+}

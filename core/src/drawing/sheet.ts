@@ -1,0 +1,97 @@
+import { rectAround } from './rects';
+import {
+  READING_SIZE,
+  type Drawing,
+  type Rect,
+  type Role,
+  type Shape,
+  type Target,
+  type TextShape,
+} from './shapes';
+
+const NARROW_LETTERS = ` .,:;'"!|/()-·iIjlft`;
+const WIDE_LETTERS = 'MWmw@%&';
+
+/** No font can be measured here, so these shares of the font size err wide for bold system fonts. */
+function letterWidth(letter: string): number {
+  if (letter >= '0' && letter <= '9') return 0.63;
+  if (NARROW_LETTERS.includes(letter)) return 0.4;
+  if (letter > '~' || WIDE_LETTERS.includes(letter)) return 1.05;
+  return letter >= 'a' ? 0.62 : 0.76;
+}
+
+function tenths(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+/** Collects the shapes of one drawing, in pixels from its top left. */
+export class Sheet {
+  readonly width: number;
+  readonly fontSize: number;
+  /** The height of a row of text, with air above and below. */
+  readonly rowHeight: number;
+  readonly targets: Target[] = [];
+  private readonly shapes: Shape[] = [];
+
+  constructor(width: number, fontSize = READING_SIZE) {
+    this.width = width;
+    this.fontSize = fontSize;
+    this.rowHeight = fontSize + 6;
+  }
+
+  path(role: Role, d: string): void {
+    if (d) this.shapes.push({ kind: 'path', role, d });
+  }
+
+  line(role: Role, x1: number, y1: number, x2: number, y2: number): void {
+    this.path(role, linePath([x1, y1, x2, y2]));
+  }
+
+  rect(role: Role, rect: Rect): void {
+    this.path(role, rectPath(rect));
+  }
+
+  textWidth(text: string): number {
+    let width = 0;
+    for (let i = 0; i < text.length; i++) width += letterWidth(text[i]);
+    return width * this.fontSize;
+  }
+
+  /** The room that `text` would take, with `y` through its middle. */
+  textBounds(text: string, x: number, y: number, anchor: TextShape['anchor']): Rect {
+    const width = this.textWidth(text);
+    const shift = anchor === 'middle' ? 0 : width / (anchor === 'start' ? 2 : -2);
+    return rectAround(x + shift, y, width, this.fontSize);
+  }
+
+  text(role: Role, text: string, x: number, y: number, anchor: TextShape['anchor'] = 'middle'): Rect {
+    const bounds = this.textBounds(text, x, y, anchor);
+    const baseline = tenths(y + this.fontSize * 0.36);
+    this.shapes.push({ kind: 'text', role, text, anchor, x: tenths(x), baseline, bounds });
+    return bounds;
+  }
+
+  finish(height: number, description: string, unnumbered: string[] = []): Drawing {
+    const { width, fontSize, shapes, targets } = this;
+    return { width, height: Math.ceil(height), fontSize, description, shapes, targets, unnumbered };
+  }
+}
+
+/** Path data through points given as x, y, x, y... */
+export function linePath(points: number[]): string {
+  let d = '';
+  for (let i = 0; i < points.length; i += 2)
+    d += `${i ? 'L' : 'M'}${tenths(points[i])} ${tenths(points[i + 1])}`;
+  return d;
+}
+
+export function rectPath({ left, top, right, bottom }: Rect): string {
+  const x = tenths(left);
+  return `M${x} ${tenths(top)}H${tenths(right)}V${tenths(bottom)}H${x}Z`;
+}
+
+export function circlePath(x: number, y: number, radius: number): string {
+  const r = tenths(radius);
+  const arc = `a${r} ${r} 0 1 0 `;
+  return `M${tenths(x - r)} ${tenths(y)}${arc}${2 * r} 0${arc}${-2 * r} 0Z`;
+}

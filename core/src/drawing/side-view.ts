@@ -1,0 +1,134 @@
+import { formatFeet, formatLength, IN_PER_FT } from '../model';
+import type { LoadReport } from '../rules';
+import { labelPieces } from './labels';
+import { drawCgMark, drawDimension, drawHeading, drawRuler } from './marks';
+import { drawParts, Projection, sight, type Sighting } from './projection';
+import { sceneOf } from './scene';
+import type { Drawing, Rect, ViewOptions } from './shapes';
+import { rectPath, Sheet } from './sheet';
+import { describeView } from './wording';
+
+const TIMBER_SPACING_IN = 120;
+const MOST_TIMBERS = 6;
+const DIMENSION_INSET = 5;
+/** A limit more than this many times the load's height is left out, or it would dwarf the load. */
+const FARTHEST_LIMIT = 2.5;
+
+/** The heights that the side view marks, in inches up from the road or the cargo floor. */
+interface Levels {
+  /** The road or the water. */
+  datumIn: number;
+  peakIn: number;
+  figure: string;
+  limit: { atIn: number; text: string } | null;
+}
+
+function levelsOf(report: LoadReport, { units, lowestBridgeFt }: ViewOptions): Levels {
+  const { load, limits, envelope, vehicle } = report;
+  if (vehicle.kind === 'truck') {
+    return {
+      datumIn: 0,
+      peakIn: envelope.heightIn,
+      figure: `Height ${formatLength(envelope.heightIn, units, limits.heightIn)}`,
+      limit: { atIn: limits.heightIn, text: `Legal ${formatLength(limits.heightIn, units)}` },
+    };
+  }
+  const datumIn = sceneOf(report).side.lowIn + (load.draftFt ?? 0) * IN_PER_FT;
+  const airDraftFt = load.airDraftFt ?? 0;
+  return {
+    datumIn,
+    peakIn: datumIn + airDraftFt * IN_PER_FT,
+    figure: `Air clearance ${formatFeet(airDraftFt, units)}`,
+    limit: lowestBridgeFt
+      ? { atIn: datumIn + lowestBridgeFt * IN_PER_FT, text: `Bridge ${formatFeet(lowestBridgeFt, units)}` }
+      : null,
+  };
+}
+
+function cribbingPath({ box, rect }: Sighting, cribHeight: number): string {
+  const length = rect.right - rect.left;
+  const count = Math.min(MOST_TIMBERS, 2 + Math.floor(box.alongIn / TIMBER_SPACING_IN / 2));
+  const timber = Math.min(length / (2 * count), Math.max(3, 1.5 * cribHeight));
+  let d = '';
+  for (let i = 0; i < count; i++) {
+    const left = rect.left + length * 0.1 + ((length * 0.8 - timber) * i) / (count - 1);
+    d += rectPath({ left, right: left + timber, top: rect.bottom, bottom: rect.bottom + cribHeight });
+  }
+  return d;
+}
+
+function drawPiece(sheet: Sheet, piece: Sighting, cribHeight: number, limitY: number): void {
+  const { rect, role } = piece;
+  sheet.rect(role, rect);
+  if (role === 'otherTier') return;
+  sheet.targets.push({ key: piece.box.key, bounds: rect });
+  if (cribHeight > 0) sheet.path('crib', cribbingPath(piece, cribHeight));
+  if (rect.top < limitY - 0.1) sheet.rect('excess', { ...rect, bottom: Math.min(rect.bottom, limitY) });
+}
+
+function drawLimit(sheet: Sheet, text: string, y: number): Rect {
+  const textY = y - sheet.rowHeight / 2;
+  sheet.line('limit', 0, y, sheet.width, y);
+  sheet.rect('backing', sheet.textBounds(text, 0, textY, 'start'));
+  return sheet.text('limitNote', text, 0, textY, 'start');
+}
+
+function cgHeightIn({ boxes, cargoLb }: LoadReport): number {
+  const moment = boxes.reduce((sum, box) => sum + (box.piece.weightLb * (box.bottomIn + box.topIn)) / 2, 0);
+  return cargoLb ? moment / cargoLb : 0;
+}
+
+/** The vehicle from its left side, with vans, containers and hoppers cut open. */
+export function drawSideView(report: LoadReport, options: ViewOptions): Drawing {
+  const { units, width } = options;
+  const { side: view, whole } = sceneOf(report);
+  const { datumIn, peakIn, figure, limit: anyLimit } = levelsOf(report, options);
+  const limit =
+    anyLimit && anyLimit.atIn - view.lowIn <= FARTHEST_LIMIT * (view.highIn - view.lowIn) ? anyLimit : null;
+  const isBarge = report.vehicle.kind === 'barge';
+  const sheet = new Sheet(width, options.fontSize);
+  const headingFoot = drawHeading(
+    sheet,
+    'LEFT SIDE',
+    figure,
+    limit && peakIn > limit.atIn + 0.01 ? 'limitNote' : 'figure',
+  );
+  const highIn = Math.max(view.highIn, limit?.atIn ?? view.highIn);
+  const top = headingFoot + (limit ? sheet.rowHeight : 4);
+  const projection = new Projection(options.span ?? whole, { left: 0, width, top }, highIn);
+  const datumY = projection.y(datumIn);
+  const keelY = projection.y(view.lowIn);
+  const foot = keelY + (isBarge ? sheet.rowHeight + 4 : 4);
+
+  if (isBarge) sheet.rect('water', { left: 0, right: width, top: datumY, bottom: foot - 2 });
+  drawParts(sheet, projection, view.parts);
+  sheet.line(isBarge ? 'waterline' : 'ground', 0, datumY, width, datumY);
+
+  // The chosen piece comes to the front, since others may stand between it and the eye.
+  const seen = sight(view, projection, options);
+  const isChosen = (piece: Sighting): boolean => piece.role === 'selectedPiece';
+  const pieces = seen.filter((piece) => !isChosen(piece)).concat(seen.filter(isChosen));
+  const limitY = limit ? projection.y(limit.atIn) : -Infinity;
+  for (const piece of pieces) drawPiece(sheet, piece, report.vehicle.cribIn * projection.scale, limitY);
+
+  const obstacles = [drawCgMark(sheet, projection.x(report.cgFromFrontIn), projection.y(cgHeightIn(report)))];
+  if (limit) {
+    obstacles.push(drawLimit(sheet, limit.text, limitY), {
+      left: 0,
+      right: width,
+      top: limitY - 0.5,
+      bottom: limitY + 0.5,
+    });
+  }
+  drawDimension(sheet, width - DIMENSION_INSET, projection.y(peakIn), datumY);
+  if (isBarge) {
+    drawDimension(sheet, width - DIMENSION_INSET, datumY, keelY);
+    const draft = `Draft ${formatFeet(report.load.draftFt ?? 0, units)}`;
+    sheet.text('figure', draft, width - 2, keelY + 1 + sheet.rowHeight / 2, 'end');
+    sheet.text('note', 'Bow', 2, keelY + 1 + sheet.rowHeight / 2, 'start');
+  }
+  const solids = pieces.filter((piece) => piece.role !== 'otherTier');
+  const unnumbered = labelPieces(sheet, solids, obstacles, 'the side').flatMap(({ keys }) => keys);
+  const height = drawRuler(sheet, projection, report, units, foot);
+  return sheet.finish(height, describeView('Side view', report), unnumbered);
+}

@@ -1,0 +1,69 @@
+import { formatLength, isOver } from '../model';
+import { MAX_SIDE_OFFSET, type LoadReport } from '../rules';
+import { drawCallouts, type Lane } from './callouts';
+import { labelPieces } from './labels';
+import { BAND_THICKNESS, drawCgMark, drawHeading, drawRuler } from './marks';
+import { drawParts, Projection, sight, type Sighting } from './projection';
+import { sceneOf } from './scene';
+import type { Drawing, ViewOptions } from './shapes';
+import { linePath, Sheet } from './sheet';
+import { describeView, overhangOf } from './wording';
+
+const LANE_GAP = 3;
+
+function drawPiece(sheet: Sheet, piece: Sighting, deckTop: number, deckBottom: number): void {
+  const { rect, role } = piece;
+  sheet.rect(role, rect);
+  if (role === 'otherTier') return;
+  sheet.targets.push({ key: piece.box.key, bounds: rect });
+  if (rect.top < deckTop - 0.1) sheet.rect('excess', { ...rect, bottom: Math.min(rect.bottom, deckTop) });
+  if (rect.bottom > deckBottom + 0.1) sheet.rect('excess', { ...rect, top: Math.max(rect.top, deckBottom) });
+}
+
+/** The sideways twin of the ruler's band, at the right edge. */
+function drawSideBand(sheet: Sheet, projection: Projection, report: LoadReport): void {
+  const { widthIn } = report.vehicle;
+  const right = sheet.width;
+  const [top, bottom] = [1, -1].map((side) => projection.y(widthIn * (0.5 + side * MAX_SIDE_OFFSET)));
+  const y = projection.y(report.cgFromLeftIn);
+  sheet.rect('band', { left: right - BAND_THICKNESS, right, top, bottom });
+  sheet.path('cgDisc', `${linePath([right - 6, y, right, y - 4, right, y + 4])}Z`);
+}
+
+/** The deck from above with its front at the left, which puts the vehicle's left side at the foot. */
+export function drawTopView(report: LoadReport, options: ViewOptions): Drawing {
+  const { units, width } = options;
+  const { top: view, whole } = sceneOf(report);
+  const { vehicle, envelope, limits } = report;
+  const sheet = new Sheet(width, options.fontSize);
+  const overhangIn = overhangOf(report);
+  const isTooWide = vehicle.kind === 'truck' && isOver(envelope.widthIn, limits.widthIn);
+  const headingFoot = drawHeading(
+    sheet,
+    options.tier ? `TOP VIEW, TIER ${options.tier}` : 'TOP VIEW',
+    overhangIn
+      ? `Overhang ${formatLength(overhangIn, units)} a side`
+      : `Deck ${formatLength(vehicle.lengthIn, units)} × ${formatLength(vehicle.widthIn, units)}`,
+    overhangIn && isTooWide ? 'limitNote' : 'figure',
+  );
+  const top = headingFoot + sheet.rowHeight + LANE_GAP;
+  const projection = new Projection(options.span ?? whole, { left: 0, width, top }, view.highIn);
+  const foot = projection.y(view.lowIn) + LANE_GAP + sheet.rowHeight;
+
+  drawParts(sheet, projection, view.parts);
+  const pieces = sight(view, projection, options);
+  for (const piece of pieces) drawPiece(sheet, piece, projection.y(vehicle.widthIn), projection.y(0));
+  const cg = drawCgMark(sheet, projection.x(report.cgFromFrontIn), projection.y(report.cgFromLeftIn));
+  drawSideBand(sheet, projection, report);
+
+  const lane = (name: string, y: number): Lane => ({
+    y,
+    left: sheet.text('note', name, 0, y, 'start').right,
+    taken: [],
+  });
+  const lanes = [lane('Right', headingFoot + sheet.rowHeight / 2), lane('Left', foot - sheet.rowHeight / 2)];
+  const solids = pieces.filter((piece) => piece.role !== 'otherTier');
+  const unnumbered = drawCallouts(sheet, labelPieces(sheet, solids, [cg], 'above'), lanes);
+  const height = drawRuler(sheet, projection, report, units, foot);
+  return sheet.finish(height, describeView('Top view', report), unnumbered);
+}

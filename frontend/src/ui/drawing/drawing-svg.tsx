@@ -1,0 +1,51 @@
+import type { Drawing, Shape } from '@truckload/core/drawing';
+import type { ReactElement } from 'react';
+import Svg, { Path, Text } from 'react-native-svg';
+
+import { fontFamily } from '../theme';
+import { SCREEN_PALETTE } from './palette';
+
+function renderShape(shape: Shape, key: number, fontSize: number): ReactElement {
+  const { fill = 'none', stroke, strokeWidth, dash, bold } = SCREEN_PALETTE[shape.role];
+  if (shape.kind === 'path') {
+    return (
+      <Path
+        key={key}
+        d={shape.d}
+        fill={fill}
+        stroke={stroke}
+        strokeWidth={strokeWidth}
+        strokeDasharray={dash}
+      />
+    );
+  }
+  return (
+    <Text
+      key={key}
+      x={shape.x}
+      y={shape.baseline}
+      textAnchor={shape.anchor}
+      fill={fill}
+      fontFamily={fontFamily}
+      fontSize={fontSize}
+      fontWeight={bold ? '700' : '400'}
+    >
+      {shape.text}
+    </Text>
+  );
+}
+
+/** A drawing at its own size, or stretched to its parent. It takes no touches. */
+export function DrawingSvg({ drawing, stretch }: { drawing: Drawing; stretch?: boolean }): ReactElement {
+  const { width, height, shapes, fontSize } = drawing;
+  return (
+    <Svg
+      width={stretch ? '100%' : width}
+      height={stretch ? '100%' : height}
+      viewBox={`0 0 ${width} ${height}`}
+      style={{ pointerEvents: 'none' }}
+    >
+      {shapes.map((shape, i) => renderShape(shape, i, fontSize))}
+    </Svg>
+  );
+}

@@ -1,0 +1,1 @@
+export { DeckThumbnail } from './deck-thumbnail';

@@ -1,0 +1,40 @@
+import type { Palette } from '@truckload/core/drawing';
+
+import { colors, tones } from '../theme';
+
+const STEEL = '#8A8FA8';
+const DARK_STEEL = '#555A73';
+
+/** Piece fills are opaque, so that a nearer piece hides a farther one, and dark enough for white text. */
+export const SCREEN_PALETTE: Palette = {
+  rig: { fill: '#1E2033', stroke: DARK_STEEL },
+  glass: { fill: '#27465E' },
+  wheel: { fill: colors.ground, stroke: STEEL },
+  hub: { fill: DARK_STEEL },
+  deck: { fill: '#3B3F58', stroke: STEEL },
+  hold: { fill: '#13152A', stroke: STEEL },
+  ground: { stroke: DARK_STEEL },
+  water: { fill: tones.info.fill },
+  waterline: { stroke: colors.info },
+  crib: { fill: '#D9A66B' },
+  piece: { fill: '#0A3B2C', stroke: '#00D070' },
+  stackedPiece: { fill: '#14694B', stroke: '#8DFFCB' },
+  otherTier: { stroke: DARK_STEEL, dash: '3 3' },
+  selectedPiece: { fill: colors.accent, stroke: colors.text, strokeWidth: 2 },
+  excess: { fill: 'rgba(255,160,30,0.45)', stroke: colors.warning },
+  limit: { stroke: colors.warning, dash: '6 4' },
+  dimension: { stroke: STEEL },
+  leader: { stroke: colors.textSecondary, strokeWidth: 0.75 },
+  band: { fill: 'rgba(0,255,136,0.5)' },
+  cgDisc: { fill: colors.text, stroke: colors.ground },
+  cgQuarters: { fill: colors.ground },
+  backing: { fill: colors.card },
+  window: { fill: 'rgba(255,255,255,0.1)', stroke: colors.text, strokeWidth: 1.5 },
+  heading: { fill: colors.textSecondary, bold: true },
+  note: { fill: colors.textDim },
+  figure: { fill: colors.text },
+  limitNote: { fill: colors.warning, bold: true },
+  number: { fill: colors.text, bold: true },
+  mark: { fill: colors.text },
+  selectedText: { fill: colors.ground, bold: true },
+};
