@@ -1,0 +1,1 @@
+export { SectionNavigator as default } from '@/shell/navigators';

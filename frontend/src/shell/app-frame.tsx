@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { useIsWide } from '@/ui';
+
+import { Dock } from './dock';
+import { Sidebar } from './sidebar';
+
+/** The dock or the sidebar, around every signed-in screen. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const isWide = useIsWide();
+  return (
+    <View style={[styles.fill, isWide && styles.row]}>
+      {isWide && <Sidebar />}
+      <View role="main" style={styles.fill}>
+        {/* A provider of their own gives screens only the insets that the dock or sidebar leaves. */}
+        <SafeAreaProvider>{children}</SafeAreaProvider>
+      </View>
+      {!isWide && <Dock />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+});

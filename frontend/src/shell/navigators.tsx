@@ -1,0 +1,62 @@
+import { SplashScreen, Stack } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useEffect, type ReactElement } from 'react';
+
+import { restoreSession, useSession } from '@/stores/session';
+
+import { AppFrame } from './app-frame';
+import { Providers } from './providers';
+import { Scene, TabScene } from './scene';
+
+void SplashScreen.preventAutoHideAsync();
+
+const NO_HEADER = { headerShown: false };
+
+export function RootNavigator(): ReactElement {
+  const status = useSession((state) => state.status);
+  useEffect(() => {
+    if (status === 'restoring') void restoreSession();
+    else void SplashScreen.hideAsync();
+  }, [status]);
+
+  // With no navigator until the session is known, a deep link is not turned away by the guards.
+  return (
+    <Providers>
+      {status !== 'restoring' && (
+        <Stack
+          screenOptions={{ ...NO_HEADER, animation: 'fade' }}
+          screenLayout={({ route, children }) =>
+            route.name === '(app)' ? children : <Scene>{children}</Scene>
+          }
+        >
+          <Stack.Protected guard={status === 'signed-in'}>
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'signed-out'}>
+            <Stack.Screen name="sign-in" />
+          </Stack.Protected>
+        </Stack>
+      )}
+    </Providers>
+  );
+}
+
+export function SignedInNavigator(): ReactElement {
+  return (
+    <AppFrame>
+      <Stack screenOptions={NO_HEADER} screenLayout={({ children }) => <Scene>{children}</Scene>} />
+    </AppFrame>
+  );
+}
+
+/** The frame draws the dock, since it also shows on the screens above the tabs. */
+export function SectionNavigator(): ReactElement {
+  return (
+    <Tabs
+      backBehavior="history"
+      tabBar={() => null}
+      screenOptions={NO_HEADER}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+
+import { colors } from '@/ui';
+
+import { Backdrop } from './backdrop';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** The ground under one screen of a stack. Android draws edge to edge, so it too needs room made for the keyboard. */
+export function Scene({ children }: Props): ReactElement {
+  return (
+    <View style={styles.scene}>
+      <Backdrop />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** In a browser, a tab that was left would otherwise show through the next one and keep its tab stops. */
+export function TabScene({ children }: Props): ReactElement {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={isHidden ? styles.hidden : styles.fill}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+});
