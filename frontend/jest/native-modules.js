@@ -1,0 +1,21 @@
+// Stand-ins for the modules with native code. Each is its package's own, where the package has one.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
+// jest-expo's stand-in leaves the bytes at zero, which would give every id the same value.
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomFillSync, randomUUID } = require('node:crypto');
+  return {
+    getRandomBytes: (count) => new Uint8Array(randomBytes(count)),
+    getRandomValues: randomFillSync,
+    randomUUID,
+  };
+});
