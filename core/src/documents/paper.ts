@@ -6,7 +6,7 @@ export type Field = readonly [label: string, value: Content];
 
 export interface Column<Row> {
   head: string;
-  cell: (row: Row, position: number) => string | number;
+  cell: (row: Row) => string | number;
   /** Figures are right-aligned and never wrap; names keep a readable width. */
   kind?: 'figure' | 'name';
   total?: string;
@@ -37,7 +37,7 @@ export function sheet(head: { issuer: Content; title: string; subtitle: string }
 
 export const BLANK_LINE = html`<span class="blank"></span>`;
 
-export function fieldGrid(fields: readonly Field[], split: 'halves' | 'thirds' | 'quarters'): Markup {
+export function fieldGrid(fields: readonly Field[], split: 'halves' | 'thirds' | 'quarters' | 'row'): Markup {
   // prettier-ignore
   const cells = fields.map(([label, value]) => html`<div><dt>${label}</dt><dd>${value === '' ? BLANK_LINE : value}</dd></div>`);
   return html`<dl class="fields ${split}">${cells}</dl>`;
@@ -59,7 +59,7 @@ export function ruledTable<Row>(caption: string, columns: readonly Column<Row>[]
   return html`<table>
 <thead><tr class="caption"><th colspan="${columns.length}">${caption}</th></tr>
 <tr>${columns.map(({ head, kind }) => html`<th class="${kind ?? ''}">${head}</th>`)}</tr></thead>
-<tbody>${rows.map((row, position) => html`<tr>${line(({ cell }) => cell(row, position))}</tr>`)}
+<tbody>${rows.map((row) => html`<tr>${line(({ cell }) => cell(row))}</tr>`)}
 ${columns.some(({ total }) => total) && html`<tr class="total">${line(({ total }) => total ?? '')}</tr>`}
 </tbody></table>`;
 }

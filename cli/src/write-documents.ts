@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+
+import { billsHtml, planWorkbook, type Paperwork } from '@truckload/core/documents';
+import { EMPTY_SHIPPING, type Stacked } from '@truckload/core/model';
+
+interface DocumentRequest {
+  name: string;
+  stacked: Stacked;
+  xlsxPath?: string;
+  billsPath?: string;
+  /** From a job file: its units, its parties and the id that numbers its bills. */
+  job?: Paperwork['job'];
+}
+
+/** A bare list has no id, so its bills are numbered after its contents. */
+function jobOfList(name: string, { input }: Stacked): Paperwork['job'] {
+  const id = createHash('sha256')
+    .update(JSON.stringify([name, input]))
+    .digest('hex');
+  return { id, name, units: 'imperial', shipping: EMPTY_SHIPPING, lowestBridgeFt: null };
+}
+
+export async function writeDocuments({
+  name,
+  stacked,
+  xlsxPath,
+  billsPath,
+  job,
+}: DocumentRequest): Promise<void> {
+  const paperwork: Paperwork = {
+    job: job ?? jobOfList(name, stacked),
+    stacked,
+    isStale: false,
+    loadIndexes: null,
+    companyName: '',
+    logoDataUri: null,
+    printedAt: new Date(),
+  };
+  if (xlsxPath) await writeFile(xlsxPath, await planWorkbook(paperwork));
+  if (billsPath) await writeFile(billsPath, billsHtml(paperwork));
+}

@@ -1,0 +1,116 @@
+import { loadFigures, loadTitle, type LoadFigure } from '../drawing';
+import { formatNumber, formatWeight, type Piece, type Shipping, type Units } from '../model';
+import { AIR_CLEARANCE_NOTE, formatFigure, type LimitName, type LoadReport } from '../rules';
+import { html, type Content, type Markup } from './html';
+import { letterhead } from './letterhead';
+import { BLANK_LINE, fieldGrid, note, notice, paperDocument, ruledTable, sheet, type Field } from './paper';
+import { chosenReports, documentName, piecesAboard, printStamp, type Paperwork } from './paperwork';
+import { pieceColumns } from './piece-columns';
+
+export const SHIPPING_LABELS: Record<keyof Shipping, string> = {
+  shipper: 'Shipper',
+  consignee: 'Consignee',
+  origin: 'Origin',
+  destination: 'Destination',
+  reference: 'Reference',
+  shipDate: 'Ship date',
+};
+
+export const NO_BILLS_WHEN_STALE = 'A plan that is out of date prints no bills of lading. Re-stack it first.';
+
+const SIGNATURES = html`<div class="receipt">
+  <p>Received the pieces listed above, in apparent good order except as noted.</p>
+  ${fieldGrid(
+    ['Shipper', 'Carrier', 'Consignee'].map((party) => [
+      `${party} signature`,
+      html`${BLANK_LINE}<small>Signed</small>${BLANK_LINE}<small>Name and date</small>`,
+    ]),
+    'thirds',
+  )}
+  ${fieldGrid([['Exceptions noted', '']], 'row')}
+</div>`;
+
+/** The same on every reprint, and different between jobs. */
+function billNumber(jobId: string, { load }: LoadReport): string {
+  return `${jobId.slice(0, 8).toUpperCase()}-${String(load.index).padStart(3, '0')}`;
+}
+
+function parties(shipping: Shipping): Markup {
+  const names = Object.keys(SHIPPING_LABELS) as (keyof Shipping)[];
+  return fieldGrid(
+    names.map((name) => [SHIPPING_LABELS[name], shipping[name].trim()]),
+    'halves',
+  );
+}
+
+function conveyance({ load, vehicle }: LoadReport, companyName: string): Field[] {
+  const isBarge = vehicle.kind === 'barge';
+  return [
+    ['Carrier', load.carrier === 'own' ? companyName : ''],
+    [isBarge ? 'Barge' : 'Equipment', vehicle.name],
+    [isBarge ? 'Barge no.' : 'Unit no.', ''],
+  ];
+}
+
+function loadedFigures(report: LoadReport, units: Units): Field[] {
+  const { envelope, limits, vehicle, permit } = report;
+  const measured = (name: LimitName): string => formatFigure(name, envelope[name], units, limits[name]);
+  const size: Field[] = [
+    ['Loaded length', measured('lengthIn')],
+    ['Loaded width', measured('widthIn')],
+    [vehicle.kind === 'barge' ? 'Height from floor' : 'Overall height', measured('heightIn')],
+  ];
+  if (vehicle.kind === 'truck') {
+    return [...size, ['Gross weight', measured('grossLb')], ['Permit', permit ? 'REQUIRED' : 'Not needed']];
+  }
+  const afloat: LoadFigure['id'][] = ['gross', 'draft', 'airClearance'];
+  const figures = loadFigures(report, units).filter(({ id }) => afloat.includes(id));
+  return [...size, ...figures.map(({ label, value }): Field => [label, value])];
+}
+
+function freight(number: string, report: LoadReport, units: Units): Content {
+  return ruledTable<{ piece: Piece }>(
+    `Freight on bill ${number}`,
+    [
+      {
+        head: 'Packages',
+        kind: 'figure',
+        cell: ({ piece }) => piece.qty,
+        total: formatNumber(report.boxes.length),
+      },
+      { head: 'Mark', kind: 'name', cell: ({ piece }) => piece.mark, total: 'Total' },
+      ...pieceColumns(units),
+      {
+        head: 'Weight',
+        kind: 'figure',
+        cell: ({ piece }) => formatWeight(piece.weightLb * piece.qty, units),
+        total: formatWeight(report.cargoLb, units),
+      },
+    ],
+    piecesAboard([report]).map((piece) => ({ piece })),
+  );
+}
+
+/** One bill for each truck and barge, each starting a page. Throws when the plan is stale. */
+export function billsHtml(paperwork: Paperwork): string {
+  const { job, companyName, isStale } = paperwork;
+  if (isStale) throw new Error(NO_BILLS_WHEN_STALE);
+  const { style, issuer } = letterhead(paperwork);
+  const stamp = printStamp(paperwork);
+  const partiesBox = parties(job.shipping);
+
+  const bills = chosenReports(paperwork).map((report) => {
+    const number = billNumber(job.id, report);
+    const subtitle = `No. ${number} · ${stamp}\n${job.name} · ${loadTitle(report.load)}`;
+    return sheet({ issuer, title: 'Bill of lading', subtitle }, [
+      partiesBox,
+      fieldGrid(conveyance(report, companyName), 'thirds'),
+      fieldGrid(loadedFigures(report, job.units), 'row'),
+      report.vehicle.kind === 'barge' && note(AIR_CLEARANCE_NOTE),
+      notice(report.permitReasons),
+      freight(number, report, job.units),
+      SIGNATURES,
+    ]);
+  });
+  return paperDocument(documentName(paperwork, 'bills of lading'), [style, bills]);
+}

@@ -1,0 +1,53 @@
+import { drawForPaper, drawingToSvg, loadingRows, loadTitle, permitFlag, positionsNote } from '../drawing';
+import type { LoadingRow } from '../drawing';
+import { formatWeight, type Units } from '../model';
+import { AIR_CLEARANCE_NOTE, AXLE_ESTIMATE_NOTE, type LoadReport } from '../rules';
+import { html, type Content } from './html';
+import { fieldGrid, note, notice, ruledTable, type Column, type Field } from './paper';
+import { CONTENT_WIDTH_PX } from './paper-style';
+import type { Paperwork } from './paperwork';
+import { SIZE_HEAD } from './piece-columns';
+import type { DescribedLoad } from './plan-summary';
+
+const LOADING_COLUMNS: Column<LoadingRow>[] = [
+  { head: 'No.', kind: 'figure', cell: (row) => row.number },
+  { head: 'Mark', kind: 'name', cell: (row) => row.box.label },
+  { head: 'Description', kind: 'name', cell: (row) => row.box.piece.description },
+  { head: SIZE_HEAD, kind: 'figure', cell: (row) => row.size },
+  { head: 'Weight', kind: 'figure', cell: (row) => row.weight },
+  { head: 'From front', kind: 'figure', cell: (row) => row.fromFront },
+  { head: 'From left', kind: 'figure', cell: (row) => row.fromLeft },
+  { head: 'Rests on', kind: 'name', cell: (row) => (row.turned ? `${row.restsOn}, turned` : row.restsOn) },
+];
+
+function estimateNote({ axles, vehicle }: LoadReport, units: Units): Content {
+  if (vehicle.kind === 'barge') return note(AIR_CLEARANCE_NOTE);
+  if (!axles) return null;
+  const [steer, drives, trailer] = [axles.steerLb, axles.driveLb, axles.trailerLb].map((pounds) =>
+    formatWeight(pounds, units),
+  );
+  return note(`Steer ${steer}, drives ${drives}, trailer ${trailer}. ${AXLE_ESTIMATE_NOTE}`);
+}
+
+export function loadPage({ report, figures, warnings }: DescribedLoad, { job }: Paperwork): Content {
+  const { units, lowestBridgeFt } = job;
+  const flag = permitFlag(report);
+  const fields = figures.map(({ label, value, caption }): Field => [
+    label,
+    html`${value}<small>${caption}</small>`,
+  ]);
+  const drawings = drawForPaper(report, { units, lowestBridgeFt, width: CONTENT_WIDTH_PX });
+  return [
+    fieldGrid(fields, 'row'),
+    flag !== null && notice([flag.toUpperCase(), ...report.permitReasons]),
+    notice(warnings),
+    drawings.map((drawing) => html`<figure>${{ markup: drawingToSvg(drawing) }}</figure>`),
+    ruledTable(
+      `${loadTitle(report.load)}: pieces in loading order`,
+      LOADING_COLUMNS,
+      loadingRows(report, units),
+    ),
+    note(positionsNote(report, units)),
+    estimateNote(report, units),
+  ];
+}

@@ -1,0 +1,13 @@
+import { formatSize, formatWeight, type Piece, type Units } from '../model';
+import type { Column } from './paper';
+
+export const SIZE_HEAD = 'Size, L × W × H';
+
+/** What every list of pieces says after the mark. */
+export function pieceColumns(units: Units): Column<{ piece: Piece }>[] {
+  return [
+    { head: 'Description', cell: ({ piece }) => piece.description },
+    { head: SIZE_HEAD, kind: 'figure', cell: ({ piece }) => formatSize(piece, units) },
+    { head: 'Weight each', kind: 'figure', cell: ({ piece }) => formatWeight(piece.weightLb, units) },
+  ];
+}

@@ -1,0 +1,31 @@
+import { SPREADSHEET_NS, xmlPart } from './xml';
+
+/** What XML can't hold or would alter, and an underscore that Excel would read as an escape. */
+const NEEDS_ESCAPE = /[^\t\n\x20-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]|_(?=x[\da-fA-F]{4})/gu;
+
+function escapeForExcel(text: string): string {
+  return text.replace(
+    NEEDS_ESCAPE,
+    (character) => `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+  );
+}
+
+/** A workbook's text. A cell that points here is text to Excel, whatever it looks like. */
+export class SharedStrings {
+  private readonly indexes = new Map<string, number>();
+
+  indexOf(text: string): number {
+    const index = this.indexes.get(text) ?? this.indexes.size;
+    this.indexes.set(text, index);
+    return index;
+  }
+
+  toXml(): string {
+    const si = [...this.indexes.keys()].map((text) => ({
+      t: /^\s|\s$|\n/.test(text)
+        ? { '$xml:space': 'preserve', '#text': escapeForExcel(text) }
+        : escapeForExcel(text),
+    }));
+    return xmlPart({ sst: { $xmlns: SPREADSHEET_NS, si } });
+  }
+}

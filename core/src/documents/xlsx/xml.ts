@@ -1,0 +1,16 @@
+import { XMLBuilder } from 'fast-xml-parser';
+
+export const SPREADSHEET_NS = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
+
+/** `sheetData` arrives as ready markup: it holds only numbers, and the builder is slow on Hermes. */
+const builder = new XMLBuilder({
+  ignoreAttributes: false,
+  attributeNamePrefix: '$',
+  suppressEmptyNode: true,
+  stopNodes: ['worksheet.sheetData'],
+});
+
+/** Keys that start with `$` are attributes. */
+export function xmlPart(root: object): string {
+  return `<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n${builder.build(root)}`;
+}
