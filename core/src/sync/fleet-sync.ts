@@ -164,11 +164,6 @@ export class FleetSync {
   }
 }
 
-/** A damaged copy starts again empty, and the next pull refills it. */
 function parseReplica(text: string | null): Replica {
-  try {
-    return text === null ? EMPTY_REPLICA : replicaSchema.parse(JSON.parse(text));
-  } catch {
-    return EMPTY_REPLICA;
-  }
+  return text === null ? EMPTY_REPLICA : replicaSchema.parse(JSON.parse(text));
 }

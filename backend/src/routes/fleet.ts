@@ -1,0 +1,42 @@
+import { pullReplySchema, pushReplySchema, pushRequestSchema, timeSchema } from '@truckload/core/sync';
+import { z } from 'zod';
+
+import { writeAs } from '../accounts/caller';
+import { pullFleet, pushOps } from '../store/fleet';
+import type { Routes } from './context';
+
+const MAX_PUSH_BYTES = 2 * 1024 * 1024;
+
+export const fleetRoutes: Routes = async (api, { db }) => {
+  api.get(
+    '/fleet',
+    {
+      schema: {
+        summary: 'The rows changed after a stamp, deleted ones too',
+        querystring: z.object({
+          since: timeSchema.optional().describe('From the last pull. Without it, every row.'),
+        }),
+        response: { 200: pullReplySchema },
+      },
+    },
+    ({ query: { since }, caller }) => pullFleet(db, caller.company.id, since ? Date.parse(since) : 0),
+  );
+
+  api.post(
+    '/sync',
+    {
+      bodyLimit: MAX_PUSH_BYTES,
+      schema: {
+        summary: 'Apply fleet edits in order, and answer each',
+        description:
+          'An op is {id, entity: "equipment" or "barge", op: "upsert" or "delete", payload, createdAt}. ' +
+          'Its payload is the whole row, as GET /fleet returns it.',
+        body: pushRequestSchema,
+        response: { 200: pushReplySchema },
+      },
+    },
+    async ({ body, caller }) => ({
+      results: await writeAs(db, caller, (tx) => pushOps(tx, caller.company.id, body)),
+    }),
+  );
+};

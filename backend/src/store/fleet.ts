@@ -1,0 +1,97 @@
+import {
+  nextStamp,
+  rowKey,
+  rowsOf,
+  settleOps,
+  type FleetEntry,
+  type Ledger,
+  type OpResult,
+  type PullReply,
+  type SentOp,
+} from '@truckload/core/sync';
+
+import type { Database } from './schema';
+
+async function readStamp(db: Database, companyId: string): Promise<number> {
+  const company = await db
+    .selectFrom('companies')
+    .select('fleetStamp')
+    .where('id', '=', companyId)
+    .executeTakeFirst();
+  return company?.fleetStamp ?? 0;
+}
+
+export async function pullFleet(db: Database, companyId: string, since: number): Promise<PullReply> {
+  // The stamp is read first. A push that lands between the two reads is then sent twice, never skipped.
+  const stamp = await readStamp(db, companyId);
+  const rows =
+    stamp > since
+      ? await db
+          .selectFrom('fleetRows')
+          .select('entry')
+          .where('companyId', '=', companyId)
+          .where('stamp', '>', since)
+          .execute()
+      : [];
+  const entries = rows.map(({ entry }) => JSON.parse(entry) as FleetEntry);
+  return { ...rowsOf(entries), since: new Date(stamp).toISOString() };
+}
+
+/** The company must be locked, or new. */
+export async function writeEntries(tx: Database, companyId: string, entries: FleetEntry[]): Promise<void> {
+  if (entries.length === 0) return;
+  const stamp = nextStamp(await readStamp(tx, companyId), Date.now());
+  await tx.updateTable('companies').set({ fleetStamp: stamp }).where('id', '=', companyId).execute();
+  await tx
+    .insertInto('fleetRows')
+    .values(entries.map((entry) => ({ companyId, key: rowKey(entry), stamp, entry: JSON.stringify(entry) })))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['companyId', 'key'])
+        .doUpdateSet((row) => ({ stamp, entry: row.ref('excluded.entry') })),
+    )
+    .execute();
+}
+
+function answerKey({ id }: { id: string }): string {
+  return JSON.stringify(id);
+}
+
+async function readLedger(tx: Database, companyId: string, ops: SentOp[]): Promise<Ledger> {
+  const rows = await tx
+    .selectFrom('fleetRows')
+    .select(['key', 'entry'])
+    .where('companyId', '=', companyId)
+    .where('key', 'in', ops.map(rowKey))
+    .execute();
+  const answers = await tx
+    .selectFrom('syncAnswers')
+    .select('result')
+    .where('companyId', '=', companyId)
+    .where('key', 'in', ops.map(answerKey))
+    .execute();
+  const results = answers.map(({ result }) => JSON.parse(result) as OpResult);
+  return {
+    rows: new Map(rows.map(({ key, entry }) => [key, JSON.parse(entry) as FleetEntry])),
+    answers: new Map(results.map((result) => [result.id, result])),
+  };
+}
+
+/** The company must be locked. */
+export async function pushOps(tx: Database, companyId: string, ops: SentOp[]): Promise<OpResult[]> {
+  if (ops.length === 0) return [];
+  const { results, rows, answers } = settleOps(
+    ops,
+    await readLedger(tx, companyId, ops),
+    companyId,
+    Date.now(),
+  );
+  await writeEntries(tx, companyId, [...rows.values()]);
+  const answered = [...answers.values()].map((result) => ({
+    companyId,
+    key: answerKey(result),
+    result: JSON.stringify(result),
+  }));
+  if (answered.length > 0) await tx.insertInto('syncAnswers').values(answered).execute();
+  return results;
+}

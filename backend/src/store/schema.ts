@@ -1,0 +1,32 @@
+import type { Kysely } from 'kysely';
+
+/** Times are milliseconds since 1970, and flags are 0 or 1, since SQLite has neither dates nor booleans. */
+export interface Tables {
+  companies: {
+    id: string;
+    name: string;
+    createdAt: number;
+    /** The stamp of the fleet's latest change. */
+    fleetStamp: number;
+    logoVersion: string | null;
+  };
+  logos: { companyId: string; mimeType: string; image: Buffer };
+  members: { id: string; companyId: string; email: string; passwordHash: string; isAdmin: 0 | 1 };
+  sessions: { tokenHash: string; memberId: string; expiresAt: number };
+  codes: {
+    id: string;
+    companyId: string;
+    email: string;
+    /** Whose password the code resets; null for an invitation. */
+    memberId: string | null;
+    codeHash: string;
+    expiresAt: number;
+  };
+  attempts: { key: string; count: number; expiresAt: number };
+  /** The keys and values of these two are JSON, which escapes what PostgreSQL's text cannot hold. */
+  fleetRows: { companyId: string; key: string; stamp: number; entry: string };
+  syncAnswers: { companyId: string; key: string; result: string };
+}
+
+/** The database, or a transaction on it. */
+export type Database = Kysely<Tables>;
