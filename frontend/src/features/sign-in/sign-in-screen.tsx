@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useSession } from '@/stores/session';
+import {
+  Button,
+  Card,
+  choose,
+  Heading,
+  IconBadge,
+  Inline,
+  PageTitle,
+  spacing,
+  SubmitBar,
+  Text,
+  useSubmit,
+} from '@/ui';
+
+import { EndedSessionNotice } from './ended-session-notice';
+import { MODES, type ModeName } from './modes';
+import { SignInFields } from './sign-in-fields';
+
+const CARD_WIDTH = 440;
+
+export function SignInScreen(): ReactElement {
+  const ended = useSession((state) => state.ended);
+  const [modeName, setModeName] = useState<ModeName>('sign-in');
+  const mode = MODES[modeName];
+  const form = useForm({
+    resolver: zodResolver(mode.schema),
+    defaultValues: { email: ended?.email ?? '', password: '', companyName: '', code: '' },
+  });
+  const submission = useSubmit(form, mode.submit);
+
+  function switchTo(name: ModeName): void {
+    if (submission.isBusy) return;
+    form.reset(undefined, { keepValues: true });
+    setModeName(name);
+  }
+
+  async function explainReset(): Promise<void> {
+    const next = await choose({
+      title: 'Forgot your password?',
+      message:
+        "Ask your company's admin for a reset code, which they make in Setup. If you are the admin, ask whoever runs your server.",
+      choices: [{ value: 'join', label: 'I have a code' }],
+      cancelLabel: 'Close',
+    });
+    if (next) switchTo(next);
+  }
+
+  // The card shrinks to the room that the keyboard leaves: its fields scroll, and its button stays.
+  return (
+    <SafeAreaView role="main" style={styles.screen}>
+      <PageTitle title={mode.title} />
+      <Card style={styles.card}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+          <View style={styles.brand}>
+            <IconBadge name="layers" size={44} />
+            <View style={styles.brandWords}>
+              <Text variant="figure">Truckload</Text>
+              <Text variant="secondary">Load planning for trucks and barges</Text>
+            </View>
+          </View>
+          {ended && <EndedSessionNotice ended={ended} />}
+          <View style={styles.intro}>
+            <Heading level={1} variant="hero">
+              {mode.title}
+            </Heading>
+            <Text variant="secondary">{mode.help}</Text>
+          </View>
+          <SignInFields form={form} mode={modeName} onSubmit={submission.submit} />
+          {modeName === 'sign-in' && (
+            <Button variant="plain" label="Forgot password?" onPress={explainReset} style={styles.forgot} />
+          )}
+        </ScrollView>
+        <SubmitBar label={mode.action} submission={submission} />
+      </Card>
+      <Inline style={styles.otherModes}>
+        {(Object.keys(MODES) as ModeName[])
+          .filter((name) => name !== modeName)
+          .map((name) => (
+            <Button key={name} variant="plain" label={MODES[name].title} onPress={() => switchTo(name)} />
+          ))}
+      </Inline>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  card: { flexShrink: 1, width: '100%', maxWidth: CARD_WIDTH },
+  fields: { gap: spacing.md },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: spacing.sm },
+  brandWords: { flex: 1 },
+  intro: { gap: spacing.xs },
+  forgot: { alignSelf: 'flex-end', marginTop: -spacing.sm, paddingHorizontal: 0 },
+  otherModes: { justifyContent: 'center', gap: 0, marginTop: spacing.sm },
+});
