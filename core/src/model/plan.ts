@@ -52,6 +52,8 @@ export const planSchema = z.object({
   truckLowerBound: z.int(),
   /** How many more trucks the last barge's cargo would take; absent without a barge. */
   lastBargeSavesTrucks: z.int().optional(),
+  /** The pieces on the last barge that no truck could take instead. */
+  lastBargeOnlyPieces: z.int().optional(),
   elapsedMs: z.number(),
 });
 export type Plan = z.infer<typeof planSchema>;

@@ -8,6 +8,7 @@ export interface Segment {
 }
 
 interface Deck {
+  id: string;
   name: string;
   lengthIn: number;
   widthIn: number;
@@ -16,6 +17,10 @@ interface Deck {
   airIn: number;
   /** The trailer's rating, or what takes the barge to its tons or its draft. */
   payloadLb: number;
+  /** The whole empty rig; 0 for a barge, whose gross is its cargo. */
+  tareLb: number;
+  /** Null on an open deck. */
+  roof: { insideHeightIn: number; roofHeightIn: number } | null;
 }
 
 export type Truck = Deck & { kind: 'truck'; equipment: Equipment };

@@ -1,0 +1,14 @@
+export * from './balance';
+export * from './barge';
+export * from './boxes';
+export * from './check';
+export * from './check-deck';
+export * from './envelope';
+export * from './inspect';
+export * from './job-rules';
+export * from './memoised';
+export * from './permit';
+export type * from './report';
+export * from './seats';
+export * from './unassigned';
+export * from './vehicle';

@@ -1,0 +1,59 @@
+import type { Load, Placement, PlanInput, Units } from '../model';
+import { balanceWarnings, estimateAxles, gravityOf } from './balance';
+import { airClearanceFt, bargeDraftFt } from './barge';
+import { boxesOf, inLoadingOrder } from './boxes';
+import { brokenLimits, envelopeOf } from './envelope';
+import { rulesOf } from './job-rules';
+import { permitOf, permitReasons } from './permit';
+import type { LoadReport, Vehicle } from './report';
+import { carrierOf, vehicleOf } from './vehicle';
+
+/** A load with its figures worked out, and its placements in loading order. */
+export function loadOf(
+  input: PlanInput,
+  vehicle: Vehicle,
+  placements: readonly Placement[],
+  index: number,
+): Load {
+  const boxes = inLoadingOrder(boxesOf(vehicle, placements, rulesOf(input).pieces));
+  const envelope = envelopeOf(vehicle, boxes);
+  const { cargoLb, cgFromFrontIn } = gravityOf(boxes);
+  const barge = vehicle.kind === 'barge' ? vehicle.barge : null;
+  return {
+    carrier: carrierOf(vehicle),
+    equipmentId: vehicle.id,
+    index,
+    grossLb: envelope.grossLb,
+    cgFromFrontIn,
+    overallHeightIn: envelope.heightIn,
+    needsPermit: !barge && brokenLimits(envelope, input.limits).length > 0,
+    draftFt: barge && bargeDraftFt(barge, cargoLb),
+    airDraftFt: barge && airClearanceFt(barge, cargoLb, envelope.heightIn),
+    placements: boxes.map((box) => box.placement),
+  };
+}
+
+export function vehicleUnder(input: PlanInput, load: Load): Vehicle {
+  return vehicleOf(input, load.equipmentId, load.carrier === 'barge');
+}
+
+export function inspectLoad(input: PlanInput, load: Load, units: Units): LoadReport {
+  const { limits } = input;
+  const vehicle = vehicleUnder(input, load);
+  const boxes = inLoadingOrder(boxesOf(vehicle, load.placements, rulesOf(input).pieces));
+  const envelope = envelopeOf(vehicle, boxes);
+  const gravity = gravityOf(boxes);
+  const permit = permitOf(input, vehicle, boxes, envelope);
+  return {
+    load,
+    vehicle,
+    limits,
+    boxes,
+    envelope,
+    ...gravity,
+    permit,
+    permitReasons: permit ? permitReasons(permit, envelope, limits, units) : [],
+    axles: estimateAxles(vehicle, gravity, limits),
+    warnings: balanceWarnings(vehicle, gravity, limits, units),
+  };
+}
