@@ -1,6 +1,14 @@
-import { drawForPaper, drawingToSvg, loadingRows, loadTitle, permitFlag, positionsNote } from '../drawing';
+import {
+  axleFigures,
+  drawForPaper,
+  drawingToSvg,
+  loadingRows,
+  loadTitle,
+  permitFlag,
+  positionsNote,
+} from '../drawing';
 import type { LoadingRow } from '../drawing';
-import { formatWeight, type Units } from '../model';
+import type { Units } from '../model';
 import { AIR_CLEARANCE_NOTE, AXLE_ESTIMATE_NOTE, type LoadReport } from '../rules';
 import { html, type Content } from './html';
 import { fieldGrid, note, notice, ruledTable, type Column, type Field } from './paper';
@@ -20,13 +28,10 @@ const LOADING_COLUMNS: Column<LoadingRow>[] = [
   { head: 'Rests on', kind: 'name', cell: (row) => (row.turned ? `${row.restsOn}, turned` : row.restsOn) },
 ];
 
-function estimateNote({ axles, vehicle }: LoadReport, units: Units): Content {
-  if (vehicle.kind === 'barge') return note(AIR_CLEARANCE_NOTE);
-  if (!axles) return null;
-  const [steer, drives, trailer] = [axles.steerLb, axles.driveLb, axles.trailerLb].map((pounds) =>
-    formatWeight(pounds, units),
-  );
-  return note(`Steer ${steer}, drives ${drives}, trailer ${trailer}. ${AXLE_ESTIMATE_NOTE}`);
+function estimateNote(report: LoadReport, units: Units): Content {
+  if (report.vehicle.kind === 'barge') return note(AIR_CLEARANCE_NOTE);
+  const axles = axleFigures(report, units).map(({ label, value }) => `${label}: ${value}. `);
+  return axles.length > 0 && note(axles.join('') + AXLE_ESTIMATE_NOTE);
 }
 
 export function loadPage({ report, figures, warnings }: DescribedLoad, { job }: Paperwork): Content {

@@ -11,13 +11,17 @@ export const CAN_SHARE_PDF: boolean = true;
 /** iOS rejects with this code when the user closes the print dialog. */
 const CANCELLED = 'ERR_PRINT_INCOMPLETE';
 
-/** Only iOS reads these. The page is US Letter, the library's default. */
-const margins = { top: PAGE_MARGIN_PT, right: PAGE_MARGIN_PT, bottom: PAGE_MARGIN_PT, left: PAGE_MARGIN_PT };
+/** The page is US Letter, the library's default. */
+const LAYOUT = {
+  // Only iOS reads these.
+  margins: { top: PAGE_MARGIN_PT, right: PAGE_MARGIN_PT, bottom: PAGE_MARGIN_PT, left: PAGE_MARGIN_PT },
+  // Android's web view would otherwise scale the text by the phone's font size.
+  textZoom: 100,
+};
 
 /** Makes a PDF and opens the share sheet. */
 export async function sharePdf({ name, html }: PaperDocument): Promise<void> {
-  // Android's web view would otherwise scale the text by the phone's font size.
-  const { uri } = await printToFileAsync({ html, margins, textZoom: 100 });
+  const { uri } = await printToFileAsync({ html, ...LAYOUT });
   const printed = new File(uri);
   const content = await printed.bytes();
   printed.delete();
@@ -27,7 +31,7 @@ export async function sharePdf({ name, html }: PaperDocument): Promise<void> {
 /** Opens the print dialog. Closing it is not a failure. */
 export async function printDocument({ html }: PaperDocument): Promise<void> {
   try {
-    await printAsync({ html, margins });
+    await printAsync({ html, ...LAYOUT });
   } catch (error) {
     if ((error as { code?: string }).code !== CANCELLED) throw error;
   }

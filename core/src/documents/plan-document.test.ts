@@ -1,0 +1,73 @@
+import { describe, expect, it } from 'vitest';
+
+import { planHtml } from './plan-document';
+import { paperworkWith } from './testing/paperwork';
+import { sheetTexts } from './testing/read-html';
+
+describe('the plan', () => {
+  const html = planHtml(paperworkWith({}, { lowestBridgeFt: 14 }));
+  const [summary, barge, own, broker, rest, ...extra] = sheetTexts(html);
+
+  it('opens with the totals, limits and clearances', () => {
+    expect(summary).toContain('Mill move · Mar 4, 2030 09:05');
+    expect(summary).toContain('Barges 1 Own trucks 1 Broker trucks 1 Permit loads 1');
+    expect(summary).toContain('Pieces loaded 4 Cargo weight 244,000 lb Pieces with no load 1');
+    expect(summary).toContain(`Legal width 8' 6" Legal height 13' 6"`);
+    expect(summary).toContain(`Cribbing on trucks 4" Air on trucks 0" Cribbing on barges 1' 0"`);
+    expect(summary).toContain(`2 Own truck · Unit 12 2 52,000 lb 9' 0" Legal`);
+  });
+
+  it('draws each load from the top and the side', () => {
+    for (const index of [1, 2, 3]) {
+      expect(html).toContain(`aria-label="Top view of load ${index}`);
+      expect(html).toContain(`aria-label="Side view of load ${index}`);
+    }
+  });
+
+  it('gives a barge its draft, its air clearance and the warning of a low bridge', () => {
+    // 102 tons at 17 an inch sink it 6 in from 1.6 ft; 12 - 2.1 + (16 - 10.7) is 15.2 ft.
+    expect(barge).toContain(`Draft 2' 1.2"`);
+    expect(barge).toContain(`Air clearance 15' 2.4"`);
+    expect(barge).toContain(`lowest bridge gives 14' 0"`);
+  });
+
+  it('lists a base before what rests on it', () => {
+    expect(own).toMatch(/1 007 #1 Pipe <DN200> & valve .* Deck 2 007 #2 .* No\. 1 \(007 #1\)/);
+  });
+
+  it('says why a load needs a permit', () => {
+    expect(broker).toContain(`Over-width: 10' 0" against the legal 8' 6", because of =1+1.`);
+    expect(own).not.toMatch(/permit/i);
+  });
+
+  it('ends with the Unassigned and left-out pieces', () => {
+    expect(rest).toMatch(/Unassigned .* HUGE .* No deck is long enough\. Left out .* SPARE .* 500 lb 3/);
+    expect(extra).toEqual([]);
+  });
+
+  it('holds only the chosen loads, under their own numbers', () => {
+    const sheets = sheetTexts(planHtml(paperworkWith({ loadIndexes: [3] })));
+    expect(sheets).toHaveLength(2);
+    expect(sheets[0]).toContain('1 of 3 loads');
+    expect(sheets[1]).toContain('Load 3');
+    expect(sheets.join()).not.toMatch(/VESSEL|007|HUGE|SPARE/);
+  });
+
+  it('says on every sheet that a stale plan is out of date', () => {
+    const sheets = sheetTexts(planHtml(paperworkWith({ isStale: true })));
+    expect(sheets.map((sheet) => sheet.includes('OUT OF DATE'))).toEqual([true, true, true, true, true]);
+    expect(html).not.toContain('OUT OF DATE');
+  });
+
+  it('lists a piece that is not planned yet', () => {
+    const paperwork = paperworkWith({ isStale: true });
+    paperwork.stacked.plan.loads.pop();
+    expect(sheetTexts(planHtml(paperwork)).pop()).toMatch(/=1\+1 .* Not planned yet/);
+  });
+
+  it('is metric throughout in a metric job', () => {
+    const text = sheetTexts(planHtml(paperworkWith({}, { units: 'metric' }))).join();
+    expect(text).toContain('Over-width: 3.048 m');
+    expect(text).not.toMatch(/\d lb|\d"|tons/);
+  });
+});

@@ -1,0 +1,35 @@
+import { expect, it } from 'vitest';
+
+import { BUILTIN_BARGES, BUILTIN_BARGES_LABEL } from '../catalog';
+import { bargeSpecSheetHtml, tonsByDraft } from './spec-sheet';
+import { sheetTexts } from './testing/read-html';
+
+const rake = BUILTIN_BARGES.find(({ name }) => name === 'Rake hopper');
+
+it('lists cargo by draft from light to the rated tons', () => {
+  const [sheet] = sheetTexts(bargeSpecSheetHtml(rake, 'imperial'));
+  // At 17 tons an inch: 4.8 in takes 81.6 tons, and 1,500 tons take 88.2 in.
+  expect(sheet).toContain(`1' 7.2" 10' 4.8" 0 tons 2' 0" 10' 0" 81.6 tons 2' 6" 9' 6" 183.6 tons`);
+  expect(sheet).toContain(`8' 11.5" 3' 0.6" 1,500 tons`);
+});
+
+it('stops at the greatest draft where that comes before the rated tons', () => {
+  const full = tonsByDraft({ ...rake, maxDraftFt: 5 }, 'imperial').slice(-2);
+  expect(full.map(({ draftFt }) => draftFt)).toEqual([4.5, expect.closeTo(5)]);
+  expect(full[1].cargoLb).toBeCloseTo(3.4 * 12 * 17 * 2000);
+});
+
+it('keeps the table short whatever the figures', () => {
+  expect(tonsByDraft({ ...rake, maxDraftFt: 1e9, maxTons: 1e9 }, 'metric').length).toBeLessThanOrEqual(32);
+});
+
+it('converts to round metric drafts', () => {
+  const [sheet] = sheetTexts(bargeSpecSheetHtml(rake, 'metric'));
+  expect(sheet).toContain('Tonnes per cm 6.07');
+  expect(sheet).toMatch(/0\.60 m .* 0\.80 m .* 1\.00 m/);
+});
+
+it('labels only the built-in barges as typical', () => {
+  expect(sheetTexts(bargeSpecSheetHtml(rake, 'imperial'))[0]).toContain(BUILTIN_BARGES_LABEL);
+  expect(bargeSpecSheetHtml({ ...rake, source: 'company' }, 'imperial')).not.toContain('Typical');
+});

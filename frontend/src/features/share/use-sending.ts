@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react';
+
+import { messageOf } from '@/ui';
+
+export interface Sending {
+  /** The title of the export under way. */
+  busy: string | null;
+  failure: { title: string; reason: string } | null;
+  start: (title: string, send: () => Promise<void>) => Promise<void>;
+}
+
+/** Making a document holds the thread, so the spinner gets a frame first. */
+function nextFrame(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+}
+
+/** One export at a time: the phone's print and share dialogs each refuse a second. */
+export function useSending(): Sending {
+  const isRunning = useRef(false);
+  const [busy, setBusy] = useState<Sending['busy']>(null);
+  const [failure, setFailure] = useState<Sending['failure']>(null);
+
+  const start: Sending['start'] = async (title, send) => {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setBusy(title);
+    setFailure(null);
+    try {
+      await nextFrame();
+      await send();
+    } catch (error) {
+      setFailure({ title, reason: messageOf(error) });
+    }
+    isRunning.current = false;
+    setBusy(null);
+  };
+  return { busy, failure, start };
+}
