@@ -17,6 +17,8 @@ export default defineConfig({
     viewport: PHONE,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
+    // Requests that pass a service worker cannot be intercepted. Tests that reload offline allow it.
+    serviceWorkers: 'block',
     launchOptions: chromiumLaunchOptions(),
   },
 });

@@ -1,6 +1,4 @@
-import { resolve } from 'node:path';
+import { ensureWebBuild } from './support/current-web-build';
+import { runScript } from './support/run-script';
 
-import { WEB_DIR } from './support/paths';
-import { buildWeb } from './support/web-build';
-
-void buildWeb(resolve(process.argv[2] ?? WEB_DIR));
+runScript(ensureWebBuild);

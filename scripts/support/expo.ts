@@ -3,13 +3,21 @@ import { once } from 'node:events';
 
 import { FRONTEND } from './paths';
 
-/** Runs the Expo command line in the app's folder, without its account and telemetry calls. */
-export async function runExpo(args: string[], env: NodeJS.ProcessEnv = {}): Promise<void> {
+/** Runs the Expo command line in the app's folder. */
+export async function runExpo(args: string[], env: Record<string, string>): Promise<void> {
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: FRONTEND,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
     stdio: 'inherit',
   });
   const [code] = await once(expo, 'exit');
   if (code !== 0) throw new Error(`expo ${args[0]} failed. Its own messages are above.`);
+}
+
+/** Replaces `folder` with the app's bundle and assets for one platform. */
+export function exportApp(platform: 'web' | 'ios' | 'android', folder: string): Promise<void> {
+  // On Linux, Hermes ships its compiler for x64 only.
+  const noCompiler = process.platform === 'linux' && process.arch !== 'x64';
+  const args = ['--platform', platform, '--output-dir', folder, ...(noCompiler ? ['--no-bytecode'] : [])];
+  return runExpo(['export', ...args], { EXPO_OFFLINE: '1' });
 }

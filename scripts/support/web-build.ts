@@ -3,8 +3,9 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { lock } from 'proper-lockfile';
+import { generateSW } from 'workbox-build';
 
-import { runExpo } from './expo';
+import { exportApp } from './expo';
 
 const BUILD_SLOTS = [1, 2].map((slot) => join(tmpdir(), `truckload-web-build-${slot}`));
 
@@ -22,11 +23,31 @@ async function takeBuildSlot(): Promise<() => Promise<void>> {
   }
 }
 
+/** Lets the app open with no network after a first visit. It keeps the build's files, never an API reply. */
+async function addServiceWorker(folder: string): Promise<void> {
+  const { warnings } = await generateSW({
+    swDest: join(folder, 'service-worker.js'),
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    // The default leaves out the icon font, which Expo puts under a node_modules folder.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 20_000_000,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(health|openapi\.json)/],
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
 /** Replaces `folder` with the web app. */
 export async function buildWeb(folder: string): Promise<void> {
   const release = await takeBuildSlot();
   try {
-    await runExpo(['export', '--platform', 'web', '--output-dir', folder]);
+    await exportApp('web', folder);
+    await addServiceWorker(folder);
   } finally {
     await release();
   }
