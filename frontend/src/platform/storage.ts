@@ -17,8 +17,16 @@ export function readText(key: string): Promise<string | null> {
   return AsyncStorage.getItem(key);
 }
 
-export function writeText(key: string, text: string): Promise<void> {
-  return AsyncStorage.setItem(key, text);
+/** Android stores a larger value without complaint, and then cannot read it back. */
+const MAX_VALUE_BYTES = 2_000_000;
+
+export class TooLargeError extends Error {}
+
+export async function writeText(key: string, text: string): Promise<void> {
+  if (new TextEncoder().encode(text).length > MAX_VALUE_BYTES) {
+    throw new TooLargeError('It is over the 2 MB that the device keeps in one record.');
+  }
+  await AsyncStorage.setItem(key, text);
 }
 
 /** Null when nothing is stored. Rejects when what is stored does not match the schema. */

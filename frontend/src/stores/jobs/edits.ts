@@ -1,8 +1,10 @@
+import type { Sample } from '@truckload/core/catalog';
 import { checkEdit, newJob, unusedName, type JobSeed } from '@truckload/core/jobs';
 import type { Job } from '@truckload/core/model';
 
 import { newId } from '@/platform/ids';
 
+import { useFleet } from '../fleet';
 import { useSettings } from '../settings';
 import { openRecord, removeRecord, retrySaves, saveEntry } from './records';
 import { keyOf, openEntry, openEntryAt, takenNames, type OpenEntry, type UndoStep } from './shelf';
@@ -35,6 +37,16 @@ export function addJob(source: Job): string {
 export function createJob(seed: JobSeed): string {
   const { units, clearance } = useSettings.getState();
   return addJob(newJob(seed, { id: newId(), now: now(), units, clearance }));
+}
+
+/** A sample that names its trucks is planned on those alone, whatever else the company has. */
+export function createJobFromSample(sample: Sample): string {
+  const namesItsTrucks = Object.keys(sample.equipmentSwitches).length > 0;
+  const others = namesItsTrucks ? useFleet.getState().equipment.map(({ id }) => [id, false]) : [];
+  return createJob({
+    ...sample,
+    equipmentSwitches: { ...Object.fromEntries(others), ...sample.equipmentSwitches },
+  });
 }
 
 export function saveEdit(before: OpenEntry, job: Job, history: UndoStep[]): void {

@@ -16,10 +16,12 @@ function shareJson(name: string, content: string): Promise<void> {
   return shareFile({ name: `${name}.truckload.json`, mimeType: 'application/json', content });
 }
 
-export async function exportJob(id: string): Promise<void> {
-  const job = await openJob(id);
-  const { pieces: _pieces, ...setting } = todaysInput(job);
-  await shareJson(job.name, writeJobFile([{ job, setting }]));
+export async function exportJobs(ids: string[]): Promise<void> {
+  const filed = (await Promise.all(ids.map(openJob))).map((job) => {
+    const { pieces: _pieces, ...setting } = todaysInput(job);
+    return { job, setting };
+  });
+  await shareJson(filed.length === 1 ? filed[0].job.name : 'Jobs', writeJobFile(filed));
 }
 
 /** Hands over a record that this version cannot read, word for word. */

@@ -1,7 +1,8 @@
-export { createJob, deleteJob, duplicateJob, renameJob, updateJob } from './edits';
-export { countCompanyJobs, exportCompanyJobs, exportJob, exportUnreadable, openJobFile } from './files';
+export { createJob, createJobFromSample, deleteJob, duplicateJob, renameJob, updateJob } from './edits';
+export { countCompanyJobs, exportCompanyJobs, exportJobs, exportUnreadable, openJobFile } from './files';
 export { dismissSplitCopies, useJob, useJobList, useSaveTroubles, useUndoAction } from './hooks';
 export type { JobView, ListedJob, ReadyJob, UnreadableJob } from './hooks';
 export { listJobs } from './listing';
 export { movePiece, setLocked, undo } from './plan-edits';
 export { retrySaves } from './records';
+export { FLEET_MISSING, isFleetMissing } from './today';

@@ -1,7 +1,7 @@
 import { keysStartingWith } from '@/platform/storage';
 import { onWriteFromAnotherTab } from '@/platform/storage-changes';
 
-import { useSession } from '../session';
+import { followSession } from '../session';
 import { isUnsaved, readEntry, refreshRecord, retrySaves } from './records';
 import { jobsPrefix, useShelf } from './shelf';
 
@@ -26,17 +26,17 @@ export async function listJobs(): Promise<void> {
   }
 }
 
-function followCompany(): void {
-  const companyId = useSession.getState().session?.company.id ?? null;
-  const shelf = useShelf.getState();
-  if (companyId === shelf.companyId) return;
-  const unsaved = Object.entries(shelf.entries).filter(([key]) => isUnsaved(key));
-  useShelf.setState({ companyId, status: 'loading', entries: Object.fromEntries(unsaved), splitCopies: [] });
-  void listJobs().then(retrySaves);
+/** A job that could not be saved stays in memory, out of sight, until its company signs in again. */
+function hideJobs(): void {
+  const unsaved = Object.entries(useShelf.getState().entries).filter(([key]) => isUnsaved(key));
+  useShelf.setState({ companyId: null, status: 'loading', entries: Object.fromEntries(unsaved) });
 }
 
-followCompany();
-useSession.subscribe(followCompany);
+followSession(({ company }) => {
+  useShelf.setState({ companyId: company.id });
+  void listJobs().then(retrySaves);
+  return hideJobs;
+});
 
 onWriteFromAnotherTab((key) => {
   const { companyId } = useShelf.getState();

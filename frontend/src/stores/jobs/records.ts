@@ -1,22 +1,18 @@
 import { readRecord, readRecordOutline, unusedName, writeRecord } from '@truckload/core/jobs';
 
 import { newId } from '@/platform/ids';
-import { readText, removeStored, writeText } from '@/platform/storage';
+import { readText, removeStored, TooLargeError, writeText } from '@/platform/storage';
 
+import { inTurn } from '../stored-record';
 import { idOf, openEntry, openEntryAt, setEntry, takenNames, useShelf } from './shelf';
 import type { Entry, OpenEntry } from './shelf';
+
+const STORE_REFUSED = "The device's storage is full or unavailable. Deleting an old job makes room.";
 
 /** The record that each open job was last read from or written as. Any other text is another tab's work. */
 const lastSeen = new Map<string, string>();
 const unsavedKeys = new Set<string>();
-const turns = new Map<string, Promise<unknown>>();
-
-/** Reads and writes of one job run one after another. */
-function inTurn<T>(key: string, task: () => Promise<T>): Promise<T> {
-  const turn = (turns.get(key) ?? Promise.resolve()).then(task, task);
-  turns.set(key, turn);
-  return turn;
-}
+const takeTurn = inTurn();
 
 export function isUnsaved(key: string): boolean {
   return unsavedKeys.has(key);
@@ -51,14 +47,14 @@ export async function readEntry(key: string, depth: 'outline' | 'whole'): Promis
 
 /** Reads a job's pieces and plan, unless they are in memory already. */
 export function openRecord(key: string): Promise<void> {
-  return inTurn(key, async () => {
+  return takeTurn(async () => {
     if (!openEntryAt(key)) setEntry(key, await readEntry(key, 'whole'));
   });
 }
 
 /** Takes up another tab's write. Unsaved edits stay, and their own write then finds the conflict. */
 export function refreshRecord(key: string): Promise<void> {
-  return inTurn(key, async () => {
+  return takeTurn(async () => {
     if (isUnsaved(key)) return;
     const seen = lastSeen.get(key);
     const entry = await readEntry(key, openEntryAt(key) ? 'whole' : 'outline');
@@ -93,7 +89,7 @@ async function writeLatest(key: string): Promise<void> {
     }
     setSaveError(key, undefined);
   } catch (error) {
-    setSaveError(key, error instanceof Error ? error.message : String(error));
+    setSaveError(key, error instanceof TooLargeError ? error.message : STORE_REFUSED);
   }
 }
 
@@ -101,16 +97,16 @@ async function writeLatest(key: string): Promise<void> {
 export function saveEntry(key: string, entry: OpenEntry): void {
   unsavedKeys.add(key);
   setEntry(key, entry);
-  void inTurn(key, () => writeLatest(key));
+  void takeTurn(() => writeLatest(key));
 }
 
 /** Resolves once every unsaved job has been written, or has failed again. */
 export async function retrySaves(): Promise<void> {
-  await Promise.all([...unsavedKeys].map((key) => inTurn(key, () => writeLatest(key))));
+  await Promise.all([...unsavedKeys].map((key) => takeTurn(() => writeLatest(key))));
 }
 
 export function removeRecord(key: string): Promise<void> {
-  return inTurn(key, async () => {
+  return takeTurn(async () => {
     await removeStored(key);
     unsavedKeys.delete(key);
     lastSeen.delete(key);

@@ -14,6 +14,14 @@ export function todaysInput(job: Job): PlanInput {
   return planInputOf(job, useFleet.getState(), useSettings.getState().limits);
 }
 
+/** Until its first sync, a device knows none of the company's trucks, and a plan would leave all unassigned. */
+export function isFleetMissing({ hasPulled, equipment }: ReturnType<typeof useFleet.getState>): boolean {
+  return !hasPulled && equipment.length === 0;
+}
+
+export const FLEET_MISSING =
+  "Your company's trucks have not reached this device yet. It needs a signal once.";
+
 /** Null until both are read from the device, since an empty fleet would show every plan as stale. */
 export function useToday(): Today | null {
   const equipment = useFleet((state) => state.equipment);

@@ -3,8 +3,9 @@ import { countTrucks, formatCount, parsePlanInput } from '@truckload/core/model'
 import type { Job, Load, Plan, PlanInput, Stacked } from '@truckload/core/model';
 import { fillBarges, stackInSlices } from '@truckload/core/planner';
 
+import { useFleet } from '../fleet';
 import { requireOpen } from '../jobs/edits';
-import { todaysInput } from '../jobs/today';
+import { FLEET_MISSING, isFleetMissing, todaysInput } from '../jobs/today';
 import { pause, startRun, updateRun, useStacking, type StackNotice } from './runs';
 
 /** Puts a question to the user. Screens pass `confirm`, which a store may not import. */
@@ -43,9 +44,14 @@ async function mayDiscardMoves(stacked: Stacked | undefined, action: string, ask
   });
 }
 
+function requirePlannable(input: PlanInput): void {
+  if (isFleetMissing(useFleet.getState())) throw new Error(FLEET_MISSING);
+  // A plan from inputs past the format's limits could be saved but not read back. Edits check the pieces.
+  parsePlanInput({ ...input, pieces: [] });
+}
+
 function search(input: PlanInput, locked: Load[] | undefined, longerThan?: Plan): Promise<Plan> {
-  // A plan made from inputs past the format's limits could be saved but not read back.
-  parsePlanInput(input);
+  requirePlannable(input);
   return stackInSlices(input, {
     locked,
     longerThan,
@@ -89,7 +95,7 @@ export async function runFillBarges(id: string, ask: Ask): Promise<void> {
   if (useStacking.getState().run?.jobId === id) return;
   const { job, input, locks } = startOf(id);
   await startRun(id, 'Fill barges', job.stacked, async () => {
-    parsePlanInput(input);
+    requirePlannable(input);
     const { stacked, added, offer } = fillBarges(input, locks?.stacked ?? null);
     const isTaken =
       offer !== null &&

@@ -1,0 +1,1 @@
+export { JobsHome as default } from '@/features/jobs/jobs-home';

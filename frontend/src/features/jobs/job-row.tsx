@@ -1,0 +1,81 @@
+import { formatCount } from '@truckload/core/model';
+import dayjs from 'dayjs';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { ListedJob } from '@/stores/jobs';
+import { Chip, colors, Icon, IconButton, JobStateChip, ListRow, radii, Text, tones } from '@/ui';
+
+interface Props {
+  job: ListedJob;
+  selected: boolean;
+  onOpen: (id: string) => void;
+  onMenu: (job: ListedJob) => void;
+  onDelete: (job: ListedJob) => Promise<unknown>;
+}
+
+/** A swipe asks to delete. The menu has the same for a mouse or a screen reader. */
+export function JobRow({ job, selected, onOpen, onMenu, onDelete }: Props): ReactElement {
+  const swipeable = useRef<SwipeableMethods>(null);
+  // In a browser, the release that ends a swipe also clicks the row.
+  const isSwiping = useRef(false);
+  const loads = job.state === 'draft' ? 'No loads yet' : formatCount(job.loadCount, 'load');
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={DeleteHint}
+      childrenContainerStyle={styles.cover}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableWillOpen={async () => {
+        await onDelete(job);
+        swipeable.current?.close();
+      }}
+    >
+      <ListRow
+        icon={job.hasBarges ? 'boat-outline' : 'cube-outline'}
+        tone={job.hasBarges ? 'info' : 'accent'}
+        title={job.name}
+        subtitle={`${formatCount(job.pieceCount, 'piece')} · ${loads}`}
+        selected={selected}
+        meta={
+          <>
+            {job.isUnsaved ? <Chip label="Not saved" tone="danger" /> : <JobStateChip state={job.state} />}
+            <Text variant="caption">{dayjs(job.updatedAt).format('MMM D, YYYY')}</Text>
+          </>
+        }
+        trailing={
+          <IconButton
+            icon="ellipsis-vertical"
+            variant="plain"
+            label={`Actions for ${job.name}`}
+            onPress={() => isSwiping.current || onMenu(job)}
+          />
+        }
+        onPress={() => isSwiping.current || onOpen(job.id)}
+      />
+    </Swipeable>
+  );
+}
+
+function DeleteHint(): ReactElement {
+  return (
+    <View aria-hidden style={styles.hint}>
+      <Icon name="trash-outline" color={tones.danger.color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { backgroundColor: colors.ground, borderRadius: radii.row },
+  hint: {
+    width: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: tones.danger.fill,
+    borderRadius: radii.row,
+  },
+});

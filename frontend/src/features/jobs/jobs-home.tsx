@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { useJobList } from '@/stores/jobs';
+import { EmptyState, PageTitle, SplitPane, useIsWide } from '@/ui';
+
+import { JobsScreen } from './jobs-screen';
+
+/** On a wide window the list already stands where it will be beside a job. */
+export function JobsHome(): ReactElement {
+  const hasJobs = useJobList().jobs.length > 0;
+  if (!useIsWide() || !hasJobs) return <JobsScreen />;
+  return (
+    <SplitPane list={<JobsScreen />}>
+      <PageTitle title="Jobs" />
+      <EmptyState icon="layers-outline" title="Choose a job" message="Its pieces and its plan open here." />
+    </SplitPane>
+  );
+}

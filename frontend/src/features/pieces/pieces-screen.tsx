@@ -1,0 +1,120 @@
+import { countPieces, countTrucks, formatCount, formatNumber, formatWeight } from '@truckload/core/model';
+import type { Job, Piece, Plan } from '@truckload/core/model';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { useFleet } from '@/stores/fleet';
+import { FLEET_MISSING, isFleetMissing, type ReadyJob } from '@/stores/jobs';
+import { runFillBarges, runStack } from '@/stores/stacking';
+import { Banner, Button, confirm, Inline, JobStateChip, ListRow, Screen, SectionHead } from '@/ui';
+
+import { ClearanceSheet } from './clearance-sheet';
+import { JobSetup, type SetupPanel } from './job-setup';
+import { PieceList } from './piece-list';
+import { PieceSheet } from './piece-sheet';
+import { TowSheet } from './tow-sheet';
+import { TrucksSheet } from './trucks-sheet';
+
+function describePieces({ pieces, units }: Job): string {
+  const included = pieces.filter((piece) => piece.included);
+  const leftOut = countPieces(pieces) - countPieces(included);
+  const weightLb = included.reduce((sum, piece) => sum + piece.weightLb * piece.qty, 0);
+  const parts = [formatCount(countPieces(pieces), 'piece'), formatWeight(weightLb, units)];
+  return [...parts, ...(leftOut > 0 ? [`${formatNumber(leftOut)} left out`] : [])].join(' · ');
+}
+
+function describeLoads(plan: Plan): string {
+  const barges = plan.loads.length - countTrucks(plan);
+  const trucks = formatCount(countTrucks(plan), 'truck');
+  return barges > 0 ? `${formatCount(barges, 'barge')} · ${trucks}` : trucks;
+}
+
+export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
+  const { job, state, today } = view;
+  const [sheet, setSheet] = useState<SetupPanel | 'new-piece' | Piece | null>(null);
+  const sheetProps = { job, onClose: () => setSheet(null) };
+  const hasNoFleet = useFleet(isFleetMissing);
+  const canPlan = !hasNoFleet && job.pieces.some((piece) => piece.included);
+
+  const showPlan = (): void => router.push(`/job/${job.id}/plan`);
+  const stack = async (): Promise<void> => {
+    if (await runStack(job.id, confirm)) showPlan();
+  };
+  const fillBarges = async (): Promise<void> => {
+    await runFillBarges(job.id, confirm);
+    showPlan();
+  };
+
+  return (
+    <Screen
+      title={job.name}
+      subtitle={describePieces(job)}
+      back="/"
+      scroll={false}
+      footer={
+        <>
+          <Button
+            grow
+            label="Fill barges"
+            icon="boat-outline"
+            variant="secondary"
+            disabled={!canPlan || today.barges.length === 0}
+            onPress={fillBarges}
+          />
+          <Button grow label="Stack" icon="layers" disabled={!canPlan} onPress={stack} />
+        </>
+      }
+    >
+      <PieceList job={job} onEdit={setSheet}>
+        {job.stacked && (
+          <ListRow
+            icon="map-outline"
+            tone={state === 'stale' ? 'warning' : 'accent'}
+            title="View plan"
+            subtitle={describeLoads(job.stacked.plan)}
+            trailing={<JobStateChip state={state} />}
+            onPress={showPlan}
+          />
+        )}
+        {hasNoFleet && <Banner tone="warning" message={FLEET_MISSING} />}
+        {job.badRowCount > 0 && (
+          <Banner
+            tone="danger"
+            title={`${formatCount(job.badRowCount, 'row')} not imported`}
+            message="Rows with errors stay out of the job, and off every load, until they are fixed."
+          >
+            <Button
+              label="Fix rows"
+              variant="secondary"
+              onPress={() => router.push(`/import?jobId=${job.id}&fix=1`)}
+            />
+          </Banner>
+        )}
+        <JobSetup view={view} onOpen={setSheet} />
+        <SectionHead
+          title="Pieces"
+          action={
+            <Inline>
+              <Button
+                label="Import list"
+                variant="plain"
+                onPress={() => router.push(`/import?jobId=${job.id}`)}
+              />
+              <Button
+                label="Add piece"
+                icon="add"
+                variant="secondary"
+                onPress={() => setSheet('new-piece')}
+              />
+            </Inline>
+          }
+        />
+      </PieceList>
+      {sheet === 'tow' && <TowSheet {...sheetProps} />}
+      {sheet === 'trucks' && <TrucksSheet {...sheetProps} />}
+      {sheet === 'clearance' && <ClearanceSheet {...sheetProps} />}
+      {sheet === 'new-piece' && <PieceSheet {...sheetProps} />}
+      {typeof sheet === 'object' && sheet && <PieceSheet {...sheetProps} piece={sheet} />}
+    </Screen>
+  );
+}
