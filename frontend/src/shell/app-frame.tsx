@@ -5,18 +5,20 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useIsWide } from '@/ui';
 
 import { Dock } from './dock';
+import { Main } from './scene';
 import { Sidebar } from './sidebar';
 
 /** The dock or the sidebar, around every signed-in screen. */
-export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+export function AppFrame({ banner, children }: { banner: ReactNode; children: ReactNode }): ReactElement {
   const isWide = useIsWide();
   return (
     <View style={[styles.fill, isWide && styles.row]}>
       {isWide && <Sidebar />}
-      <View role="main" style={styles.fill}>
-        {/* A provider of their own gives screens only the insets that the dock or sidebar leaves. */}
+      <Main>
+        {banner}
+        {/* A provider of their own gives screens only the insets that the dock, sidebar or banner leaves. */}
         <SafeAreaProvider>{children}</SafeAreaProvider>
-      </View>
+      </Main>
       {!isWide && <Dock />}
     </View>
   );

@@ -1,12 +1,13 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 
-import { restoreSession, useSession } from '@/stores/session';
+import { useSession } from '@/stores/session';
+import { restoreSession } from '@/stores/start-stores';
 
 import { AppFrame } from './app-frame';
 import { Providers } from './providers';
-import { Scene, TabScene } from './scene';
+import { Main, Scene, TabScene } from './scene';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -26,7 +27,13 @@ export function RootNavigator(): ReactElement {
         <Stack
           screenOptions={{ ...NO_HEADER, animation: 'fade' }}
           screenLayout={({ route, children }) =>
-            route.name === '(app)' ? children : <Scene>{children}</Scene>
+            route.name === '(app)' ? (
+              children
+            ) : (
+              <Scene>
+                <Main>{children}</Main>
+              </Scene>
+            )
           }
         >
           <Stack.Protected guard={status === 'signed-in'}>
@@ -41,9 +48,9 @@ export function RootNavigator(): ReactElement {
   );
 }
 
-export function SignedInNavigator(): ReactElement {
+export function SignedInNavigator({ banner }: { banner: ReactNode }): ReactElement {
   return (
-    <AppFrame>
+    <AppFrame banner={banner}>
       <Stack screenOptions={NO_HEADER} screenLayout={({ children }) => <Scene>{children}</Scene>} />
     </AppFrame>
   );

@@ -10,15 +10,22 @@ interface Props {
   children: ReactNode;
 }
 
-/** The ground under one screen of a stack. Android draws edge to edge, so it too needs room made for the keyboard. */
+/** The ground under one screen of a stack. */
 export function Scene({ children }: Props): ReactElement {
   return (
     <View style={styles.scene}>
       <Backdrop />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {children}
-      </KeyboardAvoidingView>
+      {children}
     </View>
+  );
+}
+
+/** All but the dock or sidebar. Android draws edge to edge, so it too needs room made for the keyboard. */
+export function Main({ children }: Props): ReactElement {
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
+      {children}
+    </KeyboardAvoidingView>
   );
 }
 

@@ -24,6 +24,7 @@ export { SubmitBar } from './forms/submit-bar';
 export { TextField } from './forms/text-field';
 export { useLeaveGuard } from './forms/use-leave-guard';
 export { useSubmit, type Submission } from './forms/use-submit';
+export { useUnloadWarning } from './forms/use-unload-warning';
 export { goBack } from './layout/go-back';
 export { Inline } from './layout/inline';
 export { PageTitle } from './layout/page-title';

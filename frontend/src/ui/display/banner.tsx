@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '../controls/button';
 import { Inline } from '../layout/inline';
 import { radii, spacing, tones, type Tone } from '../theme';
 import { Icon, type IconName } from './icon';
@@ -19,11 +20,12 @@ interface Props {
   icon?: IconName;
   title?: string;
   message?: string;
+  onDismiss?: () => void;
   /** Buttons, shown under the message. */
   children?: ReactNode;
 }
 
-export function Banner({ tone = 'info', icon, title, message, children }: Props): ReactElement {
+export function Banner({ tone = 'info', icon, title, message, onDismiss, children }: Props): ReactElement {
   const { color, fill, border } = tones[tone];
   return (
     <View
@@ -41,6 +43,11 @@ export function Banner({ tone = 'info', icon, title, message, children }: Props)
         {message ? <Text>{message}</Text> : null}
         {children ? <Inline style={styles.actions}>{children}</Inline> : null}
       </View>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton icon="close" label="Dismiss" variant="plain" onPress={onDismiss} />
+        </View>
+      )}
     </View>
   );
 }
@@ -54,5 +61,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   body: { flex: 1, gap: 2 },
+  dismiss: { margin: -spacing.md, marginLeft: 0 },
   actions: { marginTop: spacing.sm },
 });

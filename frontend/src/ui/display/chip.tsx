@@ -9,16 +9,23 @@ interface Props {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Leaves the label to screen readers, where room is short. */
+  iconOnly?: boolean;
 }
 
-export function Chip({ label, tone = 'neutral', icon }: Props): ReactElement {
+export function Chip({ label, tone = 'neutral', icon, iconOnly }: Props): ReactElement {
   const { color, fill, border } = tones[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: fill, borderColor: border }]}>
+    <View
+      {...(iconOnly && { role: 'img', 'aria-label': label })}
+      style={[styles.chip, { backgroundColor: fill, borderColor: border }]}
+    >
       {icon && <Icon name={icon} size={12} color={color} />}
-      <Text variant="label" tone={tone} style={styles.label}>
-        {label}
-      </Text>
+      {!iconOnly && (
+        <Text variant="label" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </View>
   );
 }
@@ -29,6 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
+    minHeight: 22,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radii.round,

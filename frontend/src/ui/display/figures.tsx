@@ -20,9 +20,10 @@ export function FigureTile({
   value,
   caption,
   tone = 'neutral',
-}: FigureProps & { caption?: string }): ReactElement {
+  compact,
+}: FigureProps & { caption?: string; compact?: boolean }): ReactElement {
   return (
-    <View accessible style={[styles.tile, { backgroundColor: tones[tone].fill }]}>
+    <View accessible style={[styles.tile, compact && styles.compact, { backgroundColor: tones[tone].fill }]}>
       <Text variant="label">{label}</Text>
       <Text variant="figure" tone={tone === 'neutral' ? undefined : tone}>
         {value}
@@ -48,6 +49,7 @@ export function LabelValue({ label, value, tone }: FigureProps): ReactElement {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, flexBasis: 140, gap: spacing.xs, padding: spacing.md, borderRadius: radii.row },
+  compact: { flexBasis: 100, gap: 0, paddingHorizontal: 10, paddingVertical: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: spacing.lg },
   label: { maxWidth: '60%' },
   value: { flex: 1, textAlign: 'right' },

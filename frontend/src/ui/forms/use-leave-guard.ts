@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { useRef } from 'react';
 
 import { confirmDiscard } from '../overlays/dialogs';
+import { useUnloadWarning } from './use-unload-warning';
 
 /**
  * Asks before a screen with unsaved input is left, by any way out.
@@ -17,12 +17,7 @@ export function useLeaveGuard(isDirty: boolean): () => void {
     if (isReleased.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  useEffect(() => {
-    if (!isDirty || Platform.OS !== 'web') return;
-    const askFirst = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', askFirst);
-    return () => window.removeEventListener('beforeunload', askFirst);
-  }, [isDirty]);
+  useUnloadWarning(isDirty);
 
   return () => {
     isReleased.current = true;

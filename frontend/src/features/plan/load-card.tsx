@@ -1,0 +1,93 @@
+import { loadFigures, loadTitle, vehicleLine } from '@truckload/core/drawing';
+import { formatCount } from '@truckload/core/model';
+import type { LoadReport } from '@truckload/core/rules';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { carrierTones, Chip, colors, IconBadge, Inline, radii, spacing, Text, tones, Touchable } from '@/ui';
+import { DeckThumbnail } from '@/ui/drawing';
+
+import { loadFlags } from './load-flags';
+import { CARRIER_ICONS, clearsBridge, type Reading } from './reports';
+
+interface Props extends Reading {
+  report: LoadReport;
+  /** In the list pane, where Load detail gives the figures and every card has one height. */
+  compact?: boolean;
+  selected?: boolean;
+  onOpen: (index: number) => void;
+}
+
+export const LoadCard = memo(function LoadCard(props: Props): ReactElement {
+  const { report, units, compact, selected, onOpen } = props;
+  const { load } = report;
+  const figures = loadFigures(report, units);
+  const gross = figures.find(({ id }) => id === 'gross');
+  const flags = loadFlags(report, props);
+  return (
+    <Touchable
+      aria-current={selected}
+      onPress={() => onOpen(load.index)}
+      style={[styles.card, report.permit && styles.permit, selected && styles.selected]}
+    >
+      <View style={styles.head}>
+        <IconBadge name={CARRIER_ICONS[load.carrier]} tone={carrierTones[load.carrier]} />
+        <View style={styles.fill}>
+          <Text variant="rowTitle">{loadTitle(load)}</Text>
+          <Text variant="secondary" numberOfLines={compact ? 1 : 2}>
+            {vehicleLine(report)}
+          </Text>
+        </View>
+        <View style={styles.count}>
+          <Text variant="rowTitle">{formatCount(report.boxes.length, 'piece')}</Text>
+          {compact && <Text variant="secondary">{gross?.value}</Text>}
+        </View>
+      </View>
+      <DeckThumbnail report={report} />
+      {!compact && (
+        <View style={styles.figures}>
+          {figures
+            .filter(({ id }) => id !== 'pieces')
+            .map(({ id, label, value, isOver }, _i, shown) => {
+              const hitsBridge = id === 'airClearance' && !clearsBridge(load, props);
+              return (
+                <View key={id} style={shown.length > 4 && styles.third}>
+                  <Text variant="caption">{label}</Text>
+                  <Text variant="strong" tone={hitsBridge ? 'danger' : isOver ? 'warning' : undefined}>
+                    {value}
+                  </Text>
+                </View>
+              );
+            })}
+        </View>
+      )}
+      {flags.length > 0 && (
+        <Inline style={compact && styles.oneLine}>
+          {flags.map((flag, i) => (
+            <Chip key={flag.label} {...flag} iconOnly={compact && i > 0} />
+          ))}
+        </Inline>
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    padding: spacing.md,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+  permit: { borderColor: tones.warning.border },
+  selected: { backgroundColor: tones.accent.fill, borderColor: colors.accent },
+  head: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+  count: { alignItems: 'flex-end' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+  third: { flexGrow: 1, flexBasis: '30%', maxWidth: '32%' },
+  oneLine: { flexWrap: 'nowrap', overflow: 'hidden' },
+});

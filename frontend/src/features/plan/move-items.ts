@@ -1,0 +1,80 @@
+import { loadTitle, permitFlag, vehicleLine } from '@truckload/core/drawing';
+import {
+  CARRIER_NAMES,
+  formatCount,
+  formatTons,
+  formatWeight,
+  unitKey,
+  type Carrier,
+  type Stacked,
+  type UnitRef,
+  type Units,
+} from '@truckload/core/model';
+import { moveOptions, type MoveTarget } from '@truckload/core/planner';
+import { vehicleOf, type Box } from '@truckload/core/rules';
+
+import { reportsOf } from './reports';
+
+export interface MoveChoice {
+  key: string;
+  target: MoveTarget;
+  carrier: Carrier;
+  title: string;
+  subtitle: string;
+  permit: string | null;
+  refusal: string | null;
+}
+
+export interface MoveSection {
+  title: string;
+  data: MoveChoice[];
+}
+
+function choicesFor(stacked: Stacked, unit: UnitRef, units: Units): MoveChoice[] {
+  const reports = reportsOf(stacked, units);
+  return moveOptions(stacked, unit, units).flatMap(({ target, refusal }): MoveChoice[] => {
+    if (target.kind === 'new') {
+      const { carrier, equipmentId } = target;
+      const { name } = vehicleOf(stacked.input, equipmentId, carrier === 'barge');
+      const key = `${carrier} ${equipmentId}`;
+      return [
+        {
+          key,
+          target,
+          refusal,
+          carrier,
+          title: `New ${name}`,
+          subtitle: CARRIER_NAMES[carrier],
+          permit: null,
+        },
+      ];
+    }
+    const report = reports.find(({ load }) => load.index === target.index);
+    if (!report) return [];
+    const { carrier } = report.load;
+    const cargo = (carrier === 'barge' ? formatTons : formatWeight)(report.cargoLb, units);
+    const title = loadTitle(report.load);
+    const subtitle = `${vehicleLine(report)} · ${formatCount(report.boxes.length, 'piece')}, ${cargo}`;
+    return [{ key: title, target, refusal, carrier, title, subtitle, permit: permitFlag(report) }];
+  });
+}
+
+/** Where the unit can go, then where it cannot. Sections with nothing in them are left out. */
+export function moveSections(stacked: Stacked, unit: UnitRef, units: Units): MoveSection[] {
+  const choices = choicesFor(stacked, unit, units);
+  const open = choices.filter(({ refusal }) => refusal === null);
+  return [
+    { title: 'Can take it', data: open.filter(({ target }) => target.kind === 'load') },
+    { title: 'On a new load', data: open.filter(({ target }) => target.kind === 'new') },
+    { title: 'Cannot take it', data: choices.filter(({ refusal }) => refusal !== null) },
+  ].filter(({ data }) => data.length > 0);
+}
+
+/** The marks of the pieces that rest on the unit, at any tier. */
+export function ridersOf(stacked: Stacked, unit: UnitRef, units: Units): string[] {
+  const key = unitKey(unit);
+  const restsOnUnit = ({ base }: Box): boolean => base !== null && (base.key === key || restsOnUnit(base));
+  return reportsOf(stacked, units).flatMap(({ boxes }) =>
+    boxes.filter(restsOnUnit).map(({ label }) => label),
+  );
+}

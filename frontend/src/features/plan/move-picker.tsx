@@ -1,0 +1,133 @@
+import { loadTitle } from '@truckload/core/drawing';
+import {
+  formatCount,
+  formatSize,
+  formatWeight,
+  unitLabel,
+  type Stacked,
+  type UnitRef,
+} from '@truckload/core/model';
+import type { MoveTarget } from '@truckload/core/planner';
+import { rulesOf } from '@truckload/core/rules';
+import { useMemo, type ReactElement } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
+
+import { movePiece, type ReadyJob } from '@/stores/jobs';
+import {
+  Banner,
+  carrierTones,
+  Chip,
+  Heading,
+  inform,
+  listContent,
+  ListRow,
+  Sheet,
+  spacing,
+  Text,
+  toast,
+} from '@/ui';
+
+import { moveSections, ridersOf, type MoveChoice } from './move-items';
+import { CARRIER_ICONS } from './reports';
+
+interface Props {
+  view: ReadyJob;
+  /** The picker is open while there is one. */
+  unit: UnitRef | null;
+  onClose: () => void;
+  /** Called with the number of the load that took the piece, before `onClose`. */
+  onMoved?: (loadIndex: number) => void;
+}
+
+export function MovePicker({ view, unit, ...handlers }: Props): ReactElement | null {
+  const { stacked } = view.job;
+  return unit && stacked && <OpenPicker view={view} stacked={stacked} unit={unit} {...handlers} />;
+}
+
+function OpenPicker(props: Props & { stacked: Stacked; unit: UnitRef }): ReactElement | null {
+  const { view, stacked, unit, onClose, onMoved } = props;
+  const { id, units } = view.job;
+  const piece = rulesOf(stacked.input).pieces.get(unit.pieceId);
+  const sections = useMemo(
+    () => (piece ? moveSections(stacked, unit, units) : []),
+    [piece, stacked, unit, units],
+  );
+  if (!piece) return null;
+
+  const label = unitLabel(piece, unit.unitNo);
+  const riders = ridersOf(stacked, unit, units);
+  const hasRoom = sections.some(({ data }) => data[0].refusal === null);
+
+  function moveTo(target: MoveTarget): void {
+    const result = movePiece(id, unit, target);
+    if ('refusal' in result) {
+      void inform({ title: `${label} was not moved`, message: `${result.refusal}.` });
+      return;
+    }
+    toast(`Moved ${label} to ${loadTitle({ index: result.loadIndex })}.`);
+    onMoved?.(result.loadIndex);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      scroll={false}
+      title={`Move ${label}`}
+      subtitle={`${formatSize(piece, units)} · ${formatWeight(piece.weightLb, units)}`}
+      onClose={onClose}
+    >
+      <SectionList
+        tabIndex={0}
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={16}
+        contentContainerStyle={listContent}
+        ListHeaderComponent={
+          !hasRoom ? (
+            <Banner tone="warning" message="Nothing else can take this piece. Each line says why." />
+          ) : riders.length > 0 ? (
+            <Banner
+              message={`${formatCount(riders.length, 'piece rests', 'pieces rest')} on it and will move too: ${riders.join(', ')}.`}
+            />
+          ) : null
+        }
+        renderSectionHeader={({ section }) => <Heading style={styles.heading}>{section.title}</Heading>}
+        renderItem={({ item }) => <ChoiceRow choice={item} onChoose={moveTo} />}
+      />
+    </Sheet>
+  );
+}
+
+function ChoiceRow(props: { choice: MoveChoice; onChoose: (target: MoveTarget) => void }): ReactElement {
+  const { title, subtitle, carrier, permit, refusal, target } = props.choice;
+  if (refusal !== null) {
+    return (
+      <ListRow
+        icon="ban"
+        tone="neutral"
+        title={title}
+        subtitle={subtitle}
+        meta={
+          <Text tone="danger" style={styles.refusal}>
+            {refusal}.
+          </Text>
+        }
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon={target.kind === 'new' ? 'add' : CARRIER_ICONS[carrier]}
+      tone={carrierTones[carrier]}
+      title={title}
+      subtitle={subtitle}
+      meta={permit && <Chip tone="warning" icon="warning" label={permit} />}
+      onPress={() => props.onChoose(target)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.xs },
+  refusal: { flex: 1 },
+});

@@ -1,0 +1,108 @@
+import { formatNumber, type Stacked, type UnitRef } from '@truckload/core/model';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { ReadyJob } from '@/stores/jobs';
+import { FilterPills, Heading, listContent, spacing, type Option } from '@/ui';
+
+import { LoadCard } from './load-card';
+import { LooseRow } from './loose-row';
+import {
+  contentsOf,
+  countGroup,
+  GROUP_NAMES,
+  planItems,
+  type Filter,
+  type Group,
+  type PlanItem,
+} from './plan-items';
+import { BadRowsNotice, BridgeNotice, RunNotices, UnassignedNotice } from './plan-notices';
+import { PlanSummary } from './plan-summary';
+import { StaleBanner } from './stale-banner';
+
+const TWO_COLUMNS_FROM = 760;
+const THREE_COLUMNS_FROM = 1400;
+
+interface Props {
+  view: ReadyJob;
+  stacked: Stacked;
+  onOpen: (index: number) => void;
+  onMove: (unit: UnitRef) => void;
+}
+
+export function PlanList({ view, stacked, onOpen, onMove }: Props): ReactElement {
+  const { job } = view;
+  const { units, lowestBridgeFt } = job;
+  const reading = useMemo(() => ({ units, lowestBridgeFt }), [units, lowestBridgeFt]);
+  const { width } = useWindowDimensions();
+  const columns = width >= THREE_COLUMNS_FROM ? 3 : width >= TWO_COLUMNS_FROM ? 2 : 1;
+  const contents = useMemo(() => contentsOf(stacked, reading), [stacked, reading]);
+
+  const filters: Option<Filter>[] = (Object.keys(GROUP_NAMES) as Group[]).flatMap((group) => {
+    const count = countGroup(contents, group, reading);
+    return count > 0 ? { value: group, label: `${GROUP_NAMES[group]} ${formatNumber(count)}` } : [];
+  });
+  const [chosen, setChosen] = useState<Filter>('all');
+  // A move or a Re-stack can empty the chosen group.
+  const filter = filters.some(({ value }) => value === chosen) ? chosen : 'all';
+  const items = useMemo(
+    () => planItems(contents, filter, reading, columns),
+    [contents, filter, reading, columns],
+  );
+
+  const renderItem = useCallback(
+    ({ item }: { item: PlanItem }): ReactElement => {
+      if (item.kind === 'heading') return <Heading style={styles.heading}>{item.title}</Heading>;
+      if (item.kind === 'loose') return <LooseRow loose={item.loose} units={reading.units} onMove={onMove} />;
+      return (
+        <View style={styles.cards}>
+          {Array.from({ length: columns }, (_, i) => (
+            <View key={i} style={styles.cell}>
+              {item.reports[i] && <LoadCard report={item.reports[i]} {...reading} onOpen={onOpen} />}
+            </View>
+          ))}
+        </View>
+      );
+    },
+    [columns, reading, onOpen, onMove],
+  );
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderItem}
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
+      windowSize={9}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={listContent}
+      ListHeaderComponent={
+        <View style={styles.head}>
+          <StaleBanner view={view} />
+          <RunNotices jobId={job.id} />
+          <BridgeNotice job={job} />
+          {filter !== 'unassigned' && (
+            <UnassignedNotice count={stacked.plan.unassigned.length} onShow={() => setChosen('unassigned')} />
+          )}
+          <BadRowsNotice job={job} />
+          <PlanSummary view={view} plan={stacked.plan} contents={contents} />
+          {filters.length > 1 && (
+            <FilterPills
+              label="Show"
+              options={[{ value: 'all', label: 'All' }, ...filters]}
+              value={filter}
+              onChange={setChosen}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: spacing.sm },
+  heading: { marginTop: spacing.xs },
+  cards: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1 },
+});

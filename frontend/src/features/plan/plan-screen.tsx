@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+
+import type { ReadyJob } from '@/stores/jobs';
+import { Button, Screen } from '@/ui';
+
+import { NoPlan } from './no-plan';
+import { PlanBrowser } from './plan-browser';
+import { PlanList } from './plan-list';
+import { UndoButton } from './undo-button';
+
+export function PlanScreen({ view }: { view: ReadyJob }): ReactElement {
+  const { id, name, stacked } = view.job;
+  const openLoad = useCallback(
+    (index: number, unit?: string) =>
+      router.navigate({ pathname: '/job/[id]/load/[index]', params: { id, index, ...(unit && { unit }) } }),
+    [id],
+  );
+  return (
+    <Screen
+      fullWidth
+      scroll={false}
+      title="Plan"
+      subtitle={name}
+      back={{ pathname: '/job/[id]', params: { id } }}
+      actions={
+        stacked && (
+          <>
+            <UndoButton jobId={id} />
+            <Button
+              icon="share-outline"
+              label="Share"
+              onPress={() => router.navigate({ pathname: '/job/[id]/share', params: { id } })}
+            />
+          </>
+        )
+      }
+    >
+      {stacked ? (
+        <PlanBrowser view={view} stacked={stacked} onOpen={openLoad}>
+          {(onMove) => <PlanList view={view} stacked={stacked} onOpen={openLoad} onMove={onMove} />}
+        </PlanBrowser>
+      ) : (
+        <NoPlan view={view} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import { countTrucks, formatCount, formatNumber, formatWeight, type Plan } from '@truckload/core/model';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ReadyJob } from '@/stores/jobs';
+import { runStack, searchLonger, useStackRun } from '@/stores/stacking';
+import { Button, Card, confirm, Inline, radii, spacing, Text, tones, type Tone } from '@/ui';
+
+import { countGroup, GROUP_NAMES, type Group, type PlanContents } from './plan-items';
+import {
+  describeBound,
+  describeLastBarge,
+  describeLoads,
+  isFewestPossible,
+  mayImprove,
+} from './plan-wording';
+import { FillBargesButton } from './stale-banner';
+
+const COUNTS: [Group, Tone][] = [
+  ['barge', 'info'],
+  ['own', 'accent'],
+  ['broker', 'neutral'],
+  ['permit', 'warning'],
+  ['unassigned', 'danger'],
+];
+
+interface Props {
+  view: ReadyJob;
+  plan: Plan;
+  contents: PlanContents;
+}
+
+export function PlanSummary({ view, plan, contents }: Props): ReactElement {
+  const { job } = view;
+  const isCurrent = view.state === 'stacked';
+  const pieces = contents.reports.reduce((sum, { boxes }) => sum + boxes.length, 0);
+  const cargoLb = contents.reports.reduce((sum, report) => sum + report.cargoLb, 0);
+  // Both speak of the job as it was planned, so an out-of-date plan claims neither.
+  const bound = isCurrent && describeBound(plan);
+  const lastBarge = isCurrent && describeLastBarge(plan);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.words}>
+        <Text variant="hero">{describeLoads(plan)}</Text>
+        <Text variant="secondary">
+          {formatCount(pieces, 'piece')} loaded · {formatWeight(cargoLb, job.units)}
+        </Text>
+        {bound && <Text tone={isFewestPossible(plan) ? 'accent' : undefined}>{bound}</Text>}
+        {lastBarge && <Text>{lastBarge}</Text>}
+        {isCurrent && <SummaryActions view={view} plan={plan} />}
+      </View>
+      <Inline style={styles.counts}>
+        {COUNTS.map(([group, groupTone]) => {
+          const count = countGroup(contents, group, job);
+          const tone = count > 0 ? groupTone : 'neutral';
+          return (
+            <View key={group} accessible style={[styles.count, { backgroundColor: tones[tone].fill }]}>
+              <Text variant="figure" tone={tone}>
+                {formatNumber(count)}
+              </Text>
+              <Text variant="secondary">{GROUP_NAMES[group]}</Text>
+            </View>
+          );
+        })}
+      </Inline>
+    </Card>
+  );
+}
+
+function SummaryActions({ view, plan }: Pick<Props, 'view' | 'plan'>): ReactElement | null {
+  const { id } = view.job;
+  const isRunning = useStackRun(id) !== null;
+  const isAnyAshore = countTrucks(plan) > 0 || plan.unassigned.length > 0;
+  const canFill = isAnyAshore && view.today.barges.length > 0;
+  const isHandled = plan.loads.some((load) => load.adjusted || load.locked);
+  if (isRunning || !(mayImprove(plan) || canFill || isHandled)) return null;
+  return (
+    <Inline style={styles.actions}>
+      {mayImprove(plan) && (
+        <Button
+          variant="secondary"
+          icon="timer-outline"
+          label="Search longer"
+          onPress={() => searchLonger(id, confirm)}
+        />
+      )}
+      {canFill && <FillBargesButton view={view} />}
+      {isHandled && (
+        <Button variant="secondary" icon="refresh" label="Re-stack" onPress={() => runStack(id, confirm)} />
+      )}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: spacing.xs },
+  counts: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  count: {
+    flexGrow: 1,
+    flexBasis: 96,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: radii.row,
+  },
+  actions: { marginTop: spacing.sm },
+});
