@@ -54,7 +54,8 @@ export async function uploadLogo(file: PickedFile): Promise<void> {
     const company = useSession.getState().session?.company;
     if (company) await updateIdentity(token, { company: { ...company, logoUrl } });
   });
-  await takeTurn(fetchNewLogo);
+  // The upload has worked even if this fails, and the next refresh tries it again.
+  await takeTurn(fetchNewLogo).catch(() => undefined);
 }
 
 followSession((session) => {

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { FleetScreen } from '@/features/fleet/fleet-screen';
+
+export default function BrokerAndBargesRoute(): ReactElement {
+  return <FleetScreen tab="broker" />;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { FleetScreen } from '@/features/fleet/fleet-screen';
+
+export default function OwnTrucksRoute(): ReactElement {
+  return <FleetScreen tab="own" />;
+}

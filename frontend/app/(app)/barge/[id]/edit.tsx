@@ -1,0 +1,1 @@
+export { BargeFormScreen as default } from '@/features/fleet/barge-form-screen';

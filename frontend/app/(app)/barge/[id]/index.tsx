@@ -1,0 +1,1 @@
+export { BargeScreen as default } from '@/features/fleet/barge-screen';

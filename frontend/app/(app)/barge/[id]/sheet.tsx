@@ -1,0 +1,1 @@
+export { SpecSheetScreen as default } from '@/features/fleet/spec-sheet-screen';

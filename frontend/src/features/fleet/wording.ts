@@ -1,0 +1,40 @@
+import {
+  EQUIPMENT_TYPE_NAMES,
+  equipmentName,
+  formatLength,
+  formatWeight,
+  IN_PER_FT,
+  MM_PER_IN,
+  type Barge,
+  type Equipment,
+  type Units,
+} from '@truckload/core/model';
+
+export const BARGE_KIND_NAMES: Record<Barge['kind'], string> = { hopper: 'Hopper barge', deck: 'Deck barge' };
+
+export function rowName(row: Equipment | Barge): string {
+  return 'name' in row ? row.name : equipmentName(row);
+}
+
+/** Sizes as the trade names them, to a tenth: `195 × 35 ft`. */
+function nominalSize(feet: number[], separator: string, units: Units): string {
+  const scale = units === 'metric' ? (IN_PER_FT * MM_PER_IN) / 1000 : 1;
+  const figures = feet.map((figure) => Math.round(figure * scale * 10) / 10);
+  return `${figures.join(separator)} ${units === 'metric' ? 'm' : 'ft'}`;
+}
+
+export function bargeSize(barge: Pick<Barge, 'lengthFt' | 'widthFt'>, units: Units): string {
+  return nominalSize([barge.lengthFt, barge.widthFt], ' × ', units);
+}
+
+export function equipmentSummary(equipment: Equipment, units: Units): string {
+  const parts = [
+    EQUIPMENT_TYPE_NAMES[equipment.type],
+    nominalSize(equipment.deckLengthsFt, ' + ', units),
+    `deck ${formatLength(Math.min(...equipment.deckHeightsIn), units)}`,
+    `empty ${formatWeight(equipment.tareLb, units)}`,
+    `payload ${formatWeight(equipment.maxPayloadLb, units)}`,
+  ];
+  // A line may break between the parts, but not inside a figure.
+  return parts.map((part) => part.replaceAll(' ', '\u00a0')).join(' · ');
+}

@@ -1,0 +1,22 @@
+import { formatLength, formatWeight, limitsSchema, type Limits, type Units } from '@truckload/core/model';
+import type { z } from 'zod';
+
+/** Wide enough for any road. A figure outside it was typed in the wrong unit, and would hide or invent permits. */
+const PLAUSIBLE: Record<keyof Limits, [least: number, most: number]> = {
+  widthIn: [48, 360],
+  heightIn: [72, 360],
+  lengthIn: [120, 3600],
+  grossLb: [5000, 1_000_000],
+};
+
+export function limitsFormSchema(units: Units): z.ZodType<Limits, Limits> {
+  return limitsSchema.superRefine((limits, context) => {
+    for (const name of Object.keys(PLAUSIBLE) as (keyof Limits)[]) {
+      const [least, most] = PLAUSIBLE[name];
+      if (limits[name] >= least && limits[name] <= most) continue;
+      const format = name === 'grossLb' ? formatWeight : formatLength;
+      const message = `must be from ${format(least, units)} to ${format(most, units)}`;
+      context.addIssue({ code: 'custom', path: [name], message });
+    }
+  });
+}
