@@ -1,8 +1,8 @@
 import { formatFeet, formatLength, formatNumber, formatTons, formatWeight, type Units } from '../model';
-import type { LimitName, LoadReport } from '../rules';
+import { formatFigure, imbalanceOf, TANDEM_LIMIT_LB, type LimitName, type LoadReport } from '../rules';
 
 export interface LoadFigure {
-  id: 'pieces' | 'gross' | 'cg' | 'height' | 'width' | 'draft' | 'airClearance';
+  id: 'pieces' | 'gross' | 'cg' | 'height' | 'width' | 'length' | 'draft' | 'airClearance';
   label: string;
   value: string;
   /** What the figure is measured from or held against. */
@@ -46,13 +46,12 @@ export function loadFigures(report: LoadReport, units: Units): LoadFigure[] {
   }
 
   const against = (id: LoadFigure['id'], label: string, limit: LimitName): LoadFigure => {
-    const format = limit === 'grossLb' ? formatWeight : formatLength;
-    const value = format(envelope[limit], units, limits[limit]);
+    const value = formatFigure(limit, envelope[limit], units, limits[limit]);
     return figure(
       id,
       label,
       value,
-      `legal ${format(limits[limit], units)}`,
+      `legal ${formatFigure(limit, limits[limit], units)}`,
       report.permit?.broken.includes(limit),
     );
   };
@@ -62,5 +61,22 @@ export function loadFigures(report: LoadReport, units: Units): LoadFigure[] {
     cg,
     against('height', 'Height', 'heightIn'),
     against('width', 'Width', 'widthIn'),
+    against('length', 'Length', 'lengthIn'),
+  ];
+}
+
+/** The estimated weight on each axle group; none where the estimate does not apply. */
+export function axleFigures(
+  report: LoadReport,
+  units: Units,
+): Pick<LoadFigure, 'label' | 'value' | 'isOver'>[] {
+  const { axles } = report;
+  if (!axles) return [];
+  const { drives, trailer } = imbalanceOf(report.vehicle, report, report.limits);
+  const tandem = (weightLb: number): string => formatWeight(weightLb, units, TANDEM_LIMIT_LB);
+  return [
+    { label: 'Steer axle, estimated', value: formatWeight(axles.steerLb, units), isOver: false },
+    { label: 'Drive tandem, estimated', value: tandem(axles.driveLb), isOver: drives },
+    { label: 'Trailer tandem, estimated', value: tandem(axles.trailerLb), isOver: trailer },
   ];
 }

@@ -1,4 +1,4 @@
-export { loadFigures, type LoadFigure } from './figures';
+export { axleFigures, loadFigures, type LoadFigure } from './figures';
 export { drawKey } from './key';
 export { drawForPaper } from './paper';
 export { READING_SIZE } from './shapes';

@@ -20,10 +20,12 @@ export function drawCgMark(sheet: Sheet, x: number, y: number): Rect {
   return rectAround(x, y, 2 * r + 2, 2 * r + 2);
 }
 
-/** A vertical dimension line with a tick at each end. */
-export function drawDimension(sheet: Sheet, x: number, top: number, bottom: number): void {
+/** A vertical dimension line at the right edge, with a tick at each end. Returns the room that it takes. */
+export function drawDimension(sheet: Sheet, top: number, bottom: number): Rect {
+  const x = sheet.width - TICK - 1;
   const tick = (y: number): string => linePath([x - TICK, y, x + TICK, y]);
   sheet.path('dimension', linePath([x, top, x, bottom]) + tick(top) + tick(bottom));
+  return { left: x - TICK, right: x + TICK, top, bottom };
 }
 
 /** The view's name on the left, and a figure on the right: under the name if they would meet. */
@@ -66,7 +68,7 @@ export function drawRuler(
     at += step
   ) {
     const x = projection.x(at * unitIn);
-    const text = at ? formatNumber(at) + sign : report.vehicle.kind === 'barge' ? '0' : 'Front';
+    const text = at ? formatNumber(at) + sign : '0';
     const { left, right } = sheet.textBounds(text, x, textY, 'middle');
     ticks += linePath([x, y, x, y + TICK]);
     if (left >= 0 && right <= sheet.width) sheet.text('note', text, x, textY);
@@ -74,5 +76,5 @@ export function drawRuler(
   sheet.path('dimension', ticks);
   const cgX = projection.x(report.cgFromFrontIn);
   sheet.path('cgDisc', `${linePath([cgX, y, cgX - 5, y - 8, cgX + 5, y - 8])}Z`);
-  return textY + sheet.rowHeight / 2;
+  return textY + sheet.rowHeight / 2 + TICK;
 }

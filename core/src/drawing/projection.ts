@@ -3,6 +3,8 @@ import type { Elevation, Silhouette } from './scene';
 import type { Rect, Role, Span, ViewOptions } from './shapes';
 import { circlePath, linePath, type Sheet } from './sheet';
 
+const HAIRLINE = 0.05;
+
 /** Turns inches into pixels at one scale along and up, with the span across the width and `highIn` at `top`. */
 export class Projection {
   readonly scale: number;
@@ -63,6 +65,21 @@ export function sight(view: Elevation, projection: Projection, options: ViewOpti
     }
   }
   return ghosts.concat(solids);
+}
+
+/** Draws a piece, and marks the parts of it above `top` or below `bottom` as excess. */
+export function drawPiece(sheet: Sheet, { box, rect, role }: Sighting, top: number, bottom = Infinity): void {
+  sheet.rect(role, rect);
+  if (role === 'otherTier') return;
+  sheet.targets.push({ key: box.key, bounds: rect });
+  const excess = role === 'selectedPiece' ? 'selectedExcess' : 'excess';
+  if (rect.top < top - HAIRLINE) sheet.rect(excess, { ...rect, bottom: Math.min(rect.bottom, top) });
+  if (rect.bottom > bottom + HAIRLINE) sheet.rect(excess, { ...rect, top: Math.max(rect.top, bottom) });
+}
+
+/** A level line across the drawing, for labels to keep off. */
+export function ruleAt(sheet: Sheet, y: number): Rect {
+  return { left: 0, right: sheet.width, top: y - HAIRLINE, bottom: y + HAIRLINE };
 }
 
 export function drawParts(sheet: Sheet, projection: Projection, parts: Part[]): void {

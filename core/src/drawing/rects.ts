@@ -1,5 +1,10 @@
 import type { Rect } from './shapes';
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
 export function widthOf(rect: Rect): number {
   return rect.right - rect.left;
 }
@@ -8,7 +13,7 @@ export function heightOf(rect: Rect): number {
   return rect.bottom - rect.top;
 }
 
-export function centreOf(rect: Rect): { x: number; y: number } {
+export function centreOf(rect: Rect): Point {
   return { x: (rect.left + rect.right) / 2, y: (rect.top + rect.bottom) / 2 };
 }
 
@@ -22,6 +27,17 @@ export function overlaps(a: Rect, b: Rect): boolean {
 
 export function clamp(value: number, least: number, most: number): number {
   return Math.max(least, Math.min(most, value));
+}
+
+/** Whether a line that is not level passes through the rectangle. */
+export function crosses(rect: Rect, from: Point, to: Point): boolean {
+  const top = Math.max(rect.top, Math.min(from.y, to.y));
+  const bottom = Math.min(rect.bottom, Math.max(from.y, to.y));
+  if (top >= bottom) return false;
+  const slope = (to.x - from.x) / (to.y - from.y);
+  const topX = from.x + slope * (top - from.y);
+  const bottomX = from.x + slope * (bottom - from.y);
+  return Math.max(topX, bottomX) > rect.left && Math.min(topX, bottomX) < rect.right;
 }
 
 function contains(outer: Rect, inner: Rect): boolean {

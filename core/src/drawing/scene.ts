@@ -1,4 +1,4 @@
-import type { Box, LoadReport } from '../rules';
+import { memoised, type Box, type LoadReport } from '../rules';
 import { bargeOutline } from './barge-outline';
 import type { Outline, Profile } from './outline';
 import type { Span } from './shapes';
@@ -7,6 +7,8 @@ import { truckOutline } from './truck-outline';
 /** Room at each end of the vehicle, as a share of its length. The rear holds the height's dimension line. */
 const FRONT_MARGIN = 0.01;
 const REAR_MARGIN = 0.035;
+/** Keeps a short rig from being drawn far larger than the other loads of its plan. */
+const SHORTEST_IN = 560;
 
 /** A piece as one view sees it, in inches up that view. */
 export interface Silhouette {
@@ -53,17 +55,16 @@ function buildScene({ vehicle, boxes }: LoadReport): Scene {
       .sort((a, b) => b.box.yIn - a.box.yIn || a.number - b.number),
   );
   // However tall or wide the cargo, neither view comes out higher than it is long.
-  const lengthIn = Math.max(outline.toIn - outline.fromIn, top.highIn - top.lowIn, side.highIn - side.lowIn);
+  const lengthIn = Math.max(
+    SHORTEST_IN,
+    outline.toIn - outline.fromIn,
+    top.highIn - top.lowIn,
+    side.highIn - side.lowIn,
+  );
   const fromIn = (outline.fromIn + outline.toIn - lengthIn) / 2;
   const whole = { fromIn: fromIn - lengthIn * FRONT_MARGIN, toIn: fromIn + lengthIn * (1 + REAR_MARGIN) };
   return { whole, top, side };
 }
 
-const scenes = new WeakMap<LoadReport, Scene>();
-
 /** Remembered, since zooming and panning draw the same report many times a second. */
-export function sceneOf(report: LoadReport): Scene {
-  const scene = scenes.get(report) ?? buildScene(report);
-  scenes.set(report, scene);
-  return scene;
-}
+export const sceneOf = memoised(buildScene);

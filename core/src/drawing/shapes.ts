@@ -17,6 +17,7 @@ export type Role =
   | 'otherTier'
   | 'selectedPiece'
   | 'excess'
+  | 'selectedExcess'
   | 'limit'
   | 'dimension'
   | 'leader'

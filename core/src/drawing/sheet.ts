@@ -31,6 +31,8 @@ export class Sheet {
   /** The height of a row of text, with air above and below. */
   readonly rowHeight: number;
   readonly targets: Target[] = [];
+  /** The room taken by each text so far. */
+  readonly written: Rect[] = [];
   private readonly shapes: Shape[] = [];
 
   constructor(width: number, fontSize = READING_SIZE) {
@@ -68,6 +70,7 @@ export class Sheet {
     const bounds = this.textBounds(text, x, y, anchor);
     const baseline = tenths(y + this.fontSize * 0.36);
     this.shapes.push({ kind: 'text', role, text, anchor, x: tenths(x), baseline, bounds });
+    this.written.push(bounds);
     return bounds;
   }
 

@@ -1,8 +1,8 @@
-import { formatFeet, formatLength, IN_PER_FT } from '../model';
+import { formatFeet, formatLength, IN_PER_FT, isOver } from '../model';
 import type { LoadReport } from '../rules';
 import { labelPieces } from './labels';
 import { drawCgMark, drawDimension, drawHeading, drawRuler } from './marks';
-import { drawParts, Projection, sight, type Sighting } from './projection';
+import { drawParts, drawPiece, Projection, ruleAt, sight, type Sighting } from './projection';
 import { sceneOf } from './scene';
 import type { Drawing, Rect, ViewOptions } from './shapes';
 import { rectPath, Sheet } from './sheet';
@@ -10,7 +10,6 @@ import { describeView } from './wording';
 
 const TIMBER_SPACING_IN = 120;
 const MOST_TIMBERS = 6;
-const DIMENSION_INSET = 5;
 /** A limit more than this many times the load's height is left out, or it would dwarf the load. */
 const FARTHEST_LIMIT = 2.5;
 
@@ -57,15 +56,6 @@ function cribbingPath({ box, rect }: Sighting, cribHeight: number): string {
   return d;
 }
 
-function drawPiece(sheet: Sheet, piece: Sighting, cribHeight: number, limitY: number): void {
-  const { rect, role } = piece;
-  sheet.rect(role, rect);
-  if (role === 'otherTier') return;
-  sheet.targets.push({ key: piece.box.key, bounds: rect });
-  if (cribHeight > 0) sheet.path('crib', cribbingPath(piece, cribHeight));
-  if (rect.top < limitY - 0.1) sheet.rect('excess', { ...rect, bottom: Math.min(rect.bottom, limitY) });
-}
-
 function drawLimit(sheet: Sheet, text: string, y: number): Rect {
   const textY = y - sheet.rowHeight / 2;
   sheet.line('limit', 0, y, sheet.width, y);
@@ -89,9 +79,9 @@ export function drawSideView(report: LoadReport, options: ViewOptions): Drawing 
   const sheet = new Sheet(width, options.fontSize);
   const headingFoot = drawHeading(
     sheet,
-    'LEFT SIDE',
+    'SIDE VIEW',
     figure,
-    limit && peakIn > limit.atIn + 0.01 ? 'limitNote' : 'figure',
+    limit && isOver(peakIn, limit.atIn) ? 'limitNote' : 'figure',
   );
   const highIn = Math.max(view.highIn, limit?.atIn ?? view.highIn);
   const top = headingFoot + (limit ? sheet.rowHeight : 4);
@@ -109,23 +99,21 @@ export function drawSideView(report: LoadReport, options: ViewOptions): Drawing 
   const isChosen = (piece: Sighting): boolean => piece.role === 'selectedPiece';
   const pieces = seen.filter((piece) => !isChosen(piece)).concat(seen.filter(isChosen));
   const limitY = limit ? projection.y(limit.atIn) : -Infinity;
-  for (const piece of pieces) drawPiece(sheet, piece, report.vehicle.cribIn * projection.scale, limitY);
+  const cribHeight = report.vehicle.cribIn * projection.scale;
+  for (const piece of pieces) {
+    drawPiece(sheet, piece, limitY);
+    if (cribHeight > 0 && piece.role !== 'otherTier') sheet.path('crib', cribbingPath(piece, cribHeight));
+  }
 
   const obstacles = [drawCgMark(sheet, projection.x(report.cgFromFrontIn), projection.y(cgHeightIn(report)))];
-  if (limit) {
-    obstacles.push(drawLimit(sheet, limit.text, limitY), {
-      left: 0,
-      right: width,
-      top: limitY - 0.5,
-      bottom: limitY + 0.5,
-    });
-  }
-  drawDimension(sheet, width - DIMENSION_INSET, projection.y(peakIn), datumY);
+  if (limit) obstacles.push(drawLimit(sheet, limit.text, limitY), ruleAt(sheet, limitY));
+  obstacles.push(drawDimension(sheet, projection.y(peakIn), datumY));
   if (isBarge) {
-    drawDimension(sheet, width - DIMENSION_INSET, datumY, keelY);
+    obstacles.push(drawDimension(sheet, datumY, keelY));
     const draft = `Draft ${formatFeet(report.load.draftFt ?? 0, units)}`;
     sheet.text('figure', draft, width - 2, keelY + 1 + sheet.rowHeight / 2, 'end');
-    sheet.text('note', 'Bow', 2, keelY + 1 + sheet.rowHeight / 2, 'start');
+    const bowX = projection.x(whole.fromIn) + 2;
+    if (bowX >= 0) sheet.text('note', 'Bow', bowX, keelY + 1 + sheet.rowHeight / 2, 'start');
   }
   const solids = pieces.filter((piece) => piece.role !== 'otherTier');
   const unnumbered = labelPieces(sheet, solids, obstacles, 'the side').flatMap(({ keys }) => keys);

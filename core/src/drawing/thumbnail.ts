@@ -1,7 +1,7 @@
 import type { LoadReport } from '../rules';
 import { pieceRole, Projection } from './projection';
 import { sceneOf, type Elevation } from './scene';
-import type { Drawing, Role, Span } from './shapes';
+import type { Drawing, Role, ViewOptions } from './shapes';
 import { rectPath, Sheet } from './sheet';
 import { describeView } from './wording';
 
@@ -40,15 +40,20 @@ export function drawThumbnail(report: LoadReport): Drawing {
   return sheet.finish(HEIGHT, describeView('Sketch', report));
 }
 
-/** The whole deck from above, with a frame round the stretch that the zoomed views show. */
-export function drawOverview(report: LoadReport, width: number, span: Span): Drawing {
+/** The whole deck from above, with the selected piece lit and a frame round the span, where they are given. */
+export function drawOverview(report: LoadReport, options: Omit<ViewOptions, 'units'>): Drawing {
+  const { width, span, selectedKey } = options;
   const { whole, top } = sceneOf(report);
   const sheet = new Sheet(width);
   const projection = new Projection(whole, { left: 0, width, top: GAP / 2 }, top.highIn);
   const height = projection.y(top.lowIn) + GAP / 2;
   drawPlain(sheet, report, top, projection);
-  const left = Math.max(1, projection.x(span.fromIn));
-  const right = Math.min(width - 1, projection.x(span.toIn));
-  sheet.rect('window', { left, right, top: 1, bottom: height - 1 });
+  const selected = top.pieces.find(({ box }) => box.key === selectedKey);
+  if (selected) sheet.rect('selectedPiece', projection.pieceRect(selected));
+  if (span) {
+    const left = Math.max(1, projection.x(span.fromIn));
+    const right = Math.min(width - 1, projection.x(span.toIn));
+    sheet.rect('window', { left, right, top: 1, bottom: height - 1 });
+  }
   return sheet.finish(height, describeView('Overview', report));
 }

@@ -1,9 +1,9 @@
 import { formatLength, isOver } from '../model';
 import { MAX_SIDE_OFFSET, type LoadReport } from '../rules';
-import { drawCallouts, type Lane } from './callouts';
+import { drawCallouts } from './callouts';
 import { labelPieces } from './labels';
 import { BAND_THICKNESS, drawCgMark, drawHeading, drawRuler } from './marks';
-import { drawParts, Projection, sight, type Sighting } from './projection';
+import { drawParts, drawPiece, Projection, ruleAt, sight } from './projection';
 import { sceneOf } from './scene';
 import type { Drawing, ViewOptions } from './shapes';
 import { linePath, Sheet } from './sheet';
@@ -11,19 +11,10 @@ import { describeView, overhangOf } from './wording';
 
 const LANE_GAP = 3;
 
-function drawPiece(sheet: Sheet, piece: Sighting, deckTop: number, deckBottom: number): void {
-  const { rect, role } = piece;
-  sheet.rect(role, rect);
-  if (role === 'otherTier') return;
-  sheet.targets.push({ key: piece.box.key, bounds: rect });
-  if (rect.top < deckTop - 0.1) sheet.rect('excess', { ...rect, bottom: Math.min(rect.bottom, deckTop) });
-  if (rect.bottom > deckBottom + 0.1) sheet.rect('excess', { ...rect, top: Math.max(rect.top, deckBottom) });
-}
-
-/** The sideways twin of the ruler's band, at the right edge. */
+/** The sideways twin of the ruler's band, behind the tail. */
 function drawSideBand(sheet: Sheet, projection: Projection, report: LoadReport): void {
   const { widthIn } = report.vehicle;
-  const right = sheet.width;
+  const right = projection.x(sceneOf(report).whole.toIn);
   const [top, bottom] = [1, -1].map((side) => projection.y(widthIn * (0.5 + side * MAX_SIDE_OFFSET)));
   const y = projection.y(report.cgFromLeftIn);
   sheet.rect('band', { left: right - BAND_THICKNESS, right, top, bottom });
@@ -52,18 +43,17 @@ export function drawTopView(report: LoadReport, options: ViewOptions): Drawing {
 
   drawParts(sheet, projection, view.parts);
   const pieces = sight(view, projection, options);
-  for (const piece of pieces) drawPiece(sheet, piece, projection.y(vehicle.widthIn), projection.y(0));
+  const edges = [projection.y(vehicle.widthIn), projection.y(0)];
+  for (const piece of pieces) drawPiece(sheet, piece, edges[0], edges[1]);
   const cg = drawCgMark(sheet, projection.x(report.cgFromFrontIn), projection.y(report.cgFromLeftIn));
   drawSideBand(sheet, projection, report);
 
-  const lane = (name: string, y: number): Lane => ({
-    y,
-    left: sheet.text('note', name, 0, y, 'start').right,
-    taken: [],
-  });
-  const lanes = [lane('Right', headingFoot + sheet.rowHeight / 2), lane('Left', foot - sheet.rowHeight / 2)];
+  const lanesY = [headingFoot + sheet.rowHeight / 2, foot - sheet.rowHeight / 2];
+  sheet.text('note', 'Right', 0, lanesY[0], 'start');
+  sheet.text('note', 'Left', 0, lanesY[1], 'start');
   const solids = pieces.filter((piece) => piece.role !== 'otherTier');
-  const unnumbered = drawCallouts(sheet, labelPieces(sheet, solids, [cg], 'above'), lanes);
+  const obstacles = [cg, ...edges.map((y) => ruleAt(sheet, y))];
+  const unnumbered = drawCallouts(sheet, labelPieces(sheet, solids, obstacles, 'above'), lanesY);
   const height = drawRuler(sheet, projection, report, units, foot);
   return sheet.finish(height, describeView('Top view', report), unnumbered);
 }

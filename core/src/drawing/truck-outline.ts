@@ -40,10 +40,9 @@ function runningGear({ segments, lengthIn, equipment }: Truck, kingpinIn: number
   const radiusIn = Math.min(TYRE_RADIUS_IN, ((hasBogie ? BOGIE_HEIGHT_IN : last.heightIn) - 8) / 2);
   const pitchIn = 2 * radiusIn + 10;
   const groupIn = count * pitchIn;
+  const fromTailIn = Math.min(TRAILER_AXLES_FROM_TAIL_IN, lengthIn / 5);
   const firstIn = Math.max(
-    hasBogie
-      ? lengthIn + STEP_SLOPE_IN
-      : lengthIn - Math.max(groupIn, TRAILER_AXLES_FROM_TAIL_IN + groupIn / 2),
+    hasBogie ? lengthIn + STEP_SLOPE_IN : lengthIn - Math.max(groupIn, fromTailIn + groupIn / 2),
     last.startIn + STEP_SLOPE_IN,
     kingpinIn + TRACTOR_BEHIND_KINGPIN_IN,
   );

@@ -10,14 +10,7 @@ import {
   type Load,
   type Units,
 } from '../model';
-import type { Box, LimitName, LoadReport } from '../rules';
-
-const LIMIT_WORDS: Record<LimitName, string> = {
-  widthIn: 'width',
-  heightIn: 'height',
-  lengthIn: 'length',
-  grossLb: 'weight',
-};
+import { LIMIT_WORDS, type Box, type LoadReport } from '../rules';
 
 export function loadTitle(load: Pick<Load, 'index'>): string {
   return `Load ${load.index}`;

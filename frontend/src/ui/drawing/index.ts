@@ -1,1 +1,3 @@
 export { DeckThumbnail } from './deck-thumbnail';
+export { DeckView } from './deck-view';
+export { PieceLocator } from './piece-locator';

@@ -1,0 +1,146 @@
+import { loadingRows, loadTitle, positionsNote, vehicleLine, type LoadingRow } from '@truckload/core/drawing';
+import type { Job, Load, Stacked, UnitRef } from '@truckload/core/model';
+import { inspectLoad } from '@truckload/core/rules';
+import type { Href } from 'expo-router';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Card, listContent, Screen, SectionHead, spacing, Text } from '@/ui';
+import { DeckView } from '@/ui/drawing';
+
+import { LoadAlerts } from './load-alerts';
+import { LockButton, NeighbourButtons } from './load-buttons';
+import { LoadFigures } from './load-figures';
+import { PieceRow, TableHead } from './piece-row';
+import { selectPiece, useSelectedKey } from './route-params';
+import { SelectionBar } from './selection-bar';
+import { WeightsCard } from './weights-card';
+
+const COLUMNS_FROM = 620;
+
+/** A piece that is to leave the load. */
+export interface Departure {
+  unit: UnitRef;
+  /** All the rest of the load stands on it. */
+  emptiesLoad: boolean;
+}
+
+/** What other features add to this screen. */
+export interface Slots {
+  banner: ReactNode;
+  undoButton: ReactNode;
+  onMove: (departure: Departure) => void;
+}
+
+interface Props extends Slots {
+  job: Job;
+  stacked: Stacked;
+  load: Load;
+  planHref: Href;
+}
+
+export function LoadDetail(props: Props): ReactElement {
+  const { job, stacked, load, onMove } = props;
+  const selectedKey = useSelectedKey();
+  const { units } = job;
+  const report = useMemo(() => inspectLoad(stacked.input, load, units), [stacked.input, load, units]);
+  const rows = useMemo(() => loadingRows(report, units), [report, units]);
+  const selected = rows.find((row) => row.box.key === selectedKey);
+  const move = useCallback(
+    ({ box }: LoadingRow) =>
+      onMove({
+        unit: { pieceId: box.placement.pieceId, unitNo: box.placement.unitNo },
+        emptiesLoad: report.boxes.every((other) => other.base || other === box),
+      }),
+    [onMove, report],
+  );
+
+  const list = useRef<FlatList<LoadingRow>>(null);
+  const [hasColumns, setHasColumns] = useState(false);
+  const [drawingFrame, setDrawingFrame] = useState({ y: 0, height: 0 });
+  const [isDrawingAway, setIsDrawingAway] = useState(false);
+  const showDrawing = (): void => list.current?.scrollToOffset({ offset: drawingFrame.y });
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [load.index]);
+
+  const head = (
+    <View style={styles.stack}>
+      {props.banner}
+      <LoadAlerts job={job} report={report} />
+      <LoadFigures job={job} report={report} />
+      <View onLayout={({ nativeEvent }) => setDrawingFrame(nativeEvent.layout)}>
+        <Card style={styles.drawing}>
+          <DeckView
+            key={`${load.index} ${load.equipmentId}`}
+            report={report}
+            units={units}
+            lowestBridgeFt={job.lowestBridgeFt}
+            selectedKey={selectedKey}
+            onSelect={selectPiece}
+          />
+        </Card>
+      </View>
+      <SectionHead title="Loading order" action={<LockButton jobId={job.id} load={load} />} />
+      <Text variant="caption">{positionsNote(report, units)}</Text>
+      {hasColumns && <TableHead />}
+    </View>
+  );
+
+  return (
+    <Screen
+      title={loadTitle(load)}
+      subtitle={[vehicleLine(report), load.locked && 'Locked', load.adjusted && 'Adjusted']
+        .filter(Boolean)
+        .join(' · ')}
+      back={props.planHref}
+      scroll={false}
+      fullWidth
+      actions={
+        <>
+          {props.undoButton}
+          <NeighbourButtons loads={stacked.plan.loads} load={load} />
+        </>
+      }
+      footer={
+        selected && (
+          <SelectionBar
+            report={report}
+            row={selected}
+            onShowDrawing={isDrawingAway ? showDrawing : undefined}
+            onMove={move}
+            onClose={() => selectPiece(null)}
+          />
+        )
+      }
+    >
+      <FlatList
+        ref={list}
+        data={rows}
+        keyExtractor={(row) => row.box.key}
+        renderItem={({ item }) => (
+          <PieceRow
+            row={item}
+            lit={item === selected}
+            columns={hasColumns}
+            locked={load.locked ?? false}
+            onSelect={selectPiece}
+            onMove={move}
+          />
+        )}
+        ListHeaderComponent={head}
+        ListFooterComponent={
+          report.vehicle.kind === 'truck' ? <WeightsCard report={report} units={units} /> : null
+        }
+        contentContainerStyle={listContent}
+        onLayout={({ nativeEvent }) => setHasColumns(nativeEvent.layout.width >= COLUMNS_FROM)}
+        onScroll={({ nativeEvent }) =>
+          setIsDrawingAway(nativeEvent.contentOffset.y > drawingFrame.y + drawingFrame.height / 3)
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+  drawing: { padding: spacing.sm },
+});

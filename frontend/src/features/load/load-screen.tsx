@@ -1,0 +1,28 @@
+import type { Job } from '@truckload/core/model';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button, EmptyState, Screen } from '@/ui';
+
+import { LoadDetail, type Slots } from './load-detail';
+import { useLoadIndex } from './route-params';
+
+export function LoadScreen({ job, ...slots }: Slots & { job: Job }): ReactElement {
+  const index = useLoadIndex();
+  const planHref: Href = { pathname: '/job/[id]/plan', params: { id: job.id } };
+  const { stacked } = job;
+  const load = stacked?.plan.loads.find((entry) => entry.index === index);
+  if (stacked && load)
+    return <LoadDetail {...slots} job={job} stacked={stacked} load={load} planHref={planHref} />;
+  return (
+    <Screen title="Load" subtitle={job.name} back={planHref} actions={slots.undoButton}>
+      <EmptyState
+        icon="cube-outline"
+        title="This load is not in the plan"
+        message="A move or a new Stack may have emptied it."
+      >
+        <Button label="Open the plan" onPress={() => router.dismissTo(planHref)} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import type { LoadingRow } from '@truckload/core/drawing';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, IconButton, radii, sizes, spacing, Text, tones, Touchable } from '@/ui';
+
+import { BADGE_WIDTH, NumberBadge } from './number-badge';
+
+const POSITIONS = [
+  ['fromFront', 'From front'],
+  ['fromLeft', 'From left'],
+  ['restsOn', 'On top of'],
+] as const;
+
+export function describePosition(row: LoadingRow): string {
+  return POSITIONS.map(([field, name]) => `${name} ${row[field]}`).join(' · ');
+}
+
+/** The names of the columns, for a table wide enough to have them. */
+export function TableHead(): ReactElement {
+  return (
+    <View aria-hidden style={[styles.line, styles.head]}>
+      <Text variant="label" style={styles.numberHead}>
+        No.
+      </Text>
+      <Text variant="label" style={styles.piece}>
+        Piece
+      </Text>
+      <View style={[styles.positions, styles.columns]}>
+        {POSITIONS.map(([field, name]) => (
+          <Text key={field} variant="label" style={styles[field]}>
+            {name}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  row: LoadingRow;
+  lit: boolean;
+  /** Sets the positions beside the piece, under `TableHead`, in place of below it. */
+  columns: boolean;
+  locked: boolean;
+  onSelect: (key: string | null) => void;
+  onMove: (row: LoadingRow) => void;
+}
+
+export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
+  const { row, lit, columns } = props;
+  const { key, label, piece } = row.box;
+  const facts = [row.size, row.weight, ...(row.turned ? ['turned 90°'] : [])].join(' · ');
+  const positions = (
+    <View style={[styles.positions, columns && styles.columns]}>
+      {POSITIONS.map(([field, name]) => (
+        <View key={field} style={styles[field]}>
+          {!columns && <Text variant="caption">{name}</Text>}
+          <Text variant="strong">{row[field]}</Text>
+        </View>
+      ))}
+    </View>
+  );
+  return (
+    <View style={[styles.row, lit && styles.lit]}>
+      <Touchable
+        aria-label={`No. ${row.number}, ${label}, ${facts} · ${describePosition(row)}`}
+        aria-pressed={lit}
+        accessibilityState={{ selected: lit }}
+        onPress={() => props.onSelect(lit ? null : key)}
+        style={styles.body}
+      >
+        <View style={[styles.line, styles.clearOfButton]}>
+          <NumberBadge number={row.number} lit={lit} />
+          <View style={styles.piece}>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {label} <Text variant="secondary">{piece.description}</Text>
+            </Text>
+            <Text variant="secondary">{facts}</Text>
+          </View>
+          {columns && positions}
+        </View>
+        {!columns && <View style={styles.underPiece}>{positions}</View>}
+      </Touchable>
+      <View style={styles.button}>
+        <IconButton
+          variant="plain"
+          icon="swap-horizontal"
+          label={`Move ${label}`}
+          disabled={props.locked}
+          onPress={() => props.onMove(row)}
+        />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { backgroundColor: colors.card, borderColor: colors.border, borderRadius: radii.row, borderWidth: 1 },
+  lit: { backgroundColor: tones.accent.fill, borderColor: colors.accent },
+  body: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  clearOfButton: { marginRight: sizes.target - spacing.md },
+  head: { paddingLeft: spacing.md + 1, paddingRight: sizes.target + 1 },
+  numberHead: { width: BADGE_WIDTH },
+  piece: { flex: 1 },
+  underPiece: { marginLeft: BADGE_WIDTH + spacing.sm },
+  positions: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  columns: { width: '47%' },
+  fromFront: { flex: 1 },
+  fromLeft: { flex: 1 },
+  restsOn: { flex: 1.6 },
+  button: { position: 'absolute', top: spacing.xs, right: 0 },
+});
