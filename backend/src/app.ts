@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import fastify, { type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { Throttle } from './accounts/throttle';
@@ -48,7 +48,7 @@ export async function buildApp(db: Database, options: AppOptions): Promise<Fasti
   const { webDir, trustProxy, attemptsPerAddress, logTo } = options;
   const app = fastify({
     logger: logTo ? { stream: logTo } : false,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy,

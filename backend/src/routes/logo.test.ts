@@ -1,0 +1,71 @@
+import { MAX_LOGO_BYTES } from '@truckload/core/sync';
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+
+import { Client, logoForm } from '../testing/client';
+import { ENGINES } from '../testing/databases';
+import { picture } from '../testing/pictures';
+import { serverForSuite } from '../testing/test-server';
+
+describe.each(ENGINES)('the logo on %s', (engine) => {
+  const server = serverForSuite(engine);
+
+  test('is scaled down, keeps its transparency, and is served to members', async () => {
+    const admin = await server.guest.signUp();
+    const member = await admin.addMember();
+    expect((await member.call('GET', '/company/logo')).status).toBe(404);
+    const { logoUrl } = await admin.ok(
+      'POST',
+      '/company/logo',
+      logoForm(await picture(3000, 1000, '#0f08').png().toBuffer()),
+    );
+    expect((await member.ok('GET', '/company')).logoUrl).toBe(logoUrl);
+    const { body, headers } = await member.call('GET', logoUrl);
+    expect([headers.get('content-type'), headers.get('cache-control')]).toEqual(['image/png', 'no-store']);
+    expect(await sharp(body).metadata()).toMatchObject({ width: 640, height: 213, hasAlpha: true });
+  });
+
+  test('is judged by content, turned upright and stripped of metadata, and gets a new URL', async () => {
+    const admin = await server.guest.signUp();
+    const first = await admin.ok('POST', '/company/logo', logoForm(await picture().png().toBuffer()));
+    const photo = await picture(40, 20).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+    const { logoUrl } = await admin.ok('POST', '/company/logo', logoForm(photo, '../named-wrongly.png'));
+    expect(logoUrl).not.toBe(first.logoUrl);
+    const { body, headers } = await admin.call('GET', logoUrl);
+    expect(headers.get('content-type')).toBe('image/jpeg');
+    const { width, height, exif } = await sharp(body).metadata();
+    expect({ width, height, exif }).toEqual({ width: 20, height: 40, exif: undefined });
+  });
+
+  test('may be exactly 10 MB, and stays when an upload is refused', async () => {
+    const admin = await server.guest.signUp();
+    const png = await picture(400, 400).png().toBuffer();
+    const paddedTo = (size: number) => logoForm(Buffer.concat([png], size));
+    const { logoUrl } = await admin.ok('POST', '/company/logo', paddedTo(MAX_LOGO_BYTES));
+    const before = await admin.ok('GET', logoUrl);
+
+    const uploads: [unknown, number][] = [
+      [paddedTo(MAX_LOGO_BYTES + 1), 413],
+      [logoForm('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 415],
+      [logoForm(await picture().webp().toBuffer()), 415],
+      [logoForm(await picture(9000, 8000).png({ compressionLevel: 1 }).toBuffer()), 415],
+      [logoForm(png.subarray(0, png.length / 2)), 415],
+      [logoForm(''), 415],
+      [new FormData(), 400],
+      [{ logo: 'text' }, 400],
+    ];
+    for (const [upload, status] of uploads) {
+      expect(await admin.call('POST', '/company/logo', upload)).toMatchObject({
+        status,
+        body: { message: expect.stringContaining('logo') },
+      });
+    }
+    const mislabelled = new Client(admin.url, admin.token, {
+      'content-type': 'multipart/form-data; boundary=x',
+    });
+    expect((await mislabelled.call('POST', '/company/logo', 'no parts')).status).toBe(400);
+
+    expect((await admin.ok('GET', '/company')).logoUrl).toBe(logoUrl);
+    expect(await admin.ok('GET', logoUrl)).toEqual(before);
+  });
+});
