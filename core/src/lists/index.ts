@@ -1,11 +1,35 @@
+export { badRowToForm } from './bad-rows';
+export { chooseSheet } from './choose-sheet';
+export { type ColumnUnit, FEET_AND_INCHES } from './column-units';
+export type { ColumnField } from './columns';
+export { decodeText } from './decode-text';
+export type { Choices } from './layout';
 export { type Measure, parseLength, parseWeight } from './measures';
 export type { DecimalMark } from './numbers';
-export { FIELD_NAMES, type MeasureField, type NewPiece } from './piece-fields';
+export { openListFile, openPastedList } from './open-list';
+export { FIELD_NAMES, MEASURE_FIELDS, type MeasureField, type NewPiece, parseFigure } from './piece-fields';
 export {
   EMPTY_PIECE_FORM,
-  parseTypedMeasure,
+  type FormUnits,
+  formUnits,
   type PieceForm,
   pieceFormSchema,
   pieceToForm,
 } from './piece-form';
+export { describeQuestions, type Question } from './questions';
+export { type Mapping, type Reading, readList } from './read-list';
+export type { GoodRow, ReadRow } from './read-row';
+export { type SettledRows, settleRows, totalsOf } from './settle-rows';
+export {
+  columnLetter,
+  ListError,
+  MAX_FILE_BYTES,
+  noRows,
+  rowText,
+  type Sheet,
+  tooLarge,
+  unreadable,
+} from './sheet';
+export type { SkippedRow } from './tables';
 export { LENGTH_UNITS, type LengthUnit, TYPED_UNITS, WEIGHT_UNITS, type WeightUnit } from './units';
+export { readWorkbook } from './xlsx/read-workbook';

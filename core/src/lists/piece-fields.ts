@@ -1,12 +1,9 @@
-import {
-  type ListField,
-  MAX_DESCRIPTION_LENGTH,
-  MAX_FIGURE,
-  MAX_NAME_LENGTH,
-  MAX_QTY,
-  type Piece,
-} from '../model';
-import type { Measure } from './measures';
+import type { z } from 'zod';
+
+import { aboveZero, type ListField, type Piece, pieceSchema } from '../model';
+import { type Measure, parseLength, parseWeight } from './measures';
+import type { DecimalMark } from './numbers';
+import type { LengthUnit, Unit, WeightUnit } from './units';
 
 /** A piece before it has an id. */
 export type NewPiece = Omit<Piece, 'id'>;
@@ -23,6 +20,7 @@ export const FIELD_NAMES: Record<ListField, string> = {
 };
 
 export const SIDES = ['length', 'width', 'height'] as const;
+export type Side = (typeof SIDES)[number];
 export const MEASURE_FIELDS = [...SIDES, 'weight'] as const;
 export type MeasureField = (typeof MEASURE_FIELDS)[number];
 
@@ -33,27 +31,48 @@ export const PIECE_KEYS = {
   weight: 'weightLb',
 } as const;
 
-/** Holds a piece's size or weight above 0, and drops the float dust of a unit conversion. */
-export function checkFigure(measure: Measure): Measure {
+export function byMeasure<T>(valueOf: (field: MeasureField) => T): Record<MeasureField, T> {
+  return {
+    length: valueOf('length'),
+    width: valueOf('width'),
+    height: valueOf('height'),
+    weight: valueOf('weight'),
+  };
+}
+
+function check(schema: z.ZodType, value: unknown): { error: string } | null {
+  const result = schema.safeParse(value);
+  return result.success ? null : { error: result.error.issues[0].message };
+}
+
+/** A piece's size or weight: above 0, and without the float dust of a unit conversion. */
+export function parseFigure(
+  field: MeasureField,
+  written: string | number,
+  unit: Unit | null,
+  decimalMark?: DecimalMark,
+): Measure {
+  const measure =
+    field === 'weight'
+      ? parseWeight(written, { unit: unit as WeightUnit | null, decimalMark })
+      : parseLength(written, { unit: unit as LengthUnit | null, decimalMark });
   if ('error' in measure) return measure;
-  const value = Math.round(measure.value * 1e6) / 1e6;
-  if (!(value > 0)) return { error: 'must be greater than 0' };
-  return value > MAX_FIGURE ? { error: 'is too large' } : { value };
+  const rounded = Math.round(measure.value * 1e6) / 1e6;
+  const value = Math.abs(rounded - measure.value) < 1e-9 ? rounded : measure.value;
+  return check(aboveZero, value) ?? { value };
 }
 
 // Three decimals are left out on purpose: "1.000" may be a thousand.
 const QTY =
-  /^(?:x ?)?(\d+)(?:[.,]00?)? ?(?:x|ea|each|pcs?|pces?|pieces?|nos?|units?|sets?|pkgs?|stk|st|stück|pz|pzas?|un|uds?|шт|件|台|套)?\.?$/i;
+  /^(?:x ?)?(\d+)(?:[.,]00?)? ?(?:x|ea|each|pcs?|pces?|pieces?|nos?|units?|sets?|pkgs?|crates?|cases?|stk|st|stück|pz|pzas?|un|uds?|шт|件|台|套)?\.?$/i;
 
 /** A blank quantity is 1. */
 export function parseQty(written: string | number): Measure {
   if (written === '') return { value: 1 };
-  const value = typeof written === 'number' ? written : Number(QTY.exec(written)?.[1]);
-  const isValid = Number.isInteger(value) && value >= 1 && value <= MAX_QTY;
-  return isValid ? { value } : { error: `must be a whole number from 1 to ${MAX_QTY}` };
+  const value = typeof written === 'number' ? written : Number(QTY.exec(written)?.[1] ?? 0);
+  return check(pieceSchema.shape.qty, value) ?? { value };
 }
 
 export function checkText(field: 'mark' | 'description', text: string): { error: string } | null {
-  const most = field === 'mark' ? MAX_NAME_LENGTH : MAX_DESCRIPTION_LENGTH;
-  return text.length > most ? { error: `must be at most ${most} characters` } : null;
+  return check(pieceSchema.shape[field], text);
 }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { formatLength, formatWeight, type ListField, type Units } from '../model';
-import { type Measure, parseLength, parseWeight } from './measures';
+import type { Measure } from './measures';
 import {
-  checkFigure,
+  byMeasure,
+  parseFigure,
   checkText,
   FIELD_NAMES,
   type MeasureField,
@@ -11,7 +12,7 @@ import {
   parseQty,
   PIECE_KEYS,
 } from './piece-fields';
-import { TYPED_UNITS } from './units';
+import { TYPED_UNITS, type Unit } from './units';
 
 const typed = z.string().trim();
 const formSchema = z.object({
@@ -50,18 +51,22 @@ export function pieceToForm(piece: NewPiece, units: Units): PieceForm {
   };
 }
 
-export function parseTypedMeasure(field: MeasureField, text: string, units: Units): Measure {
-  const { length, weight } = TYPED_UNITS[units];
-  return checkFigure(
-    field === 'weight' ? parseWeight(text, { unit: weight }) : parseLength(text, { unit: length }),
-  );
+/** What a bare number means in each field. */
+export type FormUnits = Record<MeasureField, Unit>;
+
+export function formUnits(units: Units): FormUnits {
+  return byMeasure((field) => TYPED_UNITS[units][field === 'weight' ? 'weight' : 'length']);
 }
 
 /**
  * Validates a typed piece. With `original`, a figure whose text was not edited keeps its exact value,
  * so the rounding of the display never reaches the job.
  */
-export function pieceFormSchema(units: Units, original?: NewPiece): z.ZodType<NewPiece, PieceForm> {
+export function pieceFormSchema(
+  units: Units,
+  original?: NewPiece,
+  bare = formUnits(units),
+): z.ZodType<NewPiece, PieceForm> {
   const shown = original && pieceToForm(original, units);
   return formSchema.transform((form, context) => {
     const accept = (field: ListField, result: Measure | null): number => {
@@ -74,7 +79,7 @@ export function pieceFormSchema(units: Units, original?: NewPiece): z.ZodType<Ne
     const figure = (field: MeasureField): number =>
       original && form[field] === shown?.[field]
         ? original[PIECE_KEYS[field]]
-        : accept(field, parseTypedMeasure(field, form[field], units));
+        : accept(field, parseFigure(field, form[field], bare[field]));
 
     accept('mark', form.mark ? checkText('mark', form.mark) : { error: 'is missing' });
     accept('description', checkText('description', form.description));

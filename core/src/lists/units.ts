@@ -26,7 +26,7 @@ export const UNIT_SIZE: Record<Unit, number> = {
   ton: LB_PER_TON,
 };
 
-export function isMetric(unit: Unit | null): boolean {
+export function isMetric(unit: string | null): boolean {
   return unit === 'mm' || unit === 'cm' || unit === 'm' || unit === 'kg' || unit === 't';
 }
 
@@ -46,7 +46,7 @@ const SPELLINGS: Record<UnitWord, string> = {
   lb: 'lb|lbs|#|pound|pounds|libras|livres|磅',
   kg: 'kg|kgs|kilo|kilos|kilogram|kilograms|kilogramm|kilogramme|kilogrammes|kilogramos|кг|公斤|千克',
   t: 't|te|mt|mts|tonne|tonnes|tonnen|tonelada|toneladas|tonnellate|metric ton|metric tons|metric tonnes|т|吨',
-  ton: 'st|short ton|short tons|us ton|us tons',
+  ton: 'short ton|short tons|us ton|us tons',
   tons: 'ton|tons|tn',
 };
 

@@ -38,13 +38,13 @@ const MIME_TYPES: Record<FileKind, string[]> = {
     'text/tab-separated-values',
     'text/plain',
   ],
-  image: ['image/png', 'image/jpeg', 'image/webp'],
+  image: ['image/png', 'image/jpeg'],
   job: ['application/json', 'application/octet-stream'],
 };
 
 const EXTENSIONS: Record<FileKind, string[]> = {
   list: ['.xlsx', '.xlsm', '.xls', '.csv', '.tsv', '.txt'],
-  image: ['.png', '.jpg', '.jpeg', '.webp'],
+  image: ['.png', '.jpg', '.jpeg'],
   job: ['.json'],
 };
 

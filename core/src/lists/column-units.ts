@@ -1,0 +1,135 @@
+import type { Columns } from './columns';
+import {
+  type Heading,
+  isAboutSize,
+  isAboutWeight,
+  readHeading,
+  says,
+  sidesIn,
+  unitIn,
+  unitOfWord,
+} from './heading';
+import { parseLength, plainPunctuation } from './measures';
+import { type MeasureField, type Side, SIDES } from './piece-fields';
+import { type Cell, cellAt, rowText, type SheetRow } from './sheet';
+import { isLengthUnit, isMetric, type Unit, UNIT_WORDS, type UnitWord } from './units';
+
+/** Feet in the field's column, and inches in the next. */
+export const FEET_AND_INCHES = 'ft+in';
+export type ColumnUnit = Unit | typeof FEET_AND_INCHES;
+
+export interface StatedUnits {
+  length: UnitWord | null;
+  weight: UnitWord | null;
+}
+
+const NOTE_CUES = ['unit', 'units', 'uom', 'all', 'einheit', 'einheiten', 'unites', 'unidades', 'alle'];
+
+function single<T>(values: (T | null)[]): T | null {
+  const distinct = new Set(values.filter((value) => value !== null));
+  return distinct.size === 1 ? [...distinct][0] : null;
+}
+
+/** "Dimensions: in" and "Units: in, lb" name inches; "Dimensions and weights in kg" and "Sizes in red" do not. */
+function meansInches(before = '', after = ''): boolean {
+  const next = readHeading(after);
+  const endsPhrase = next.unknownWords === 0 && next.lengthUnits.length === 0 && after !== 'the';
+  return endsPhrase && (before === 'in' || NOTE_CUES.includes(before) || isAboutSize(readHeading(before)));
+}
+
+function unitsInNote(text: string): UnitWord[] {
+  const note = readHeading(text);
+  const { words } = note;
+  const isOnlyUnits = note.unknownWords === 0;
+  const isAboutUnits =
+    isOnlyUnits ||
+    isAboutSize(note) ||
+    says(note, 'weight') ||
+    words.some((word) => NOTE_CUES.includes(word));
+  if (!isAboutUnits || says(note, 'total')) return [];
+  return words.flatMap((word, i) => {
+    const unit = unitOfWord(word);
+    const [before, after] = [words[i - 1], words[i + 1]];
+    // "Crane limit 45 t" gives one figure's unit, not the list's.
+    if (!unit || /^[#"']$/.test(word) || /(^| )\d/.test(`${before} ${after}`)) return [];
+    if (word === 'in') return meansInches(before, after) ? unit : [];
+    // A lone "m" or "pi" in a sentence is seldom a unit.
+    return isOnlyUnits || /^(mm|cm|ft|kg|lb|...+)$/.test(word) || /^(in|en|em)$/.test(before) ? unit : [];
+  });
+}
+
+/** Units given in a title or footnote, such as "All dimensions in mm". Notes that disagree give none. */
+export function unitsInNotes(notes: SheetRow[]): StatedUnits {
+  const units = notes.flatMap((row) => unitsInNote(rowText(row)));
+  return {
+    length: single(units.filter(isLengthUnit)),
+    weight: single(units.filter((unit) => !isLengthUnit(unit))),
+  };
+}
+
+export function unitInCell(cell: Cell): UnitWord | undefined {
+  return UNIT_WORDS.get(plainPunctuation(String(cell)).replace(/\.$/, ''));
+}
+
+/** A column that gives each row's unit: the nearest to the right of the figures, or else to their left. */
+export function findUnitColumn(
+  field: MeasureField,
+  column: number,
+  headings: Heading[],
+  body: SheetRow[],
+): number | null {
+  const found = headings
+    .map((_, candidate) => candidate)
+    .filter((candidate) => {
+      const cells = body.map((row) => cellAt(row, candidate)).filter((cell) => cell !== '');
+      const isUnit = (cell: Cell): boolean => {
+        const unit = typeof cell === 'string' && unitInCell(cell);
+        return !!unit && isLengthUnit(unit) === (field !== 'weight');
+      };
+      return (
+        cells.length * 2 > body.length &&
+        cells.every(isUnit) &&
+        !says(headings[candidate], 'stackable', 'mark', 'qty')
+      );
+    });
+  return found.find((candidate) => candidate > column) ?? found.pop() ?? null;
+}
+
+/** Tells 40 | 6 from the same length given twice, as 40.5 | 486. */
+function holdsSpareInches(side: Side, column: number, headings: Heading[], body: SheetRow[]): boolean {
+  const next = headings[column + 1];
+  if (!next || unitIn(next, false) !== 'in' || sidesIn(next).some((named) => named !== side)) return false;
+  const repeats = body.filter((row) => {
+    const feet = parseLength(cellAt(row, column), { unit: 'ft' });
+    const inches = parseLength(cellAt(row, column + 1), { unit: 'in' });
+    return (
+      'value' in feet && 'value' in inches && inches.value >= 12 && Math.abs(feet.value - inches.value) < 12
+    );
+  });
+  return repeats.length * 2 <= body.length;
+}
+
+export function sideUnit(
+  side: Side,
+  columns: Columns,
+  headings: Heading[],
+  body: SheetRow[],
+): ColumnUnit | null {
+  const column = columns[side];
+  const unit = column === null || !headings[column] ? null : (unitIn(headings[column], false) as Unit | null);
+  return column !== null && unit === 'ft' && holdsSpareInches(side, column, headings, body)
+    ? FEET_AND_INCHES
+    : unit;
+}
+
+/** "Length (mm), Width, Height" states all three. */
+export function sharedSideUnit(units: (ColumnUnit | null)[]): ColumnUnit | null {
+  const unit = single(units);
+  return unit === FEET_AND_INCHES ? null : unit;
+}
+
+/** Whether the sizes are metric, by their columns' units or else by those in their cells. */
+export function hasMetricSizes(units: (ColumnUnit | null)[], columns: Columns, body: SheetRow[]): boolean {
+  if (units.some(isMetric)) return true;
+  return body.some((row) => SIDES.some((side) => /\d ?[mc]?m\b/i.test(String(cellAt(row, columns[side])))));
+}

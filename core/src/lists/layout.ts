@@ -1,0 +1,83 @@
+import {
+  type ColumnUnit,
+  findUnitColumn,
+  hasMetricSizes,
+  sharedSideUnit,
+  sideUnit,
+  type StatedUnits,
+} from './column-units';
+import { type Columns, columnsByPosition, findColumns, sizeOrderOf } from './columns';
+import { type Heading, says, unitIn } from './heading';
+import type { DecimalMark } from './numbers';
+import { byMeasure, type MeasureField, SIDES } from './piece-fields';
+import type { Layout, WeightBasis } from './row-cells';
+import type { SheetRow } from './sheet';
+import type { LengthUnit, UnitWord, WeightUnit } from './units';
+
+/** What the user has settled. Whatever is absent is proposed from the list. */
+export interface Choices {
+  /** The number of the header's last row; null for a list without a header. */
+  headerRow?: number | null;
+  columns?: Partial<Columns>;
+  units?: Partial<Record<MeasureField, ColumnUnit>>;
+  /** For the columns whose unit the list does not state. */
+  lengthUnit?: LengthUnit;
+  weightUnit?: WeightUnit;
+  decimalMark?: DecimalMark;
+  weightBasis?: WeightBasis;
+}
+
+/** Beside metric sizes, "tons" may be tonnes or short tons, and the user has to say. */
+function settleTons(word: UnitWord | null, isMetricList: boolean): ColumnUnit | null {
+  return word === 'tons' ? (isMetricList ? null : 'ton') : word;
+}
+
+export function isMetricLayout(layout: Pick<Layout, 'units' | 'columns'>, sample: SheetRow[]): boolean {
+  return hasMetricSizes(
+    SIDES.map((side) => layout.units[side]),
+    layout.columns,
+    sample,
+  );
+}
+
+/** A unit comes from the user, else the heading, a unit column, the other sides, or a note; never from a guess. */
+export function proposeLayout(
+  headings: Heading[],
+  sample: SheetRow[],
+  notes: StatedUnits,
+  choices: Choices,
+): Layout {
+  const proposed = headings.length > 0 ? findColumns(headings, sample) : columnsByPosition(sample);
+  const columns = { ...proposed, ...choices.columns };
+  const headingOf = (column: number | null): Heading | undefined => headings[column ?? -1];
+  const weightHeading = headingOf(columns.weight);
+  const weightWord = weightHeading ? unitIn(weightHeading, true) : null;
+  const stated = byMeasure((field) =>
+    field === 'weight' ? null : sideUnit(field, columns, headings, sample),
+  );
+  const unitColumns = byMeasure((field) => {
+    const column = columns[field];
+    return column === null ? null : findUnitColumn(field, column, headings, sample);
+  });
+
+  const shared = sharedSideUnit(SIDES.map((side) => stated[side])) ?? (notes.length as LengthUnit | null);
+  const units = byMeasure((field): ColumnUnit | null => {
+    // "Length (mm / in)" is not silent but unclear, so nothing else may answer for it.
+    const isUnclear = (headingOf(columns[field])?.lengthUnits.length ?? 0) > 0;
+    const implied = unitColumns[field] === null ? ((isUnclear ? null : shared) ?? choices.lengthUnit) : null;
+    return choices.units?.[field] ?? stated[field] ?? implied ?? null;
+  });
+  const isMetricList = isMetricLayout({ units, columns }, sample);
+  const noted = weightHeading?.weightUnits.length ? null : settleTons(notes.weight, isMetricList);
+  const impliedWeight = unitColumns.weight === null ? (noted ?? choices.weightUnit) : null;
+  units.weight = choices.units?.weight ?? settleTons(weightWord, isMetricList) ?? impliedWeight ?? null;
+
+  const stackable = headingOf(columns.stackable);
+  return {
+    columns,
+    units,
+    unitColumns,
+    sizeOrder: sizeOrderOf(headingOf(columns.length)),
+    isStackableReversed: !!stackable && (says(stackable, 'not') || /^(no|un|don)|不/i.test(stackable.text)),
+  };
+}

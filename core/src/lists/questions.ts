@@ -1,0 +1,52 @@
+import { NO_UNIT } from './measures';
+import type { DecimalMark } from './numbers';
+import { MEASURE_FIELDS, type MeasureField, parseFigure } from './piece-fields';
+import { measuresIn } from './row-cells';
+import type { Table } from './weight-basis';
+
+/** Something that the list does not say, and that no guess may answer. */
+export type Question = { kind: 'column' | 'unit'; field: MeasureField } | { kind: 'decimalMark' };
+
+const SAMPLE_ROWS = 200;
+
+/** A few bare figures among cells that carry their units are only bad rows. */
+function needsUnit(
+  field: MeasureField,
+  { layout, pieces }: Table,
+  mark: DecimalMark,
+  hasMetricSizes: boolean,
+): boolean {
+  if (layout.units[field] !== null) return false;
+  const written = pieces.slice(0, SAMPLE_ROWS).map((row) => measuresIn(row, layout)[field]);
+  const hasUnclearTons =
+    field === 'weight' &&
+    hasMetricSizes &&
+    written.some(({ cell }) => /\d ?(tons?|tn)\b/i.test(String(cell)));
+  const measures = written.map(({ cell, unit }) => parseFigure(field, cell, unit, mark));
+  const bare = measures.filter((measure) => 'error' in measure && measure.error === NO_UNIT).length;
+  return hasUnclearTons || (bare > 0 && bare >= measures.filter((measure) => 'value' in measure).length);
+}
+
+export function questionsFor(table: Table, mark: DecimalMark | null, hasMetricSizes: boolean): Question[] {
+  const questions = MEASURE_FIELDS.flatMap((field): Question[] => {
+    if (table.layout.columns[field] === null) return [{ kind: 'column', field }];
+    return needsUnit(field, table, mark ?? '.', hasMetricSizes) ? [{ kind: 'unit', field }] : [];
+  });
+  // Units usually settle the mark, so it is asked last.
+  return questions.length === 0 && mark === null ? [{ kind: 'decimalMark' }] : questions;
+}
+
+/** One line for each kind of question, such as "The list gives no unit for length, width and height". */
+export function describeQuestions(questions: Question[]): string[] {
+  const fieldsOf = (kind: 'column' | 'unit'): string =>
+    questions
+      .flatMap((question) => (question.kind === kind ? question.field : []))
+      .join(', ')
+      .replace(/, (\w+)$/, ' and $1');
+  return [
+    fieldsOf('column') && `No column was found for ${fieldsOf('column')}`,
+    fieldsOf('unit') && `The list gives no clear unit for ${fieldsOf('unit')}`,
+    questions.some(({ kind }) => kind === 'decimalMark') &&
+      'A figure such as 2.150 may have a decimal mark or a thousands mark',
+  ].filter((line): line is string => !!line);
+}

@@ -1,0 +1,107 @@
+import { type ColumnUnit, unitsInNotes } from './column-units';
+import type { Columns } from './columns';
+import { findDecimalMark } from './decimal-mark';
+import { findHeader, type Header, headerEndingAt, holdsNoFigures } from './header';
+import { type Choices, isMetricLayout, proposeLayout } from './layout';
+import { noticesFor } from './notices';
+import type { DecimalMark } from './numbers';
+import type { MeasureField } from './piece-fields';
+import { type Question, questionsFor } from './questions';
+import { raggedRowCheck } from './ragged-rows';
+import { readRow, type ReadRow } from './read-row';
+import { type WeightBasis } from './row-cells';
+import { type Sheet, type SheetRow, widthOf } from './sheet';
+import { sampleOf, skip, type SkippedRow, splitTables } from './tables';
+import { isMetric } from './units';
+import { findWeightBasis, statedWeightOf } from './weight-basis';
+
+/** How a list is read: the user's choices, and proposals for the rest. */
+export interface Mapping {
+  headerRow: number | null;
+  /** Each column's heading, or its first cell where there is no header. */
+  columnNames: string[];
+  columns: Columns;
+  units: Record<MeasureField, ColumnUnit | null>;
+  decimalMark: DecimalMark | null;
+  weightBasis: WeightBasis;
+}
+
+export interface Reading {
+  mapping: Mapping;
+  /** What must be settled before the rows can be trusted. */
+  questions: Question[];
+  /** What was assumed, for the user to check. */
+  notices: string[];
+  rows: ReadRow[];
+  skipped: SkippedRow[];
+  /** The weight on the list's own last total row. */
+  statedWeightLb: number | null;
+  isMetric: boolean;
+}
+
+const MAX_NOTES = 30;
+
+function chosenHeader(rows: SheetRow[], headerRow: Choices['headerRow']): Header | null {
+  if (headerRow === undefined) return findHeader(rows);
+  const last = rows.findIndex((row) => row.number === headerRow);
+  return last < 0 ? null : headerEndingAt(rows, last);
+}
+
+function footnotesIn(body: SheetRow[]): SheetRow[] {
+  return body.filter((row) => row.cells.filter(Boolean).length <= 2 && holdsNoFigures(row)).slice(-MAX_NOTES);
+}
+
+/** Reads a sheet's rows as pieces. Every row comes back: as a piece, as a bad row, or as skipped. */
+export function readList(sheet: Sheet, choices: Choices = {}): Reading {
+  const header = chosenHeader(sheet.rows, choices.headerRow);
+  const headings = header?.headings ?? [];
+  const titles = sheet.rows.slice(0, header?.first ?? 0);
+  const headerRows = header ? sheet.rows.slice(header.first, header.last + 1) : [];
+  const body = sheet.rows.slice(titles.length + headerRows.length);
+  const sample = sampleOf(body);
+
+  const notes = unitsInNotes([...titles, ...footnotesIn(body)]);
+  const layout = proposeLayout(headings, sample, notes, choices);
+  const hasMetricSizes = isMetricLayout(layout, sample);
+  const decimalMark =
+    choices.decimalMark ?? findDecimalMark(body, layout, hasMetricSizes || isMetric(layout.units.weight));
+  const mark = decimalMark ?? '.';
+  const { tables, skipped } = splitTables(body, { headings, layout }, { notes, choices, mark });
+
+  const [main] = tables;
+  const found = findWeightBasis(main, mark);
+  const weightBasis = choices.weightBasis ?? found.basis;
+  const rows = tables.flatMap((table) => {
+    const basis = table === main ? weightBasis : findWeightBasis(table, mark).basis;
+    const rules = {
+      layout: table.layout,
+      decimalMark: mark,
+      isMarkChosen: !!choices.decimalMark,
+      weightBasis: basis,
+    };
+    const faultOf = raggedRowCheck(sheet, table === main ? headerRows : [], table.pieces);
+    return table.pieces.map((row) => readRow(row, rules, faultOf(row)));
+  });
+
+  const columnNames = Array.from({ length: Math.max(headings.length, widthOf(sample)) }, (_, column) =>
+    (headings[column]?.text || (header ? '' : String(sample[0]?.cells[column] ?? ''))).replace(/\s+/g, ' '),
+  );
+  const { columns, units } = layout;
+  const mapping = {
+    headerRow: headerRows.pop()?.number ?? null,
+    columnNames,
+    columns,
+    units,
+    decimalMark,
+    weightBasis,
+  };
+  return {
+    mapping,
+    questions: questionsFor(main, decimalMark, hasMetricSizes),
+    notices: noticesFor(mapping, main, found.isInferred && !choices.weightBasis),
+    rows: tables.length > 1 ? rows.sort((a, b) => a.row - b.row) : rows,
+    skipped: [...titles.map((row) => skip(row, 'Above the header')), ...skipped],
+    statedWeightLb: tables.length === 1 ? statedWeightOf(main, mark) : null,
+    isMetric: hasMetricSizes,
+  };
+}

@@ -1,0 +1,73 @@
+import Papa from 'papaparse';
+
+import { findHeader } from './header';
+import {
+  MAX_COLUMNS,
+  MAX_FILE_BYTES,
+  MAX_ROWS,
+  type Sheet,
+  type SheetRow,
+  tooLarge,
+  tooManyRows,
+} from './sheet';
+
+/** Columns lined up with spaces, as in an e-mail or text copied from a PDF. */
+export const ALIGNED = '  ';
+const SEPARATORS = ['\t', ';', ',', '|', ALIGNED];
+const SAMPLE_LINES = 60;
+const SAMPLE_LENGTH = 20_000;
+
+function splitRecords(text: string, separator: string): string[][] {
+  if (separator === ALIGNED) return text.split('\n').map((line) => line.trim().split(/\s{2,}/));
+  const options = { delimiter: separator, newline: '\n' } as const;
+  const tight = text.replace(new RegExp(`(^|[${separator}]) +"(?!")`, 'gm'), '$1"');
+  const whole = Papa.parse<string[]>(tight, options);
+  if (whole.errors.length === 0) return whole.data;
+  // A stray quote would swallow the rows after it, so each line stands alone.
+  return tight.split('\n').map((line) => {
+    const { data, errors } = Papa.parse<string[]>(line, options);
+    return errors.length > 0 ? line.split(separator) : (data[0] ?? []);
+  });
+}
+
+/** Spreadsheet exports write ="007" to keep it text. */
+function tidyCell(cell: string): string {
+  const text = cell.trim();
+  return text[0] === '=' ? text.replace(/^="(.*)"$/, '$1') : text;
+}
+
+function splitRows(text: string, separator: string): SheetRow[] {
+  return splitRecords(text, separator)
+    .map((cells, i) => ({ number: i + 1, cells: cells.slice(0, MAX_COLUMNS).map(tidyCell) }))
+    .filter((row) => row.cells.some(Boolean));
+}
+
+/** The separator that yields the best header; failing that, the most cells. Decimal commas fool a plain count. */
+function findSeparator(text: string): string {
+  const sample = text.trimStart().slice(0, SAMPLE_LENGTH).split('\n', SAMPLE_LINES).join('\n');
+  const scored = SEPARATORS.filter((separator) => sample.includes(separator)).map((separator) => {
+    const rows = splitRows(sample, separator);
+    const cells = rows.reduce((count, row) => count + row.cells.length, 0);
+    return { separator, header: findHeader(rows)?.score ?? 0, cells };
+  });
+  return scored.sort((a, b) => b.header - a.header || b.cells - a.cells)[0]?.separator ?? ',';
+}
+
+function hasTooManyLines(text: string): boolean {
+  const filledLine = /[^\s,;|"][^\n]*/g;
+  let lines = 0;
+  // A cell may span lines, so this only spares the parser what is far past the limit.
+  while (filledLine.test(text)) if (++lines > MAX_ROWS * 5) return true;
+  return false;
+}
+
+/** Reads pasted cells, or the text of a .csv or .txt file. */
+export function readText(written: string): Sheet {
+  if (written.length > MAX_FILE_BYTES) throw tooLarge(MAX_FILE_BYTES);
+  const text = written.replace(/\r\n?/g, '\n').replace(/[\ufeff\u200b]/g, '');
+  if (hasTooManyLines(text)) throw tooManyRows();
+  const separator = findSeparator(text);
+  const rows = splitRows(text, separator);
+  if (rows.length > MAX_ROWS) throw tooManyRows();
+  return { name: 'List', hidden: false, rows, separator };
+}

@@ -1,0 +1,63 @@
+import { type ColumnUnit, FEET_AND_INCHES, unitInCell } from './column-units';
+import type { Columns } from './columns';
+import type { DecimalMark } from './numbers';
+import { byMeasure, type MeasureField, parseFigure, type Side } from './piece-fields';
+import { type Cell, cellAt, type SheetRow } from './sheet';
+import { splitSize } from './size-cell';
+import type { Unit } from './units';
+
+/** Whether a row's weight is that of one piece, or of its whole quantity. */
+export type WeightBasis = 'each' | 'line';
+
+/** Where a table keeps each field, and in what unit. */
+export interface Layout {
+  columns: Columns;
+  /** What a bare number means; null where the list does not say. */
+  units: Record<MeasureField, ColumnUnit | null>;
+  /** The column that gives each row's unit, where there is one. */
+  unitColumns: Record<MeasureField, number | null>;
+  sizeOrder: Side[];
+  /** The stackable column is headed "Do not stack" or the like. */
+  isStackableReversed: boolean;
+}
+
+export interface Written {
+  cell: Cell;
+  unit: Unit | null;
+}
+
+export function isSizeInOneCell({ length, width, height }: Columns): boolean {
+  return length !== null && length === width && length === height;
+}
+
+function joinFeetAndInches(feet: Cell, inches: Cell): Written {
+  if (inches === '' || inches === '-') return { cell: feet, unit: 'ft' };
+  return { cell: `${String(feet).replace(/'$/, '') || 0}' ${String(inches).replace(/"$/, '')}"`, unit: 'ft' };
+}
+
+/** The four measures of a row as they are written. A size that does not split in three is kept whole in each. */
+export function measuresIn(row: SheetRow, layout: Layout): Record<MeasureField, Written> {
+  const { columns, units, unitColumns } = layout;
+  const size = isSizeInOneCell(columns) ? splitSize(cellAt(row, columns.length), layout.sizeOrder) : null;
+  return byMeasure((field) => {
+    const column = columns[field];
+    const cell = size && field !== 'weight' ? size[field] : cellAt(row, column);
+    const unit = units[field];
+    if (unit === FEET_AND_INCHES)
+      return joinFeetAndInches(cell, cellAt(row, column === null ? null : column + 1));
+    if (unit || unitColumns[field] === null) return { cell, unit };
+    const rowUnit = unitInCell(cellAt(row, unitColumns[field]));
+    return { cell, unit: rowUnit && rowUnit !== 'tons' ? rowUnit : null };
+  });
+}
+
+/** A row's figure for comparing with those of other rows, in whatever unit; 0 where it has none. */
+export function roughFigure(row: SheetRow, field: MeasureField, layout: Layout, mark: DecimalMark): number {
+  const { cell, unit } = measuresIn(row, layout)[field];
+  const measure = parseFigure(field, cell, unit ?? (field === 'weight' ? 'lb' : 'in'), mark);
+  return 'value' in measure ? measure.value : 0;
+}
+
+export function roughQty(row: SheetRow, layout: Layout): number {
+  return parseInt(String(cellAt(row, layout.columns.qty)), 10) || 1;
+}

@@ -1,0 +1,89 @@
+import { formatNumber } from '../model';
+
+/** A number where a workbook holds one, so no decimal mark can misread it. Blank is ''. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  /** As a spreadsheet shows it, from 1. */
+  number: number;
+  cells: Cell[];
+  hidden?: boolean;
+}
+
+export interface Sheet {
+  name: string;
+  hidden: boolean;
+  /** Blank rows are left out. */
+  rows: SheetRow[];
+  /** What parts the cells of a text list. */
+  separator?: string;
+}
+
+const MB = 1024 * 1024;
+export const MAX_FILE_BYTES = 20 * MB;
+export const MAX_UNZIPPED_BYTES = 100 * MB;
+export const MAX_ROWS = 20_000;
+export const MAX_COLUMNS = 256;
+
+/** A refusal of the whole list, worded for the user. */
+export class ListError extends Error {
+  constructor(
+    readonly title: string,
+    readonly detail: string,
+  ) {
+    super(`${title}. ${detail}`);
+  }
+}
+
+export function unreadable(cause: string): ListError {
+  return new ListError("Can't read this file", cause);
+}
+
+export function noRows(): ListError {
+  return new ListError('No rows found', 'There are no pieces in this list.');
+}
+
+export function tooLarge(limit: number, state = ''): ListError {
+  return unreadable(`It is larger than ${limit / MB} MB${state}.`);
+}
+
+export function tooManyRows(): ListError {
+  return unreadable(
+    `It has more than ${formatNumber(MAX_ROWS)} rows. Copy this job's rows into a file of their own.`,
+  );
+}
+
+export function cellAt(row: SheetRow, column: number | null): Cell {
+  return column === null ? '' : (row.cells[column] ?? '');
+}
+
+/** The filled cells on one line. */
+export function rowText(row: SheetRow, separator = ' '): string {
+  return row.cells
+    .filter((cell) => cell !== '')
+    .join(separator)
+    .replace(/\s+/g, ' ');
+}
+
+export function widthOf(rows: SheetRow[]): number {
+  return rows.reduce((width, row) => Math.max(width, row.cells.length), 0);
+}
+
+const STARTS_AS_FIGURE = /^(?:[~≈(Øø-]|approx\.?|ca\.?|[lwhb] ?[:=]?)? ?[.,]?[\d０-９¼½¾]/i;
+
+export function isFigure(cell: Cell): boolean {
+  return typeof cell === 'number' || STARTS_AS_FIGURE.test(cell);
+}
+
+/** Whether most of a column's filled cells pass the test; false for an empty column. */
+export function mostly(rows: SheetRow[], column: number, test: (cell: Cell) => boolean): boolean {
+  const filled = rows.map((row) => cellAt(row, column)).filter((cell) => cell !== '');
+  return filled.filter(test).length * 2 > filled.length;
+}
+
+/** A, B, ... Z, AA. */
+export function columnLetter(column: number): string {
+  return (
+    (column >= 26 ? columnLetter(Math.floor(column / 26) - 1) : '') + String.fromCharCode(65 + (column % 26))
+  );
+}

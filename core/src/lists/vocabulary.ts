@@ -1,0 +1,58 @@
+/** The words of column headings, lower case and without accents, by what they say. */
+const WORDS = {
+  length:
+    'l length lengths len lg lgth lng lenght long lange laenge longueur largo longitud lunghezza lungh comprimento compr lengte langd lengde dlugosc uzunluk длина 长 長 길이',
+  width:
+    'w b width widths wid wd wdth widht wide breadth breite largeur larg ancho anchura larghezza largura breedte bredd bredde szerokosc genislik ширина 宽 寬 幅 폭',
+  height:
+    'h height heights ht hgt hght heigth hight high tall hohe hoehe hauteur haut alto altura alt altezza hoogte hojd hoyde wysokosc yukseklik высота 高 높이',
+  depth: 'd depth deep tiefe profondeur profundidad fondo profondita diepte',
+  thickness: 'thickness thk thick dicke epaisseur espesor',
+  diameter: 'diameter dia diam od ø durchmesser diametre diametro диаметр 直径',
+  size: 'size sizes dimension dimensions dims dim measurement measurements meas abmessung abmessungen maße masze dimensiones medidas dimensioni misure dimensoes afmetingen afmeting wymiary габариты размеры размер 尺寸 寸法',
+  weight:
+    'weight weights wt wts wgt wght weigth wieght mass masse gewicht gewichte gew poids peso pesos massa vikt vekt waga masa agirlik вес масса 重 중량',
+  gross: 'gross gw gwt gr grs brutto brut bruto lordo брутто 毛',
+  net: 'net nett nw nwt netto neto liquido dry нетто 净 淨',
+  packed: 'shipping ship transport packed crated overall outer outside external versand',
+  each: 'each ea per unit single einzel je pro unitaire unitario unitaria unit cad stuk ед единицы 单 單',
+  total:
+    'total totals tot ttl line ext extended sum subtotal gesamt ges summe totale totaal общии итого всего 总 總 合计',
+  qty: 'qty quantity quantities qnty quan quant qt count menge anzahl anz quantite qte nombre nb nbre cantidad cant quantita qta quantidade qtd qtde aantal antal ilosc adet miktar количество кол 数量 數量 수량',
+  pieces: 'pcs pces pieces units nos stuck stueck stk piezas pzas unidades uds pezzi pecas stuks шт',
+  packages:
+    'pkgs packages crates cases cartons ctns pallets bundles boxes colli bultos packstucke мест 件数 箱数',
+  piece: 'pc pce piece st pieza pezzo',
+  package:
+    'pkg package crate case box pallet bundle skid colis bulto collo kolli packstuck kiste caisse места',
+  mark: 'mark marks mk tag marking markierung kennzeichen repere marca marque marcatura merk маркировка 唛头 箱号',
+  code: 'id code sku ref reference part serial codigo codice referencia артикул 编号',
+  number: 'no nr num number n nº sn # pos position posicion posizione seq sr sl lp № номер поз 序号',
+  item: 'item items equipment component article artikel articulo cargo material',
+  description:
+    'description descriptions desc descr name commodity goods contents content designation bezeichnung beschreibung benennung inhalt libelle descripcion denominacion descrizione descricao omschrijving beskrivning benamning opis nazwa aciklama наименование описание 品名 名称 描述',
+  stackable:
+    'stackable unstackable nonstackable stack stacking stackability stapelbar stapelbaar gerbable empilable apilable impilabile sovrapponibile empilhavel штабелируемыи 堆',
+  included: 'included include',
+  not: 'not non nicht',
+  /** Figures that are about a piece but are not its size, weight or count. */
+  decoy:
+    'volume vol cbm cft cuft m3 ft3 m³ m2 m² area sq cubic volumen volumetric chargeable price cost value amount usd eur preis prix precio cog cg gravity centre center capacity tare tara limit payload deck position offset density freight revenue 体积 體積 价',
+  filler: 'x in of the and de del en du di da van approx est max',
+} as const;
+
+export type Tag = keyof typeof WORDS;
+
+export const TAGS_BY_WORD = new Map<string, Tag>();
+// Where a word is listed twice, the first meaning holds.
+for (const tag of Object.keys(WORDS) as Tag[]) {
+  for (const word of WORDS[tag].split(' ')) if (!TAGS_BY_WORD.has(word)) TAGS_BY_WORD.set(word, tag);
+}
+
+/** Words that are also found inside longer ones: German and Dutch compounds, and scripts without spaces. */
+export const STEMS = [
+  ...'gewicht brutto bruto netto gesamt totaal einzel stuck lange breite hohe transport volumen preis'.split(
+    ' ',
+  ),
+  ...[...TAGS_BY_WORD.keys()].filter((word) => /^[\u4e00-\u9fff]/.test(word)),
+];
