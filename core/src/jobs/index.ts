@@ -6,6 +6,6 @@ export { outlineOf, outlineState, type JobOutline } from './outline';
 export { withoutPiece, withPiece, withPiecesSorted, type PieceOrder, type SortField } from './piece-edits';
 export { readRecord, readRecordOutline, writeRecord, type RecordProblem } from './record';
 export { describeSaving } from './savings';
-export { explainStale, jobState } from './staleness';
+export { explainStale } from './staleness';
 export { isSwitchedOn, planInputOf, planSettingOf, type Fleet } from './today';
 export { withBargeCount, withBargeInSlot } from './tow';

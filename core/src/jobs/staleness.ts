@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 
-import type { Job, JobState, PlanInput, Stacked } from '../model';
+import type { Job, PlanInput, Stacked } from '../model';
 import { isSound } from '../rules';
 import { sameRows } from './rows';
 import type { PlanSetting } from './today';
@@ -21,11 +21,6 @@ export function isSameSetting(snapshot: PlanSetting, today: PlanSetting): boolea
 /** The half of staleness that the job decides alone, whatever the fleet and the limits are today. */
 export function coversPieces(stacked: Stacked, pieces: Job['pieces']): boolean {
   return sameRows(stacked.input.pieces, pieces) && isSound(stacked);
-}
-
-export function jobState({ stacked }: Pick<Job, 'stacked'>, today: PlanInput): JobState {
-  if (!stacked) return 'draft';
-  return isSameSetting(stacked.input, today) && coversPieces(stacked, today.pieces) ? 'stacked' : 'stale';
 }
 
 /** Why a stale plan is stale, as a sentence for its banner. */

@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { dismissSplitCopies, retrySaves, useSaveTroubles } from '@/stores/jobs';
-import { Banner, Button, spacing } from '@/ui';
+import { Banner, Button, spacing, useUnloadWarning } from '@/ui';
 
 import { exportAsFile } from './job-actions';
 
 /** Stands above every screen for as long as a job is in memory only. */
 export function SaveTroubles(): ReactElement | null {
   const { failed, splitCopies } = useSaveTroubles();
+  useUnloadWarning(failed.length > 0);
   if (failed.length + splitCopies.length === 0) return null;
 
   return (

@@ -72,7 +72,7 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
             tone={state === 'stale' ? 'warning' : 'accent'}
             title="View plan"
             subtitle={describeLoads(job.stacked.plan)}
-            trailing={<JobStateChip state={state} />}
+            meta={<JobStateChip state={state} />}
             onPress={showPlan}
           />
         )}

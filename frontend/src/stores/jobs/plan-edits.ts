@@ -1,5 +1,5 @@
 import { withLock } from '@truckload/core/jobs';
-import type { Stacked, UnitRef } from '@truckload/core/model';
+import { unitKey, type Stacked, type UnitRef } from '@truckload/core/model';
 import { moveUnit, type MoveTarget } from '@truckload/core/planner';
 
 import { requireOpen, saveEdit } from './edits';
@@ -14,14 +14,18 @@ export function replacePlan(id: string, action: string, stacked: Stacked): void 
   saveEdit(entry, { ...job, stacked }, steps);
 }
 
-/** Null when the piece has moved; otherwise the rule that refuses it, in figures. */
-export function movePiece(id: string, unit: UnitRef, target: MoveTarget): string | null {
+export type MoveResult = { loadIndex: number } | { refusal: string };
+
+/** Answers with the load that took the piece, or with the rule that refuses it, in figures. */
+export function movePiece(id: string, unit: UnitRef, target: MoveTarget): MoveResult {
   const { stacked, units } = requireOpen(id).job;
-  if (!stacked) return 'Stack this job first.';
+  if (!stacked) return { refusal: 'This job has no plan yet' };
   const result = moveUnit(stacked, unit, target, units);
-  if ('refusal' in result) return result.refusal;
+  if ('refusal' in result) return result;
   replacePlan(id, 'move', { ...stacked, plan: result.plan });
-  return null;
+  const key = unitKey(unit);
+  const [taker] = result.plan.loads.filter((load) => load.placements.some((at) => unitKey(at) === key));
+  return { loadIndex: taker.index };
 }
 
 export function setLocked(id: string, loadIndex: number, locked: boolean): void {

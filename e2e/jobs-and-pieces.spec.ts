@@ -1,0 +1,142 @@
+import type { Page } from '@playwright/test';
+
+import { DESKTOP, expect, expectAccessible, test } from './support/fixtures';
+import { addJob, button, goToJobs, jobRow, piece, stackJob } from './support/jobs';
+
+const PIECES = [piece('B-10'), piece('B-2', { weightLb: 31_000 }), piece('A-1', { weightLb: 500 })];
+
+const field = (page: Page, name: string) => page.getByRole('textbox', { name });
+const starting = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
+const marks = (page: Page) =>
+  page
+    .getByRole('checkbox')
+    .evaluateAll((boxes) => boxes.map((box) => box.ariaLabel?.replace('Include ', '')));
+
+test('a new company opens one of six samples', async ({ page }) => {
+  await expect(page.getByText('No jobs yet')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Samples').click();
+  await expect(page.getByRole('button', { name: /\d+ pieces$/ })).toHaveCount(6);
+  await expectAccessible(page);
+  await starting(page, 'Crawler crane').click();
+  await expect(page.getByText(/^65 pieces · [\d,]+ lb/)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('jobs are renamed, duplicated, searched, and deleted by a swipe after a question', async ({ page }) => {
+  await addJob(page, 'Mill', PIECES);
+  await goToJobs(page);
+  await button(page, 'Actions for Mill').click();
+  await expectAccessible(page);
+  await button(page, 'Duplicate').click();
+  await button(page, 'Actions for Mill (2)').click();
+  await button(page, 'Rename').click();
+  await field(page, 'Job name').fill('Kiln');
+  await field(page, 'Job name').press('Enter');
+
+  await page.getByRole('searchbox', { name: 'Search jobs' }).fill('kil');
+  await expect(jobRow(page, 'Mill')).toBeHidden();
+  await expectAccessible(page);
+
+  const swipe = async () => {
+    await jobRow(page, 'Kiln').hover({ position: { x: 280, y: 20 } });
+    const box = (await jobRow(page, 'Kiln').boundingBox())!;
+    await page.mouse.down();
+    await page.mouse.move(box.x + 80, box.y + 20, { steps: 10 });
+    await page.mouse.up();
+  };
+  await swipe();
+  await button(page, 'Cancel').click();
+  await expect(page).toHaveURL('/');
+  await swipe();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('1 job on this device')).toBeVisible();
+});
+
+test('the piece form takes feet and inches, names its errors and asks before losing text', async ({
+  page,
+}) => {
+  await addJob(page, 'Mill', PIECES);
+  await button(page, 'Add piece').click();
+  const typed = { Mark: 'Beam', Length: `40'-6"`, Width: '24', Height: '2 ft', Weight: 'abc' };
+  for (const [name, text] of Object.entries(typed)) await field(page, name).fill(text);
+  await button(page, 'Save piece').click();
+  await expect(page.getByRole('alert')).toContainText('Weight');
+  await expectAccessible(page);
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+
+  await field(page, 'Weight').fill('4000');
+  await field(page, 'Quantity').fill('998');
+  await button(page, 'Save piece').click();
+  await expect(page.getByRole('alert')).toContainText('at most 1,000 pieces');
+  await field(page, 'Quantity').fill('2');
+  await button(page, 'Save piece').click();
+  await starting(page, `Edit Beam: 40' 6" × 2' 0" × 2' 0", 4,000 lb, quantity 2`).click();
+
+  await button(page, 'Delete piece').click();
+  await button(page, 'Delete').click();
+  await expect(starting(page, 'Edit Beam')).toBeHidden();
+});
+
+test('sorting, units and an unedited form leave a plan current; a clearance does not', async ({ page }) => {
+  await addJob(page, 'Mill', PIECES);
+  await stackJob(page);
+  await button(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Mark' }).click();
+  expect(await marks(page)).toEqual(['A-1', 'B-2', 'B-10']);
+  await page.getByRole('radio', { name: 'Weight' }).click();
+  expect(await marks(page)).toEqual(['B-2', 'B-10', 'A-1']);
+
+  await button(page, 'Units: Imperial').click();
+  await starting(page, 'Edit B-2: 3.048').click();
+  await button(page, 'Save piece').click();
+  await starting(page, 'Clearance').click();
+  await expectAccessible(page);
+  await button(page, 'Save clearance').click();
+  await expect(starting(page, 'View plan')).toContainText('Stacked');
+
+  await starting(page, 'Clearance').click();
+  await field(page, 'Truck cribbing').fill('150');
+  await button(page, 'Save clearance').click();
+  await expect(starting(page, 'Clearance: Crib 0.15 m')).toBeVisible();
+  await expect(starting(page, 'View plan')).toContainText('Out of date');
+});
+
+test('the tow, the bridge and the truck switches reach the plan', async ({ page }) => {
+  await addJob(page, 'Mill', PIECES);
+  await starting(page, 'Trucks').click();
+  await button(page, 'All off: Broker trucks').click();
+  await page.getByRole('switch', { name: 'Van 53' }).click();
+  await expectAccessible(page);
+  await button(page, 'Done').click();
+  await stackJob(page);
+  await expect(page.getByRole('button', { name: /Van 53/ })).toHaveCount(2);
+
+  await button(page, 'Back').click();
+  await button(page, 'More barges').click();
+  await starting(page, 'Tow and bridge').click();
+  await starting(page, 'Barge 1').click();
+  await page.getByRole('radio', { name: /^Box hopper/ }).click();
+  await field(page, 'Lowest bridge').fill('10');
+  await expectAccessible(page);
+  await button(page, 'Done').click();
+  await stackJob(page);
+  await expect(page.getByText('Too high for the lowest bridge').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Load 1.*Box hopper/ })).toBeVisible();
+});
+
+test('on a wide window the list stays beside the open job', async ({ page }) => {
+  await page.setViewportSize(DESKTOP);
+  await addJob(page, 'Mill', PIECES);
+  await addJob(page, 'Kiln', [piece('Shell')]);
+  expect(await marks(page)).toEqual(['Shell']);
+  await jobRow(page, 'Mill').click();
+  await expect(page.getByRole('heading', { name: 'Mill', level: 1 })).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Actions for Mill').click();
+  await button(page, 'Delete').click();
+  await page.getByRole('dialog', { name: 'Delete Mill?' }).getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('Choose a job')).toBeVisible();
+});

@@ -1,0 +1,137 @@
+import { SAMPLES } from '@truckload/core/catalog';
+import { withBargeCount, withPiece } from '@truckload/core/jobs';
+import { countTrucks, type Piece } from '@truckload/core/model';
+
+// First, since it replaces the fleet store.
+import { opened, perform, piece, startWithEmptyDevice } from '../jobs/testing/device';
+import { useFleet } from '../fleet';
+import { createJob, movePiece, setLocked, undo, updateJob } from '../jobs';
+import { runFillBarges, runStack, searchLonger, stopStack } from '.';
+import { useStacking } from './runs';
+
+const yes = jest.fn(async () => true);
+const no = jest.fn(async () => false);
+const noticesOf = (id: string) => useStacking.getState().notices[id]?.map(({ text }) => text);
+const planOf = async (id: string) => (await opened(id)).job.stacked!.plan;
+const loadOf = async (id: string, pieceId: string) =>
+  (await planOf(id)).loads.find((load) => load.placements.some((at) => at.pieceId === pieceId))!;
+const edit = (id: string, changed: Piece) => perform(() => updateJob(id, (job) => withPiece(job, changed)));
+
+async function stacked(pieces = [piece('A'), piece('B'), piece('Box', { weightLb: 500 })]) {
+  const id = await perform(() => createJob({ name: 'Mill', pieces }));
+  await perform(() => runStack(id, yes));
+  return id;
+}
+
+async function moveBoxToANewLoad(id: string) {
+  const target = { kind: 'new', carrier: 'broker', equipmentId: 'starter-flatbed-48' } as const;
+  expect(await perform(() => movePiece(id, { pieceId: 'Box', unitNo: 1 }, target))).toEqual({ loadIndex: 3 });
+}
+
+beforeEach(async () => {
+  yes.mockClear();
+  no.mockClear();
+  await startWithEmptyDevice();
+});
+
+it('drops a left-out piece on Re-stack, without a question', async () => {
+  const id = await stacked();
+  await edit(id, piece('A', { included: false }));
+  expect((await opened(id)).state).toBe('stale');
+  await perform(() => runStack(id, no));
+  expect((await opened(id)).state).toBe('stacked');
+  expect(await loadOf(id, 'A')).toBeUndefined();
+});
+
+it('refuses a move in figures, and changes nothing', async () => {
+  const id = await stacked([piece('A'), piece('B')]);
+  const before = await planOf(id);
+  const target = { kind: 'load', index: (await loadOf(id, 'B')).index } as const;
+  expect(movePiece(id, { pieceId: 'A', unitNo: 1 }, target)).toEqual({
+    refusal: expect.stringMatching(/60,000 lb.*48,000 lb/),
+  });
+  expect(await planOf(id)).toBe(before);
+});
+
+it('asks before Re-stack discards a move, and Undo brings the move back', async () => {
+  const id = await stacked();
+  await moveBoxToANewLoad(id);
+  expect(await perform(() => runStack(id, no))).toBe(false);
+  expect(countTrucks(await planOf(id))).toBe(3);
+  await perform(() => runStack(id, yes));
+  expect(countTrucks(await planOf(id))).toBe(2);
+  await perform(() => undo(id));
+  expect(countTrucks(await planOf(id))).toBe(3);
+});
+
+it('plans around a locked load, until its own piece changes', async () => {
+  const id = await stacked();
+  await moveBoxToANewLoad(id);
+  const { index, placements } = await loadOf(id, 'Box');
+  await perform(() => setLocked(id, index, true));
+  await edit(id, piece('A', { included: false }));
+  await perform(() => runStack(id, yes));
+  expect(await loadOf(id, 'Box')).toMatchObject({ index, placements, locked: true });
+
+  await edit(id, piece('Box', { weightLb: 600 }));
+  await perform(() => runStack(id, yes));
+  expect(noticesOf(id)).toEqual([`Load ${index} was unlocked: Box changed.`]);
+  expect(countTrucks(await planOf(id))).toBe(1);
+});
+
+it('keeps the best plan so far when stopped', async () => {
+  const { pieces } = SAMPLES.reduce((a, b) => (a.pieces.length > b.pieces.length ? a : b));
+  const id = await perform(() => createJob({ name: 'Plant', pieces }));
+  await perform(async () => {
+    await runStack(id, yes);
+    await stopStack();
+  });
+  expect((await opened(id)).state).toBe('stacked');
+});
+
+it('keeps an edit made while Stack runs, and marks the plan stale', async () => {
+  const id = await perform(() => createJob({ name: 'Mill', pieces: [piece('A')] }));
+  await perform(async () => {
+    await runStack(id, yes);
+    updateJob(id, (job) => withPiece(job, piece('Late')));
+  });
+  expect(await opened(id)).toMatchObject({ state: 'stale', job: { pieces: [{ id: 'A' }, { id: 'Late' }] } });
+});
+
+it('keeps a lock set while Re-stack runs', async () => {
+  const id = await stacked();
+  await perform(async () => {
+    await runStack(id, yes);
+    setLocked(id, 1, true);
+  });
+  expect((await planOf(id)).loads[0].locked).toBe(true);
+  expect(noticesOf(id)).toEqual([expect.stringContaining('that change was kept')]);
+});
+
+it('says what Search longer saved', async () => {
+  const id = await stacked();
+  await moveBoxToANewLoad(id);
+  await perform(() => searchLonger(id, yes));
+  expect(noticesOf(id)).toEqual(['The longer search found a plan with 1 truck fewer: 2, down from 3.']);
+  await perform(() => searchLonger(id, yes));
+  expect(noticesOf(id)).toEqual([expect.stringContaining('nothing better')]);
+});
+
+it('fills barges with new pieces, and with truck pieces only when asked to', async () => {
+  const id = await stacked([piece('A')]);
+  await perform(() => updateJob(id, (job) => withBargeCount(withPiece(job, piece('New')), 1)));
+  await perform(() => runFillBarges(id, no));
+  expect([(await loadOf(id, 'A')).carrier, (await loadOf(id, 'New')).carrier]).toEqual(['own', 'barge']);
+  await perform(() => runFillBarges(id, yes));
+  expect(countTrucks(await planOf(id))).toBe(0);
+  expect((await opened(id)).state).toBe('stacked');
+});
+
+it('keeps the plan when the fleet has not reached the device', async () => {
+  const id = await stacked();
+  const before = await planOf(id);
+  await perform(() => useFleet.setState({ equipment: [], hasPulled: false }));
+  await perform(() => runStack(id, yes));
+  expect(noticesOf(id)).toEqual([expect.stringContaining('not reached this device')]);
+  expect(await planOf(id)).toBe(before);
+});
