@@ -20,6 +20,7 @@ export { Field, FieldRow } from './forms/field';
 export { Input, SearchField } from './forms/input';
 export { MEASURE_KEYBOARD, MeasureField } from './forms/measure-field';
 export { PasswordField } from './forms/password-field';
+export { PieceFields } from './forms/piece-fields';
 export { SubmitBar } from './forms/submit-bar';
 export { TextField } from './forms/text-field';
 export { useLeaveGuard } from './forms/use-leave-guard';
