@@ -5,7 +5,7 @@ export const CRAWLER_CRANE = defineSample(
     id: 'crawler-crane',
     name: 'Crawler crane',
     summary: 'A 330-ton crawler crane with its luffing jib, on two barges',
-    bargeIds: ['builtin-rake-hopper', 'builtin-deck-140'],
+    bargeIds: ['builtin-rake-hopper', 'builtin-deck-195'],
   },
   [
     ['UW-1', 'Upperworks with carbody and drums', 528, 118, 128, 88_400, 1],
