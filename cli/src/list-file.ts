@@ -10,7 +10,9 @@ import {
   openListFile,
   type Question,
   readList,
-  settleRows,
+  holdToPieceLimit,
+  isBadRow,
+  isGoodRow,
   type Sheet,
   tooLarge,
   unreadable,
@@ -94,14 +96,15 @@ export async function readListFile(
   }
   if (rows.length === 0) throw noRows();
 
-  const { good, bad } = settleRows(rows);
+  const held = holdToPieceLimit(rows);
+  const good = held.filter(isGoodRow);
   const unread =
     name === undefined && otherLists.length > 0
       ? [`Only the sheet "${sheet.name}" was read. Pass --sheet for: ${otherLists.join(', ')}.`]
       : [];
   return {
     pieces: good.map(({ piece }, i) => ({ id: `p${i + 1}`, ...piece })),
-    bad: bad.map(({ row, reason }) => ({ row, reason })),
+    bad: held.filter(isBadRow).map(({ row, reason }) => ({ row, reason })),
     skipped: skipped.map(({ row, reason, text }) => ({ row, reason: `${reason}: ${text}` })),
     doubts: good.flatMap(({ row, doubt }) => (doubt ? { row, reason: doubt } : [])),
     notices: [...unread, ...notices],

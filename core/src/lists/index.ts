@@ -19,7 +19,7 @@ export {
 export { describeQuestions, type Question } from './questions';
 export { type Mapping, type Reading, readList } from './read-list';
 export type { GoodRow, ReadRow } from './read-row';
-export { type SettledRows, settleRows, totalsOf } from './settle-rows';
+export { holdToPieceLimit, isBadRow, isGoodRow, totalsOf } from './totals';
 export {
   columnLetter,
   ListError,

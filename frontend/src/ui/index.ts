@@ -34,7 +34,7 @@ export { SplitPane } from './layout/split-pane';
 export { useIsShort, useIsWide } from './layout/window';
 export { attempt, messageOf } from './overlays/attempt';
 export { DialogHost } from './overlays/dialog-host';
-export { choose, confirm, inform } from './overlays/dialogs';
+export { choose, confirm, confirmDiscard, inform } from './overlays/dialogs';
 export { Sheet } from './overlays/sheet';
 export { toast, ToastHost } from './overlays/toast';
 export * from './theme';

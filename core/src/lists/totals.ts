@@ -3,28 +3,26 @@ import type { NewPiece } from './piece-fields';
 import { pieceToCells } from './bad-rows';
 import type { GoodRow, ReadRow } from './read-row';
 
-export interface SettledRows {
-  good: GoodRow[];
-  bad: BadRow[];
-}
-
 const PAST_LIMIT = `A job holds at most ${formatNumber(MAX_PIECES)} pieces`;
 
-/** Holds the rows to the job's piece limit. `piecesInJob` are those that the job keeps. */
-export function settleRows(rows: ReadRow[], piecesInJob = 0): SettledRows {
-  const settled: SettledRows = { good: [], bad: [] };
+export function isGoodRow(row: ReadRow): row is GoodRow {
+  return 'piece' in row;
+}
+
+export function isBadRow(row: ReadRow): row is BadRow {
+  return !isGoodRow(row);
+}
+
+/** Turns red the rows that the job has no room for. `piecesInJob` are those that it keeps. */
+export function holdToPieceLimit(rows: ReadRow[], piecesInJob = 0): ReadRow[] {
   let count = piecesInJob;
-  for (const row of rows) {
-    if (!('piece' in row)) {
-      settled.bad.push(row);
-    } else if (count + row.piece.qty > MAX_PIECES) {
-      settled.bad.push({ row: row.row, reason: PAST_LIMIT, cells: pieceToCells(row.piece) });
-    } else {
-      count += row.piece.qty;
-      settled.good.push(row);
-    }
-  }
-  return settled;
+  return rows.map((row) => {
+    if (!isGoodRow(row)) return row;
+    if (count + row.piece.qty > MAX_PIECES)
+      return { row: row.row, reason: PAST_LIMIT, cells: pieceToCells(row.piece) };
+    count += row.piece.qty;
+    return row;
+  });
 }
 
 export interface ListTotals {

@@ -1,0 +1,185 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+import { buildWorkbook } from '../core/src/lists/testing/workbook';
+import { DESKTOP, expect, expectAccessible, test } from './support/fixtures';
+import { button, stackJob } from './support/jobs';
+
+const HEADER = 'Mark,Description,Length (in),Width (in),Height (in),Weight (lb),Qty,Stackable';
+const ONE_BAD_WEIGHT = `${HEADER}\nA1,Pump skid,144,72,66,8200,1,no\nA2,Motor,60,40,44,abc,1,no\nA3,Duct,120,48,48,900,1,yes`;
+
+const redRows = (page: Page) => page.getByRole('button', { name: /^Fix row/ });
+const pieceRows = (page: Page) => page.getByRole('checkbox', { name: /^Include / });
+const field = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('textbox', { name, exact: true });
+
+async function chooseFile(page: Page, name: string, content: string | Uint8Array) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Open file').click();
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+async function startImport(page: Page, name: string, content: string | Uint8Array) {
+  await page.goto('/import');
+  await chooseFile(page, name, content);
+}
+
+async function pick(page: Page, dropdown: string, option: string) {
+  await page.getByRole('button', { name: new RegExp(`^${dropdown}:`) }).click();
+  await page.getByRole('radio', { name: option }).click();
+}
+
+test('a red row stays out of the job, is kept with it, and can be fixed after a restart', async ({
+  page,
+}) => {
+  await startImport(page, 'Pump house.csv', ONE_BAD_WEIGHT);
+  await expect(redRows(page)).toHaveCount(1);
+  await expect(redRows(page)).toContainText('Weight “abc” is not a number');
+  await expect(page.getByText('9,100 lb')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Confirm').click();
+  await expect(page.getByRole('heading', { name: 'Pump house', level: 1 })).toBeVisible();
+  await expect(pieceRows(page)).toHaveCount(2);
+
+  await page.reload();
+  await page.getByRole('button', { name: /^Fix/ }).click();
+  await redRows(page).click();
+  await button(page, 'Save piece').click();
+  await expect(page.getByText('Weight is not a number')).toBeVisible();
+  await expectAccessible(page);
+  await field(page, 'Weight each').fill('2,400');
+  await button(page, 'Save piece').click();
+  await button(page, 'Confirm').click();
+  await expect(page.getByRole('button', { name: /^Edit A2: 5' 0" × 3' 4" × 3' 8", 2,400 lb/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Fix/ })).toBeHidden();
+});
+
+test('a list without units cannot be confirmed until they are chosen, and a fix is in its units', async ({
+  page,
+}) => {
+  const workbook = await buildWorkbook({
+    Cover: [['Quote 118']],
+    Cases: [
+      ['Mill relocation'],
+      ['Case no', 'Contents', 'Net', 'Gross', 'L', 'W', 'H'],
+      [1, 'Frame', 4100, 4700, 5080, 2032, 2032],
+      [2, 'Shaft', 800, 950, '3000-3300', 900, 850],
+      ['Total', '', 4900, 5650],
+    ],
+  });
+  await startImport(page, 'mill.xlsx', workbook);
+  await expect(
+    page.getByText('The list gives no clear unit for length, width, height and weight'),
+  ).toBeVisible();
+  await expect(button(page, 'Confirm')).toBeDisabled();
+  await expectAccessible(page);
+  await pick(page, 'Unit of the sizes', 'Millimetres');
+  await expect(button(page, 'Confirm')).toBeDisabled();
+  await pick(page, 'Unit of the weights', 'Kilograms');
+  await expect(page.getByText("The list's own total differs")).toBeVisible();
+
+  await redRows(page).click();
+  await field(page, 'Length').fill('3048');
+  await button(page, 'Save piece').click();
+  await expect(page.getByText("The list's own total agrees")).toBeVisible();
+  await page.getByRole('radio', { name: 'Skipped 2' }).click();
+  await expect(page.getByText('Row 5 skipped · Total')).toBeVisible();
+  await button(page, 'Confirm').click();
+  await expect(page.getByRole('button', { name: /^Edit 2: 10' 0" ×/ })).toBeVisible();
+});
+
+test('the mapping can be changed, and the preview follows', async ({ page }) => {
+  await page.setViewportSize(DESKTOP);
+  await startImport(page, 'mats.csv', 'Tag,Lot size,L (ft),W (ft),H (ft),Weight (lb)\nM1,8,20,4,1,32000');
+  await expect(page.getByText('There is no quantity column')).toBeVisible();
+  await button(page, 'Change columns').click();
+  await pick(page, 'Quantity column', 'B: Lot size');
+  await page.getByRole('radio', { name: 'The whole line' }).click();
+  await pick(page, 'Height unit', 'Inches');
+  await expectAccessible(page);
+  await button(page, 'Done with columns').click();
+  await expect(
+    page.getByRole('button', { name: `Edit row 2, M1: 20' 0" × 4' 0" × 1", 4,000 lb, quantity 8` }),
+  ).toBeVisible();
+});
+
+test('Paste takes the clipboard, then adds to a list or replaces it', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await startImport(page, 'pumps.csv', ONE_BAD_WEIGHT);
+  await button(page, 'Confirm').click();
+  await page.evaluate(() => navigator.clipboard.writeText('Tag\tSize (m)\tkg\nT1\t5,2 x 2,4 x 2\t3.100'));
+  const paste = async () => {
+    await page.getByRole('button', { name: /^Import/ }).click();
+    await button(page, 'Paste').click();
+    await expect(page.getByRole('textbox', { name: 'Pasted rows' })).toHaveValue(/T1/);
+    await button(page, 'Read rows').click();
+  };
+
+  await paste();
+  await button(page, 'Confirm').click();
+  await expect(pieceRows(page)).toHaveCount(3);
+  await expect(page.getByRole('button', { name: /^Edit T1: .* 6,835 lb/ })).toBeVisible();
+
+  await paste();
+  await page.getByRole('radio', { name: 'Replace the list' }).click();
+  await button(page, 'Confirm').click();
+  await button(page, 'Replace').click();
+  await expect(pieceRows(page)).toHaveCount(1);
+  await expect(page.getByRole('button', { name: /^Fix/ })).toBeHidden();
+});
+
+test('typed pieces are not lost without a question', async ({ page }) => {
+  await button(page, 'New job').click();
+  await button(page, 'Type').click();
+  const typed = { Mark: 'G-1', Length: `40'-6"`, Width: '8 ft', Height: '42', 'Weight each': '12,500#' };
+  for (const [name, text] of Object.entries(typed)) await field(page, name).fill(text);
+  await button(page, 'Save piece').click();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await page.getByRole('textbox', { name: 'Job name' }).fill('Girder');
+  await button(page, 'Confirm').click();
+  await expect(page.getByRole('heading', { name: 'Girder', level: 1 })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: `Edit G-1: 40' 6" × 8' 0" × 3' 6", 12,500 lb` }),
+  ).toBeVisible();
+});
+
+test('a file that cannot be used says why, and offers Paste', async ({ page }) => {
+  await startImport(page, 'old.xls', new Uint8Array([0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1]));
+  await expect(page.getByRole('alert')).toContainText(/Can't read this file.*old \.xls/);
+  await expectAccessible(page);
+  await chooseFile(page, 'huge.csv', new Uint8Array(21 * 1024 * 1024));
+  await expect(page.getByRole('alert')).toContainText('larger than 20 MB');
+  await chooseFile(page, 'empty.xlsx', await buildWorkbook({ Sheet1: [] }));
+  await expect(page.getByRole('alert')).toContainText('No rows found');
+  await button(page, 'Paste instead').click();
+  await expect(page.getByRole('textbox', { name: 'Pasted rows' })).toBeVisible();
+});
+
+test("a plan's own workbook imports back as the same pieces", async ({ page }) => {
+  await startImport(
+    page,
+    'pumps.csv',
+    `${HEADER}\n007,"=Skid, 90°",144.5,72,66,8200,2,yes\n1.10,Duct,120,48,48,900,1,no`,
+  );
+  await button(page, 'Confirm').click();
+  const labels = () =>
+    page
+      .getByRole('button', { name: /^Edit .*quantity/ })
+      .evaluateAll((rows) => rows.map((row) => `${row.ariaLabel} ${row.textContent}`));
+  await expect(pieceRows(page)).toHaveCount(2);
+  const before = await labels();
+  await stackJob(page);
+  await button(page, 'Share').click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /Excel/ }).click();
+
+  await startImport(page, 'plan.xlsx', await readFile(await (await download).path()));
+  await expect(button(page, 'Sheet: Pieces')).toBeVisible();
+  await button(page, 'Confirm').click();
+  await expect(pieceRows(page)).toHaveCount(2);
+  expect(await labels()).toEqual(before);
+});

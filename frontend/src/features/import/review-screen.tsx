@@ -1,0 +1,183 @@
+import { isBadRow, isGoodRow, type Reading, type ReadRow, type SkippedRow } from '@truckload/core/lists';
+import { countPieces, formatCount, formatNumber, type Units } from '@truckload/core/model';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import {
+  attempt,
+  Button,
+  confirm,
+  confirmDiscard,
+  FilterPills,
+  goBack,
+  listContent,
+  Screen,
+  spacing,
+  Text,
+  useLeaveGuard,
+} from '@/ui';
+
+import { type Destination, piecesKeptBy, saveRows } from './destination';
+import { DestinationField } from './destination-field';
+import { RowCard, SkippedCard } from './row-card';
+import { RowSheet } from './row-sheet';
+import { TotalsCard } from './totals-card';
+import { type Draft, useDrafts } from './use-drafts';
+
+export interface StepProps {
+  units: Units;
+  destination: Destination;
+  /** Goes back to the choice of source. */
+  onStartOver?: () => void;
+}
+
+interface Props extends StepProps {
+  title: string;
+  subtitle?: string;
+  rows: ReadRow[];
+  /** Where the rows come from a list. While it has questions, nothing is shown or saved. */
+  reading?: Reading;
+  /** The rows hold typed text that exists nowhere else. */
+  isTyped?: boolean;
+  /** Shown above the totals. */
+  children?: ReactNode;
+}
+
+const FILTERS = { all: 'All', red: 'Red', doubtful: 'To check', skipped: 'Skipped' };
+type Filter = keyof typeof FILTERS;
+
+function groupRows(drafts: Draft[], skipped: SkippedRow[]): Record<Filter, (Draft | SkippedRow)[]> {
+  const red = drafts.filter(({ row }) => isBadRow(row));
+  const doubtful = drafts.filter(({ row }) => isGoodRow(row) && row.doubt);
+  const sound = drafts.filter(({ row }) => isGoodRow(row) && !row.doubt);
+  return { all: [...red, ...doubtful, ...sound, ...skipped], red, doubtful, skipped };
+}
+
+/** The last step of every source: the rows as they will enter the job, red ones first, and Confirm. */
+export function ReviewScreen(props: Props): ReactElement {
+  const { title, subtitle, units, rows, reading, isTyped, onStartOver, children } = props;
+  const [destination, setDestination] = useState(props.destination);
+  const { drafts, isEdited, edit } = useDrafts(rows, piecesKeptBy(destination));
+  const [chosenFilter, setFilter] = useState<Filter>('all');
+  const [opened, setOpened] = useState<Draft | null>(null);
+  const isDirty = isEdited || (!!isTyped && rows.length > 0);
+  const releaseGuard = useLeaveGuard(isDirty);
+
+  const isSettled = !reading?.questions.length;
+  const groups = useMemo(() => groupRows(drafts, reading?.skipped ?? []), [drafts, reading]);
+  const pieces = useMemo(() => drafts.flatMap(({ row }) => (isGoodRow(row) ? row.piece : [])), [drafts]);
+  const filter = groups[chosenFilter].length > 0 ? chosenFilter : 'all';
+  const parent = destination.mode === 'new' ? '/' : (`/job/${destination.job.id}` as const);
+  const canConfirm = isSettled && (destination.mode === 'mend' ? isEdited : pieces.length > 0);
+
+  async function save(): Promise<void> {
+    if (destination.mode === 'replace') {
+      const message = `Its ${formatCount(countPieces(destination.job.pieces), 'piece')} will be deleted.`;
+      if (
+        !(await confirm({
+          title: "Replace the job's list?",
+          message,
+          confirmLabel: 'Replace',
+          destructive: true,
+        }))
+      )
+        return;
+    }
+    await attempt("Can't add these pieces", async () => {
+      const id = saveRows(
+        destination,
+        drafts.map(({ row }) => row),
+      );
+      releaseGuard();
+      if (destination.mode === 'new') router.replace(`/job/${id}`);
+      else goBack(parent);
+    });
+  }
+
+  async function startOver(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onStartOver?.();
+  }
+
+  const summary = [
+    `${formatCount(countPieces(pieces), 'piece')} to add`,
+    groups.red.length > 0 && `${formatCount(groups.red.length, 'red row')} left out until fixed`,
+    groups.skipped.length > 0 && `${formatCount(groups.skipped.length, 'row')} skipped`,
+  ];
+
+  return (
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      back={parent}
+      scroll={false}
+      actions={onStartOver && <Button variant="plain" label="Start over" onPress={startOver} />}
+      footer={
+        <View style={styles.footer}>
+          <Text
+            role="status"
+            variant="secondary"
+            tone={isSettled && groups.red.length === 0 ? undefined : 'warning'}
+          >
+            {isSettled ? summary.filter(Boolean).join(' · ') : 'Answer the question above to go on'}
+          </Text>
+          <Button label="Confirm" disabled={!canConfirm} onPress={save} />
+        </View>
+      }
+    >
+      <FlatList
+        data={isSettled ? groups[filter] : []}
+        keyExtractor={(item) => ('index' in item ? `row ${item.index}` : `skipped ${item.row}`)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={listContent}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <DestinationField destination={destination} onChange={setDestination} />
+            {children}
+            {isSettled && (
+              <TotalsCard
+                pieces={pieces}
+                units={units}
+                listUnits={reading && (reading.isMetric ? 'metric' : 'imperial')}
+                statedWeightLb={reading?.statedWeightLb}
+              />
+            )}
+            {isSettled && reading && (
+              <FilterPills
+                label="Rows to show"
+                options={(Object.keys(FILTERS) as Filter[])
+                  .filter((value) => groups[value].length > 0)
+                  .map((value) => ({
+                    value,
+                    label: `${FILTERS[value]} ${formatNumber(groups[value].length)}`,
+                  }))}
+                value={filter}
+                onChange={setFilter}
+              />
+            )}
+          </View>
+        }
+        renderItem={({ item }) =>
+          'index' in item ? (
+            <RowCard row={item.row} units={units} onPress={() => setOpened(item)} />
+          ) : (
+            <SkippedCard skipped={item} />
+          )
+        }
+      />
+      {opened && (
+        <RowSheet
+          row={opened.row}
+          units={units}
+          onSave={(piece) => edit(opened.index, piece)}
+          onClose={() => setOpened(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  footer: { flex: 1, gap: spacing.sm },
+});

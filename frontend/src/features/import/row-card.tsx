@@ -1,0 +1,75 @@
+import { isGoodRow, MEASURE_FIELDS, type ReadRow, type SkippedRow } from '@truckload/core/lists';
+import { formatSize, formatWeight, type Units } from '@truckload/core/model';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, ListRow, radii, spacing, Text, tones, Touchable } from '@/ui';
+
+interface Props {
+  row: ReadRow;
+  units: Units;
+  onPress: () => void;
+}
+
+export function RowCard({ row, units, onPress }: Props): ReactElement {
+  if (isGoodRow(row)) {
+    const { piece, doubt } = row;
+    const [size, weight] = [formatSize(piece, units), formatWeight(piece.weightLb, units)];
+    const traits = [piece.stackable && 'stackable', !piece.included && 'left out'];
+    return (
+      <ListRow
+        label={`Edit row ${row.row}, ${piece.mark}: ${size}, ${weight}, quantity ${piece.qty}. ${doubt ?? ''}`.trim()}
+        title={[piece.mark, piece.description].filter(Boolean).join(' · ')}
+        subtitle={[size, ...traits].filter(Boolean).join(' · ')}
+        meta={
+          doubt && (
+            <Text variant="secondary" tone="warning">
+              {doubt}
+            </Text>
+          )
+        }
+        figure={weight}
+        caption={piece.qty > 1 ? `each · qty ${piece.qty}` : 'qty 1'}
+        onPress={onPress}
+      />
+    );
+  }
+  const { cells, reason } = row;
+  const [length, width, height, weight] = MEASURE_FIELDS.map((field) =>
+    /\d/.test(cells[field]) ? cells[field] : '?',
+  );
+  return (
+    <Touchable
+      aria-label={`Fix row ${row.row}, ${cells.mark}: ${reason}`}
+      onPress={onPress}
+      style={styles.red}
+    >
+      <View style={styles.words}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {[cells.mark, cells.description].filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant="secondary">{`${length} × ${width} × ${height} · ${weight}`}</Text>
+        <Text tone="danger">{`Row ${row.row}: ${reason}`}</Text>
+      </View>
+      <Icon name="create-outline" color={tones.danger.color} />
+    </Touchable>
+  );
+}
+
+export function SkippedCard({ skipped }: { skipped: SkippedRow }): ReactElement {
+  return <ListRow title={`Row ${skipped.row} skipped · ${skipped.reason}`} subtitle={skipped.text} />;
+}
+
+const styles = StyleSheet.create({
+  red: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    backgroundColor: tones.danger.fill,
+    borderColor: tones.danger.border,
+    borderRadius: radii.row,
+    borderWidth: 1,
+  },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,26 @@
+import type { GoodRow } from '@truckload/core/lists';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/ui';
+
+import { ReviewScreen, type StepProps } from './review-screen';
+import { RowSheet } from './row-sheet';
+
+export function TypedReview(step: StepProps): ReactElement {
+  const [rows, setRows] = useState<GoodRow[]>([]);
+  const [isAdding, setAdding] = useState(true);
+  return (
+    <>
+      <ReviewScreen {...step} isTyped title="Type pieces" rows={rows}>
+        <Button variant="secondary" icon="add" label="Add piece" onPress={() => setAdding(true)} />
+      </ReviewScreen>
+      {isAdding && (
+        <RowSheet
+          units={step.units}
+          onSave={(piece) => piece && setRows([...rows, { row: rows.length + 1, piece, doubt: null }])}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+}
