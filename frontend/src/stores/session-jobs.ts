@@ -1,12 +1,22 @@
+import { formatCount } from '@truckload/core/model';
 import { useEffect, useState } from 'react';
 
-import { countCompanyJobs } from './jobs';
+import { countCompanyJobs, exportCompanyJobs } from './jobs';
 
-/** How many jobs a company has on this device, signed in or not. Null until known, or if it can't be told. */
-export function useCompanyJobCount(companyId: string): number | null {
+interface JobsExport {
+  label: string;
+  run: () => Promise<void>;
+}
+
+/** The offer to export a company's jobs, signed in or not. It is withheld only where there are surely none. */
+export function useJobsExport(companyId: string): JobsExport | null {
   const [count, setCount] = useState<number | null>(null);
   useEffect(() => {
     countCompanyJobs(companyId).then(setCount, () => setCount(null));
   }, [companyId]);
-  return count;
+  if (count === 0) return null;
+  return {
+    label: `Export ${count === null ? 'jobs' : formatCount(count, 'job')}`,
+    run: () => exportCompanyJobs(companyId),
+  };
 }

@@ -45,7 +45,7 @@ function draftFor({ id, notice }: Params): BargeDraft | null {
 
 function BargeForm({ id, units, start, saved }: BargeDraft): ReactElement {
   const latest = useFleet((fleet) => fleet.barges.find((barge) => barge.id === id));
-  const form = useForm({
+  const form = useForm<BargeValues>({
     resolver: zodResolver(bargeFormSchema),
     defaultValues: start ? toBargeValues(start, units) : NEW_BARGE_VALUES,
   });

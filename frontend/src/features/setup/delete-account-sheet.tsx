@@ -5,16 +5,15 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useFleet } from '@/stores/fleet';
-import { exportCompanyJobs } from '@/stores/jobs';
 import { deleteAccount } from '@/stores/session';
-import { useCompanyJobCount } from '@/stores/session-jobs';
+import { useJobsExport } from '@/stores/session-jobs';
 import { attempt, Banner, Button, PasswordField, Text, toast, useSubmit } from '@/ui';
 
 import { FormSheet, type SheetProps } from './form-sheet';
 
 export function DeleteAccountSheet({ session, onClose }: SheetProps & { session: Session }): ReactElement {
   const { company, member } = session;
-  const jobCount = useCompanyJobCount(company.id);
+  const jobsExport = useJobsExport(company.id);
   const unsentCount = useFleet((fleet) => fleet.waiting.length);
   const form = useForm({ resolver: zodResolver(deleteAccountSchema), defaultValues: { password: '' } });
   const submission = useSubmit(form, async ({ password }) => {
@@ -30,7 +29,7 @@ export function DeleteAccountSheet({ session, onClose }: SheetProps & { session:
       submission={submission}
       onClose={onClose}
     >
-      {jobCount !== 0 && (
+      {jobsExport && (
         <Banner
           tone="warning"
           title="Export your jobs first"
@@ -39,8 +38,8 @@ export function DeleteAccountSheet({ session, onClose }: SheetProps & { session:
           <Button
             variant="secondary"
             icon="download-outline"
-            label={`Export ${jobCount === null ? 'jobs' : formatCount(jobCount, 'job')}`}
-            onPress={() => attempt("Can't export the jobs", () => exportCompanyJobs(company.id))}
+            label={jobsExport.label}
+            onPress={() => attempt("Can't export the jobs", jobsExport.run)}
           />
         </Banner>
       )}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFleet } from '@/stores/fleet';
-import { Card, Chip, IconBadge, spacing, Text } from '@/ui';
+import { Card, Chip, IconBadge, Text } from '@/ui';
 
 export function IdentityCard({ session: { company, member } }: { session: Session }): ReactElement {
   const isOffline = useFleet((fleet) => fleet.failure !== null);
