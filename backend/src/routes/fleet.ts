@@ -18,6 +18,8 @@ export const fleetRoutes: Routes = async (api, { db }) => {
         }),
         response: { 200: pullReplySchema },
       },
+      // Each row was checked as it was written. Checking them all again would be most of a pull's cost.
+      serializerCompiler: () => JSON.stringify,
     },
     ({ query: { since }, caller }) => pullFleet(db, caller.company.id, since ? Date.parse(since) : 0),
   );

@@ -2,11 +2,20 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  SqliteAdapter,
+  SqliteDialect,
+  type Dialect,
+  type SqliteDatabase,
+} from 'kysely';
 import pg from 'pg';
 
 import { migrate } from './migrations';
 import type { Database, Tables } from './schema';
+
+const LONGEST_REUSED_SQL = 500;
 
 export interface DatabaseLocation {
   /** Holds the SQLite file. It is not touched when there is a `databaseUrl`. */
@@ -31,6 +40,19 @@ class AtomicSqliteDialect extends SqliteDialect {
   }
 }
 
+/** Preparing costs more than running a short query. Long ones hold a push's lists, and seldom repeat. */
+function reuseStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(sql) {
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      if (sql.length <= LONGEST_REUSED_SQL) statements.set(sql, statement);
+      return statement;
+    },
+  };
+}
+
 function sqlite(dataDir: string): Dialect {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const database = new Sqlite(sqlitePath(dataDir));
@@ -38,7 +60,7 @@ function sqlite(dataDir: string): Dialect {
   // A write is on the disk before it is acknowledged.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  return new AtomicSqliteDialect({ database });
+  return new AtomicSqliteDialect({ database: reuseStatements(database) });
 }
 
 function postgres(connectionString: string): Dialect {
