@@ -26,14 +26,12 @@ interface Props {
 /** What Stack has to work with, besides the pieces. */
 export function JobSetup({ view: { job, today }, onOpen }: Props): ReactElement {
   const { id, units, clearance, bargeIds } = job;
-  const truckCrib = formatLength(clearance.truckCribIn, units);
-  const truckAir = formatLength(clearance.truckAirIn, units);
 
   return (
     <Card style={styles.card}>
       <Stepper
         label="Barges"
-        hint="The hardest pieces to truck go first."
+        hint="Hardest to truck go first"
         value={bargeIds.length}
         max={MAX_BARGES}
         onChange={(count) => updateJob(id, (latest) => withBargeCount(latest, count))}
@@ -53,7 +51,7 @@ export function JobSetup({ view: { job, today }, onOpen }: Props): ReactElement 
         />
         <Setting
           label="Clearance"
-          value={`Crib ${truckCrib}, air ${truckAir}`}
+          value={`Truck crib ${formatLength(clearance.truckCribIn, units)}`}
           onPress={() => onOpen('clearance')}
         />
         <Setting

@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { updateJob } from '@/stores/jobs';
-import { EmptyState, FilterPills, listContent, SearchField, spacing } from '@/ui';
+import { Button, EmptyState, FilterPills, IconButton, listContent, SearchField, spacing, Text } from '@/ui';
 
 import { ColumnHeads, PieceRow, ROW_GAP } from './piece-row';
 
@@ -28,11 +28,14 @@ function nextOrder(field: SortField, order: PieceOrder | null): PieceOrder {
 interface Props {
   job: Job;
   onEdit: (piece: Piece) => void;
+  onAdd: () => void;
+  onImport: () => void;
   /** Scrolls away above the pieces. */
   children: ReactNode;
 }
 
-export function PieceList({ job: { id, pieces, units }, onEdit, children }: Props): ReactElement {
+export function PieceList({ job, onEdit, onAdd, onImport, children }: Props): ReactElement {
+  const { id, pieces, units } = job;
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<PieceOrder | null>(null);
   const [header, setHeader] = useState<{ width: number; height: number } | null>(null);
@@ -49,14 +52,14 @@ export function PieceList({ job: { id, pieces, units }, onEdit, children }: Prop
   const sortBy = (field: SortField): void => {
     const next = nextOrder(field, order);
     setOrder(next);
-    updateJob(id, (job) => withPiecesSorted(job, next));
+    updateJob(id, (latest) => withPiecesSorted(latest, next));
   };
   const sortOptions = (Object.keys(SORT_NAMES) as SortField[]).map((value) => ({
     value,
     label: SORT_NAMES[value] + (value !== order?.field ? '' : order.descending ? ' ↓' : ' ↑'),
   }));
 
-  const onChange = useCallback((piece: Piece) => updateJob(id, (job) => withPiece(job, piece)), [id]);
+  const onChange = useCallback((piece: Piece) => updateJob(id, (latest) => withPiece(latest, piece)), [id]);
   const renderRow = useCallback(
     ({ item }: { item: Piece }) => (
       <PieceRow piece={item} {...{ units, isTable, height, onEdit, onChange }} />
@@ -75,17 +78,34 @@ export function PieceList({ job: { id, pieces, units }, onEdit, children }: Prop
       ListHeaderComponent={
         <View style={styles.header} onLayout={({ nativeEvent }) => setHeader(nativeEvent.layout)}>
           {children}
-          {pieces.length > 0 && (
-            <>
+          <View style={styles.line}>
+            <View style={styles.fill}>
               <SearchField label="Search pieces" value={search} onChange={setSearch} />
-              <FilterPills
-                label="Sort by"
-                options={sortOptions}
-                value={order?.field ?? null}
-                onChange={sortBy}
-              />
+            </View>
+            <IconButton icon="document-attach-outline" label="Import list" onPress={onImport} />
+            <Button
+              icon="add"
+              label="Add"
+              accessibilityLabel="Add piece"
+              variant="secondary"
+              onPress={onAdd}
+            />
+          </View>
+          {pieces.length > 0 && (
+            <View>
+              <View style={styles.line}>
+                <Text variant="section">Sort</Text>
+                <View style={styles.fill}>
+                  <FilterPills
+                    label="Sort by"
+                    options={sortOptions}
+                    value={order?.field ?? null}
+                    onChange={sortBy}
+                  />
+                </View>
+              </View>
               <ColumnHeads isTable={isTable} />
-            </>
+            </View>
           )}
         </View>
       }
@@ -111,4 +131,6 @@ export function PieceList({ job: { id, pieces, units }, onEdit, children }: Prop
 const styles = StyleSheet.create({
   content: { ...listContent, gap: 0, paddingTop: 0 },
   header: { gap: spacing.sm, paddingTop: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
 });

@@ -21,7 +21,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
   const { piece, units, isTable, height, onEdit, onChange } = props;
   const size = formatSize(piece, units);
   const weight = formatWeight(piece.weightLb, units);
-  const strength = piece.included ? 'body' : 'caption';
+  const dim = !piece.included && styles.dim;
 
   return (
     <View style={[styles.row, { height }, !piece.included && styles.leftOut]}>
@@ -43,17 +43,13 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
           {isTable ? '\n' : '  '}
           {piece.description}
         </Text>
-        <Text numberOfLines={1} variant={strength} style={isTable && styles.size}>
+        <Text numberOfLines={1} style={[dim, isTable && styles.size]}>
           {size}
         </Text>
-        <Text numberOfLines={1} variant={strength} style={isTable && styles.weight}>
+        <Text numberOfLines={1} style={[dim, isTable && styles.weight]}>
           {isTable ? weight : `${weight} · qty ${piece.qty}`}
         </Text>
-        {isTable && (
-          <Text variant={strength} style={styles.qty}>
-            {piece.qty}
-          </Text>
-        )}
+        {isTable && <Text style={[dim, styles.qty]}>{piece.qty}</Text>}
       </Touchable>
       <Toggle
         hideLabel
@@ -98,7 +94,7 @@ const styles = StyleSheet.create({
   row: {
     ...line,
     marginBottom: ROW_GAP,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.xs,
     paddingRight: spacing.md,
     backgroundColor: colors.card,
     borderColor: colors.border,
@@ -106,12 +102,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   leftOut: { backgroundColor: 'transparent', borderColor: colors.divider },
+  dim: { color: colors.textDim },
   struck: { color: colors.textDim, textDecorationLine: 'line-through' },
   lines: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingRight: spacing.xs },
   columns: { ...line, flex: 1, alignSelf: 'stretch', paddingRight: spacing.xl },
   heads: { ...line, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   name: { flex: 1, paddingRight: spacing.sm },
-  size: { width: 200 },
+  size: { width: 190 },
   weight: { width: 84, textAlign: 'right' },
   qty: { width: 36, textAlign: 'right' },
   stackable: { minWidth: 68, textAlign: 'right' },

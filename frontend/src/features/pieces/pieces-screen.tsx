@@ -1,17 +1,18 @@
-import { countPieces, countTrucks, formatCount, formatNumber, formatWeight } from '@truckload/core/model';
-import type { Job, Piece, Plan } from '@truckload/core/model';
+import { countPieces, formatCount, formatNumber, formatWeight } from '@truckload/core/model';
+import type { Job, Piece } from '@truckload/core/model';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useFleet } from '@/stores/fleet';
 import { FLEET_MISSING, isFleetMissing, type ReadyJob } from '@/stores/jobs';
 import { runFillBarges, runStack } from '@/stores/stacking';
-import { Banner, Button, confirm, Inline, JobStateChip, ListRow, Screen, SectionHead } from '@/ui';
+import { Banner, Button, confirm, Screen } from '@/ui';
 
 import { ClearanceSheet } from './clearance-sheet';
 import { JobSetup, type SetupPanel } from './job-setup';
 import { PieceList } from './piece-list';
 import { PieceSheet } from './piece-sheet';
+import { PlanLink } from './plan-link';
 import { TowSheet } from './tow-sheet';
 import { TrucksSheet } from './trucks-sheet';
 
@@ -21,12 +22,6 @@ function describePieces({ pieces, units }: Job): string {
   const weightLb = included.reduce((sum, piece) => sum + piece.weightLb * piece.qty, 0);
   const parts = [formatCount(countPieces(pieces), 'piece'), formatWeight(weightLb, units)];
   return [...parts, ...(leftOut > 0 ? [`${formatNumber(leftOut)} left out`] : [])].join(' · ');
-}
-
-function describeLoads(plan: Plan): string {
-  const barges = plan.loads.length - countTrucks(plan);
-  const trucks = formatCount(countTrucks(plan), 'truck');
-  return barges > 0 ? `${formatCount(barges, 'barge')} · ${trucks}` : trucks;
 }
 
 export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
@@ -65,17 +60,13 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
         </>
       }
     >
-      <PieceList job={job} onEdit={setSheet}>
-        {job.stacked && (
-          <ListRow
-            icon="map-outline"
-            tone={state === 'stale' ? 'warning' : 'accent'}
-            title="View plan"
-            subtitle={describeLoads(job.stacked.plan)}
-            meta={<JobStateChip state={state} />}
-            onPress={showPlan}
-          />
-        )}
+      <PieceList
+        job={job}
+        onEdit={setSheet}
+        onAdd={() => setSheet('new-piece')}
+        onImport={() => router.push(`/import?jobId=${job.id}`)}
+      >
+        {job.stacked && <PlanLink plan={job.stacked.plan} state={state} onPress={showPlan} />}
         {hasNoFleet && <Banner tone="warning" message={FLEET_MISSING} />}
         {job.badRowCount > 0 && (
           <Banner
@@ -91,24 +82,6 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
           </Banner>
         )}
         <JobSetup view={view} onOpen={setSheet} />
-        <SectionHead
-          title="Pieces"
-          action={
-            <Inline>
-              <Button
-                label="Import list"
-                variant="plain"
-                onPress={() => router.push(`/import?jobId=${job.id}`)}
-              />
-              <Button
-                label="Add piece"
-                icon="add"
-                variant="secondary"
-                onPress={() => setSheet('new-piece')}
-              />
-            </Inline>
-          }
-        />
       </PieceList>
       {sheet === 'tow' && <TowSheet {...sheetProps} />}
       {sheet === 'trucks' && <TrucksSheet {...sheetProps} />}
