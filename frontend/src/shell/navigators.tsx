@@ -49,8 +49,10 @@ export function RootNavigator(): ReactElement {
 }
 
 export function SignedInNavigator({ banner }: { banner: ReactNode }): ReactElement {
+  // Another browser tab can change the company; no open form may carry over to it.
+  const companyId = useSession((state) => state.session?.company.id);
   return (
-    <AppFrame banner={banner}>
+    <AppFrame key={companyId} banner={banner}>
       <Stack screenOptions={NO_HEADER} screenLayout={({ children }) => <Scene>{children}</Scene>} />
     </AppFrame>
   );

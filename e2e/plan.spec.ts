@@ -1,0 +1,138 @@
+import type { Page } from '@playwright/test';
+import { BUILTIN_BARGES } from '@truckload/core/catalog';
+
+import { DESKTOP, expect, expectAccessible, test } from './support/fixtures';
+import { addJob, button, piece, stackJob } from './support/jobs';
+import { findBox, loadCards, mixedCrates, shown } from './support/plan';
+
+const title = (page: Page, name: string) => page.getByRole('heading', { name, level: 1 });
+
+async function trucksIn(page: Page, text: RegExp) {
+  return parseInt(await shown(page, text).innerText());
+}
+
+test('a sample goes from Stack to its barge card and on to Load detail', async ({ page }) => {
+  await button(page, 'Samples').click();
+  await page.getByRole('button', { name: /^Crawler crane/ }).click();
+  await stackJob(page);
+
+  await expect(shown(page, /^65 pieces loaded/)).toBeVisible();
+  await expect(shown(page, /^The (last )?barge (saves about|carries) \d+/)).toBeVisible();
+  const barge = loadCards(page).first();
+  await expect(barge).toContainText(/Barge.*\d+ pieces.*Cargo.*CG from front.*Height.*Draft.*Air clearance/);
+  await expectAccessible(page);
+
+  await barge.click();
+  await expect(title(page, 'Load 1')).toBeVisible();
+});
+
+test('cards carry their permit flags, and a piece that nothing carries says why', async ({ page }) => {
+  const wide = piece('Tank', { widthIn: 144, lengthIn: 240 });
+  await addJob(page, 'Mill', [piece('Press'), wide, piece('Kiln', { weightLb: 200_000, qty: 2 })]);
+  await stackJob(page);
+
+  await expect(shown(page, 'The fewest possible trucks for the pieces placed.')).toBeVisible();
+  await expect(button(page, 'Search longer')).toBeHidden();
+  await expect(loadCards(page).filter({ hasText: 'No permit' })).toContainText('62,000 lb');
+  await page.getByRole('radio', { name: 'Permits 1' }).click();
+  await expect(loadCards(page)).toHaveText([/12' 0".*Permit: width/]);
+
+  await button(page, 'Show why').click();
+  await expect(loadCards(page)).toHaveCount(0);
+  await expect(shown(page, '2 × Kiln')).toBeVisible();
+  await expect(shown(page, /^200,000 lb is over the largest payload, 170,000 lb/)).toBeInViewport();
+  await button(page, 'Move Kiln #1').click();
+  await expect(page.getByRole('dialog')).toContainText('Nothing else can take this piece');
+  await expectAccessible(page);
+});
+
+test('Fill barges on a draft flags a low bridge, and what it leaves can be placed by hand', async ({
+  page,
+}) => {
+  const [hopper] = BUILTIN_BARGES;
+  const pieces = [piece('Tower', { heightIn: 300 }), piece('Pad', { lengthIn: 400, widthIn: 400 })];
+  await addJob(page, 'River', pieces, { bargeIds: [hopper.id], lowestBridgeFt: 15 });
+  await button(page, 'Fill barges').click();
+
+  await expect(shown(page, /^Load 1: Needs .* but the lowest bridge gives 15' 0"/)).toBeVisible();
+  await expect(loadCards(page)).toHaveText([/Too high for the bridge/]);
+  await expect(shown(page, 'This plan is out of date')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Not planned yet · 1' })).toBeVisible();
+
+  await button(page, 'Move Pad').click();
+  await page.getByRole('button', { name: /^New Flatbed 48/ }).click();
+  await expect(loadCards(page)).toHaveCount(2);
+  await expect(shown(page, 'This plan is out of date')).toBeHidden();
+  await button(page, 'Undo move').click();
+  await expect(button(page, 'Move Pad')).toBeVisible();
+});
+
+test('a longer search shows its count, and Stop keeps the best plan so far', async ({ page }) => {
+  await addJob(page, 'Crates', mixedCrates(400));
+  await stackJob(page);
+  const stacked = await trucksIn(page, /^\d+ trucks$/);
+  await expect(shown(page, /^Any plan takes at least \d+ trucks\.$/)).toBeVisible();
+  await expect(shown(page, /fewest possible/)).toBeHidden();
+
+  await button(page, 'Search longer').click();
+  await expect(page.getByRole('progressbar', { name: 'Searching longer' })).toBeVisible();
+  const soFar = await trucksIn(page, /^\d+ trucks so far$/);
+  expect(soFar).toBeLessThanOrEqual(stacked);
+  await button(page, 'Stop').click();
+
+  await expect(shown(page, /^The longer search found/)).toBeVisible();
+  expect(await trucksIn(page, /^\d+ trucks$/)).toBeLessThanOrEqual(soFar);
+  await expect(shown(page, /^400 pieces loaded/)).toBeVisible();
+});
+
+test('a first Stack that is stopped still gives a whole plan', async ({ page }) => {
+  await addJob(page, 'Crates', mixedCrates(1000));
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate: 8 });
+  await button(page, 'Stack').click();
+  await button(page, 'Stop').press('Enter');
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+
+  await expect(shown(page, /^1,000 pieces loaded/)).toBeVisible();
+  await expect(shown(page, 'This plan is out of date')).toBeHidden();
+});
+
+test('a piece is found by its mark among 150 loads, of which only some are drawn', async ({ page }) => {
+  await addJob(page, 'Presses', [piece('PR-1', { qty: 150 }), piece('Spare', { included: false })]);
+  await stackJob(page);
+  await expect(shown(page, /^150 trucks$/)).toBeVisible();
+  expect(await loadCards(page).count()).toBeLessThan(50);
+
+  await findBox(page).fill('spare');
+  await expect(shown(page, /^Left out$/)).toBeVisible();
+  await findBox(page).fill('boiler');
+  await expect(shown(page, 'No piece matches')).toBeVisible();
+
+  await findBox(page).fill('pr1 #140');
+  const found = page.getByRole('button', { name: /^PR-1 #140/ });
+  const [load] = /Load \d+/.exec(await found.innerText()) ?? [];
+  await found.click();
+  await expect(title(page, load)).toBeVisible();
+  expect(new URL(page.url()).searchParams.get('unit')).toBe('PR-1#140');
+});
+
+test.describe('on a wide window', () => {
+  test.use({ viewport: DESKTOP });
+
+  test('the cards stay beside Load detail, at the open load', async ({ page }) => {
+    await addJob(page, 'Presses', [piece('PR-1', { qty: 150 })]);
+    const piecesUrl = page.url();
+    await stackJob(page);
+    await expectAccessible(page);
+
+    await page.goto(`${piecesUrl}/load/140`);
+    await expect(page.getByRole('button', { name: /^Load 140 / })).toBeInViewport();
+    await page.getByRole('button', { name: /^Load 141 / }).click();
+    await expect(title(page, 'Load 141')).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Load 141 / })).toHaveAttribute('aria-current', 'true');
+    await expectAccessible(page);
+
+    await button(page, 'Back').click();
+    await expect(title(page, 'Plan')).toBeVisible();
+  });
+});

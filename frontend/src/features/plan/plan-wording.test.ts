@@ -1,0 +1,46 @@
+import type { Plan } from '@truckload/core/model';
+
+import { describeBound, describeLastBarge, describeLoads, mayImprove } from './plan-wording';
+
+function planOf(barges: number, trucks: number, rest: Partial<Plan> = {}) {
+  const loads = [...Array(barges).fill({ carrier: 'barge' }), ...Array(trucks).fill({ carrier: 'broker' })];
+  return { loads, unassigned: [], truckLowerBound: trucks, elapsedMs: 0, ...rest };
+}
+
+test('counts barges and trucks', () => {
+  expect(describeLoads(planOf(1, 12))).toBe('1 barge and 12 trucks');
+  expect(describeLoads(planOf(2, 0))).toBe('2 barges');
+  expect(describeLoads(planOf(0, 0))).toBe('No loads');
+});
+
+test('claims the fewest possible only at the bound', () => {
+  expect(describeBound(planOf(0, 7))).toBe('The fewest possible trucks.');
+  expect(describeBound(planOf(0, 7, { truckLowerBound: 6 }))).toBe('Any plan takes at least 6 trucks.');
+  expect(describeBound(planOf(1, 0))).toBeNull();
+});
+
+test('says which pieces the bound is for', () => {
+  expect(describeBound(planOf(1, 7))).toBe('The fewest possible trucks for the pieces ashore.');
+  expect(describeBound(planOf(1, 7, { truckLowerBound: 5 }))).toBe(
+    'Any plan takes at least 5 trucks for the pieces ashore.',
+  );
+  const unassigned = [{ pieceId: 'a', unitNo: 1, reason: '' }];
+  expect(describeBound(planOf(0, 7, { unassigned }))).toBe(
+    'The fewest possible trucks for the pieces placed.',
+  );
+});
+
+test('offers a longer search only where it could save a truck', () => {
+  expect(mayImprove(planOf(0, 7))).toBe(false);
+  expect(mayImprove(planOf(1, 0))).toBe(false);
+  expect(mayImprove(planOf(0, 7, { truckLowerBound: 6 }))).toBe(true);
+  expect(mayImprove(planOf(1, 7))).toBe(true);
+});
+
+test('says what the last barge is worth', () => {
+  expect(describeLastBarge(planOf(1, 3))).toBeNull();
+  expect(describeLastBarge(planOf(1, 3, { lastBargeSavesTrucks: 0 }))).toBe('The barge saves no truck.');
+  expect(describeLastBarge(planOf(2, 3, { lastBargeSavesTrucks: 9, lastBargeOnlyPieces: 1 }))).toBe(
+    'The last barge saves about 9 trucks, and carries 1 piece that no truck can.',
+  );
+});

@@ -1,0 +1,62 @@
+import { signInTo } from '@/stores/testing/account-rig';
+
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { SAMPLES } from '@truckload/core/catalog';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+
+import { createJobFromSample } from '@/stores/jobs';
+import { runStack } from '@/stores/stacking';
+
+const APP_DIR = join(__dirname, '../../app');
+const [CRANE] = SAMPLES;
+
+/** Each screen's file, an address that opens it, and words that only its working state shows. */
+const SCREENS: [file: string, url: string, words: string | RegExp][] = [
+  ['sign-in', '/sign-in', 'Create company'],
+  ['+not-found', '/nowhere', /not found/i],
+  ['(app)/(tabs)/index', '/', CRANE.name],
+  ['(app)/(tabs)/fleet/index', '/fleet', 'Add a truck'],
+  ['(app)/(tabs)/fleet/broker', '/fleet/broker', 'Flatbed 48'],
+  ['(app)/(tabs)/setup', '/setup', 'Sign out'],
+  ['(app)/(tabs)/about', '/about', 'Build'],
+  ['(app)/equipment/[id]', '/equipment/new', 'Payload'],
+  ['(app)/barge/[id]/index', '/barge/builtin-rake-hopper', '1,500 tons'],
+  ['(app)/barge/[id]/sheet', '/barge/builtin-rake-hopper/sheet', '693.6 tons'],
+  ['(app)/barge/[id]/edit', '/barge/new/edit', 'Save'],
+  ['(app)/import', '/import', 'Open file'],
+  ['(app)/job/[id]/index', '/job/JOB', CRANE.pieces[0].mark],
+  ['(app)/job/[id]/plan', '/job/JOB/plan', 'Air clearance'],
+  ['(app)/job/[id]/load/[index]', '/job/JOB/load/1', 'above the water'],
+  ['(app)/job/[id]/share', '/job/JOB/share', 'Excel workbook'],
+];
+
+async function signInWithStackedJob() {
+  await signInTo('ours');
+  const id = createJobFromSample(CRANE);
+  expect(await runStack(id, async () => true)).toBe(true);
+  return id;
+}
+
+// renderRouter leaves fake timers on.
+afterEach(() => jest.useRealTimers());
+
+it('lists every screen of the app', () => {
+  const files = (readdirSync(APP_DIR, { recursive: true }) as string[])
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+    .map((file) => file.replace(/\.tsx$/, '').replaceAll('\\', '/'));
+  expect(SCREENS.map(([file]) => file).sort()).toEqual(files.sort());
+});
+
+it.each(SCREENS)('renders %s', async (file, url, words) => {
+  const jobId = file.startsWith('(app)') ? await signInWithStackedJob() : '';
+  const errors = jest.spyOn(console, 'error');
+  const initialUrl = url.replace('JOB', jobId);
+  const router = renderRouter(APP_DIR, { initialUrl });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
+  expect(router.getPathname()).toBe(initialUrl);
+  expect(errors).not.toHaveBeenCalled();
+});
