@@ -75,7 +75,7 @@ export function labelPieces(
     const width = sheet.textWidth(text) + 2 * PADDING;
     const parts = uncoveredParts(inView, rects.slice(i + 1), width, sheet.fontSize + PADDING);
     if (parts.length > 0) writeLabel(sheet, piece, text, parts);
-    else if (bases.has(piece.box)) handedUp.set(piece.box, stack);
+    else if (bases.has(piece.box) && piece.role !== 'selectedPiece') handedUp.set(piece.box, stack);
     else unlabelled.push({ piece, text, keys: stack.map(({ box }) => box.key) });
   });
   return unlabelled;

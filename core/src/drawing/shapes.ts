@@ -16,6 +16,7 @@ export type Role =
   | 'stackedPiece'
   | 'otherTier'
   | 'selectedPiece'
+  | 'selectedEdge'
   | 'excess'
   | 'selectedExcess'
   | 'limit'

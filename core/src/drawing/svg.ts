@@ -24,6 +24,7 @@ const PAPER: Palette = {
   stackedPiece: { fill: '#dcdcdc', stroke: BLACK },
   otherTier: { stroke: '#999', dash: '2 2' },
   selectedPiece: { fill: BLACK },
+  selectedEdge: { stroke: BLACK, strokeWidth: 2 },
   excess: { fill: '#aaa', stroke: BLACK },
   selectedExcess: { fill: GREY },
   limit: { stroke: BLACK, dash: '6 3' },

@@ -45,6 +45,9 @@ export function drawTopView(report: LoadReport, options: ViewOptions): Drawing {
   const pieces = sight(view, projection, options);
   const edges = [projection.y(vehicle.widthIn), projection.y(0)];
   for (const piece of pieces) drawPiece(sheet, piece, edges[0], edges[1]);
+  // What rests on the selected piece may cover all of it.
+  const selected = pieces.find((piece) => piece.role === 'selectedPiece');
+  if (selected) sheet.rect('selectedEdge', selected.rect);
   const cg = drawCgMark(sheet, projection.x(report.cgFromFrontIn), projection.y(report.cgFromLeftIn));
   drawSideBand(sheet, projection, report);
 

@@ -21,6 +21,7 @@ export const SCREEN_PALETTE: Palette = {
   stackedPiece: { fill: '#14694B', stroke: '#8DFFCB' },
   otherTier: { stroke: DARK_STEEL, dash: '3 3' },
   selectedPiece: { fill: colors.accent, stroke: colors.text, strokeWidth: 2 },
+  selectedEdge: { stroke: colors.text, strokeWidth: 2 },
   excess: { fill: '#6B4310', stroke: colors.warning },
   selectedExcess: { fill: colors.warning, stroke: colors.text, strokeWidth: 2 },
   limit: { stroke: colors.warning, dash: '6 4' },

@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+
+import { JobGate } from '@/features/jobs/job-gate';
+import { LoadScreen, showLoad, useLoadIndex, type Departure } from '@/features/load';
+import { MovePicker, PlanPane, StaleBanner, UndoButton } from '@/features/plan';
+import { SplitPane } from '@/ui';
+
+export default function LoadRoute(): ReactElement {
+  const index = useLoadIndex();
+  const [moving, setMoving] = useState<Departure | null>(null);
+  return (
+    <JobGate>
+      {(view) => (
+        <SplitPane list={<PlanPane view={view} selectedIndex={index} />}>
+          <LoadScreen
+            job={view.job}
+            banner={<StaleBanner view={view} />}
+            undoButton={<UndoButton jobId={view.job.id} />}
+            onMove={setMoving}
+          />
+          <MovePicker
+            view={view}
+            unit={moving && moving.unit}
+            onMoved={(taker) => moving?.emptiesLoad && showLoad(taker)}
+            onClose={() => setMoving(null)}
+          />
+        </SplitPane>
+      )}
+    </JobGate>
+  );
+}
