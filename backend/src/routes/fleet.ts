@@ -1,4 +1,5 @@
 import { pullReplySchema, pushReplySchema, pushRequestSchema, timeSchema } from '@truckload/core/sync';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import { writeAs } from '../accounts/caller';
@@ -18,10 +19,11 @@ export const fleetRoutes: Routes = async (api, { db }) => {
         }),
         response: { 200: pullReplySchema },
       },
-      // Each row was checked as it was written. Checking them all again would be most of a pull's cost.
-      serializerCompiler: () => JSON.stringify,
     },
-    ({ query: { since }, caller }) => pullFleet(db, caller.company.id, since ? Date.parse(since) : 0),
+    async ({ query: { since }, caller }, reply) =>
+      (reply as FastifyReply)
+        .type('application/json')
+        .send(await pullFleet(db, caller.company.id, since ? Date.parse(since) : 0)),
   );
 
   api.post(

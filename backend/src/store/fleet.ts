@@ -1,12 +1,10 @@
 import {
   nextStamp,
   rowKey,
-  rowsOf,
   settleOps,
   type FleetEntry,
   type Ledger,
   type OpResult,
-  type PullReply,
   type SentOp,
 } from '@truckload/core/sync';
 
@@ -21,20 +19,22 @@ async function readStamp(db: Database, companyId: string): Promise<number> {
   return company?.fleetStamp ?? 0;
 }
 
-export async function pullFleet(db: Database, companyId: string, since: number): Promise<PullReply> {
+/** A `PullReply` as JSON. Rows were checked as they were written, and parsing them would slow every pull. */
+export async function pullFleet(db: Database, companyId: string, since: number): Promise<string> {
   // The stamp is read first. A push that lands between the two reads is then sent twice, never skipped.
   const stamp = await readStamp(db, companyId);
   const rows =
     stamp > since
       ? await db
           .selectFrom('fleetRows')
-          .select('entry')
+          .select(['entity', 'payload'])
           .where('companyId', '=', companyId)
           .where('stamp', '>', since)
           .execute()
       : [];
-  const entries = rows.map(({ entry }) => JSON.parse(entry) as FleetEntry);
-  return { ...rowsOf(entries), since: new Date(stamp).toISOString() };
+  const listOf = (entity: FleetEntry['entity']): string =>
+    `[${rows.flatMap((row) => (row.entity === entity ? row.payload : [])).join(',')}]`;
+  return `{"equipment":${listOf('equipment')},"barges":${listOf('barge')},"since":${JSON.stringify(new Date(stamp))}}`;
 }
 
 /** The company must be locked, or new. */
@@ -44,11 +44,19 @@ export async function writeEntries(tx: Database, companyId: string, entries: Fle
   await tx.updateTable('companies').set({ fleetStamp: stamp }).where('id', '=', companyId).execute();
   await tx
     .insertInto('fleetRows')
-    .values(entries.map((entry) => ({ companyId, key: rowKey(entry), stamp, entry: JSON.stringify(entry) })))
+    .values(
+      entries.map((entry) => ({
+        companyId,
+        key: rowKey(entry),
+        stamp,
+        entity: entry.entity,
+        payload: JSON.stringify(entry.payload),
+      })),
+    )
     .onConflict((conflict) =>
       conflict
         .columns(['companyId', 'key'])
-        .doUpdateSet((row) => ({ stamp, entry: row.ref('excluded.entry') })),
+        .doUpdateSet((row) => ({ stamp, payload: row.ref('excluded.payload') })),
     )
     .execute();
 }
@@ -60,7 +68,7 @@ function answerKey({ id }: { id: string }): string {
 async function readLedger(tx: Database, companyId: string, ops: SentOp[]): Promise<Ledger> {
   const rows = await tx
     .selectFrom('fleetRows')
-    .select(['key', 'entry'])
+    .select(['key', 'entity', 'payload'])
     .where('companyId', '=', companyId)
     .where('key', 'in', ops.map(rowKey))
     .execute();
@@ -72,7 +80,7 @@ async function readLedger(tx: Database, companyId: string, ops: SentOp[]): Promi
     .execute();
   const results = answers.map(({ result }) => JSON.parse(result) as OpResult);
   return {
-    rows: new Map(rows.map(({ key, entry }) => [key, JSON.parse(entry) as FleetEntry])),
+    rows: new Map(rows.map(({ key, entity, payload }) => [key, { entity, payload: JSON.parse(payload) }])),
     answers: new Map(results.map((result) => [result.id, result])),
   };
 }

@@ -58,7 +58,8 @@ function firstSchema(binary: 'blob' | 'bytea'): Migration {
           .addColumn('companyId', 'text', ofCompany)
           .addColumn('key', 'text', required)
           .addColumn('stamp', 'bigint', required)
-          .addColumn('entry', 'text', required)
+          .addColumn('entity', 'text', required)
+          .addColumn('payload', 'text', required)
           .addPrimaryKeyConstraint('fleetRowsKey', ['companyId', 'key']),
         schema.createIndex('fleetRowsByStamp').on('fleetRows').columns(['companyId', 'stamp']),
         schema

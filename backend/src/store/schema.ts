@@ -23,8 +23,14 @@ export interface Tables {
     expiresAt: number;
   };
   attempts: { key: string; count: number; expiresAt: number };
-  /** The keys and values of these two are JSON, which escapes what PostgreSQL's text cannot hold. */
-  fleetRows: { companyId: string; key: string; stamp: number; entry: string };
+  /** Keys, payloads and results are JSON, which escapes what PostgreSQL's text cannot hold. */
+  fleetRows: {
+    companyId: string;
+    key: string;
+    stamp: number;
+    entity: 'equipment' | 'barge';
+    payload: string;
+  };
   syncAnswers: { companyId: string; key: string; result: string };
 }
 

@@ -58,7 +58,6 @@ export type ChangePasswordRequest = z.infer<typeof changePasswordSchema>;
 
 /** Every refusal. `field` names the part of the request at fault, where there is one. */
 export const errorReplySchema = z.object({ message: z.string(), field: z.string().optional() });
-export type ErrorReply = z.infer<typeof errorReplySchema>;
 
 export const companySchema = z.object({
   id: z.string(),
@@ -69,7 +68,7 @@ export const companySchema = z.object({
 });
 export type Company = z.infer<typeof companySchema>;
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
   id: z.string(),
   companyId: z.string(),
   email: z.string(),
@@ -84,7 +83,7 @@ export type Identity = z.infer<typeof identitySchema>;
 export const sessionSchema = z.object({ token: z.string().min(1), ...identitySchema.shape });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const invitationSchema = z.object({ id: z.string(), email: z.string(), expiresAt: z.iso.datetime() });
+const invitationSchema = z.object({ id: z.string(), email: z.string(), expiresAt: z.iso.datetime() });
 export type Invitation = z.infer<typeof invitationSchema>;
 
 /** The only reply that holds the code. It resets the password where the e-mail is already a member's. */

@@ -38,7 +38,7 @@ export const INITIAL_FLEET_STATE: FleetState = {
   failure: null,
 };
 
-export interface FleetSyncOptions {
+interface FleetSyncOptions {
   companyId: string;
   remote: FleetRemote;
   /** One text value on the device, for this company alone. */

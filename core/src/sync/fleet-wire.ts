@@ -8,7 +8,7 @@ export const timeSchema = z.iso.datetime({ offset: true, error: 'must be an ISO 
 
 const bookkeeping = { companyId: z.string(), updatedAt: timeSchema, deleted: z.boolean() };
 
-export const fleetEquipmentSchema = equipmentSchema.safeExtend({
+const fleetEquipmentSchema = equipmentSchema.safeExtend({
   ...bookkeeping,
   /** The figures are a starter entry's, not a scale's. */
   typical: z.boolean('must be true or false').default(false),
@@ -19,7 +19,7 @@ export function isHttpsLink(text: string): boolean {
   return /^https:\/\/[^\s/]\S*$/i.test(text);
 }
 
-export const fleetBargeSchema = bargeSchema
+const fleetBargeSchema = bargeSchema
   .safeExtend(bookkeeping)
   .refine((barge) => barge.source === 'company', { path: ['source'], message: 'must be company' })
   .refine((barge) => barge.specSheetUrl === null || isHttpsLink(barge.specSheetUrl), {

@@ -7,7 +7,7 @@ import {
   type PushReply,
   type SyncOp,
 } from './fleet-wire';
-import { nextStamp, rowKey, rowsOf, settleOps, starterEntries, type FleetEntry } from './settle-ops';
+import { nextStamp, rowKey, settleOps, starterEntries, type FleetEntry } from './settle-ops';
 
 /** Runs around each call. It delays the call by waiting, and fails it by throwing. */
 type Interference = (call: 'pull' | 'push') => void | Promise<void>;
@@ -33,7 +33,13 @@ export class MemoryRemote implements FleetRemote {
   async pull(since: string | null): Promise<PullReply> {
     await this.beforeCall?.('pull');
     const changed = [...this.rows.values()].filter((row) => since === null || row.stamp > Date.parse(since));
-    const reply = pullReplySchema.parse({ ...rowsOf(changed), since: new Date(this.stamp).toISOString() });
+    const rowsOf = (entity: FleetEntry['entity']): unknown[] =>
+      changed.filter((row) => row.entity === entity).map((row) => row.payload);
+    const reply = pullReplySchema.parse({
+      equipment: rowsOf('equipment'),
+      barges: rowsOf('barge'),
+      since: new Date(this.stamp).toISOString(),
+    });
     await this.beforeReply?.('pull');
     return reply;
   }

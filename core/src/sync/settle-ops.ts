@@ -1,6 +1,6 @@
 import { BUILTIN_BARGES, STARTER_EQUIPMENT } from '../catalog';
 import { describeIssues } from '../model';
-import { syncOpSchema, type FleetRows, type OpResult, type SentOp, type SyncOp } from './fleet-wire';
+import { syncOpSchema, type OpResult, type SentOp, type SyncOp } from './fleet-wire';
 
 /** A row as the server keeps it. */
 export type FleetEntry = {
@@ -16,7 +16,7 @@ export interface Ledger {
 }
 
 /** The answer to each op in order, and what the server must add to its ledger. */
-export interface Settlement extends Ledger {
+interface Settlement extends Ledger {
   results: OpResult[];
 }
 
@@ -36,13 +36,6 @@ export function starterEntries(companyId: string): FleetEntry[] {
     entity: 'equipment',
     payload: { ...equipment, companyId, updatedAt, deleted: false, typical: true },
   }));
-}
-
-export function rowsOf(entries: readonly FleetEntry[]): FleetRows {
-  return {
-    equipment: entries.flatMap((entry) => (entry.entity === 'equipment' ? [entry.payload] : [])),
-    barges: entries.flatMap((entry) => (entry.entity === 'barge' ? [entry.payload] : [])),
-  };
 }
 
 /** Stamps follow the clock, not a counter, so that they still rise after a backup is restored. */
