@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { buildWorkbook } from '../core/src/lists/testing/workbook';
+import { download, pickFile } from './support/files';
 import { DESKTOP, expect, expectAccessible, test } from './support/fixtures';
 import { button, stackJob } from './support/jobs';
 
@@ -14,22 +15,14 @@ const pieceRows = (page: Page) => page.getByRole('checkbox', { name: /^Include /
 const field = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('textbox', { name, exact: true });
 
-async function chooseFile(page: Page, name: string, content: string | Uint8Array) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Open file').click();
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-}
-
 async function startImport(page: Page, name: string, content: string | Uint8Array) {
   await page.goto('/import');
-  await chooseFile(page, name, content);
+  await pickFile(page, 'Open file', name, content);
 }
 
 async function pick(page: Page, dropdown: string, option: string) {
   await page.getByRole('button', { name: new RegExp(`^${dropdown}:`) }).click();
-  await page.getByRole('radio', { name: option }).click();
+  await page.getByRole('radio', { name: option, exact: true }).click();
 }
 
 test('a red row stays out of the job, is kept with it, and can be fixed after a restart', async ({
@@ -151,9 +144,9 @@ test('a file that cannot be used says why, and offers Paste', async ({ page }) =
   await startImport(page, 'old.xls', new Uint8Array([0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1]));
   await expect(page.getByRole('alert')).toContainText(/Can't read this file.*old \.xls/);
   await expectAccessible(page);
-  await chooseFile(page, 'huge.csv', new Uint8Array(21 * 1024 * 1024));
+  await pickFile(page, 'Open file', 'huge.csv', new Uint8Array(21 * 1024 * 1024));
   await expect(page.getByRole('alert')).toContainText('larger than 20 MB');
-  await chooseFile(page, 'empty.xlsx', await buildWorkbook({ Sheet1: [] }));
+  await pickFile(page, 'Open file', 'empty.xlsx', await buildWorkbook({ Sheet1: [] }));
   await expect(page.getByRole('alert')).toContainText('No rows found');
   await button(page, 'Paste instead').click();
   await expect(page.getByRole('textbox', { name: 'Pasted rows' })).toBeVisible();
@@ -174,10 +167,9 @@ test("a plan's own workbook imports back as the same pieces", async ({ page }) =
   const before = await labels();
   await stackJob(page);
   await button(page, 'Share').click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: /Excel/ }).click();
+  const { path } = await download(page, 'Excel workbook');
 
-  await startImport(page, 'plan.xlsx', await readFile(await (await download).path()));
+  await startImport(page, 'plan.xlsx', await readFile(path));
   await expect(button(page, 'Sheet: Pieces')).toBeVisible();
   await button(page, 'Confirm').click();
   await expect(pieceRows(page)).toHaveCount(2);

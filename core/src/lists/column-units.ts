@@ -1,3 +1,4 @@
+import { IN_PER_FT } from '../model';
 import type { Columns } from './columns';
 import {
   type Heading,
@@ -102,9 +103,8 @@ function holdsSpareInches(side: Side, column: number, headings: Heading[], body:
   const repeats = body.filter((row) => {
     const feet = parseLength(cellAt(row, column), { unit: 'ft' });
     const inches = parseLength(cellAt(row, column + 1), { unit: 'in' });
-    return (
-      'value' in feet && 'value' in inches && inches.value >= 12 && Math.abs(feet.value - inches.value) < 12
-    );
+    if ('error' in feet || 'error' in inches) return false;
+    return Math.abs(feet.value - inches.value) < (inches.value >= IN_PER_FT ? IN_PER_FT : 1);
   });
   return repeats.length * 2 <= body.length;
 }

@@ -52,18 +52,25 @@ const sizeRank: Rank = (heading) =>
 
 export const weightRank: Rank = (heading) => {
   if (!isAboutWeight(heading) || says(heading, 'stackable')) return 0;
+  const isPerLength = heading.words.some((word) => /^(ft|foot|m|metre|meter)$/.test(word));
+  if (isPerLength) return 0;
   const isNamed = says(heading, 'weight', 'gross', 'net');
   if (!isNamed && heading.unknownWords > 0) return 0;
   const basis = says(heading, 'total') ? -2 : says(heading, 'each', 'piece', 'pieces') ? 2 : 0;
   return measureRank(heading, 100 + basis + (heading.weightUnits.length > 0 ? 1 : 0) - (isNamed ? 0 : 1));
 };
 
+/** "No. of crates" and "# pcs" count things; "Crate no." names one. */
+function startsWithNumber(heading: Heading): boolean {
+  const isOfSeveral =
+    says(heading, 'pieces', 'packages') || heading.words.includes('of') || heading.words.includes('de');
+  return heading.tags[0] === 'number' && isOfSeveral;
+}
+
 /** The count of packages beats the count of what is in them: the sizes are the packages'. */
 const qtyRank: Rank = (heading) => {
   if (isMeasure(heading) || says(heading, 'decoy', 'mark', 'description', 'stackable')) return 0;
-  const isCount =
-    says(heading, 'qty') ||
-    (says(heading, 'number') && heading.words.some((word) => word === 'of' || word === 'de'));
+  const isCount = says(heading, 'qty') || startsWithNumber(heading);
   if (
     heading.words.includes('per') ||
     /\/ ?(pkg|package|crate|case|box|ctn|carton|pallet)/i.test(heading.text)
@@ -171,6 +178,12 @@ export function findColumns(headings: Heading[], body: SheetRow[]): Columns {
     );
   }
   columns.mark = take(markRank);
+  // Under a heading that is not known, text to the left of the figures still names the piece.
+  const isName = (column: number): boolean =>
+    column < (columns.length ?? 0) && mostly(body, column, (cell) => !isFigure(cell));
+  for (const field of ['mark', 'description'] as const) {
+    columns[field] ??= take((heading) => Number(heading.tags.length === 0), isName);
+  }
   return columns;
 }
 

@@ -43,5 +43,10 @@ export function findDecimalMark(body: SheetRow[], layout: Layout, isMetricList: 
   if (twoWayRows.length === 0) return '.';
   const lead = countLikely(twoWayRows, layout, '.') - countLikely(twoWayRows, layout, ',');
   if (lead !== 0) return lead > 0 ? '.' : ',';
+  // Nobody measures cargo to a thousandth of a millimetre.
+  const inMillimetres = twoWayRows
+    .flatMap((row) => Object.values(measuresIn(row, layout)))
+    .find(({ cell, unit }) => unit === 'mm' && typeof cell === 'string' && readsTwoWays(cell));
+  if (inMillimetres) return String(inMillimetres.cell).includes('.') ? ',' : '.';
   return isMetricList ? null : '.';
 }

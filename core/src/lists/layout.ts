@@ -57,20 +57,25 @@ export function proposeLayout(
   );
   const unitColumns = byMeasure((field) => {
     const column = columns[field];
-    return column === null ? null : findUnitColumn(field, column, headings, sample);
+    const isSettled = choices.units?.[field] ?? (field === 'weight' ? weightWord : stated[field]);
+    return column === null || isSettled ? null : findUnitColumn(field, column, headings, sample);
   });
 
   const shared = sharedSideUnit(SIDES.map((side) => stated[side])) ?? (notes.length as LengthUnit | null);
   const units = byMeasure((field): ColumnUnit | null => {
     // "Length (mm / in)" is not silent but unclear, so nothing else may answer for it.
     const isUnclear = (headingOf(columns[field])?.lengthUnits.length ?? 0) > 0;
-    const implied = unitColumns[field] === null ? ((isUnclear ? null : shared) ?? choices.lengthUnit) : null;
-    return choices.units?.[field] ?? stated[field] ?? implied ?? null;
+    const implied = isUnclear || unitColumns[field] !== null ? null : shared;
+    return choices.units?.[field] ?? stated[field] ?? implied ?? choices.lengthUnit ?? null;
   });
   const isMetricList = isMetricLayout({ units, columns }, sample);
-  const noted = weightHeading?.weightUnits.length ? null : settleTons(notes.weight, isMetricList);
-  const impliedWeight = unitColumns.weight === null ? (noted ?? choices.weightUnit) : null;
-  units.weight = choices.units?.weight ?? settleTons(weightWord, isMetricList) ?? impliedWeight ?? null;
+  const noted =
+    weightHeading?.weightUnits.length || unitColumns.weight !== null
+      ? null
+      : settleTons(notes.weight, isMetricList);
+
+  units.weight =
+    choices.units?.weight ?? settleTons(weightWord, isMetricList) ?? noted ?? choices.weightUnit ?? null;
 
   const stackable = headingOf(columns.stackable);
   return {

@@ -2,7 +2,7 @@ import { textDecode } from '@borewit/text-codec';
 
 import { decodeText } from './decode-text';
 import { readText } from './read-text';
-import { MAX_FILE_BYTES, noRows, type Sheet, tooLarge, unreadable } from './sheet';
+import { MAX_FILE_BYTES, noRows, type Sheet, tooLarge, trimCell, unreadable } from './sheet';
 import { readWorkbook } from './xlsx/read-workbook';
 
 const ZIP = 'PK\x03\x04';
@@ -16,7 +16,7 @@ function trimmed(sheet: Sheet): Sheet {
   const rows = sheet.rows
     .map((row) => ({
       ...row,
-      cells: row.cells.map((cell) => (typeof cell === 'string' ? cell.trim() : cell)),
+      cells: row.cells.map((cell) => (typeof cell === 'string' ? trimCell(cell) : cell)),
     }))
     .filter((row) => row.cells.some((cell) => cell !== ''));
   return { ...sheet, rows };

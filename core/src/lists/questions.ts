@@ -27,10 +27,12 @@ function needsUnit(
   return hasUnclearTons || (bare > 0 && bare >= measures.filter((measure) => 'value' in measure).length);
 }
 
-export function questionsFor(table: Table, mark: DecimalMark | null, hasMetricSizes: boolean): Question[] {
+export function questionsFor(tables: Table[], mark: DecimalMark | null, hasMetricSizes: boolean): Question[] {
   const questions = MEASURE_FIELDS.flatMap((field): Question[] => {
-    if (table.layout.columns[field] === null) return [{ kind: 'column', field }];
-    return needsUnit(field, table, mark ?? '.', hasMetricSizes) ? [{ kind: 'unit', field }] : [];
+    if (tables[0].layout.columns[field] === null) return [{ kind: 'column', field }];
+    return tables.some((table) => needsUnit(field, table, mark ?? '.', hasMetricSizes))
+      ? [{ kind: 'unit', field }]
+      : [];
   });
   // Units usually settle the mark, so it is asked last.
   return questions.length === 0 && mark === null ? [{ kind: 'decimalMark' }] : questions;

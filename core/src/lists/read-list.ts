@@ -5,7 +5,7 @@ import { findHeader, type Header, headerEndingAt, holdsNoFigures } from './heade
 import { type Choices, isMetricLayout, proposeLayout } from './layout';
 import { noticesFor } from './notices';
 import type { DecimalMark } from './numbers';
-import type { MeasureField } from './piece-fields';
+import { byMeasure, type MeasureField } from './piece-fields';
 import { type Question, questionsFor } from './questions';
 import { raggedRowCheck } from './ragged-rows';
 import { readRow, type ReadRow } from './read-row';
@@ -78,15 +78,17 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
       decimalMark: mark,
       isMarkChosen: !!choices.decimalMark,
       weightBasis: basis,
+      checkShape: raggedRowCheck(sheet, table === main ? headerRows : [], table.pieces),
     };
-    const faultOf = raggedRowCheck(sheet, table === main ? headerRows : [], table.pieces);
-    return table.pieces.map((row) => readRow(row, rules, faultOf(row)));
+
+    return table.pieces.map((row) => readRow(row, rules));
   });
 
   const columnNames = Array.from({ length: Math.max(headings.length, widthOf(sample)) }, (_, column) =>
     (headings[column]?.text || (header ? '' : String(sample[0]?.cells[column] ?? ''))).replace(/\s+/g, ' '),
   );
-  const { columns, units } = layout;
+  const { columns } = layout;
+  const units = byMeasure((field) => (layout.unitColumns[field] === null ? layout.units[field] : null));
   const mapping = {
     headerRow: headerRows.pop()?.number ?? null,
     columnNames,
@@ -97,7 +99,7 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
   };
   return {
     mapping,
-    questions: questionsFor(main, decimalMark, hasMetricSizes),
+    questions: questionsFor(tables, decimalMark, hasMetricSizes),
     notices: noticesFor(mapping, main, found.isInferred && !choices.weightBasis),
     rows: tables.length > 1 ? rows.sort((a, b) => a.row - b.row) : rows,
     skipped: [...titles.map((row) => skip(row, 'Above the header')), ...skipped],

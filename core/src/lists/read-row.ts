@@ -14,6 +14,7 @@ import {
   SIDES,
 } from './piece-fields';
 import { doubtAbout, type Figures } from './plausible';
+import type { RowCheck } from './ragged-rows';
 import { isSizeInOneCell, type Layout, measuresIn, type WeightBasis, type Written } from './row-cells';
 import { type Cell, cellAt, type SheetRow } from './sheet';
 import { splitSize } from './size-cell';
@@ -25,6 +26,7 @@ export interface RowRules {
   /** The user chose the mark, so no figure is in doubt over it. */
   isMarkChosen: boolean;
   weightBasis: WeightBasis;
+  checkShape: RowCheck;
 }
 
 export interface GoodRow {
@@ -65,23 +67,21 @@ function findTwoWayFigure(
   return null;
 }
 
-function oneLine(cell: Cell): string {
-  return String(cell).replace(/\s+/g, ' ');
-}
-
-/** One row as a piece, or as a bad row with every reason. `fault` is one that the row has as a whole. */
-export function readRow(row: SheetRow, rules: RowRules, fault: string | null): ReadRow {
+/** One row as a piece, or as a bad row with every reason. */
+export function readRow(row: SheetRow, rules: RowRules): ReadRow {
   const { layout, decimalMark } = rules;
   const { columns } = layout;
-  const reasons = fault ? [fault] : [];
+  const reasons: string[] = [];
   const accept = (field: ListField, cell: Cell, result: Measure | null): number => {
     if (result && 'value' in result) return result.value;
     if (result) reasons.push(describe(field, cell, result.error));
     return NaN;
   };
 
-  const mark = oneLine(cellAt(row, columns.mark)) || `Row ${row.number}`;
   const description = String(cellAt(row, columns.description));
+  const name =
+    columns.mark === null ? clipCell(description, QUOTED_LENGTH) : String(cellAt(row, columns.mark));
+  const mark = name || `Row ${row.number}`;
   accept('mark', mark, checkText('mark', mark));
   accept('description', description, checkText('description', description));
 
@@ -111,7 +111,8 @@ export function readRow(row: SheetRow, rules: RowRules, fault: string | null): R
     !(layout.isStackableReversed && /stack/i.test(String(stackCell)));
   const unlikely = reasons.length === 0 ? doubtAbout(figures) : null;
   const twoWay = unlikely && !rules.isMarkChosen && findTwoWayFigure(written, figures, decimalMark);
-  if (twoWay) reasons.push(twoWay);
+  const fault = rules.checkShape(row, unlikely !== null) ?? twoWay;
+  if (fault) reasons.unshift(fault);
 
   if (reasons.length > 0) {
     const cells = {

@@ -9,6 +9,7 @@ import {
   type SheetRow,
   tooLarge,
   tooManyRows,
+  trimCell,
 } from './sheet';
 
 /** Columns lined up with spaces, as in an e-mail or text copied from a PDF. */
@@ -20,7 +21,9 @@ const SAMPLE_LENGTH = 20_000;
 function splitRecords(text: string, separator: string): string[][] {
   if (separator === ALIGNED) return text.split('\n').map((line) => line.trim().split(/\s{2,}/));
   const options = { delimiter: separator, newline: '\n' } as const;
-  const tight = text.replace(new RegExp(`(^|[${separator}]) +"(?!")`, 'gm'), '$1"');
+  const tight = text
+    .replace(new RegExp(`(^|[${separator}]) +"(?!"(?! *([${separator}]|$)))`, 'gm'), '$1"')
+    .replace(/" +$/gm, '"');
   const whole = Papa.parse<string[]>(tight, options);
   if (whole.errors.length === 0) return whole.data;
   // A stray quote would swallow the rows after it, so each line stands alone.
@@ -32,7 +35,7 @@ function splitRecords(text: string, separator: string): string[][] {
 
 /** Spreadsheet exports write ="007" to keep it text. */
 function tidyCell(cell: string): string {
-  const text = cell.trim();
+  const text = trimCell(cell);
   return text[0] === '=' ? text.replace(/^="(.*)"$/, '$1') : text;
 }
 

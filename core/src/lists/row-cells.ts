@@ -14,7 +14,7 @@ export interface Layout {
   columns: Columns;
   /** What a bare number means; null where the list does not say. */
   units: Record<MeasureField, ColumnUnit | null>;
-  /** The column that gives each row's unit, where there is one. */
+  /** The column that gives each row's unit, where one does. `units` then serves its blanks. */
   unitColumns: Record<MeasureField, number | null>;
   sizeOrder: Side[];
   /** The stackable column is headed "Do not stack" or the like. */
@@ -45,9 +45,9 @@ export function measuresIn(row: SheetRow, layout: Layout): Record<MeasureField, 
     const unit = units[field];
     if (unit === FEET_AND_INCHES)
       return joinFeetAndInches(cell, cellAt(row, column === null ? null : column + 1));
-    if (unit || unitColumns[field] === null) return { cell, unit };
+    if (unitColumns[field] === null) return { cell, unit };
     const rowUnit = unitInCell(cellAt(row, unitColumns[field]));
-    return { cell, unit: rowUnit && rowUnit !== 'tons' ? rowUnit : null };
+    return { cell, unit: rowUnit && rowUnit !== 'tons' ? rowUnit : unit };
   });
 }
 

@@ -49,7 +49,12 @@ export class RowSorter {
   private kindWithSize(row: SheetRow): RowKind {
     const { mark, description } = this.namesOf(row);
     const label = mark || description || String(row.cells[0]);
+    const { stackable, included } = this.layout.columns;
+    // No total says yes or no, so this is a piece whatever its mark.
+    if ([stackable, included].some((column) => /^(yes|no)$/i.test(String(cellAt(row, column)))))
+      return 'piece';
     if (ONLY_TOTAL.test(label) && !(mark && description)) return 'total';
+    if (NOTE_LABEL.test(label) && roughFigure(row, 'weight', this.layout, this.mark) === 0) return 'note';
     const previous = this.pieces[this.pieces.length - 1];
     const losesName = !mark && !description && previous !== undefined && this.isNamed(previous);
     if (!losesName && !WITH_TOTAL.test(label)) return 'piece';
@@ -65,8 +70,9 @@ export class RowSorter {
     if (!hasWeight && row.cells.filter(Boolean).length > 2 && mayBeHeader(row)) return 'header';
     if (row.cells.some((cell) => WITH_TOTAL.test(String(cell))) && row.cells.some(isFigure)) return 'total';
     if (NOTE_LABEL.test(mark || description)) return 'note';
+    const mayBeTotal = !hasPieceMark && !(mark && description);
     if (hasWeight)
-      return !hasPieceMark && this.addsUp(row, 'weight', this.isNamed(row) ? 2 : 1) ? 'total' : 'piece';
+      return mayBeTotal && this.addsUp(row, 'weight', this.isNamed(row) ? 2 : 1) ? 'total' : 'piece';
 
     const filled = MEASURE_FIELDS.filter((field) => cellAt(row, columns[field]) !== '').length;
     const namesPiece = isFigure(cellAt(row, columns.qty)) || filled >= 3 || (hasPieceMark && filled > 0);

@@ -24,6 +24,7 @@ export const MAX_FILE_BYTES = 20 * MB;
 export const MAX_UNZIPPED_BYTES = 100 * MB;
 export const MAX_ROWS = 20_000;
 export const MAX_COLUMNS = 256;
+const MAX_CELL_LENGTH = 1000;
 
 /** A refusal of the whole list, worded for the user. */
 export class ListError extends Error {
@@ -51,6 +52,11 @@ export function tooManyRows(): ListError {
   return unreadable(
     `It has more than ${formatNumber(MAX_ROWS)} rows. Copy this job's rows into a file of their own.`,
   );
+}
+
+/** Text this long is a bad cell whatever follows, and cutting it bounds the work on it. */
+export function trimCell(text: string): string {
+  return text.trim().slice(0, MAX_CELL_LENGTH);
 }
 
 export function cellAt(row: SheetRow, column: number | null): Cell {

@@ -18,7 +18,7 @@ const WORDS = {
   each: 'each ea per unit single einzel je pro unitaire unitario unitaria unit cad stuk ед единицы 单 單',
   total:
     'total totals tot ttl line ext extended sum subtotal gesamt ges summe totale totaal общии итого всего 总 總 合计',
-  qty: 'qty quantity quantities qnty quan quant qt count menge anzahl anz quantite qte nombre nb nbre cantidad cant quantita qta quantidade qtd qtde aantal antal ilosc adet miktar количество кол 数量 數量 수량',
+  qty: 'qty quantity quantities qnty quan quant qt count reqd required off menge anzahl stuckzahl stueckzahl anz quantite qte nombre nb nbre cantidad cant quantita qta quantidade qtd qtde aantal antal ilosc adet miktar количество кол 数量 數量 수량',
   pieces: 'pcs pces pieces units nos stuck stueck stk piezas pzas unidades uds pezzi pecas stuks шт',
   packages:
     'pkgs packages crates cases cartons ctns pallets bundles boxes colli bultos packstucke мест 件数 箱数',
@@ -28,7 +28,7 @@ const WORDS = {
   mark: 'mark marks mk tag marking markierung kennzeichen repere marca marque marcatura merk маркировка 唛头 箱号',
   code: 'id code sku ref reference part serial codigo codice referencia артикул 编号',
   number: 'no nr num number n nº sn # pos position posicion posizione seq sr sl lp № номер поз 序号',
-  item: 'item items equipment component article artikel articulo cargo material',
+  item: 'item items model equipment component article artikel articulo cargo material',
   description:
     'description descriptions desc descr name commodity goods contents content designation bezeichnung beschreibung benennung inhalt libelle descripcion denominacion descrizione descricao omschrijving beskrivning benamning opis nazwa aciklama наименование описание 品名 名称 描述',
   stackable:
@@ -37,7 +37,7 @@ const WORDS = {
   not: 'not non nicht',
   /** Figures that are about a piece but are not its size, weight or count. */
   decoy:
-    'volume vol cbm cft cuft m3 ft3 m³ m2 m² area sq cubic volumen volumetric chargeable price cost value amount usd eur preis prix precio cog cg gravity centre center capacity tare tara limit payload deck position offset density freight revenue 体积 體積 价',
+    'volume vol cbm cft cuft m3 ft3 m³ m2 m² area sq cubic volumen volumetric chargeable price cost value amount usd eur preis prix precio cog cg gravity centre center capacity tare tara limit payload deck position offset density freight revenue operating operation flooded hydrotest test betriebsgewicht 体积 體積 价',
   filler: 'x in of the and de del en du di da van approx est max',
 } as const;
 

@@ -1,12 +1,13 @@
 import JSZip from 'jszip';
 
+import { decodeText } from '../decode-text';
 import { MAX_UNZIPPED_BYTES, tooLarge } from '../sheet';
 import { attributesOf, elementsAt, parseXml } from './xml';
 
 /** What JSZip's entries have beyond its type declarations. */
 interface ZipEntry {
   _data?: { uncompressedSize?: number };
-  internalStream(type: 'string'): JSZip.JSZipStreamHelper<string>;
+  internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
 }
 
 export interface Relation {
@@ -45,25 +46,22 @@ export class Package {
   }
 
   /** The declared size refuses a large part at once; the running count catches one that understates it. */
-  read(path: string): Promise<string> {
-    return new Promise((resolve, reject) => {
-      const entry = this.entries.get(partKey(path));
-      if (!entry) throw new Error(`No part ${path}`);
-      const refusal = tooLarge(MAX_UNZIPPED_BYTES, ' when unzipped');
-      if ((entry._data?.uncompressedSize ?? 0) > this.bytesLeft) throw refusal;
-      const chunks: string[] = [];
-      const stream = entry.internalStream('string');
+  async read(path: string): Promise<string> {
+    const entry = this.entries.get(partKey(path));
+    if (!entry) throw new Error(`No part ${path}`);
+    const refusal = (): Error => tooLarge(MAX_UNZIPPED_BYTES, ' when unzipped');
+    if ((entry._data?.uncompressedSize ?? 0) > this.bytesLeft) throw refusal();
+    const bytes = await new Promise<Uint8Array>((resolve, reject) => {
+      const stream = entry.internalStream('uint8array');
       stream.on('data', (chunk) => {
         this.bytesLeft -= chunk.length;
-        if (this.bytesLeft >= 0) return void chunks.push(chunk);
+        if (this.bytesLeft >= 0) return;
         stream.pause();
-        reject(refusal);
+        reject(refusal());
       });
-      stream
-        .on('error', reject)
-        .on('end', () => resolve(chunks.join('')))
-        .resume();
+      stream.accumulate().then(resolve, reject);
     });
+    return decodeText(bytes);
   }
 
   /** What a part points to; '' is the package itself. */

@@ -1,0 +1,150 @@
+import { describe, expect, it } from 'vitest';
+
+import { badRowToForm } from './bad-rows';
+import { openPastedList } from './open-list';
+import { pieceFormSchema } from './piece-form';
+import { SAMPLE_LISTS } from './testing/lists';
+import { summarize } from './testing/read';
+import { holdToPieceLimit, isBadRow, totalsOf } from './totals';
+
+const INCHES = 'Mark,Length (in),Width (in),Height (in),Weight (lb),Qty,Stackable';
+
+it.each(SAMPLE_LISTS)('reads $name', ({ text, units, pieces, red = [], skipped = [] }) => {
+  const reading = summarize(text, units);
+  expect({
+    asks: reading.asks,
+    pieces: reading.pieces,
+    red: reading.bad.map(({ row }) => row),
+    skipped: reading.skipped.map(({ row }) => row),
+  }).toEqual({ asks: [], pieces, red, skipped });
+});
+
+describe('asks, and never guesses,', () => {
+  const sides = ['unit length', 'unit width', 'unit height'];
+  it.each([
+    ['with no units', 'Mark,L,W,H,Weight\nA,100,50,50,1000', [...sides, 'unit weight']],
+    [
+      'where a title gives one figure its unit',
+      'Crane limit 45 t\nMark,L m,W m,H m,Weight\nA,5,2,2,10',
+      ['unit weight'],
+    ],
+    ['where "in" is only a word', 'Dimensions and weights in kg\nMark,L,W,H,Weight\nA,5,2,2,10', sides],
+    ['where notes disagree', 'Sizes in mm\nSizes in cm\nMark,L,W,H,kg\nA,500,200,200,1000', sides],
+    ['about tons beside metres', 'Mark,L m,W m,H m,Weight (tons)\nA,5,2,2,10', ['unit weight']],
+    ['about tons in cells beside metres', 'Mark,L m,W m,H m,Weight\nA,5,2,2,10 tons', ['unit weight']],
+    ['about thousands of pounds', 'Mark,L ft,W ft,H ft,"Weight (1,000 lb)"\nA,20,8,8,10', ['unit weight']],
+    ['about a heading with two units', 'Mark,L (mm/in),W (mm),H (mm),kg\nA,500,200,200,10', ['unit length']],
+    ['for a missing column', 'Mark,L m,W m,Weight kg\nA,5,2,1000', ['column height']],
+    ['about 1.250 kg, where both are likely', 'Mark,L cm,W cm,H cm,kg\nA,60,60,60,1.250', ['decimalMark']],
+    [
+      'about a second table without units',
+      `${INCHES}\nA,100,50,50,900\nTag,Weight,L,W,H\nB,9,1,1,1\nC,9,1,1,1`,
+      [...sides, 'unit weight'],
+    ],
+  ])('%s', (_, text, asks) => expect(summarize(text).asks).toEqual(asks));
+
+  it('and takes the answer only for what the list leaves open', () => {
+    const { asks, pieces } = summarize('Mark,L,W,H,Weight (lb)\nA,254,127,127,1000', 'in lb', {
+      lengthUnit: 'cm',
+      weightUnit: 'kg',
+    });
+    expect({ asks, pieces }).toEqual({ asks: [], pieces: ['A 100x50x50 1000'] });
+  });
+
+  it('and takes the answer for rows that a unit column leaves out', () => {
+    const text = 'Mark,L,W,H,UOM,lb\nA,100,50,50,in,900\nB,100,50,50,in,900\nC,254,127,127,,900';
+    expect(summarize(text).bad).toHaveLength(1);
+    expect(summarize(text, 'in lb', { lengthUnit: 'cm' }).pieces).toEqual(
+      ['A', 'B', 'C'].map((mark) => `${mark} 100x50x50 900`),
+    );
+  });
+});
+
+it('follows the user over its own proposals', () => {
+  const text = 'Mark,L (in),W (in),H (in),Weight (lb),Lot\nA,10,5,4,"1,500",3';
+  const choices = {
+    columns: { qty: 5 },
+    units: { length: 'ft' },
+    decimalMark: ',',
+    weightBasis: 'line',
+  } as const;
+  expect(summarize(text, 'in lb', choices).pieces).toEqual(['A 120x5x4 0.5 q3']);
+});
+
+it('takes the columns of a list without a header in the usual order, and says so', () => {
+  const reading = summarize('A1\tSkid\t144\t72\t66\t8200\t2', 'in lb', {
+    lengthUnit: 'in',
+    weightUnit: 'lb',
+  });
+  expect(reading.pieces).toEqual(['A1 144x72x66 8200 q2']);
+  expect(reading.notices[0]).toMatch(/no header/);
+});
+
+it('gives each red row its reasons', () => {
+  const rows = ['A,0,50,50,900', 'B,100,,50,6000-7000', 'C,100,50,50,-5,1.5', 'D,100 kg,50,50,900,1000'];
+  expect(summarize([INCHES, ...rows].join('\n')).bad.map(({ reason }) => reason)).toEqual([
+    'Length “0” must be greater than 0',
+    'Width is missing. Weight “6000-7000” is a range: give one figure',
+    'Weight “-5” must not be negative. Quantity “1.5” must be a whole number from 1 to 999',
+    'Length “100 kg” is not a length. Quantity “1000” must be a whole number from 1 to 999',
+  ]);
+});
+
+it('doubts a figure that a wrong unit would explain, and a word that is neither yes nor no', () => {
+  const { good } = summarize(
+    `${INCHES}\nA,5100,2000,2100,4700\nB,12.7,2.4,2.6,9000\nC,100,50,50,900,1,maybe\nD,100,50,50,900`,
+  );
+  expect(good.map(({ doubt }) => doubt)).toEqual([
+    'Very large: check the unit',
+    'Heavier than solid lead of this size: check the units',
+    'Stackable “maybe” is taken as no',
+    null,
+  ]);
+});
+
+describe('a kept red row', () => {
+  const mend = (text: string, changes: object) => {
+    const { form, bare } = badRowToForm(summarize(text).bad[0], 'imperial');
+    return pieceFormSchema('imperial', undefined, bare).safeParse({ ...form, ...changes });
+  };
+  const METRIC = 'Mark;Qty;L (m);W (m);H (m);Total weight (kg);Stackable';
+
+  it("keeps its list's units, decimal mark and weight each", () => {
+    const { data } = mend(`${METRIC}\nA;2;2,54;;1,27;2.000;ja`, { width: '0.254' });
+    expect(data).toMatchObject({ lengthIn: 100, widthIn: 10, heightIn: 50, qty: 2, stackable: true });
+    expect(data.weightLb).toBeCloseTo(2204.62);
+  });
+
+  it("does not pass a line's weight for one piece's when its quantity is mended", () => {
+    expect(mend(`${METRIC}\nA;two;2,54;1;1;2.000`, { qty: '2' }).error.issues[0].path).toEqual(['weight']);
+  });
+});
+
+it('turns red the rows past 1,000 pieces, counting those already in the job', () => {
+  const { rows } = summarize(`${INCHES}\nA,10,10,10,10,600\nB,10,10,10,10,400\nC,10,10,10,10,1`);
+  const redMarks = (inJob: number) =>
+    holdToPieceLimit(rows, inJob)
+      .filter(isBadRow)
+      .map(({ cells }) => cells.mark);
+  expect([redMarks(0), redMarks(1)]).toEqual([['C'], ['B']]);
+});
+
+it("totals the pieces, beside the list's own total", () => {
+  const { good, statedWeightLb } = summarize(
+    `${INCHES}\nA,100,50,50,900,2\nB,40,40,40,5000\nC,9,9,9,?\nTotal,,,,7000`,
+  );
+  const totals = totalsOf(good.map(({ piece }) => piece));
+  expect(totals).toMatchObject({
+    pieces: 3,
+    weightLb: 6800,
+    largest: { mark: 'A' },
+    heaviest: { mark: 'B' },
+  });
+  expect(statedWeightLb).toBe(7000);
+});
+
+it('reads 20,000 rows and refuses one more', () => {
+  const rows = (count: number) => `${INCHES}\n${'A,100,50,50,900\n'.repeat(count - 1)}`;
+  expect(openPastedList(rows(20_000))[0].rows).toHaveLength(20_000);
+  expect(() => openPastedList(rows(20_001))).toThrow('more than 20,000 rows');
+});
