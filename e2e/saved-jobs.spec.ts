@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { download } from './support/files';
 import { expect, expectAccessible, signIn, test } from './support/fixtures';
 import { addJob, button, chooseJobFile, goToJobs, jobRow, piece, stackJob, storedJobs } from './support/jobs';
 
@@ -16,12 +17,6 @@ const include = (page: Page, mark: string) => page.getByRole('checkbox', { name:
 const loadCards = (page: Page) => page.getByRole('button', { name: /^(Load|Truck|Barge) \d+/ });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const goBack = (page: Page) => button(page, 'Back').click();
-
-async function downloadAfter(page: Page, action: () => Promise<void>) {
-  const download = page.waitForEvent('download');
-  await action();
-  return readFile(await (await download).path());
-}
 
 async function openLoadOf(page: Page, mark: string) {
   await page.getByRole('searchbox', { name: 'Find a piece by mark' }).fill(mark);
@@ -70,7 +65,7 @@ test('a full store is shown, and the job is kept, exported and saved once there 
   await expect(page.getByRole('alert')).toContainText('Not saved: New');
   await expectAccessible(page);
 
-  const file = await downloadAfter(page, () => button(page, 'Export unsaved work').click());
+  const file = await readFile((await download(page, 'Export unsaved work')).path);
   expect(JSON.parse(file.toString()).jobs[0].job.pieces).toHaveLength(2);
 
   await goToJobs(page);
@@ -147,9 +142,7 @@ test('an exported job opens on another device, with its plan', async ({ page, co
   await stackJob(page);
   await goToJobs(page);
   await button(page, 'Actions for Mill A/B').click();
-  const file = await downloadAfter(page, () =>
-    page.getByRole('button', { name: /^Export job file/ }).click(),
-  );
+  const file = await readFile((await download(page, 'Export job file')).path);
 
   const other = await newDevice(company);
   await chooseJobFile(other, file.subarray(0, 500));

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { draftJob } from '../../core/src/jobs/testing/jobs';
 import { writeJobFile } from '@truckload/core/jobs';
 import type { Job, Piece } from '@truckload/core/model';
+import { pickFile } from './files';
 
 export { piece } from '../../core/src/jobs/testing/jobs';
 
@@ -18,11 +19,7 @@ export async function goToJobs(page: Page) {
 }
 
 export async function chooseJobFile(page: Page, content: string | Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Open job file').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'job.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+  await pickFile(page, 'Open job file', 'job.json', content);
 }
 
 /** From Jobs, brings in a draft and lands on its pieces. */

@@ -3,6 +3,8 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <!-- Addresses name jobs and pieces, which never leave the device. -->
+    <meta name="referrer" content="no-referrer" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

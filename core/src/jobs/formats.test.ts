@@ -63,6 +63,7 @@ describe('a stored record', () => {
   it.each([
     ['a weight below 0', ',30000,', ',-30000,'],
     ['a snapshot of a piece that is not there', '[0,1,2]', '[0,1,7]'],
+    ['a load on a truck that is not there', '"own-flatbed"', '"sold"'],
   ])('is damaged with %s', (_, good, bad) => {
     const record = JSON.parse(writeRecord(job));
     expect(record.lists).toContain(good);

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { describeIssues, InvalidJobError, jobSchema, parsePlanInput, unitKey } from '../model';
-import type { Job, PlanInput, Stacked } from '../model';
+import { describeIssues, InvalidJobError, jobSchema, parsePlanInput } from '../model';
+import type { Job, PlanInput } from '../model';
 import { checkEdit } from './check-edit';
 import { planSettingSchema } from './outline';
+import { refersOnlyToItsSnapshot } from './plan-references';
 import { FORMAT_VERSION, isNewerVersion } from './version';
 
 const FORMAT = 'truckload-jobs';
@@ -25,22 +26,6 @@ const jobFileSchema = markSchema.extend({
 /** `unreadable` takes stored records that this version cannot read, word for word, so a backup omits nothing. */
 export function writeJobFile(jobs: FiledJob[], unreadable: string[] = []): string {
   return JSON.stringify({ format: FORMAT, version: FORMAT_VERSION, jobs, unreadable });
-}
-
-/** A plan that breaks a rule opens as stale, but one that names things it does not hold cannot be drawn. */
-function refersOnlyToItsSnapshot({ input, plan }: Stacked): boolean {
-  const pieceIds = new Set(input.pieces.map(({ id }) => id));
-  return (
-    plan.unassigned.every(({ pieceId }) => pieceIds.has(pieceId)) &&
-    plan.loads.every(({ carrier, equipmentId, placements }) => {
-      const vehicles: { id: string }[] = carrier === 'barge' ? input.barges : input.equipment;
-      const aboard = new Set(placements.map(unitKey));
-      return (
-        vehicles.some(({ id }) => id === equipmentId) &&
-        placements.every((at) => pieceIds.has(at.pieceId) && (at.onTopOf === null || aboard.has(at.onTopOf)))
-      );
-    })
-  );
 }
 
 function filedJobsOf(data: unknown): FiledJob[] {

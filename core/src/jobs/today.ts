@@ -1,6 +1,7 @@
 import { isOnByDefault } from '../catalog';
 import { bargeSchema, equipmentSchema } from '../model';
 import type { Barge, Equipment, Job, Limits, PlanInput } from '../model';
+import { memoised } from '../rules';
 
 export interface Fleet {
   equipment: readonly Equipment[];
@@ -16,19 +17,9 @@ export function isSwitchedOn(job: Pick<Job, 'equipmentSwitches'>, equipment: Equ
   return typeof choice === 'boolean' ? choice : isOnByDefault(equipment);
 }
 
-/** Every job in the list asks for the same few rows, so each is stripped once. */
-function oncePerRow<Row extends object>(strip: (row: Row) => Row): (row: Row) => Row {
-  const stripped = new WeakMap<Row, Row>();
-  return (row) => {
-    const known = stripped.get(row) ?? strip(row);
-    stripped.set(row, known);
-    return known;
-  };
-}
-
 // The schemas drop sync bookkeeping, which must not make a plan stale.
-const bareBarge = oncePerRow<Barge>((row) => bargeSchema.parse(row));
-const bareEquipment = oncePerRow<Equipment>((row) => ({
+const bareBarge = memoised((row: Barge) => bargeSchema.parse(row));
+const bareEquipment = memoised((row: Equipment): Equipment => ({
   ...equipmentSchema.parse(row),
   insideHeightIn: row.insideHeightIn ?? null,
   roofHeightIn: row.roofHeightIn ?? null,

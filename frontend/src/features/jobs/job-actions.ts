@@ -3,7 +3,7 @@ import { formatCount } from '@truckload/core/model';
 import { deleteJob, duplicateJob, exportJobs, exportUnreadable, openJobFile } from '@/stores/jobs';
 import { attempt, confirm, toast } from '@/ui';
 
-export function askToDelete(id: string, name: string, onDeleted?: (id: string) => void): Promise<boolean> {
+export function askToDelete(id: string, name: string, onDeleted?: () => void): Promise<boolean> {
   return attempt("Can't delete this job", async () => {
     const isConfirmed = await confirm({
       title: `Delete ${name}?`,
@@ -13,7 +13,7 @@ export function askToDelete(id: string, name: string, onDeleted?: (id: string) =
     });
     if (!isConfirmed) return;
     await deleteJob(id);
-    onDeleted?.(id);
+    onDeleted?.();
   });
 }
 

@@ -27,6 +27,7 @@ export function JobMenu({ job, onDelete, onClose }: Props): ReactElement {
       <ListRow
         icon="download-outline"
         title="Export job file"
+        label="Export job file"
         subtitle="A backup that opens here or on another device"
         onPress={closeAnd(() => exportAsFile([job.id]))}
       />

@@ -1,6 +1,6 @@
 import { formatCount } from '@truckload/core/model';
 import dayjs from 'dayjs';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** A swipe asks to delete. The menu has the same for a mouse or a screen reader. */
-export function JobRow({ job, selected, onOpen, onMenu, onDelete }: Props): ReactElement {
+export const JobRow = memo(function JobRow({ job, selected, onOpen, onMenu, onDelete }: Props): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the release that ends a swipe also clicks the row.
   const isSwiping = useRef(false);
@@ -59,7 +59,7 @@ export function JobRow({ job, selected, onOpen, onMenu, onDelete }: Props): Reac
       />
     </Swipeable>
   );
-}
+});
 
 function DeleteHint(): ReactElement {
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { useJobList } from '@/stores/jobs';
+import { useHasJobs } from '@/stores/jobs';
 import { EmptyState, PageTitle, SplitPane, useIsWide } from '@/ui';
 
 import { JobsScreen } from './jobs-screen';
 
 /** On a wide window the list already stands where it will be beside a job. */
 export function JobsHome(): ReactElement {
-  const hasJobs = useJobList().jobs.length > 0;
+  const hasJobs = useHasJobs();
   if (!useIsWide() || !hasJobs) return <JobsScreen />;
   return (
     <SplitPane list={<JobsScreen />}>

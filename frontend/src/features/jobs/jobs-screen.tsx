@@ -1,6 +1,6 @@
 import { formatCount } from '@truckload/core/model';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listJobs, useJobList, type ListedJob } from '@/stores/jobs';
@@ -20,10 +20,15 @@ export function JobsScreen({ selectedId }: { selectedId?: string }): ReactElemen
   const hasList = status === 'ready' && count > 0;
 
   // Beside an open job only the detail changes, so the list keeps its search and its place.
-  const open = (id: string): void => (selectedId ? router.setParams({ id }) : router.push(`/job/${id}`));
-  const remove = (job: ListedJob): Promise<unknown> =>
-    askToDelete(job.id, job.name, (id) => id === selectedId && router.dismissTo('/'));
-  const startImport = (): void => router.push('/import');
+  const open = useCallback(
+    (id: string) => (selectedId ? router.setParams({ id }) : router.navigate(`/job/${id}`)),
+    [selectedId],
+  );
+  const remove = useCallback(
+    (job: ListedJob) => askToDelete(job.id, job.name, () => job.id === selectedId && router.dismissTo('/')),
+    [selectedId],
+  );
+  const startImport = (): void => router.navigate('/import');
   const chooseSample = (): void => setChoosingSample(true);
 
   return (

@@ -31,7 +31,7 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
   const hasNoFleet = useFleet(isFleetMissing);
   const canPlan = !hasNoFleet && job.pieces.some((piece) => piece.included);
 
-  const showPlan = (): void => router.push(`/job/${job.id}/plan`);
+  const showPlan = (): void => router.navigate(`/job/${job.id}/plan`);
   const stack = async (): Promise<void> => {
     if (await runStack(job.id, confirm)) showPlan();
   };
@@ -64,7 +64,7 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
         job={job}
         onEdit={setSheet}
         onAdd={() => setSheet('new-piece')}
-        onImport={() => router.push(`/import?jobId=${job.id}`)}
+        onImport={() => router.navigate(`/import?jobId=${job.id}`)}
       >
         {job.stacked && <PlanLink plan={job.stacked.plan} state={state} onPress={showPlan} />}
         {hasNoFleet && <Banner tone="warning" message={FLEET_MISSING} />}
@@ -77,7 +77,7 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
             <Button
               label="Fix rows"
               variant="secondary"
-              onPress={() => router.push(`/import?jobId=${job.id}&fix=1`)}
+              onPress={() => router.navigate(`/import?jobId=${job.id}&fix=1`)}
             />
           </Banner>
         )}

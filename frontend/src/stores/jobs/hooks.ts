@@ -1,10 +1,11 @@
-import { outlineState, planInputOf } from '@truckload/core/jobs';
+import { outlineState, planInputOf, type JobOutline } from '@truckload/core/jobs';
 import type { Job, JobState, PlanInput } from '@truckload/core/model';
+import { memoised } from '@truckload/core/rules';
 import { useEffect, useMemo } from 'react';
 
 import { openRecord } from './records';
 import { entriesOf, idOf, keyOf, useShelf, type Entry } from './shelf';
-import { useToday } from './today';
+import { useToday, type Today } from './today';
 
 const PROBLEMS: Record<Extract<Entry, { kind: 'unreadable' }>['problem'], string> = {
   damaged: 'Its saved data is damaged. It is kept as it is.',
@@ -77,32 +78,38 @@ export interface JobList {
   unreadable: UnreadableJob[];
 }
 
+/** Each outline is described once, so an edit to one job redraws one row. */
+function describerFor(today: Today): (outline: JobOutline) => ListedJob {
+  return memoised((outline: JobOutline) => ({
+    id: outline.job.id,
+    name: outline.job.name,
+    updatedAt: outline.job.updatedAt,
+    pieceCount: outline.pieceCount,
+    loadCount: outline.plan?.loadCount ?? 0,
+    hasBarges: outline.job.bargeIds.length > 0,
+    state: outlineState(outline, today.fleet, today.limits),
+    isUnsaved: false,
+  }));
+}
+
 export function useJobList(): JobList {
   const { companyId, status, entries, saveErrors } = useShelf();
   const today = useToday();
-  return useMemo(() => {
-    if (!today) return { status: 'loading', jobs: [], unreadable: [] };
-    const list: JobList = { status, jobs: [], unreadable: [] };
-    for (const [key, entry] of entriesOf(entries, companyId)) {
-      if (entry.kind === 'unreadable') {
-        list.unreadable.push({ id: idOf(key), reason: PROBLEMS[entry.problem] });
-        continue;
-      }
-      const { job, pieceCount, plan } = entry.outline;
-      list.jobs.push({
-        id: idOf(key),
-        name: job.name,
-        updatedAt: job.updatedAt,
-        pieceCount,
-        loadCount: plan?.loadCount ?? 0,
-        hasBarges: job.bargeIds.length > 0,
-        state: outlineState(entry.outline, today.fleet, today.limits),
-        isUnsaved: saveErrors[key] !== undefined,
-      });
-    }
-    list.jobs.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
-    return list;
-  }, [companyId, status, entries, saveErrors, today]);
+  const describe = useMemo(() => today && describerFor(today), [today]);
+  if (!describe) return { status: 'loading', jobs: [], unreadable: [] };
+
+  const list: JobList = { status, jobs: [], unreadable: [] };
+  for (const [key, entry] of entriesOf(entries, companyId)) {
+    if (entry.kind === 'unreadable') list.unreadable.push({ id: idOf(key), reason: PROBLEMS[entry.problem] });
+    else if (saveErrors[key] === undefined) list.jobs.push(describe(entry.outline));
+    else list.jobs.push({ ...describe(entry.outline), isUnsaved: true });
+  }
+  list.jobs.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  return list;
+}
+
+export function useHasJobs(): boolean {
+  return useShelf(({ entries, companyId }) => entriesOf(entries, companyId).length > 0);
 }
 
 export interface SaveTroubles {

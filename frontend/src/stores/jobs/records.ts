@@ -23,9 +23,10 @@ function setSaveError(key: string, error: string | undefined): void {
   if (saveErrors[key] !== error) useShelf.setState({ saveErrors: { ...saveErrors, [key]: error } });
 }
 
-function listedEntry(text: string): Entry {
+function listedEntry(key: string, text: string): Entry {
   const reading = readRecordOutline(text);
-  return 'value' in reading ? { kind: 'listed', outline: reading.value } : { kind: 'unreadable', ...reading };
+  if (!('value' in reading)) return { kind: 'unreadable', ...reading };
+  return { kind: 'listed', outline: { ...reading.value, job: { ...reading.value.job, id: idOf(key) } } };
 }
 
 function wholeEntry(key: string, text: string): Entry {
@@ -39,7 +40,7 @@ export async function readEntry(key: string, depth: 'outline' | 'whole'): Promis
   try {
     const text = await readText(key);
     if (text === null) return undefined;
-    return depth === 'whole' ? wholeEntry(key, text) : listedEntry(text);
+    return depth === 'whole' ? wholeEntry(key, text) : listedEntry(key, text);
   } catch {
     return { kind: 'unreadable', problem: 'refused' };
   }

@@ -98,6 +98,16 @@ it('keeps an edit made while Stack runs, and marks the plan stale', async () => 
   expect(await opened(id)).toMatchObject({ state: 'stale', job: { pieces: [{ id: 'A' }, { id: 'Late' }] } });
 });
 
+it('starts again with the new inputs when Stack is asked for during a run', async () => {
+  const id = await perform(() => createJob({ name: 'Mill', pieces: [piece('A')] }));
+  await perform(async () => {
+    await runStack(id, yes);
+    updateJob(id, (job) => withPiece(job, piece('Late')));
+    await runStack(id, yes);
+  });
+  expect((await opened(id)).state).toBe('stacked');
+});
+
 it('keeps a lock set while Re-stack runs', async () => {
   const id = await stacked();
   await perform(async () => {

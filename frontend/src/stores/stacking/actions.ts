@@ -6,7 +6,7 @@ import { fillBarges, stackInSlices } from '@truckload/core/planner';
 import { useFleet } from '../fleet';
 import { requireOpen } from '../jobs/edits';
 import { FLEET_MISSING, isFleetMissing, todaysInput } from '../jobs/today';
-import { pause, startRun, updateRun, useStacking, type StackNotice } from './runs';
+import { pause, startRun, stopStack, updateRun, useStacking, type StackNotice } from './runs';
 
 /** Puts a question to the user. Screens pass `confirm`, which a store may not import. */
 export type Ask = (question: {
@@ -22,7 +22,9 @@ interface Start {
   locks: LockReview | null;
 }
 
-function startOf(id: string): Start {
+/** A run that is still going on this job has older inputs, so it gives way. */
+async function startOf(id: string): Promise<Start> {
+  if (useStacking.getState().run?.jobId === id) await stopStack();
   const { job } = requireOpen(id);
   const input = todaysInput(job);
   return { job, input, locks: job.stacked && reviewLocks(job.stacked, input, job.units) };
@@ -64,8 +66,7 @@ function search(input: PlanInput, locked: Load[] | undefined, longerThan?: Plan)
 
 /** Stack or Re-stack. Resolves with true once it has started, or with false if the user keeps their moves. */
 export async function runStack(id: string, ask: Ask): Promise<boolean> {
-  if (useStacking.getState().run?.jobId === id) return true;
-  const { job, input, locks } = startOf(id);
+  const { job, input, locks } = await startOf(id);
   if (!(await mayDiscardMoves(locks?.stacked, 'Re-stack', ask))) return false;
   await startRun(id, job.stacked ? 'Re-stack' : 'Stack', job.stacked, async () => ({
     stacked: { input, plan: await search(input, locks?.kept) },
@@ -76,7 +77,7 @@ export async function runStack(id: string, ask: Ask): Promise<boolean> {
 
 /** Carries on from the plan as it is, with that plan's own inputs, and replaces it only with a better one. */
 export async function searchLonger(id: string, ask: Ask): Promise<void> {
-  const { stacked } = requireOpen(id).job;
+  const { stacked } = (await startOf(id)).job;
   if (!stacked || !(await mayDiscardMoves(stacked, 'Search longer', ask))) return;
   const { input, plan: before } = stacked;
   const locked = before.loads.filter((load) => load.locked);
@@ -92,8 +93,7 @@ export async function searchLonger(id: string, ask: Ask): Promise<void> {
 
 /** Adds the pieces that have no place, then asks whether to move aboard the truck pieces that also fit. */
 export async function runFillBarges(id: string, ask: Ask): Promise<void> {
-  if (useStacking.getState().run?.jobId === id) return;
-  const { job, input, locks } = startOf(id);
+  const { job, input, locks } = await startOf(id);
   await startRun(id, 'Fill barges', job.stacked, async () => {
     requirePlannable(input);
     const { stacked, added, offer } = fillBarges(input, locks?.stacked ?? null);
