@@ -9,8 +9,8 @@ export async function printedHtml(page: Page, buttonName: string): Promise<strin
     const listen = ({ target }: Event) => {
       if (!(target instanceof HTMLIFrameElement)) return;
       document.removeEventListener('load', listen, true);
-      target.contentWindow.print = () => {
-        result.html = `<!doctype html>${target.contentDocument.documentElement.outerHTML}`;
+      target.contentWindow!.print = () => {
+        result.html = `<!doctype html>${target.contentDocument!.documentElement.outerHTML}`;
       };
     };
     document.addEventListener('load', listen, true);
@@ -40,6 +40,6 @@ export async function printedPdf(page: Page, buttonName: string) {
     pages: pages.map((text) => text.replace(/\s+/g, ' ')),
     /** The number of each page that shows a picture, once for each picture. */
     imagePages: images.map(([, pageNo]) => Number(pageNo)),
-    pageSize: /Page size: +(.*)/.exec(read('pdfinfo', path))[1],
+    pageSize: /Page size: +(.*)/.exec(read('pdfinfo', path))?.[1],
   };
 }

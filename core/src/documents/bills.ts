@@ -18,17 +18,23 @@ export const SHIPPING_LABELS: Record<keyof Shipping, string> = {
 
 export const NO_BILLS_WHEN_STALE = 'A plan that is out of date prints no bills of lading. Re-stack it first.';
 
-const SIGNATURES = html`<div class="receipt">
-  <p>Received the pieces listed above, in apparent good order except as noted.</p>
-  ${fieldGrid(
-    ['Shipper', 'Carrier', 'Consignee'].map((party) => [
-      `${party} signature`,
-      html`${BLANK_LINE}<small>Signed</small>${BLANK_LINE}<small>Name and date</small>`,
-    ]),
+const SIGNING_LINES = html`${BLANK_LINE}<small>Signed</small>${BLANK_LINE}<small>Name and date</small>`;
+const SIGNATURES = [
+  fieldGrid(
+    ['Shipper', 'Carrier', 'Consignee'].map((party) => [`${party} signature`, SIGNING_LINES]),
     'thirds',
-  )}
-  ${fieldGrid([['Exceptions noted', '']], 'row')}
-</div>`;
+  ),
+  fieldGrid([['Exceptions noted', '']], 'row'),
+];
+
+/** Names its bill, since a long list can push the signatures onto a page of their own. */
+function receipt(number: string): Markup {
+  const line = `Received the freight on bill ${number}, in apparent good order except as noted.`;
+  return html`<div class="receipt">
+    <p>${line}</p>
+    ${SIGNATURES}
+  </div>`;
+}
 
 /** The same on every reprint, and different between jobs. */
 function billNumber(jobId: string, { load }: LoadReport): string {
@@ -56,8 +62,8 @@ function loadedFigures(report: LoadReport, units: Units): Field[] {
   const { envelope, limits, vehicle, permit } = report;
   const measured = (name: LimitName): string => formatFigure(name, envelope[name], units, limits[name]);
   const size: Field[] = [
-    ['Loaded length', measured('lengthIn')],
-    ['Loaded width', measured('widthIn')],
+    ['Cargo length', measured('lengthIn')],
+    ['Cargo width', measured('widthIn')],
     [vehicle.kind === 'barge' ? 'Height from floor' : 'Overall height', measured('heightIn')],
   ];
   if (vehicle.kind === 'truck') {
@@ -109,7 +115,7 @@ export function billsHtml(paperwork: Paperwork): string {
       report.vehicle.kind === 'barge' && note(AIR_CLEARANCE_NOTE),
       notice(report.permitReasons),
       freight(number, report, job.units),
-      SIGNATURES,
+      receipt(number),
     ]);
   });
   return paperDocument(documentName(paperwork, 'bills of lading'), [style, bills]);

@@ -7,7 +7,7 @@ import {
   permitFlag,
   positionsNote,
 } from '../drawing';
-import type { LoadingRow } from '../drawing';
+import type { Drawing, LoadingRow } from '../drawing';
 import type { Units } from '../model';
 import { AIR_CLEARANCE_NOTE, AXLE_ESTIMATE_NOTE, type LoadReport } from '../rules';
 import { html, type Content } from './html';
@@ -34,24 +34,33 @@ function estimateNote(report: LoadReport, units: Units): Content {
   return axles.length > 0 && note(axles.join('') + AXLE_ESTIMATE_NOTE);
 }
 
-export function loadPage({ report, figures, warnings }: DescribedLoad, { job }: Paperwork): Content {
+function figure(drawing: Drawing, caption?: string): Content {
+  const svg = { markup: drawingToSvg(drawing) };
+  return html`<figure>${caption ? html`<figcaption>${caption}</figcaption>` : null}${svg}</figure>`;
+}
+
+export function loadPage({ report, figures, warnings }: DescribedLoad, { job, isStale }: Paperwork): Content {
   const { units, lowestBridgeFt } = job;
   const flag = permitFlag(report);
   const fields = figures.map(({ label, value, caption }): Field => [
     label,
     html`${value}<small>${caption}</small>`,
   ]);
-  const drawings = drawForPaper(report, { units, lowestBridgeFt, width: CONTENT_WIDTH_PX });
+  const [top, side, key, ...stretches] = drawForPaper(report, {
+    units,
+    lowestBridgeFt,
+    width: CONTENT_WIDTH_PX,
+  });
+  // Whatever can run onto a further page says whose it is.
+  const heading = (part: string): string =>
+    `${loadTitle(report.load)}: ${part}${isStale ? ' (OUT OF DATE)' : ''}`;
   return [
     fieldGrid(fields, 'row'),
     flag !== null && notice([flag.toUpperCase(), ...report.permitReasons]),
     notice(warnings),
-    drawings.map((drawing) => html`<figure>${{ markup: drawingToSvg(drawing) }}</figure>`),
-    ruledTable(
-      `${loadTitle(report.load)}: pieces in loading order`,
-      LOADING_COLUMNS,
-      loadingRows(report, units),
-    ),
+    [top, side, key].map((drawing) => figure(drawing)),
+    stretches.map((drawing, i) => figure(drawing, heading(`stretch ${i + 1} of ${stretches.length}`))),
+    ruledTable(heading('pieces in loading order'), LOADING_COLUMNS, loadingRows(report, units)),
     note(positionsNote(report, units)),
     estimateNote(report, units),
   ];

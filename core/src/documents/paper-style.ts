@@ -33,13 +33,15 @@ small { display: block; font-size: 7.5pt; font-weight: 400; color: #333; }
 .notice { margin-top: 6pt; padding: 4pt 6pt; border: 1.5pt solid #000; font-weight: 700; break-inside: avoid; }
 .note { margin-top: 4pt; font-size: 8pt; color: #333; }
 figure { margin-top: 6pt; break-inside: avoid; }
-svg { display: block; width: 100%; height: auto; }
+svg { display: block; width: 100%; height: auto; max-height: 670pt; }
 table { width: 100%; border-collapse: collapse; font-size: 8.5pt; }
 tr { break-inside: avoid; }
 th, td { padding: 2.5pt 4pt; text-align: left; vertical-align: top; border-bottom: .5pt solid #aaa; }
 th { vertical-align: bottom; border-bottom: 1pt solid #000; overflow-wrap: normal; }
+figcaption { font-size: 8.5pt; font-weight: 700; }
 .caption th { padding: 8pt 0 0; border: 0; font-size: 8.5pt; color: #000; }
 .figure { text-align: right; white-space: nowrap; }
+.figure + :not(.figure) { padding-left: 9pt; }
 .name { min-width: 48pt; }
 .total td { font-weight: 700; border-top: 1pt solid #000; border-bottom: 0; }
 .receipt { margin-top: 10pt; break-inside: avoid; }

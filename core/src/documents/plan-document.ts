@@ -9,6 +9,11 @@ import type { Paperwork, StrandedUnit } from './paperwork';
 import { pieceColumns } from './piece-columns';
 import { describeLoad, planSummary } from './plan-summary';
 
+/** A printer that lacks page margin boxes leaves them out. */
+const PAGE_NUMBERS: Markup = {
+  markup: `<style>@page { @bottom-right { content: counter(page) " of " counter(pages); font: 8pt sans-serif; } }</style>`,
+};
+
 function notCarried(stranded: StrandedUnit[], leftOut: Piece[], units: Units): Content {
   return [
     stranded.length > 0 &&
@@ -49,6 +54,7 @@ export function planHtml(paperwork: Paperwork): string {
 
   return paperDocument(documentName(paperwork, 'load plan'), [
     style,
+    PAGE_NUMBERS,
     page(`Load plan${loadIndexes ? share : ''}`, dateline, planSummary(loads, stranded.length, paperwork)),
     loads.map((load) =>
       page(

@@ -2,7 +2,7 @@ import { explainStale } from '@truckload/core/jobs';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { exportJob, type ReadyJob } from '@/stores/jobs';
+import { exportJobs, type ReadyJob } from '@/stores/jobs';
 import { Banner, Button, Screen, SectionHead } from '@/ui';
 
 import { ExportTile } from './export-tile';
@@ -43,7 +43,7 @@ export function ShareScreen({ view: { job, state, today } }: { view: ReadyJob })
         subtitle="The whole job with its plan, to open in this app or keep as a backup"
         icon="archive"
         sending={sending}
-        send={() => exportJob(job.id)}
+        send={() => exportJobs([job.id])}
       />
     </Screen>
   );

@@ -1,12 +1,20 @@
 import { SHIPPING_LABELS } from '@truckload/core/documents';
 import { MAX_DESCRIPTION_LENGTH, type Job, type Shipping } from '@truckload/core/model';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { updateJob } from '@/stores/jobs';
-import { Card, FieldRow, Input, Text } from '@/ui';
+import { Card, FieldRow, Input, spacing, Text } from '@/ui';
+
+const ADDRESSES: [name: keyof Shipping, placeholder: string][] = [
+  ['shipper', 'Who sends it'],
+  ['consignee', 'Who receives it'],
+  ['origin', 'Pickup address'],
+  ['destination', 'Delivery address'],
+];
 
 export function ShippingFields({ job: { id, shipping } }: { job: Job }): ReactElement {
-  const field = (name: keyof Shipping, placeholder: string, multiline = true): ReactElement => (
+  const field = (name: keyof Shipping, placeholder: string, multiline = false): ReactElement => (
     <Input
       label={SHIPPING_LABELS[name]}
       placeholder={placeholder}
@@ -24,18 +32,22 @@ export function ShippingFields({ job: { id, shipping } }: { job: Job }): ReactEl
       <Text variant="secondary">
         Saved with the job as you type. An empty field prints as a line to fill in.
       </Text>
+      <View style={styles.addresses}>
+        {ADDRESSES.map(([name, placeholder]) => (
+          <View key={name} style={styles.address}>
+            {field(name, placeholder, true)}
+          </View>
+        ))}
+      </View>
       <FieldRow>
-        {field('shipper', 'Who sends it')}
-        {field('consignee', 'Who receives it')}
-      </FieldRow>
-      <FieldRow>
-        {field('origin', 'Pickup address')}
-        {field('destination', 'Delivery address')}
-      </FieldRow>
-      <FieldRow>
-        {field('reference', 'Order number', false)}
-        {field('shipDate', 'As it should print', false)}
+        {field('reference', 'Order number')}
+        {field('shipDate', 'As it should print')}
       </FieldRow>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  addresses: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  address: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+});
