@@ -61,7 +61,7 @@ export function loadFigures(report: LoadReport, units: Units): LoadFigure[] {
     cg,
     against('height', 'Height', 'heightIn'),
     against('width', 'Width', 'widthIn'),
-    against('length', 'Length', 'lengthIn'),
+    against('length', 'Cargo length', 'lengthIn'),
   ];
 }
 

@@ -19,9 +19,9 @@ export {
 } from './wording';
 export {
   centreSpan,
+  openingSpan,
   panSpan,
   pieceAt,
-  readableSpans,
   spanLength,
   spanShowing,
   wholeSpan,

@@ -5,14 +5,19 @@ import { drawSideView } from './side-view';
 import { drawTopView } from './top-view';
 import { readableSpans } from './zoom';
 
-/** Both views and their key. Paper cannot zoom, so a crowded deck is also drawn enlarged, stretch by stretch. */
+/** Both views and their key. Paper cannot zoom, so stretches too crowded to number are also drawn enlarged. */
 export function drawForPaper(report: LoadReport, options: ViewOptions): Drawing[] {
   const top = drawTopView(report, options);
-  const stretches = top.unnumbered.length > 0 ? readableSpans(report, options) : [];
+  const middlesIn = report.boxes
+    .filter(({ key }) => top.unnumbered.includes(key))
+    .map((box) => box.xIn + box.alongIn / 2);
+  const stretches = (middlesIn.length > 0 ? readableSpans(report, options) : []).filter(({ fromIn, toIn }) =>
+    middlesIn.some((middleIn) => middleIn >= fromIn && middleIn <= toIn),
+  );
   return [
     top,
     drawSideView(report, options),
     drawKey(report, options),
-    ...stretches.map((span) => drawTopView(report, { ...options, span })),
+    ...stretches.map((span) => drawTopView(report, { ...options, span }, 'TOP VIEW, ENLARGED')),
   ];
 }

@@ -27,6 +27,7 @@ export interface Elevation extends Profile {
 /** The vehicle and its cargo, from above and from the left. */
 export interface Scene {
   whole: Span;
+  tailIn: number;
   top: Elevation;
   side: Elevation;
 }
@@ -63,7 +64,7 @@ function buildScene({ vehicle, boxes }: LoadReport): Scene {
   );
   const fromIn = (outline.fromIn + outline.toIn - lengthIn) / 2;
   const whole = { fromIn: fromIn - lengthIn * FRONT_MARGIN, toIn: fromIn + lengthIn * (1 + REAR_MARGIN) };
-  return { whole, top, side };
+  return { whole, tailIn: outline.toIn, top, side };
 }
 
 /** Remembered, since zooming and panning draw the same report many times a second. */

@@ -112,8 +112,7 @@ export function drawSideView(report: LoadReport, options: ViewOptions): Drawing 
     obstacles.push(drawDimension(sheet, datumY, keelY));
     const draft = `Draft ${formatFeet(report.load.draftFt ?? 0, units)}`;
     sheet.text('figure', draft, width - 2, keelY + 1 + sheet.rowHeight / 2, 'end');
-    const bowX = projection.x(whole.fromIn) + 2;
-    if (bowX >= 0) sheet.text('note', 'Bow', bowX, keelY + 1 + sheet.rowHeight / 2, 'start');
+    if (projection.x(0) >= 0) sheet.text('note', 'Bow', 2, keelY + 1 + sheet.rowHeight / 2, 'start');
   }
   const solids = pieces.filter((piece) => piece.role !== 'otherTier');
   const unnumbered = labelPieces(sheet, solids, obstacles, 'the side').flatMap(({ keys }) => keys);

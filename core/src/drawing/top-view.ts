@@ -14,15 +14,16 @@ const LANE_GAP = 3;
 /** The sideways twin of the ruler's band, behind the tail. */
 function drawSideBand(sheet: Sheet, projection: Projection, report: LoadReport): void {
   const { widthIn } = report.vehicle;
-  const right = projection.x(sceneOf(report).whole.toIn);
+  const x = projection.x(sceneOf(report).tailIn) + LANE_GAP;
   const [top, bottom] = [1, -1].map((side) => projection.y(widthIn * (0.5 + side * MAX_SIDE_OFFSET)));
   const y = projection.y(report.cgFromLeftIn);
-  sheet.rect('band', { left: right - BAND_THICKNESS, right, top, bottom });
-  sheet.path('cgDisc', `${linePath([right - 6, y, right, y - 4, right, y + 4])}Z`);
+  sheet.rect('band', { left: x, right: x + BAND_THICKNESS, top, bottom });
+  sheet.line('dimension', x, projection.y(widthIn), x, projection.y(0));
+  sheet.path('cgDisc', `${linePath([x, y, x + 7, y - 3.5, x + 7, y + 3.5])}Z`);
 }
 
 /** The deck from above with its front at the left, which puts the vehicle's left side at the foot. */
-export function drawTopView(report: LoadReport, options: ViewOptions): Drawing {
+export function drawTopView(report: LoadReport, options: ViewOptions, heading = 'TOP VIEW'): Drawing {
   const { units, width } = options;
   const { top: view, whole } = sceneOf(report);
   const { vehicle, envelope, limits } = report;
@@ -31,7 +32,7 @@ export function drawTopView(report: LoadReport, options: ViewOptions): Drawing {
   const isTooWide = vehicle.kind === 'truck' && isOver(envelope.widthIn, limits.widthIn);
   const headingFoot = drawHeading(
     sheet,
-    options.tier ? `TOP VIEW, TIER ${options.tier}` : 'TOP VIEW',
+    options.tier ? `${heading}, TIER ${options.tier}` : heading,
     overhangIn
       ? `Overhang ${formatLength(overhangIn, units)} a side`
       : `Deck ${formatLength(vehicle.lengthIn, units)} × ${formatLength(vehicle.widthIn, units)}`,

@@ -25,7 +25,7 @@ export function vehicleLine({ load, vehicle }: LoadReport): string {
 export function permitFlag({ permit }: LoadReport): string | null {
   if (!permit) return null;
   const limits = permit.broken.map((limit) => LIMIT_WORDS[limit]).join(', ');
-  return `${permit.superload ? 'Superload' : 'Permit'}: ${limits}`;
+  return `${permit.superload ? 'Superload permit' : 'Permit'}: ${limits}`;
 }
 
 /** Null unless the load is a barge that needs more height than the job's lowest bridge gives. */

@@ -9,6 +9,7 @@ const CLOSEST_SHARE_OF_WIDTH = 0.6;
 const CLOSEST_IN = 96;
 /** A finger may land this far from a small piece: half of the smallest target that a thumb can hit. */
 const TOUCH_SLOP = 22;
+const MOST_UNNUMBERED = 0.25;
 const ZOOM_STEPS = [1, 1.5, 2, 3, 4, 5, 6];
 
 export function wholeSpan(report: LoadReport): Span {
@@ -69,6 +70,14 @@ export function readableSpans(report: LoadReport, options: ViewOptions): Span[] 
     if (spans.every((span) => drawTopView(report, { ...options, span }).unnumbered.length === 0)) break;
   }
   return spans;
+}
+
+/** The whole vehicle, unless so many numbers are missing from it that its first readable stretch serves better. */
+export function openingSpan(report: LoadReport, options: ViewOptions): Span {
+  const missing = drawTopView(report, options).unnumbered.length;
+  return missing > report.boxes.length * MOST_UNNUMBERED
+    ? readableSpans(report, options)[0]
+    : wholeSpan(report);
 }
 
 /** The piece at a point of the drawing: the one painted last there, or else the nearest within a finger's reach. */

@@ -1,3 +1,2 @@
-export type { Departure } from './load-detail';
 export { LoadScreen } from './load-screen';
-export { showLoad, useLoadIndex } from './route-params';
+export { useLoadIndex } from './route-params';

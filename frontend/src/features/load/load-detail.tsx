@@ -5,7 +5,7 @@ import type { Href } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Card, listContent, Screen, SectionHead, spacing, Text } from '@/ui';
+import { Card, listContent, Screen, SectionHead, spacing, Text, useIsShort } from '@/ui';
 import { DeckView } from '@/ui/drawing';
 
 import { LoadAlerts } from './load-alerts';
@@ -18,18 +18,11 @@ import { WeightsCard } from './weights-card';
 
 const COLUMNS_FROM = 620;
 
-/** A piece that is to leave the load. */
-export interface Departure {
-  unit: UnitRef;
-  /** All the rest of the load stands on it. */
-  emptiesLoad: boolean;
-}
-
 /** What other features add to this screen. */
 export interface Slots {
   banner: ReactNode;
   undoButton: ReactNode;
-  onMove: (departure: Departure) => void;
+  onMove: (unit: UnitRef) => void;
 }
 
 interface Props extends Slots {
@@ -47,12 +40,11 @@ export function LoadDetail(props: Props): ReactElement {
   const rows = useMemo(() => loadingRows(report, units), [report, units]);
   const selected = rows.find((row) => row.box.key === selectedKey);
   const move = useCallback(
-    ({ box }: LoadingRow) =>
-      onMove({
-        unit: { pieceId: box.placement.pieceId, unitNo: box.placement.unitNo },
-        emptiesLoad: report.boxes.every((other) => other.base || other === box),
-      }),
-    [onMove, report],
+    ({ box: { key, placement } }: LoadingRow) => {
+      selectPiece(key);
+      onMove({ pieceId: placement.pieceId, unitNo: placement.unitNo });
+    },
+    [onMove],
   );
 
   const list = useRef<FlatList<LoadingRow>>(null);
@@ -62,11 +54,14 @@ export function LoadDetail(props: Props): ReactElement {
   const showDrawing = (): void => list.current?.scrollToOffset({ offset: drawingFrame.y });
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [load.index]);
 
+  // A phone on its side has room for the figures or the drawing, and was turned for the drawing.
+  const isShort = useIsShort();
+  const figures = <LoadFigures job={job} report={report} />;
   const head = (
     <View style={styles.stack}>
       {props.banner}
       <LoadAlerts job={job} report={report} />
-      <LoadFigures job={job} report={report} />
+      {!isShort && figures}
       <View onLayout={({ nativeEvent }) => setDrawingFrame(nativeEvent.layout)}>
         <Card style={styles.drawing}>
           <DeckView
@@ -79,6 +74,7 @@ export function LoadDetail(props: Props): ReactElement {
           />
         </Card>
       </View>
+      {isShort && figures}
       <SectionHead title="Loading order" action={<LockButton jobId={job.id} load={load} />} />
       <Text variant="caption">{positionsNote(report, units)}</Text>
       {hasColumns && <TableHead />}

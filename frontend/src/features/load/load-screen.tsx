@@ -5,13 +5,12 @@ import type { ReactElement } from 'react';
 import { Button, EmptyState, Screen } from '@/ui';
 
 import { LoadDetail, type Slots } from './load-detail';
-import { useLoadIndex } from './route-params';
+import { useShownLoad } from './route-params';
 
 export function LoadScreen({ job, ...slots }: Slots & { job: Job }): ReactElement {
-  const index = useLoadIndex();
   const planHref: Href = { pathname: '/job/[id]/plan', params: { id: job.id } };
   const { stacked } = job;
-  const load = stacked?.plan.loads.find((entry) => entry.index === index);
+  const load = useShownLoad(stacked?.plan.loads ?? []);
   if (stacked && load)
     return <LoadDetail {...slots} job={job} stacked={stacked} load={load} planHref={planHref} />;
   return (

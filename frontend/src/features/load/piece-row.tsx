@@ -12,8 +12,9 @@ const POSITIONS = [
   ['restsOn', 'On top of'],
 ] as const;
 
+/** Feet and inches are kept on one line. */
 export function describePosition(row: LoadingRow): string {
-  return POSITIONS.map(([field, name]) => `${name} ${row[field]}`).join(' · ');
+  return POSITIONS.map(([field, name]) => `${name} ${row[field].replace("' ", "'\u00a0")}`).join(' · ');
 }
 
 /** The names of the columns, for a table wide enough to have them. */
@@ -74,7 +75,10 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
           <NumberBadge number={row.number} lit={lit} />
           <View style={styles.piece}>
             <Text variant="rowTitle" numberOfLines={2}>
-              {label} <Text variant="secondary">{piece.description}</Text>
+              {label}{' '}
+              <Text variant="secondary" style={styles.description}>
+                {piece.description}
+              </Text>
             </Text>
             <Text variant="secondary">{facts}</Text>
           </View>
@@ -104,6 +108,7 @@ const styles = StyleSheet.create({
   head: { paddingLeft: spacing.md + 1, paddingRight: sizes.target + 1 },
   numberHead: { width: BADGE_WIDTH },
   piece: { flex: 1 },
+  description: { fontWeight: '400' },
   underPiece: { marginLeft: BADGE_WIDTH + spacing.sm },
   positions: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   columns: { width: '47%' },

@@ -1,4 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { unitKey, type Load } from '@truckload/core/model';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
 
 // The load and its lit piece live in the address, so that a search result or a reload opens both.
 
@@ -8,6 +10,22 @@ export function useLoadIndex(): number {
 
 export function useSelectedKey(): string | null {
   return useLocalSearchParams<{ unit?: string }>().unit ?? null;
+}
+
+/** The load in the address. If a move or an Undo has emptied it, the screen follows the lit piece. */
+export function useShownLoad(loads: Load[]): Load | undefined {
+  const index = useLoadIndex();
+  const key = useSelectedKey();
+  const load =
+    loads.find((entry) => entry.index === index) ??
+    loads.find(({ placements }) => placements.some((unit) => unitKey(unit) === key));
+  const shownIndex = load?.index;
+  useFocusEffect(
+    useCallback(() => {
+      if (shownIndex !== undefined && shownIndex !== index) router.setParams({ index: shownIndex });
+    }, [shownIndex, index]),
+  );
+  return load;
 }
 
 /** Changes the load in place, so that Back still leads to the Plan. */

@@ -32,7 +32,7 @@ export function SelectionBar({ report, row, onShowDrawing, onMove, onClose }: Pr
         <NumberBadge number={row.number} lit />
         <View style={styles.text}>
           <Text variant="rowTitle" numberOfLines={1}>
-            {label} <Text variant="secondary">{row.weight}</Text>
+            {label} · {row.weight}
           </Text>
           <Text variant="secondary" numberOfLines={3}>
             {describePosition(row)}

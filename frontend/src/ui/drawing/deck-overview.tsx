@@ -11,7 +11,7 @@ import { sidewaysDrag } from './gestures';
 import type { Viewport } from './use-viewport';
 
 const PAGE = 0.8;
-const WIDEST = 360;
+const WIDEST = 300;
 
 interface Props {
   report: LoadReport;
@@ -23,7 +23,7 @@ interface Props {
 export function DeckOverview({ report, viewport: { span, moveTo }, width }: Props): ReactElement {
   const whole = wholeSpan(report);
   const drawing = drawOverview(report, {
-    width: Math.min(WIDEST, width - 2 * (sizes.target + spacing.xs)),
+    width: Math.min(WIDEST, width - 3 * (sizes.target + spacing.xs)),
     span,
   });
   const centreAt = ({ x }: { x: number }): void =>
@@ -51,6 +51,7 @@ export function DeckOverview({ report, viewport: { span, moveTo }, width }: Prop
         disabled={span.toIn >= whole.toIn - 1}
         onPress={() => moveTo((now) => panSpan(report, now, PAGE))}
       />
+      <IconButton icon="scan-outline" label="Show the whole load" onPress={() => moveTo(() => whole)} />
     </View>
   );
 }

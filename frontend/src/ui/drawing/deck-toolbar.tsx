@@ -45,12 +45,6 @@ export function DeckToolbar({ report, viewport }: { report: LoadReport; viewport
         disabled={isClosest}
         onPress={() => moveTo((now) => zoomSpan(report, now, ZOOM_STEP, viewport.focus))}
       />
-      <IconButton
-        icon="scan-outline"
-        label="Show the whole load"
-        disabled={isWhole}
-        onPress={() => moveTo(() => wholeSpan(report))}
-      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { readableSpans, spanLength, spanShowing, type Span, type ViewOptions } from '@truckload/core/drawing';
+import { openingSpan, spanLength, spanShowing, type Span, type ViewOptions } from '@truckload/core/drawing';
 import type { LoadReport } from '@truckload/core/rules';
 import { useState } from 'react';
 
@@ -14,7 +14,7 @@ export interface Viewport {
 
 /** What part of the load is on show. It opens close enough to number every piece, and follows the selection. */
 export function useViewport(report: LoadReport, options: ViewOptions): Viewport {
-  const [span, moveTo] = useState(() => readableSpans(report, options)[0]);
+  const [span, moveTo] = useState(() => openingSpan(report, options));
   const [chosenTier, showTier] = useState<number | null>(null);
   const [followedKey, setFollowedKey] = useState<ViewOptions['selectedKey']>(null);
   const box = report.boxes.find(({ key }) => key === options.selectedKey);

@@ -1,13 +1,14 @@
+import type { UnitRef } from '@truckload/core/model';
 import { useState, type ReactElement } from 'react';
 
 import { JobGate } from '@/features/jobs/job-gate';
-import { LoadScreen, showLoad, useLoadIndex, type Departure } from '@/features/load';
+import { LoadScreen, useLoadIndex } from '@/features/load';
 import { MovePicker, PlanPane, StaleBanner, UndoButton } from '@/features/plan';
 import { SplitPane } from '@/ui';
 
 export default function LoadRoute(): ReactElement {
   const index = useLoadIndex();
-  const [moving, setMoving] = useState<Departure | null>(null);
+  const [moving, setMoving] = useState<UnitRef | null>(null);
   return (
     <JobGate>
       {(view) => (
@@ -18,12 +19,7 @@ export default function LoadRoute(): ReactElement {
             undoButton={<UndoButton jobId={view.job.id} />}
             onMove={setMoving}
           />
-          <MovePicker
-            view={view}
-            unit={moving && moving.unit}
-            onMoved={(taker) => moving?.emptiesLoad && showLoad(taker)}
-            onClose={() => setMoving(null)}
-          />
+          <MovePicker view={view} unit={moving} onClose={() => setMoving(null)} />
         </SplitPane>
       )}
     </JobGate>
