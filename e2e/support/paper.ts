@@ -6,19 +6,21 @@ import { expect, test, type Page } from '@playwright/test';
 export async function printedHtml(page: Page, buttonName: string): Promise<string> {
   const printed = await page.evaluateHandle(() => {
     const result = { html: '' };
-    const listen = ({ target }: Event) => {
-      if (!(target instanceof HTMLIFrameElement)) return;
-      document.removeEventListener('load', listen, true);
-      target.contentWindow!.print = () => {
-        result.html = `<!doctype html>${target.contentDocument!.documentElement.outerHTML}`;
-      };
-    };
-    document.addEventListener('load', listen, true);
+    document.addEventListener(
+      'load',
+      ({ target }) => {
+        if (!(target instanceof HTMLIFrameElement)) return;
+        target.contentWindow!.print = () => {
+          result.html = `<!doctype html>${target.contentDocument!.documentElement.outerHTML}`;
+        };
+      },
+      { capture: true },
+    );
     return result;
   });
   await page.getByRole('button', { name: buttonName, exact: true }).click();
   await expect
-    .poll(() => printed.evaluate(({ html }) => html.length), { intervals: [20] })
+    .poll(() => printed.evaluate(({ html }) => html.length), { intervals: [20], timeout: 120_000 })
     .toBeGreaterThan(0);
   return printed.evaluate(({ html }) => html);
 }

@@ -16,7 +16,7 @@ export const SHIPPING_LABELS: Record<keyof Shipping, string> = {
   shipDate: 'Ship date',
 };
 
-export const NO_BILLS_WHEN_STALE = 'A plan that is out of date prints no bills of lading. Re-stack it first.';
+const NO_BILLS_WHEN_STALE = 'A plan that is out of date prints no bills of lading. Re-stack it first.';
 
 const SIGNING_LINES = html`${BLANK_LINE}<small>Signed</small>${BLANK_LINE}<small>Name and date</small>`;
 const SIGNATURES = [
