@@ -14,10 +14,12 @@ async function trucksIn(page: Page, text: RegExp) {
 test('a sample goes from Stack to its barge card and on to Load detail', async ({ page }) => {
   await button(page, 'Samples').click();
   await page.getByRole('button', { name: /^Crawler crane/ }).click();
+  await button(page, 'Fewer barges').click();
   await stackJob(page);
 
   await expect(shown(page, /^65 pieces loaded/)).toBeVisible();
-  await expect(shown(page, /^The (last )?barge (saves about|carries) \d+/)).toBeVisible();
+  await expect(shown(page, /^The barge saves about \d+ trucks/)).toBeVisible();
+  await expect(shown(page, /trucks for the pieces ashore\.$/)).toBeVisible();
   const barge = loadCards(page).first();
   await expect(barge).toContainText(/Barge.*\d+ pieces.*Cargo.*CG from front.*Height.*Draft.*Air clearance/);
   await expectAccessible(page);

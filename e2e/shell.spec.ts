@@ -1,4 +1,4 @@
-import { DESKTOP, expect, expectAccessible, test } from './support/fixtures';
+import { DESKTOP, expect, expectAccessible, PHONE, test } from './support/fixtures';
 import { addJob, button, piece, stackJob } from './support/jobs';
 
 test('after a reload on a load, Back climbs through Plan and Pieces to Jobs', async ({ page }) => {
@@ -25,7 +25,9 @@ test('the dock reaches each section from inside a job, and shows one screen at a
   }
 });
 
-test('a sheet keeps the focus, and asks before Escape loses what was typed', async ({ page }) => {
+test('a sheet keeps the focus and its place, and asks before Escape loses what was typed', async ({
+  page,
+}) => {
   await addJob(page, 'Mill', [piece('Press')]);
   await button(page, 'Add piece').click();
   const mark = page.getByRole('textbox', { name: 'Mark', exact: true });
@@ -33,12 +35,42 @@ test('a sheet keeps the focus, and asks before Escape loses what was typed', asy
   for (let i = 0; i < 15; i++) await page.keyboard.press('Tab');
   await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
 
+  await expect
+    .poll(async () => (await button(page, 'Save piece').boundingBox())?.y)
+    .toBeCloseTo(PHONE.height - 56, -1);
+
   await page.keyboard.press('Escape');
   await button(page, 'Keep editing').click();
   await expect(mark).toHaveValue('Drum');
   await page.keyboard.press('Escape');
   await button(page, 'Discard').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('the space bar works a switch', async ({ page }) => {
+  await addJob(page, 'Mill', [piece('Press')]);
+  await page.getByRole('switch').press('Space');
+  await expect(page.getByRole('switch')).toBeChecked();
+});
+
+test('a screen that crashes leaves the dock, the screens under it and the job', async ({ page }) => {
+  await addJob(page, 'Mill', [piece('Press')]);
+  await stackJob(page);
+  await page.evaluate(() => {
+    const { toLowerCase } = String.prototype;
+    String.prototype.toLowerCase = function () {
+      if (this.valueOf() === 'TRIP') throw new Error('Planted fault');
+      return toLowerCase.call(this);
+    };
+  });
+  await page.getByRole('searchbox').fill('TRIP');
+  await expect(page.getByText('Planted fault')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Jobs' })).toBeVisible();
+
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('button', { name: /^Load 1/ })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveTitle('Mill · Truckload');
 });
 
 test('the dock asks before it leaves a form with unsaved input', async ({ page }) => {

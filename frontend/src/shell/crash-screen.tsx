@@ -1,11 +1,11 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button, ErrorState } from '@/ui';
 
 import { Scene } from './scene';
 
-/** Jobs live in the stores, outside React, so drawing the screens afresh loses none of them. */
+/** Jobs live in the stores, outside React, so drawing a screen afresh loses none of them. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   return (
     <Scene>
@@ -14,14 +14,6 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
         message={`Your jobs and fleet are not affected.\n${error.message}`}
       >
         <Button label="Try again" onPress={retry} />
-        <Button
-          variant="secondary"
-          label="Go to Jobs"
-          onPress={() => {
-            router.replace('/');
-            void retry();
-          }}
-        />
       </ErrorState>
     </Scene>
   );

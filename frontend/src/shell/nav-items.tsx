@@ -3,7 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, Icon, Text, Touchable } from '@/ui';
 
-import { openSection, SECTIONS, useActiveSection } from './sections';
+import { SECTIONS, useSections } from './sections';
 
 interface Props {
   style: StyleProp<ViewStyle>;
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function NavItems({ style, activeStyle, labels }: Props): ReactElement[] {
-  const active = useActiveSection();
+  const { active, open } = useSections();
   return SECTIONS.map((section) => {
     const isActive = section === active;
     return (
@@ -21,7 +21,7 @@ export function NavItems({ style, activeStyle, labels }: Props): ReactElement[] 
         role="tab"
         aria-label={section.title}
         aria-selected={isActive}
-        onPress={() => openSection(section)}
+        onPress={() => open(section)}
         style={[style, isActive && activeStyle]}
       >
         <Icon

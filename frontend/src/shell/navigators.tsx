@@ -6,6 +6,7 @@ import { useSession } from '@/stores/session';
 import { restoreSession } from '@/stores/start-stores';
 
 import { AppFrame } from './app-frame';
+import { CrashScreen } from './crash-screen';
 import { Providers } from './providers';
 import { Main, Scene, TabScene } from './scene';
 
@@ -53,7 +54,11 @@ export function SignedInNavigator({ banner }: { banner: ReactNode }): ReactEleme
   const companyId = useSession((state) => state.session?.company.id);
   return (
     <AppFrame key={companyId} banner={banner}>
-      <Stack screenOptions={NO_HEADER} screenLayout={({ children }) => <Scene>{children}</Scene>} />
+      <Stack
+        unstable_screenErrorBoundary={CrashScreen}
+        screenOptions={NO_HEADER}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
+      />
     </AppFrame>
   );
 }
@@ -63,6 +68,7 @@ export function SectionNavigator(): ReactElement {
   return (
     <Tabs
       backBehavior="history"
+      unstable_screenErrorBoundary={CrashScreen}
       tabBar={() => null}
       screenOptions={NO_HEADER}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}

@@ -39,8 +39,11 @@ async function signInWithStackedJob() {
   return id;
 }
 
+const errors = jest.spyOn(console, 'error');
+
+beforeEach(() => void errors.mockClear());
 // renderRouter leaves fake timers on.
-afterEach(() => jest.useRealTimers());
+afterEach(() => void jest.useRealTimers());
 
 it('lists every screen of the app', () => {
   const files = (readdirSync(APP_DIR, { recursive: true }) as string[])
@@ -51,7 +54,6 @@ it('lists every screen of the app', () => {
 
 it.each(SCREENS)('renders %s', async (file, url, words) => {
   const jobId = file.startsWith('(app)') ? await signInWithStackedJob() : '';
-  const errors = jest.spyOn(console, 'error');
   const initialUrl = url.replace('JOB', jobId);
   const router = renderRouter(APP_DIR, { initialUrl });
   await act(() => jest.advanceTimersByTimeAsync(1000));

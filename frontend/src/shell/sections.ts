@@ -16,8 +16,8 @@ export const SECTIONS: Section[] = [
   {
     title: 'Fleet',
     href: '/fleet',
-    icon: 'bus-outline',
-    activeIcon: 'bus',
+    icon: 'truck-outline',
+    activeIcon: 'truck',
     segments: ['fleet', 'equipment', 'barge'],
   },
   { title: 'Setup', href: '/setup', icon: 'settings-outline', activeIcon: 'settings', segments: ['setup'] },
@@ -30,13 +30,16 @@ export const SECTIONS: Section[] = [
   },
 ];
 
-export function useActiveSection(): Section {
-  const current: string[] = useSegments();
-  return SECTIONS.find(({ segments }) => segments.some((name) => current.includes(name))) ?? SECTIONS[0];
+interface Sections {
+  active: Section;
+  open: (section: Section) => void;
 }
 
-/** Closes the screens above the tabs, so that they do not pile up beneath. */
-export function openSection({ href }: Section): void {
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
+export function useSections(): Sections {
+  const current: string[] = useSegments();
+  return {
+    active: SECTIONS.find(({ segments }) => segments.some((name) => current.includes(name))) ?? SECTIONS[0],
+    // Screens above the tabs are closed, so that they ask about unsaved input and do not pile up beneath.
+    open: ({ href }) => (current.includes('(tabs)') ? router.navigate(href) : router.dismissTo(href)),
+  };
 }

@@ -1,4 +1,4 @@
-import { loadFigures, loadTitle, vehicleLine } from '@truckload/core/drawing';
+import { loadFigures, loadTitle, vehicleLine, type LoadFigure } from '@truckload/core/drawing';
 import { formatCount } from '@truckload/core/model';
 import type { LoadReport } from '@truckload/core/rules';
 import { memo, type ReactElement } from 'react';
@@ -44,33 +44,42 @@ export const LoadCard = memo(function LoadCard(props: Props): ReactElement {
         </View>
       </View>
       <DeckThumbnail report={report} />
-      {!compact && (
-        <View style={styles.figures}>
-          {figures
-            .filter(({ id }) => id !== 'pieces')
-            .map(({ id, label, value, isOver }, _i, shown) => {
-              const hitsBridge = id === 'airClearance' && !clearsBridge(load, props);
-              return (
-                <View key={id} style={shown.length > 4 && styles.third}>
-                  <Text variant="caption">{label}</Text>
-                  <Text variant="strong" tone={hitsBridge ? 'danger' : isOver ? 'warning' : undefined}>
-                    {value}
-                  </Text>
-                </View>
-              );
-            })}
-        </View>
-      )}
+      {!compact && <Figures figures={figures} hitsBridge={!clearsBridge(load, props)} />}
       {flags.length > 0 && (
         <Inline style={compact && styles.oneLine}>
           {flags.map((flag, i) => (
-            <Chip key={flag.label} {...flag} iconOnly={compact && i > 0} />
+            <Chip
+              key={flag.label}
+              {...flag}
+              iconOnly={compact && i > 0 && (report.permit !== null || i > 1)}
+            />
           ))}
         </Inline>
       )}
     </Touchable>
   );
 });
+
+/** The piece count is in the card's head, and a legal length decides nothing. */
+function Figures({ figures, hitsBridge }: { figures: LoadFigure[]; hitsBridge: boolean }): ReactElement {
+  const shown = figures.filter(({ id, isOver }) => id !== 'pieces' && (id !== 'length' || isOver));
+  const isOneLine = shown.length <= 4;
+  return (
+    <View style={[styles.figures, isOneLine && styles.spread]}>
+      {shown.map(({ id, label, value, isOver }) => (
+        <View key={id} style={isOneLine ? styles.quarter : styles.third}>
+          <Text variant="caption">{label}</Text>
+          <Text
+            variant="strong"
+            tone={id === 'airClearance' && hitsBridge ? 'danger' : isOver ? 'warning' : undefined}
+          >
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   card: {
@@ -87,7 +96,9 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
   count: { alignItems: 'flex-end' },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
-  third: { flexGrow: 1, flexBasis: '30%', maxWidth: '32%' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  spread: { justifyContent: 'space-between', columnGap: spacing.sm },
+  quarter: { minWidth: '18%' },
+  third: { width: '33%' },
   oneLine: { flexWrap: 'nowrap', overflow: 'hidden' },
 });

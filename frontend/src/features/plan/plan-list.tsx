@@ -1,9 +1,9 @@
 import { formatNumber, type Stacked, type UnitRef } from '@truckload/core/model';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ReadyJob } from '@/stores/jobs';
-import { FilterPills, Heading, listContent, spacing, type Option } from '@/ui';
+import { FilterPills, Heading, listContent, sizes, spacing, type Option } from '@/ui';
 
 import { LoadCard } from './load-card';
 import { LooseRow } from './loose-row';
@@ -50,6 +50,13 @@ export function PlanList({ view, stacked, onOpen, onMove }: Props): ReactElement
     [contents, filter, reading, columns],
   );
 
+  const list = useRef<FlatList>(null);
+  const headHeight = useRef(0);
+  function showUnassigned(): void {
+    setChosen('unassigned');
+    list.current?.scrollToOffset({ offset: headHeight.current - sizes.target, animated: false });
+  }
+
   const renderItem = useCallback(
     ({ item }: { item: PlanItem }): ReactElement => {
       if (item.kind === 'heading') return <Heading style={styles.heading}>{item.title}</Heading>;
@@ -69,6 +76,7 @@ export function PlanList({ view, stacked, onOpen, onMove }: Props): ReactElement
 
   return (
     <FlatList
+      ref={list}
       data={items}
       renderItem={renderItem}
       initialNumToRender={4}
@@ -77,13 +85,14 @@ export function PlanList({ view, stacked, onOpen, onMove }: Props): ReactElement
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listContent}
       ListHeaderComponent={
-        <View style={styles.head}>
+        <View
+          style={styles.head}
+          onLayout={(event) => (headHeight.current = event.nativeEvent.layout.height)}
+        >
           <StaleBanner view={view} />
           <RunNotices jobId={job.id} />
           <BridgeNotice job={job} />
-          {filter !== 'unassigned' && (
-            <UnassignedNotice count={stacked.plan.unassigned.length} onShow={() => setChosen('unassigned')} />
-          )}
+          <UnassignedNotice count={stacked.plan.unassigned.length} onShow={showUnassigned} />
           <BadRowsNotice job={job} />
           <PlanSummary view={view} plan={stacked.plan} contents={contents} />
           {filters.length > 1 && (

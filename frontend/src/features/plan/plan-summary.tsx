@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   counts: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   count: {
     flexGrow: 1,
-    flexBasis: 96,
+    flexBasis: '30%',
     paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: radii.row,

@@ -4,7 +4,11 @@ import { inspectLoad, memoised, type LoadReport } from '@truckload/core/rules';
 
 import type { IconName } from '@/ui';
 
-export const CARRIER_ICONS: Record<Carrier, IconName> = { barge: 'boat', own: 'bus', broker: 'bus-outline' };
+export const CARRIER_ICONS: Record<Carrier, IconName> = {
+  barge: 'boat',
+  own: 'truck',
+  broker: 'truck-outline',
+};
 
 const inspectorOf = memoised((input: PlanInput) => ({
   imperial: memoised((load: Load) => inspectLoad(input, load, 'imperial')),

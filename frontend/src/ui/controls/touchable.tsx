@@ -25,13 +25,20 @@ export function Touchable({ role = 'button', style, onPress, disabled, ...rest }
       role={role}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed, hovered }) => [
+        styles.target,
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minWidth: sizes.target, minHeight: sizes.target },
+  hovered: { filter: 'brightness(1.3)' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.4 },
 });

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, tones, type Tone } from '../theme';
+import { TruckIcon } from './truck-icon';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Ionicons.glyphMap | 'truck' | 'truck-outline';
 
 interface IconProps {
   name: IconName;
@@ -14,6 +15,9 @@ interface IconProps {
 
 /** Decoration only: the control around it carries the name. */
 export function Icon({ name, size = 20, color = colors.textSecondary }: IconProps): ReactElement {
+  if (name === 'truck' || name === 'truck-outline') {
+    return <TruckIcon size={size} color={color} filled={name === 'truck'} />;
+  }
   return <Ionicons aria-hidden name={name} size={size} color={color} />;
 }
 

@@ -88,9 +88,9 @@ const bar = { paddingHorizontal: spacing.lg, paddingVertical: spacing.md };
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { ...bar, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { ...bar, minHeight: 72, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   body: { ...listContent, gap: spacing.md },
   footerRule: { borderTopColor: colors.divider, borderTopWidth: 1 },
   footer: bar,
-  tight: { paddingVertical: spacing.xs },
+  tight: { minHeight: 52, paddingVertical: spacing.xs },
 });

@@ -1,55 +1,44 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
-import { Button } from '../controls/button';
 import { Text } from '../display/text';
-import { colors, radii, sizes, spacing, tones, type Tone } from '../theme';
+import { useIsShort } from '../layout/window';
+import { colors, radii, spacing, tones } from '../theme';
 
 const SHOWN_MS = 4000;
-const SHOWN_WITH_ACTION_MS = 8000;
 
-interface ToastOptions {
-  tone?: Tone;
-  action?: { label: string; onPress: () => void };
+interface Toasts {
+  message: string | null;
+  /** A browser's sheet covers the page, so it brings a host of its own. The last one shows the toast. */
+  hosts: string[];
 }
 
-const useToast = create<{ shown: (ToastOptions & { message: string }) | null }>(() => ({ shown: null }));
+const useToasts = create<Toasts>(() => ({ message: null, hosts: [] }));
+let hiding: ReturnType<typeof setTimeout> | undefined;
 
 /** A passing note that something was done. What must be read goes in a Banner or a dialog. */
-export function toast(message: string, options: ToastOptions = {}): void {
-  useToast.setState({ shown: { message, ...options } });
+export function toast(message: string): void {
+  useToasts.setState({ message });
   AccessibilityInfo.announceForAccessibility(message);
-}
-
-function hideToast(): void {
-  useToast.setState({ shown: null });
+  clearTimeout(hiding);
+  hiding = setTimeout(() => useToasts.setState({ message: null }), SHOWN_MS);
 }
 
 export function ToastHost(): ReactElement {
-  const { shown } = useToast();
+  const id = useId();
+  const isShort = useIsShort();
+  const shown = useToasts(({ message, hosts }) => (hosts[hosts.length - 1] === id ? message : null));
   useEffect(() => {
-    if (!shown) return;
-    const timer = setTimeout(hideToast, shown.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [shown]);
+    useToasts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [id]);
 
-  const action = shown?.action;
   return (
-    <View role="status" style={styles.layer}>
-      {shown && (
-        <View style={[styles.toast, { borderColor: tones[shown.tone ?? 'accent'].border }]}>
-          <Text style={styles.message}>{shown.message}</Text>
-          {action && (
-            <Button
-              variant="plain"
-              label={action.label}
-              onPress={() => {
-                hideToast();
-                action.onPress();
-              }}
-            />
-          )}
+    <View role="status" style={[styles.layer, isShort && styles.low]}>
+      {shown !== null && (
+        <View style={styles.toast}>
+          <Text>{shown}</Text>
         </View>
       )}
     </View>
@@ -64,22 +53,16 @@ const styles = StyleSheet.create({
     right: spacing.lg,
     bottom: 176,
     alignItems: 'center',
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
   },
+  low: { bottom: 124 },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
     maxWidth: '100%',
-    minHeight: sizes.target,
-    backgroundColor: colors.raised,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    pointerEvents: 'box-none',
-  },
-  message: {
-    flexShrink: 1,
-    maxWidth: sizes.sheet,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    backgroundColor: colors.raised,
+    borderColor: tones.accent.border,
+    borderRadius: radii.card,
+    borderWidth: 1,
   },
 });
