@@ -51,7 +51,7 @@ test('goes from the crane sample to its barge, drawn with its figures', async ({
   await expect(sideView(page)).toContainText(/Air clearance \d+'.*Draft \d+'/);
   await expect(page.getByText('assumes level trim').filter({ visible: true })).toBeVisible();
   await expect(
-    page.getByRole('button', { name: /^No\. 1, .*From front .*From left .*On top of Deck/ }),
+    page.getByRole('button', { name: /^No\. 1, .*From\sfront.*From\sleft.*On\stop\sof\sDeck/ }),
   ).toBeVisible();
   await expectAccessible(page);
 });
@@ -59,7 +59,7 @@ test('goes from the crane sample to its barge, drawn with its figures', async ({
 test('lights the row of a tapped piece, and the piece of a tapped row', async ({ page }) => {
   await addJob(page, 'Stack', STACK);
   await openFirstLoad(page);
-  await expect(row(page, 'LID')).toHaveAccessibleName(/On top of No\. \d \(SKID\)/);
+  await expect(row(page, 'LID')).toHaveAccessibleName(/On\stop\sof\sNo\.\s\d\s\(SKID\)/);
 
   await tapLabel(page, sideView(page), 'LID');
   await expect(row(page, 'LID')).toHaveAttribute('aria-pressed', 'true');
@@ -142,6 +142,23 @@ test('gives the reason for a permit, in the units of the job', async ({ page }) 
   ).toBeVisible();
   await expect(topView(page)).toContainText('Overhang 0.483 m a side');
   await expect(page.getByText('Drive tandem, estimated')).toBeAttached();
+});
+
+test('says when the plan is out of date, and when a load is not in it', async ({ page }) => {
+  await addJob(page, 'Stack', STACK);
+  await openFirstLoad(page);
+  const address = page.url();
+  await page.goto(address.replace(/\/load.*/, ''));
+  await page.getByLabel('Include PUMP').click();
+  await page.goto(address);
+  await expect(page.getByText('This plan is out of date')).toBeVisible();
+  await expect(topView(page)).toContainText('PUMP');
+  await button(page, 'Re-stack').click();
+  await expect(topView(page)).toHaveAccessibleName(/2 pieces/);
+
+  await page.goto(address.replace(/1$/, '9'));
+  await button(page, 'Open the plan').click();
+  await expect(page).toHaveURL(/\/plan$/);
 });
 
 test('steps between loads, locks one, moves a piece and undoes it', async ({ page }) => {

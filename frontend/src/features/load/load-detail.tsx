@@ -11,7 +11,7 @@ import { DeckView } from '@/ui/drawing';
 import { LoadAlerts } from './load-alerts';
 import { LockButton, NeighbourButtons } from './load-buttons';
 import { LoadFigures } from './load-figures';
-import { PieceRow, TableHead } from './piece-row';
+import { PieceRow } from './piece-row';
 import { selectPiece, useSelectedKey } from './route-params';
 import { SelectionBar } from './selection-bar';
 import { WeightsCard } from './weights-card';
@@ -77,7 +77,6 @@ export function LoadDetail(props: Props): ReactElement {
       {isShort && figures}
       <SectionHead title="Loading order" action={<LockButton jobId={job.id} load={load} />} />
       <Text variant="caption">{positionsNote(report, units)}</Text>
-      {hasColumns && <TableHead />}
     </View>
   );
 

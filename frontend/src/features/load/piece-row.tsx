@@ -12,36 +12,15 @@ const POSITIONS = [
   ['restsOn', 'On top of'],
 ] as const;
 
-/** Feet and inches are kept on one line. */
+/** Each measure is kept on one line with its name. */
 export function describePosition(row: LoadingRow): string {
-  return POSITIONS.map(([field, name]) => `${name} ${row[field].replace("' ", "'\u00a0")}`).join(' · ');
-}
-
-/** The names of the columns, for a table wide enough to have them. */
-export function TableHead(): ReactElement {
-  return (
-    <View aria-hidden style={[styles.line, styles.head]}>
-      <Text variant="label" style={styles.numberHead}>
-        No.
-      </Text>
-      <Text variant="label" style={styles.piece}>
-        Piece
-      </Text>
-      <View style={[styles.positions, styles.columns]}>
-        {POSITIONS.map(([field, name]) => (
-          <Text key={field} variant="label" style={styles[field]}>
-            {name}
-          </Text>
-        ))}
-      </View>
-    </View>
-  );
+  return POSITIONS.map(([field, name]) => `${name} ${row[field]}`.replace(/ /g, '\u00a0')).join(' · ');
 }
 
 interface Props {
   row: LoadingRow;
   lit: boolean;
-  /** Sets the positions beside the piece, under `TableHead`, in place of below it. */
+  /** Sets the positions beside the piece in place of below it. */
   columns: boolean;
   locked: boolean;
   onSelect: (key: string | null) => void;
@@ -56,7 +35,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
     <View style={[styles.positions, columns && styles.columns]}>
       {POSITIONS.map(([field, name]) => (
         <View key={field} style={styles[field]}>
-          {!columns && <Text variant="caption">{name}</Text>}
+          <Text variant="caption">{name}</Text>
           <Text variant="strong">{row[field]}</Text>
         </View>
       ))}
@@ -71,7 +50,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
         onPress={() => props.onSelect(lit ? null : key)}
         style={styles.body}
       >
-        <View style={[styles.line, styles.clearOfButton]}>
+        <View style={styles.line}>
           <NumberBadge number={row.number} lit={lit} />
           <View style={styles.piece}>
             <Text variant="rowTitle" numberOfLines={2}>
@@ -103,10 +82,12 @@ const styles = StyleSheet.create({
   row: { backgroundColor: colors.card, borderColor: colors.border, borderRadius: radii.row, borderWidth: 1 },
   lit: { backgroundColor: tones.accent.fill, borderColor: colors.accent },
   body: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  clearOfButton: { marginRight: sizes.target - spacing.md },
-  head: { paddingLeft: spacing.md + 1, paddingRight: sizes.target + 1 },
-  numberHead: { width: BADGE_WIDTH },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginRight: sizes.target - spacing.md,
+  },
   piece: { flex: 1 },
   description: { fontWeight: '400' },
   underPiece: { marginLeft: BADGE_WIDTH + spacing.sm },

@@ -19,7 +19,7 @@ export const SCREEN_PALETTE: Palette = {
   crib: { fill: '#D9A66B' },
   piece: { fill: '#0A3B2C', stroke: '#00D070' },
   stackedPiece: { fill: '#14694B', stroke: '#8DFFCB' },
-  otherTier: { stroke: DARK_STEEL, dash: '3 3' },
+  otherTier: { stroke: DARK_STEEL, strokeWidth: 0.75 },
   selectedPiece: { fill: colors.accent, stroke: colors.text, strokeWidth: 2 },
   selectedEdge: { stroke: colors.text, strokeWidth: 2 },
   excess: { fill: '#6B4310', stroke: colors.warning },
