@@ -19,3 +19,13 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
+
+// A phone reads the app's configuration from its native build.
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = require('../app.config').default;
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
+// jest-expo's stand-in gives a promise where the real one gives a subscription.
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));

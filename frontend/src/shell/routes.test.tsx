@@ -32,13 +32,6 @@ const SCREENS: [file: string, url: string, words: string | RegExp][] = [
   ['(app)/job/[id]/share', '/job/JOB/share', 'Excel workbook'],
 ];
 
-async function signInWithStackedJob() {
-  await signInTo('ours');
-  const id = createJobFromSample(CRANE);
-  expect(await runStack(id, async () => true)).toBe(true);
-  return id;
-}
-
 const errors = jest.spyOn(console, 'error');
 
 beforeEach(() => void errors.mockClear());
@@ -53,7 +46,12 @@ it('lists every screen of the app', () => {
 });
 
 it.each(SCREENS)('renders %s', async (file, url, words) => {
-  const jobId = file.startsWith('(app)') ? await signInWithStackedJob() : '';
+  let jobId = '';
+  if (file.startsWith('(app)')) {
+    await signInTo('ours');
+    jobId = createJobFromSample(CRANE);
+  }
+  if (url.includes('JOB')) expect(await runStack(jobId, async () => true)).toBe(true);
   const initialUrl = url.replace('JOB', jobId);
   const router = renderRouter(APP_DIR, { initialUrl });
   await act(() => jest.advanceTimersByTimeAsync(1000));
