@@ -11,7 +11,7 @@ trap '[ -z "$server" ] || kill "$server"; rm -rf "$work"' EXIT
 check_stack() {
   printf '%s\n' 'Mark,Length (in),Width (in),Height (in),Weight (lb),Qty' 'SKID-7,240,96,60,30000,2' >list.csv
   "$truckload" stack list.csv --xlsx plan.xlsx --bills bills.html | tee plan.txt
-  grep -q '2 broker trucks' plan.txt
+  grep -q '^list: 2 trucks' plan.txt
   grep -q SKID-7 bills.html
   test -s plan.xlsx
 }
