@@ -32,6 +32,8 @@ test('a red row stays out of the job, is kept with it, and can be fixed after a 
   await expect(redRows(page)).toHaveCount(1);
   await expect(redRows(page)).toContainText('Weight “abc” is not a number');
   await expect(page.getByText('9,100 lb')).toBeVisible();
+  await button(page, 'Show these rows').click();
+  await expect(redRows(page)).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
   await button(page, 'Confirm').click();
   await expect(page.getByRole('heading', { name: 'Pump house', level: 1 })).toBeVisible();

@@ -3,7 +3,6 @@ import type { Columns } from './columns';
 import {
   type Heading,
   isAboutSize,
-  isAboutWeight,
   readHeading,
   says,
   sidesIn,
@@ -39,7 +38,8 @@ function meansInches(before = '', after = ''): boolean {
 }
 
 function unitsInNote(text: string): UnitWord[] {
-  const note = readHeading(text);
+  // "Lengths in:" leads to a unit, and is not one.
+  const note = readHeading(text.replace(/\bin ?:(?=\s*$)/i, ''));
   const { words } = note;
   const isOnlyUnits = note.unknownWords === 0;
   const isAboutUnits =

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { formatLength, formatWeight } from '../model';
 import { parseLength, parseWeight } from './measures';
+import { parseQty } from './piece-fields';
 import { pieceFormSchema, pieceToForm } from './piece-form';
 
 const SEEDED = { seed: 6, numRuns: 500 };
@@ -60,6 +61,25 @@ it.each([
   '5%',
   '1e999',
 ])('refuses the length "%s"', (text) => expect(parseLength(text, { unit: 'in' })).toHaveProperty('error'));
+
+it('reads a quantity, but not one that may be a thousand', () => {
+  const quantities = ['', '2', '２', '2.0', '2,00', '2 PCS', 'x2', '2.000E+00', '2.000', '2-3', '2 m'].map(
+    parseQty,
+  );
+  expect(quantities.map((qty) => qty.value)).toEqual([
+    1,
+    2,
+    2,
+    2,
+    2,
+    2,
+    2,
+    2,
+    undefined,
+    undefined,
+    undefined,
+  ]);
+});
 
 it('refuses a typed figure that may be 1,000 times off', () => {
   expect(parseLength('2,438', { unit: 'm' })).toEqual({ error: 'could be 2438 or 2.438: type one of these' });

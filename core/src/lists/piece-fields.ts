@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
 import { aboveZero, type ListField, type Piece, pieceSchema } from '../model';
-import { type Measure, parseLength, parseWeight } from './measures';
-import type { DecimalMark } from './numbers';
+import { type Measure, parseLength, parseWeight, plainPunctuation } from './measures';
+import { type DecimalMark, readsTwoWays } from './numbers';
 import type { LengthUnit, Unit, WeightUnit } from './units';
 
 /** A piece before it has an id. */
@@ -62,14 +62,19 @@ export function parseFigure(
   return check(aboveZero, value) ?? { value };
 }
 
-// Three decimals are left out on purpose: "1.000" may be a thousand.
 const QTY =
-  /^(?:x ?)?(\d+)(?:[.,]00?)? ?(?:x|ea|each|pcs?|pces?|pieces?|nos?|units?|sets?|pkgs?|crates?|cases?|stk|st|stück|pz|pzas?|un|uds?|шт|件|台|套)?\.?$/i;
+  /^(?:x ?)?(\d[\d.,]*(?:e[+-]?\d+)?) ?(?:x|ea|each|pcs?|pces?|pieces?|nos?|off|units?|sets?|pkgs?|crates?|cases?|stk|st|stück|pz|pzas?|un|uds?|шт|件|台|套)?\.?$/;
+
+function countIn(text: string): number {
+  const digits = /^\d+$/.test(text) ? text : (QTY.exec(plainPunctuation(text))?.[1] ?? '');
+  // "1.000" may be one or a thousand.
+  return readsTwoWays(digits) && !digits.includes('e') ? 0 : Number(digits.replace(',', '.')) || 0;
+}
 
 /** A blank quantity is 1. */
 export function parseQty(written: string | number): Measure {
   if (written === '') return { value: 1 };
-  const value = typeof written === 'number' ? written : Number(QTY.exec(written)?.[1] ?? 0);
+  const value = typeof written === 'number' ? written : countIn(written);
   return check(pieceSchema.shape.qty, value) ?? { value };
 }
 

@@ -29,6 +29,7 @@ describe('asks, and never guesses,', () => {
       ['unit weight'],
     ],
     ['where "in" is only a word', 'Dimensions and weights in kg\nMark,L,W,H,Weight\nA,5,2,2,10', sides],
+    ["where a form's unit is not filled in", 'Lengths in:,\nMark,L,W,H,kg\nA,500,200,200,1000', sides],
     ['where notes disagree', 'Sizes in mm\nSizes in cm\nMark,L,W,H,kg\nA,500,200,200,1000', sides],
     ['about tons beside metres', 'Mark,L m,W m,H m,Weight (tons)\nA,5,2,2,10', ['unit weight']],
     ['about tons in cells beside metres', 'Mark,L m,W m,H m,Weight\nA,5,2,2,10 tons', ['unit weight']],

@@ -1,7 +1,7 @@
 import { type ColumnUnit, FEET_AND_INCHES, unitInCell } from './column-units';
 import type { Columns } from './columns';
 import type { DecimalMark } from './numbers';
-import { byMeasure, type MeasureField, parseFigure, type Side } from './piece-fields';
+import { byMeasure, type MeasureField, parseFigure, parseQty, type Side } from './piece-fields';
 import { type Cell, cellAt, type SheetRow } from './sheet';
 import { splitSize } from './size-cell';
 import type { Unit } from './units';
@@ -59,5 +59,6 @@ export function roughFigure(row: SheetRow, field: MeasureField, layout: Layout, 
 }
 
 export function roughQty(row: SheetRow, layout: Layout): number {
-  return parseInt(String(cellAt(row, layout.columns.qty)), 10) || 1;
+  const qty = parseQty(cellAt(row, layout.columns.qty));
+  return 'value' in qty ? qty.value : 1;
 }

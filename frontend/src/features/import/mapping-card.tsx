@@ -68,6 +68,6 @@ export function MappingCard({ startsOpen, ...props }: MappingProps & { startsOpe
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  pair: { flexBasis: 140, flexGrow: 1 },
+  pair: { flexBasis: '22%', flexGrow: 1, minWidth: 130 },
   footnote: { width: '100%' },
 });

@@ -69,7 +69,7 @@ export function MappingFields({ sheet, mapping, choices, onChange }: MappingProp
           {columnField(field)}
           <Dropdown
             label={`${FIELD_NAMES[field]} unit`}
-            placeholder="As in each row"
+            placeholder="Not stated"
             options={field === 'weight' ? WEIGHT_OPTIONS : SIDE_OPTIONS}
             value={mapping.units[field]}
             onChange={(unit) => onChange({ ...choices, units: { ...choices.units, [field]: unit } })}

@@ -1,7 +1,7 @@
-import { isBadRow, isGoodRow, type Reading, type ReadRow, type SkippedRow } from '@truckload/core/lists';
-import { countPieces, formatCount, formatNumber, type Units } from '@truckload/core/model';
+import { isGoodRow, type Reading, type ReadRow, type SkippedRow } from '@truckload/core/lists';
+import { countPieces, formatCount, type Units } from '@truckload/core/model';
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
@@ -9,18 +9,19 @@ import {
   Button,
   confirm,
   confirmDiscard,
-  FilterPills,
   goBack,
   listContent,
   Screen,
   spacing,
-  Text,
+  sizes,
   useLeaveGuard,
 } from '@/ui';
 
+import { ConfirmBar } from './confirm-bar';
 import { type Destination, piecesKeptBy, saveRows } from './destination';
 import { DestinationField } from './destination-field';
 import { RowCard, SkippedCard } from './row-card';
+import { type Filter, groupRows, RowFilter } from './row-filter';
 import { RowSheet } from './row-sheet';
 import { TotalsCard } from './totals-card';
 import { type Draft, useDrafts } from './use-drafts';
@@ -44,16 +45,6 @@ interface Props extends StepProps {
   children?: ReactNode;
 }
 
-const FILTERS = { all: 'All', red: 'Red', doubtful: 'To check', skipped: 'Skipped' };
-type Filter = keyof typeof FILTERS;
-
-function groupRows(drafts: Draft[], skipped: SkippedRow[]): Record<Filter, (Draft | SkippedRow)[]> {
-  const red = drafts.filter(({ row }) => isBadRow(row));
-  const doubtful = drafts.filter(({ row }) => isGoodRow(row) && row.doubt);
-  const sound = drafts.filter(({ row }) => isGoodRow(row) && !row.doubt);
-  return { all: [...red, ...doubtful, ...sound, ...skipped], red, doubtful, skipped };
-}
-
 /** The last step of every source: the rows as they will enter the job, red ones first, and Confirm. */
 export function ReviewScreen(props: Props): ReactElement {
   const { title, subtitle, units, rows, reading, isTyped, onStartOver, children } = props;
@@ -61,6 +52,8 @@ export function ReviewScreen(props: Props): ReactElement {
   const { drafts, isEdited, edit } = useDrafts(rows, piecesKeptBy(destination));
   const [chosenFilter, setFilter] = useState<Filter>('all');
   const [opened, setOpened] = useState<Draft | null>(null);
+  const list = useRef<FlatList<Draft | SkippedRow>>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const isDirty = isEdited || (!!isTyped && rows.length > 0);
   const releaseGuard = useLeaveGuard(isDirty);
 
@@ -95,15 +88,14 @@ export function ReviewScreen(props: Props): ReactElement {
     });
   }
 
+  function showRows(): void {
+    setFilter('all');
+    list.current?.scrollToOffset({ offset: headerHeight - sizes.target });
+  }
+
   async function startOver(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) onStartOver?.();
   }
-
-  const summary = [
-    `${formatCount(countPieces(pieces), 'piece')} to add`,
-    groups.red.length > 0 && `${formatCount(groups.red.length, 'red row')} left out until fixed`,
-    groups.skipped.length > 0 && `${formatCount(groups.skipped.length, 'row')} skipped`,
-  ];
 
   return (
     <Screen
@@ -113,25 +105,23 @@ export function ReviewScreen(props: Props): ReactElement {
       scroll={false}
       actions={onStartOver && <Button variant="plain" label="Start over" onPress={startOver} />}
       footer={
-        <View style={styles.footer}>
-          <Text
-            role="status"
-            variant="secondary"
-            tone={isSettled && groups.red.length === 0 ? undefined : 'warning'}
-          >
-            {isSettled ? summary.filter(Boolean).join(' · ') : 'Answer the question above to go on'}
-          </Text>
-          <Button label="Confirm" disabled={!canConfirm} onPress={save} />
-        </View>
+        <ConfirmBar
+          groups={isSettled ? groups : null}
+          pieces={pieces}
+          canConfirm={canConfirm}
+          onConfirm={save}
+          onShowRows={showRows}
+        />
       }
     >
       <FlatList
+        ref={list}
         data={isSettled ? groups[filter] : []}
         keyExtractor={(item) => ('index' in item ? `row ${item.index}` : `skipped ${item.row}`)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={listContent}
         ListHeaderComponent={
-          <View style={styles.header}>
+          <View style={styles.header} onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
             <DestinationField destination={destination} onChange={setDestination} />
             {children}
             {isSettled && (
@@ -142,19 +132,7 @@ export function ReviewScreen(props: Props): ReactElement {
                 statedWeightLb={reading?.statedWeightLb}
               />
             )}
-            {isSettled && reading && (
-              <FilterPills
-                label="Rows to show"
-                options={(Object.keys(FILTERS) as Filter[])
-                  .filter((value) => groups[value].length > 0)
-                  .map((value) => ({
-                    value,
-                    label: `${FILTERS[value]} ${formatNumber(groups[value].length)}`,
-                  }))}
-                value={filter}
-                onChange={setFilter}
-              />
-            )}
+            {isSettled && reading && <RowFilter groups={groups} value={filter} onChange={setFilter} />}
           </View>
         }
         renderItem={({ item }) =>
@@ -179,5 +157,4 @@ export function ReviewScreen(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  footer: { flex: 1, gap: spacing.sm },
 });

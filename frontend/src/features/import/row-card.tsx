@@ -11,6 +11,10 @@ interface Props {
   onPress: () => void;
 }
 
+export function nameOf({ mark, description }: { mark: string; description: string }): string {
+  return description && description !== mark ? `${mark} · ${description}` : mark;
+}
+
 export function RowCard({ row, units, onPress }: Props): ReactElement {
   if (isGoodRow(row)) {
     const { piece, doubt } = row;
@@ -19,7 +23,7 @@ export function RowCard({ row, units, onPress }: Props): ReactElement {
     return (
       <ListRow
         label={`Edit row ${row.row}, ${piece.mark}: ${size}, ${weight}, quantity ${piece.qty}. ${doubt ?? ''}`.trim()}
-        title={[piece.mark, piece.description].filter(Boolean).join(' · ')}
+        title={nameOf(piece)}
         subtitle={[size, ...traits].filter(Boolean).join(' · ')}
         meta={
           doubt && (
@@ -46,7 +50,7 @@ export function RowCard({ row, units, onPress }: Props): ReactElement {
     >
       <View style={styles.words}>
         <Text variant="rowTitle" numberOfLines={2}>
-          {[cells.mark, cells.description].filter(Boolean).join(' · ')}
+          {nameOf(cells)}
         </Text>
         <Text variant="secondary">{`${length} × ${width} × ${height} · ${weight}`}</Text>
         <Text tone="danger">{`Row ${row.row}: ${reason}`}</Text>

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 
 import { Card, FigureTile, FigureTiles, LabelValue } from '@/ui';
 
+import { nameOf } from './row-card';
+
 interface Props {
   pieces: NewPiece[];
   units: Units;
@@ -37,8 +39,11 @@ export function TotalsCard({ pieces, units, listUnits = units, statedWeightLb }:
           value={formatWeight(statedWeightLb, listUnits)}
         />
       ) : null}
-      <LabelValue label={`Largest: ${largest.mark}`} value={formatSize(largest, listUnits)} />
-      <LabelValue label={`Heaviest: ${heaviest.mark}`} value={formatWeight(heaviest.weightLb, listUnits)} />
+      <LabelValue label={`Largest: ${nameOf(largest)}`} value={formatSize(largest, listUnits)} />
+      <LabelValue
+        label={`Heaviest: ${nameOf(heaviest)}`}
+        value={formatWeight(heaviest.weightLb, listUnits)}
+      />
     </Card>
   );
 }

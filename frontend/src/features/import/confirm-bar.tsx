@@ -1,0 +1,57 @@
+import type { NewPiece } from '@truckload/core/lists';
+import { countPieces, formatCount } from '@truckload/core/model';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, spacing, Text } from '@/ui';
+
+import type { RowGroups } from './row-filter';
+
+interface Props {
+  /** Null while the list has open questions. */
+  groups: RowGroups | null;
+  pieces: NewPiece[];
+  canConfirm: boolean;
+  onConfirm: () => void;
+  onShowRows: () => void;
+}
+
+function summaryOf({ red, doubtful, skipped }: RowGroups, pieces: NewPiece[]): string {
+  return [
+    `${formatCount(countPieces(pieces), 'piece')} to add`,
+    red.length > 0 && `${formatCount(red.length, 'red row')} left out until fixed`,
+    doubtful.length > 0 && `${formatCount(doubtful.length, 'row')} to check`,
+    skipped.length > 0 && `${formatCount(skipped.length, 'row')} skipped`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Says what Confirm will do, since on a phone the rows themselves may be out of sight. */
+export function ConfirmBar({ groups, pieces, canConfirm, onConfirm, onShowRows }: Props): ReactElement {
+  const needsUser = !groups || groups.red.length + groups.doubtful.length > 0;
+  return (
+    <View style={styles.bar}>
+      <View style={styles.line}>
+        <Text
+          role="status"
+          variant="secondary"
+          tone={needsUser ? 'warning' : undefined}
+          style={styles.summary}
+        >
+          {groups ? summaryOf(groups, pieces) : 'Answer the question above to go on'}
+        </Text>
+        {groups && needsUser && (
+          <Button variant="plain" label="Show" accessibilityLabel="Show these rows" onPress={onShowRows} />
+        )}
+      </View>
+      <Button label="Confirm" disabled={!canConfirm} onPress={onConfirm} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1 },
+});
