@@ -89,3 +89,18 @@ test('the logo reaches members and shows offline; a failed upload leaves the old
   await button(page, 'Try again').click();
   await expect(logo(page)).not.toHaveAttribute('src', first);
 });
+
+test('damaged settings are reported until the legal limits have been checked', async ({ page }) => {
+  await openSection(page, 'Setup');
+  await page.getByRole('radio', { name: 'Metric' }).click();
+  await expect(page.getByRole('radio', { name: 'Metric' })).toBeChecked();
+  await page.evaluate(() => {
+    const key = Object.keys(localStorage).find((name) => name.endsWith('/settings'));
+    localStorage[key] = localStorage[key].slice(0, 40);
+  });
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText("The saved settings can't be read");
+  await button(page, 'Check the legal limits').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('radio', { name: 'Imperial' })).toBeChecked();
+});

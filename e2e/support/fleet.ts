@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
 import { fill, openSection } from './company';
-import { button } from './jobs';
+import { button, jobRow } from './jobs';
 import type { Company, TestServer } from './server';
 
-export const fleetRow = (page: Page, name: string) =>
-  page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
+/** The lists share one kind of row. */
+export const fleetRow = jobRow;
 
 export async function openBrokerTab(page: Page) {
   await openSection(page, 'Fleet');

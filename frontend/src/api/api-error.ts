@@ -2,7 +2,7 @@ import { errorReplySchema } from '@truckload/core/sync';
 import { isAxiosError } from 'axios';
 
 /** `unauthorized` and `refused` are the backend's own answers. The rest mean that it gave none. */
-export type ApiFailure = 'unauthorized' | 'refused' | NoAnswer;
+type ApiFailure = 'unauthorized' | 'refused' | NoAnswer;
 type NoAnswer = 'no-address' | 'unreachable' | 'timeout' | 'server' | 'foreign-reply';
 
 const NO_ANSWER_MESSAGES: Record<NoAnswer, string> = {

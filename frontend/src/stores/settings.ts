@@ -16,7 +16,7 @@ import { inTurn, onDevice } from './stored-record';
 
 const settingsSchema = z.object({ units: unitsSchema, clearance: clearanceSchema, limits: limitsSchema });
 const settingsRecordSchema = settingsSchema.extend({ version: z.literal(1) });
-export type Settings = z.infer<typeof settingsSchema>;
+type Settings = z.infer<typeof settingsSchema>;
 
 interface SettingsState extends Settings {
   ready: boolean;

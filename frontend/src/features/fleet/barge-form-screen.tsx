@@ -68,6 +68,7 @@ function BargeForm({ id, units, start, saved }: BargeDraft): ReactElement {
       exit={exit}
       deletion={latest && { entity: 'barge', op: 'delete', row: latest }}
       wasDeleted={!!saved && !latest}
+      isReopened={start !== saved}
     >
       <BargeFields control={form.control} units={units} />
     </FleetFormScreen>

@@ -83,6 +83,7 @@ export function EquipmentForm({ start, saved, isNew }: EquipmentDraft): ReactEle
       exit={exit}
       deletion={latest && { entity: 'equipment', op: 'delete', row: latest }}
       wasDeleted={!!saved && !latest}
+      isReopened={!isNew && start !== saved}
     >
       <EquipmentFields
         form={form}

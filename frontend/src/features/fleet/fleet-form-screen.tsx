@@ -39,11 +39,13 @@ interface Props {
   deletion?: FleetEdit;
   /** The row went from the fleet while the form was open. */
   wasDeleted: boolean;
+  /** The form starts from an edit that the backend did not take. */
+  isReopened: boolean;
   children: ReactNode;
 }
 
 export function FleetFormScreen(props: Props): ReactElement {
-  const { title, parent, submission, exit, deletion, wasDeleted, children } = props;
+  const { title, parent, submission, exit, deletion, wasDeleted, isReopened, children } = props;
   const [isDeleting, setDeleting] = useState(false);
 
   async function askAndDelete(edit: FleetEdit): Promise<void> {
@@ -66,6 +68,9 @@ export function FleetFormScreen(props: Props): ReactElement {
     <Screen title={title} back={parent} footer={<SubmitBar label="Save" submission={submission} />}>
       {wasDeleted && !isDeleting && (
         <Banner tone="warning" message="A colleague has just deleted this. Saving brings it back." />
+      )}
+      {isReopened && (
+        <Banner message="This is your version. Saving puts it in place of the fleet's, for everyone." />
       )}
       {children}
       {deletion && (

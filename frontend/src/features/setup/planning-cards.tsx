@@ -26,15 +26,20 @@ export function PlanningCards({ onEditClearance, onEditLimits }: Props): ReactEl
       onPress={onPress}
     />
   );
+  // Saving anything else first would put the default limits in place of the lost ones, unseen.
+  if (unreadable) {
+    return (
+      <Banner
+        tone="danger"
+        title="The saved settings can't be read"
+        message="Check the legal limits and save them again. Units and default clearances start afresh."
+      >
+        <Button variant="secondary" label="Check the legal limits" onPress={onEditLimits} />
+      </Banner>
+    );
+  }
   return (
     <>
-      {unreadable && (
-        <Banner
-          tone="danger"
-          title="The saved settings can't be read"
-          message="These are the defaults. Check the legal limits and clearances, and save them again."
-        />
-      )}
       <Card title="Units">
         <Segmented
           label="Units"
