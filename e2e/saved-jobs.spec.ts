@@ -150,7 +150,7 @@ test('an exported job opens on another device, with its plan', async ({ page, co
   await button(other, 'OK').click();
   await chooseJobFile(other, file);
   await goToJobs(other);
-  await expect(jobRow(other, 'Mill A/B')).toContainText(/3 pieces · 2 loads.*Stacked/);
+  await expect(jobRow(other, 'Mill A/B')).toContainText(/3 pieces.*Stacked\s*2\s*loads/);
 });
 
 test('a move is refused in figures, or made and undone', async ({ page }) => {

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH, type Job } from '../model';
 import { checkEdit } from './check-edit';
 import { unusedName } from './new-job';
 import { withPiece, withPiecesSorted } from './piece-edits';
-import { describeSaving } from './savings';
+import { describeSaving } from './plan-counts';
 import { draftJob, piece, stackedJob } from './testing/jobs';
 
 const marksOf = (job: Job) => job.pieces.map(({ mark }) => mark);

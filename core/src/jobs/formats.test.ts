@@ -97,6 +97,7 @@ describe('a job file', () => {
     ['newer version', fileOf().replace('"version":1', '"version":2')],
     ['pieces[1].weightLb must be greater than 0', fileOf().replace('"weightLb":30000', '"weightLb":0')],
     ['a piece or a truck that it lacks', fileOf().replace('"pieceId":"B"', '"pieceId":"Z"')],
+    ['an empty load', fileOf().replace(/"placements":\[.*?\]/, '"placements":[]')],
   ])('is refused with "%s"', (message, text) => {
     expect(() => readJobFile(text)).toThrow(InvalidJobError);
     expect(() => readJobFile(text)).toThrow(message);

@@ -4,7 +4,7 @@ import { describeIssues, InvalidJobError, jobSchema, parsePlanInput } from '../m
 import type { Job, PlanInput } from '../model';
 import { checkEdit } from './check-edit';
 import { planSettingSchema } from './outline';
-import { refersOnlyToItsSnapshot } from './plan-references';
+import { isDrawable } from './drawable';
 import { FORMAT_VERSION, isNewerVersion } from './version';
 
 const FORMAT = 'truckload-jobs';
@@ -36,8 +36,10 @@ function filedJobsOf(data: unknown): FiledJob[] {
   if (!parsed.success) throw new InvalidJobError(`This job file is damaged: ${describeIssues(parsed.error)}`);
   for (const { job } of parsed.data.jobs) {
     checkEdit(job);
-    if (job.stacked && !refersOnlyToItsSnapshot(job.stacked)) {
-      throw new InvalidJobError('This job file is damaged: its plan names a piece or a truck that it lacks.');
+    if (job.stacked && !isDrawable(job.stacked)) {
+      throw new InvalidJobError(
+        'This job file is damaged: its plan has an empty load, or names a piece or a truck that it lacks.',
+      );
     }
   }
   return parsed.data.jobs;

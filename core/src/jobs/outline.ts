@@ -10,7 +10,14 @@ export const planSettingSchema = planInputSchema.omit({ pieces: true });
 export const outlineSchema = z.object({
   job: jobSchema.omit({ pieces: true, badRows: true, stacked: true }),
   pieceCount: z.int(),
-  plan: z.object({ loadCount: z.int(), coversPieces: z.boolean(), setting: planSettingSchema }).nullable(),
+  plan: z
+    .object({
+      loadCount: z.int(),
+      unassignedCount: z.int(),
+      coversPieces: z.boolean(),
+      setting: planSettingSchema,
+    })
+    .nullable(),
 });
 export type JobOutline = z.infer<typeof outlineSchema>;
 
@@ -18,8 +25,8 @@ export function outlineOf({ pieces, badRows: _badRows, stacked, ...job }: Job): 
   const pieceCount = countPieces(pieces);
   if (!stacked) return { job, pieceCount, plan: null };
   const { pieces: _snapshot, ...setting } = stacked.input;
-  const loadCount = stacked.plan.loads.length;
-  return { job, pieceCount, plan: { loadCount, coversPieces: coversPieces(stacked, pieces), setting } };
+  const counts = { loadCount: stacked.plan.loads.length, unassignedCount: stacked.plan.unassigned.length };
+  return { job, pieceCount, plan: { ...counts, coversPieces: coversPieces(stacked, pieces), setting } };
 }
 
 export function outlineState({ job, plan }: JobOutline, fleet: Fleet, limits: Limits): JobState {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Job } from '../model';
 import { outlineOf, outlineSchema, type JobOutline } from './outline';
 import { packLists, unpackLists } from './packed-lists';
-import { refersOnlyToItsSnapshot } from './plan-references';
+import { isDrawable } from './drawable';
 import { FORMAT_VERSION, isNewerVersion } from './version';
 
 /** The lists are JSON inside a string, so that Jobs reads a hundred outlines without building their pieces. */
@@ -39,7 +39,7 @@ export function readRecord(text: string): RecordReading<Job> {
   return read(text, ({ outline, lists }) => {
     const { pieces, badRows, snapshot, plan } = unpackLists(lists);
     const stacked = plan && outline.plan && { input: { ...outline.plan.setting, pieces: snapshot }, plan };
-    if (stacked && !refersOnlyToItsSnapshot(stacked)) throw new RangeError('The plan names what it lacks');
+    if (stacked && !isDrawable(stacked)) throw new RangeError('The plan cannot be drawn');
     return { ...outline.job, pieces, badRows, stacked };
   });
 }

@@ -1,11 +1,11 @@
-import { formatCount } from '@truckload/core/model';
+import { formatCount, formatNumber } from '@truckload/core/model';
 import dayjs from 'dayjs';
 import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { ListedJob } from '@/stores/jobs';
-import { Chip, colors, Icon, IconButton, JobStateChip, ListRow, radii, Text, tones } from '@/ui';
+import { Chip, colors, Icon, IconButton, JobStateChip, ListRow, radii, tones } from '@/ui';
 
 interface Props {
   job: ListedJob;
@@ -20,7 +20,7 @@ export const JobRow = memo(function JobRow({ job, selected, onOpen, onMenu, onDe
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the release that ends a swipe also clicks the row.
   const isSwiping = useRef(false);
-  const loads = job.state === 'draft' ? 'No loads yet' : formatCount(job.loadCount, 'load');
+  const isPlanned = job.state !== 'draft';
 
   return (
     <Swipeable
@@ -39,12 +39,17 @@ export const JobRow = memo(function JobRow({ job, selected, onOpen, onMenu, onDe
         icon={job.hasBarges ? 'boat-outline' : 'cube-outline'}
         tone={job.hasBarges ? 'info' : 'accent'}
         title={job.name}
-        subtitle={`${formatCount(job.pieceCount, 'piece')} · ${loads}`}
+        subtitle={`${formatCount(job.pieceCount, 'piece')} · ${dayjs(job.updatedAt).format('MMM D, YYYY')}`}
+        figure={isPlanned ? formatNumber(job.loadCount) : undefined}
+        caption={job.loadCount === 1 ? 'load' : 'loads'}
         selected={selected}
         meta={
           <>
-            {job.isUnsaved ? <Chip label="Not saved" tone="danger" /> : <JobStateChip state={job.state} />}
-            <Text variant="caption">{dayjs(job.updatedAt).format('MMM D, YYYY')}</Text>
+            <JobStateChip state={job.state} />
+            {job.unassignedCount > 0 && (
+              <Chip label={`${formatNumber(job.unassignedCount)} unassigned`} tone="danger" />
+            )}
+            {job.isUnsaved && <Chip label="Not saved" tone="danger" />}
           </>
         }
         trailing={

@@ -1,12 +1,19 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { Text } from 'react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 // First, since it replaces the fleet store.
 import { opened, perform, piece, startWithEmptyDevice } from '@/stores/jobs/testing/device';
 import { createJob } from '@/stores/jobs';
 import { Providers } from '@/shell/providers';
 
-import PiecesRoute from '../../../app/(app)/job/[id]/index';
+import { JobGate } from '../jobs/job-gate';
+import { PiecesScreen } from './pieces-screen';
+
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  router: { navigate: jest.fn() },
+  useLocalSearchParams: () => ({}),
+}));
 
 const press = (role: string, name: string) =>
   perform(() => fireEvent.press(screen.getByRole(role, { name })));
@@ -14,12 +21,8 @@ const press = (role: string, name: string) =>
 async function showPieces() {
   await startWithEmptyDevice();
   const id = await perform(() => createJob({ name: 'Mill', pieces: [piece('A'), piece('B')] }));
-  renderRouter(
-    { 'job/[id]/index': PiecesRoute, 'job/[id]/plan': () => <Text>Plan</Text> },
-    { initialUrl: `/job/${id}`, wrapper: Providers },
-  );
-  // The router's test helper freezes the clock, and Stack waits on it between slices.
-  jest.useRealTimers();
+  render(<JobGate id={id}>{(view) => <PiecesScreen view={view} />}</JobGate>, { wrapper: Providers });
+  await perform(() => undefined);
   return id;
 }
 
@@ -30,7 +33,7 @@ it('stacks the included pieces and goes to the plan', async () => {
   await press('button', 'Stack');
   await perform(() => undefined);
 
-  expect(screen).toHavePathname(`/job/${id}/plan`);
+  expect(router.navigate).toHaveBeenCalledWith(`/job/${id}/plan`);
   expect((await opened(id)).job.stacked?.plan.loads).toMatchObject([{ placements: [{ pieceId: 'B' }] }]);
 });
 

@@ -1,8 +1,9 @@
-import { countTrucks, formatCount, type JobState, type Plan } from '@truckload/core/model';
+import { describeLoads } from '@truckload/core/jobs';
+import { formatNumber, type JobState, type Plan } from '@truckload/core/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, Icon, JobStateChip, radii, spacing, Text, tones, Touchable } from '@/ui';
+import { Chip, colors, Icon, JobStateChip, radii, spacing, Text, tones, Touchable } from '@/ui';
 
 interface Props {
   plan: Plan;
@@ -12,19 +13,21 @@ interface Props {
 
 /** It has one height in either state, so that leaving out a piece does not shift the list under the finger. */
 export function PlanLink({ plan, state, onPress }: Props): ReactElement {
-  const barges = plan.loads.length - countTrucks(plan);
-  const trucks = formatCount(countTrucks(plan), 'truck');
-  const { border } = tones[state === 'stale' ? 'warning' : 'accent'];
+  const { border } = tones[state === 'stale' ? 'warning' : 'neutral'];
   return (
     <Touchable onPress={onPress} style={[styles.link, { borderColor: border }]}>
       <View style={styles.words}>
         <Text variant="rowTitle">View plan</Text>
         <Text variant="secondary" numberOfLines={1}>
-          {barges > 0 ? `${formatCount(barges, 'barge')} · ${trucks}` : trucks}
+          {describeLoads(plan)}
         </Text>
       </View>
       <View>
-        <JobStateChip state={state} />
+        {state === 'stacked' && plan.unassigned.length > 0 ? (
+          <Chip label={`${formatNumber(plan.unassigned.length)} unassigned`} tone="danger" />
+        ) : (
+          <JobStateChip state={state} />
+        )}
       </View>
       <Icon name="chevron-forward" size={16} color={colors.textDim} />
     </Touchable>

@@ -61,6 +61,7 @@ export interface ListedJob {
   updatedAt: string;
   pieceCount: number;
   loadCount: number;
+  unassignedCount: number;
   hasBarges: boolean;
   state: JobState;
   isUnsaved: boolean;
@@ -86,6 +87,7 @@ function describerFor(today: Today): (outline: JobOutline) => ListedJob {
     updatedAt: outline.job.updatedAt,
     pieceCount: outline.pieceCount,
     loadCount: outline.plan?.loadCount ?? 0,
+    unassignedCount: outline.plan?.unassignedCount ?? 0,
     hasBarges: outline.job.bargeIds.length > 0,
     state: outlineState(outline, today.fleet, today.limits),
     isUnsaved: false,

@@ -6,6 +6,7 @@ import { countTrucks, type Piece } from '@truckload/core/model';
 import { opened, perform, piece, startWithEmptyDevice } from '../jobs/testing/device';
 import { useFleet } from '../fleet';
 import { createJob, movePiece, setLocked, undo, updateJob } from '../jobs';
+import { useSettings } from '../settings';
 import { runFillBarges, runStack, searchLonger, stopStack } from '.';
 import { useStacking } from './runs';
 
@@ -137,11 +138,14 @@ it('fills barges with new pieces, and with truck pieces only when asked to', asy
   expect((await opened(id)).state).toBe('stacked');
 });
 
-it('keeps the plan when the fleet has not reached the device', async () => {
+it.each([
+  ['not reached this device', () => useFleet.setState({ equipment: [], hasPulled: false })],
+  ["legal limits can't be read", () => useSettings.setState({ unreadable: true })],
+])('keeps the plan, and says "%s", rather than plan on a guess', async (reason, loseInputs) => {
   const id = await stacked();
   const before = await planOf(id);
-  await perform(() => useFleet.setState({ equipment: [], hasPulled: false }));
+  await perform(loseInputs);
   await perform(() => runStack(id, yes));
-  expect(noticesOf(id)).toEqual([expect.stringContaining('not reached this device')]);
+  expect(noticesOf(id)).toEqual([expect.stringContaining(reason)]);
   expect(await planOf(id)).toBe(before);
 });

@@ -6,6 +6,7 @@ import { fillBarges, stackInSlices } from '@truckload/core/planner';
 import { useFleet } from '../fleet';
 import { requireOpen } from '../jobs/edits';
 import { FLEET_MISSING, isFleetMissing, todaysInput } from '../jobs/today';
+import { useSettings } from '../settings';
 import { pause, startRun, stopStack, updateRun, useStacking, type StackNotice } from './runs';
 
 /** Puts a question to the user. Screens pass `confirm`, which a store may not import. */
@@ -48,6 +49,9 @@ async function mayDiscardMoves(stacked: Stacked | undefined, action: string, ask
 
 function requirePlannable(input: PlanInput): void {
   if (isFleetMissing(useFleet.getState())) throw new Error(FLEET_MISSING);
+  if (useSettings.getState().unreadable) {
+    throw new Error("The saved legal limits can't be read. Check and save them in Setup.");
+  }
   // A plan from inputs past the format's limits could be saved but not read back. Edits check the pieces.
   parsePlanInput({ ...input, pieces: [] });
 }

@@ -1,8 +1,19 @@
 import { countTrucks, formatCount, type Plan } from '../model';
 
+export function countBarges(plan: Plan): number {
+  return plan.loads.length - countTrucks(plan);
+}
+
+/** "1 barge and 12 trucks". */
+export function describeLoads(plan: Plan): string {
+  const [barges, trucks] = [countBarges(plan), countTrucks(plan)];
+  const parts = [barges > 0 && formatCount(barges, 'barge'), trucks > 0 && formatCount(trucks, 'truck')];
+  return parts.filter(Boolean).join(' and ') || 'No loads';
+}
+
 const COUNTS: [noun: string, count: (plan: Plan) => number][] = [
   ['unassigned piece', (plan) => plan.unassigned.length],
-  ['barge', (plan) => plan.loads.length - countTrucks(plan)],
+  ['barge', countBarges],
   ['truck', countTrucks],
   ['broker load', (plan) => plan.loads.filter((load) => load.carrier === 'broker').length],
   ['permit', (plan) => plan.loads.filter((load) => load.needsPermit).length],
