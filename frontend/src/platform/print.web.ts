@@ -2,6 +2,9 @@ import type { PaperDocument } from './share-types';
 
 export const CAN_SHARE_PDF: boolean = false;
 
+/** Spares laying out a long document for a frame that nobody sees. The first sheet still loads the logo. */
+const ONE_SHEET_ON_SCREEN = '<style>@media screen { section ~ section { display: none; } }</style>';
+
 /** Kept until the next document, because some browsers return from `print` before they have read it. */
 let frame: HTMLIFrameElement | null = null;
 
@@ -12,7 +15,7 @@ export async function printDocument({ name, html }: PaperDocument): Promise<void
   page.title = name;
   page.setAttribute('sandbox', 'allow-same-origin allow-modals');
   page.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
-  page.srcdoc = html;
+  page.srcdoc = html + ONE_SHEET_ON_SCREEN;
   await new Promise((resolve) => {
     page.onload = resolve;
     document.body.append(page);
