@@ -85,6 +85,17 @@ test('the dock asks before it leaves a form with unsaved input', async ({ page }
   await expect(page).toHaveURL('/');
 });
 
+test("the browser's Back asks too, and the address follows the answer", async ({ page }) => {
+  await page.getByRole('tab', { name: 'Fleet' }).click();
+  await button(page, 'Add a truck').click();
+  const description = page.getByRole('textbox', { name: 'Description' });
+  await description.fill('Unit 12');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(description).toHaveValue('Unit 12');
+  await expect(page).toHaveURL(/equipment\/new/);
+});
+
 test('the sidebar takes over from the dock on a wide window, and collapses', async ({ page }) => {
   await page.setViewportSize(DESKTOP);
   const sidebar = page.getByRole('navigation');

@@ -24,6 +24,7 @@ export const LoadCard = memo(function LoadCard(props: Props): ReactElement {
   const figures = loadFigures(report, units);
   const gross = figures.find(({ id }) => id === 'gross');
   const flags = loadFlags(report, props);
+  const afloat = compact ? figures.filter(({ id }) => id === 'draft' || id === 'airClearance') : [];
   return (
     <Touchable
       aria-current={selected}
@@ -45,15 +46,16 @@ export const LoadCard = memo(function LoadCard(props: Props): ReactElement {
       </View>
       <DeckThumbnail report={report} />
       {!compact && <Figures figures={figures} hitsBridge={!clearsBridge(load, props)} />}
-      {flags.length > 0 && (
+      {flags.length + afloat.length > 0 && (
         <Inline style={compact && styles.oneLine}>
           {flags.map((flag, i) => (
-            <Chip
-              key={flag.label}
-              {...flag}
-              iconOnly={compact && i > 0 && (report.permit !== null || i > 1)}
-            />
+            <Chip key={flag.label} {...flag} iconOnly={compact && i > (report.permit ? 0 : 1)} />
           ))}
+          {afloat.length > 0 && (
+            <Text variant="secondary" numberOfLines={1} style={styles.fill}>
+              {afloat.map(({ label, value }) => `${label} ${value}`).join(' · ')}
+            </Text>
+          )}
         </Inline>
       )}
     </Touchable>

@@ -35,17 +35,15 @@ interface Props {
   /** The picker is open while there is one. */
   unit: UnitRef | null;
   onClose: () => void;
-  /** Called with the number of the load that took the piece, before `onClose`. */
-  onMoved?: (loadIndex: number) => void;
 }
 
-export function MovePicker({ view, unit, ...handlers }: Props): ReactElement | null {
+export function MovePicker({ view, unit, onClose }: Props): ReactElement | null {
   const { stacked } = view.job;
-  return unit && stacked && <OpenPicker view={view} stacked={stacked} unit={unit} {...handlers} />;
+  return unit && stacked && <OpenPicker view={view} stacked={stacked} unit={unit} onClose={onClose} />;
 }
 
 function OpenPicker(props: Props & { stacked: Stacked; unit: UnitRef }): ReactElement | null {
-  const { view, stacked, unit, onClose, onMoved } = props;
+  const { view, stacked, unit, onClose } = props;
   const { id, units } = view.job;
   const piece = rulesOf(stacked.input).pieces.get(unit.pieceId);
   const sections = useMemo(
@@ -65,7 +63,6 @@ function OpenPicker(props: Props & { stacked: Stacked; unit: UnitRef }): ReactEl
       return;
     }
     toast(`Moved ${label} to ${loadTitle({ index: result.loadIndex })}.`);
-    onMoved?.(result.loadIndex);
     onClose();
   }
 

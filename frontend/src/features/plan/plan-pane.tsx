@@ -1,3 +1,4 @@
+import { describeLoads } from '@truckload/core/jobs';
 import type { Stacked } from '@truckload/core/model';
 import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { Screen, spacing } from '@/ui';
 
 import { LoadCard } from './load-card';
 import { PlanBrowser } from './plan-browser';
-import { describeLoads } from './plan-wording';
 import { reportsOf } from './reports';
 
 const DRAWING_HEIGHT = 106;

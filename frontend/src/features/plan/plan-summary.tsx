@@ -1,3 +1,4 @@
+import { describeLoads } from '@truckload/core/jobs';
 import { countTrucks, formatCount, formatNumber, formatWeight, type Plan } from '@truckload/core/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +8,7 @@ import { runStack, searchLonger, useStackRun } from '@/stores/stacking';
 import { Button, Card, confirm, Inline, radii, spacing, Text, tones, type Tone } from '@/ui';
 
 import { countGroup, GROUP_NAMES, type Group, type PlanContents } from './plan-items';
-import {
-  describeBound,
-  describeLastBarge,
-  describeLoads,
-  isFewestPossible,
-  mayImprove,
-} from './plan-wording';
+import { describeBound, describeLastBarge, isFewestPossible, mayImprove } from './plan-wording';
 import { FillBargesButton } from './stale-banner';
 
 const COUNTS: [Group, Tone][] = [

@@ -1,15 +1,5 @@
+import { countBarges } from '@truckload/core/jobs';
 import { countTrucks, formatCount, type Plan } from '@truckload/core/model';
-
-function countBarges(plan: Plan): number {
-  return plan.loads.length - countTrucks(plan);
-}
-
-/** "1 barge and 12 trucks". */
-export function describeLoads(plan: Plan): string {
-  const [barges, trucks] = [countBarges(plan), countTrucks(plan)];
-  const parts = [barges > 0 && formatCount(barges, 'barge'), trucks > 0 && formatCount(trucks, 'truck')];
-  return parts.filter(Boolean).join(' and ') || 'No loads';
-}
 
 export function isFewestPossible(plan: Plan): boolean {
   return countTrucks(plan) === plan.truckLowerBound;

@@ -5,6 +5,8 @@ import { sizes } from '../theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  /** It is the open one of a list. */
+  'aria-current'?: boolean;
   onPress: () => void;
 }
 
@@ -23,6 +25,7 @@ export function Touchable({ role = 'button', style, onPress, disabled, ...rest }
       {...rest}
       {...webKeys}
       role={role}
+      accessibilityState={{ selected: rest['aria-current'] }}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed, hovered }) => [

@@ -32,7 +32,11 @@ export function Dropdown<Value extends string>(props: Props<Value>): ReactElemen
         dropDownDirection="BOTTOM"
         maxHeight={LIST_HEIGHT}
         zIndex={0}
-        props={{ role: 'button', 'aria-label': `${field.label}: ${shown}`, 'aria-expanded': open }}
+        props={{
+          accessibilityRole: 'button',
+          'aria-label': `${field.label}: ${shown}`,
+          'aria-expanded': open,
+        }}
         labelProps={{ numberOfLines: 1 }}
         scrollViewProps={{ role: 'radiogroup', 'aria-label': field.label, nestedScrollEnabled: true }}
         ArrowDownIconComponent={() => <Icon name="chevron-down" size={16} />}

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/button';
 import { Heading, Text } from '../display/text';
@@ -102,12 +102,13 @@ function OpenSheet({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        <View
-          style={{ paddingBottom: insets.bottom }}
+        {/* Measured in place: the screen's own insets stop at the dock, which the sheet covers. */}
+        <SafeAreaView
+          edges={['bottom']}
           onLayout={(event) => measured('foot', event.nativeEvent.layout.height)}
         >
           {footer ? <Inline style={styles.footer}>{footer}</Inline> : null}
-        </View>
+        </SafeAreaView>
       </View>
     </SheetSurface>
   );

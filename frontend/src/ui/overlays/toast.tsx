@@ -9,36 +9,39 @@ import { colors, radii, spacing, tones } from '../theme';
 const SHOWN_MS = 4000;
 
 interface Toasts {
-  message: string | null;
+  /** An object, so that the same words again start the clock again. */
+  latest: { message: string } | null;
   /** A browser's sheet covers the page, so it brings a host of its own. The last one shows the toast. */
   hosts: string[];
 }
 
-const useToasts = create<Toasts>(() => ({ message: null, hosts: [] }));
-let hiding: ReturnType<typeof setTimeout> | undefined;
+const useToasts = create<Toasts>(() => ({ latest: null, hosts: [] }));
 
 /** A passing note that something was done. What must be read goes in a Banner or a dialog. */
 export function toast(message: string): void {
-  useToasts.setState({ message });
+  useToasts.setState({ latest: { message } });
   AccessibilityInfo.announceForAccessibility(message);
-  clearTimeout(hiding);
-  hiding = setTimeout(() => useToasts.setState({ message: null }), SHOWN_MS);
 }
 
 export function ToastHost(): ReactElement {
   const id = useId();
   const isShort = useIsShort();
-  const shown = useToasts(({ message, hosts }) => (hosts[hosts.length - 1] === id ? message : null));
+  const shown = useToasts(({ latest, hosts }) => (hosts[hosts.length - 1] === id ? latest : null));
   useEffect(() => {
     useToasts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
     return () => useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
   }, [id]);
+  useEffect(() => {
+    if (!shown) return;
+    const timer = setTimeout(() => useToasts.setState({ latest: null }), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
 
   return (
     <View role="status" style={[styles.layer, isShort && styles.low]}>
-      {shown !== null && (
+      {shown && (
         <View style={styles.toast}>
-          <Text>{shown}</Text>
+          <Text>{shown.message}</Text>
         </View>
       )}
     </View>
