@@ -45,6 +45,7 @@ function levelsOf(report: LoadReport, { units, lowestBridgeFt }: ViewOptions): L
 }
 
 function cribbingPath({ box, rect }: Sighting, cribHeight: number): string {
+  if (cribHeight === 0) return '';
   const length = rect.right - rect.left;
   const count = Math.min(MOST_TIMBERS, 2 + Math.floor(box.alongIn / TIMBER_SPACING_IN / 2));
   const timber = Math.min(length / (2 * count), Math.max(3, 1.5 * cribHeight));
@@ -100,9 +101,13 @@ export function drawSideView(report: LoadReport, options: ViewOptions): Drawing 
   const pieces = seen.filter((piece) => !isChosen(piece)).concat(seen.filter(isChosen));
   const limitY = limit ? projection.y(limit.atIn) : -Infinity;
   const cribHeight = report.vehicle.cribIn * projection.scale;
+  const solids = pieces.filter((piece) => piece.role !== 'otherTier');
+  // Cribbing on the deck is one shape, as a pan redraws every shape. Higher up, nearer pieces may hide it.
+  const onDeck = solids.filter((piece) => !piece.box.base);
+  sheet.path('crib', onDeck.map((piece) => cribbingPath(piece, cribHeight)).join(''));
   for (const piece of pieces) {
     drawPiece(sheet, piece, limitY);
-    if (cribHeight > 0 && piece.role !== 'otherTier') sheet.path('crib', cribbingPath(piece, cribHeight));
+    if (piece.box.base && piece.role !== 'otherTier') sheet.path('crib', cribbingPath(piece, cribHeight));
   }
 
   const obstacles = [drawCgMark(sheet, projection.x(report.cgFromFrontIn), projection.y(cgHeightIn(report)))];
@@ -114,7 +119,6 @@ export function drawSideView(report: LoadReport, options: ViewOptions): Drawing 
     sheet.text('figure', draft, width - 2, keelY + 1 + sheet.rowHeight / 2, 'end');
     if (projection.x(0) >= 0) sheet.text('note', 'Bow', 2, keelY + 1 + sheet.rowHeight / 2, 'start');
   }
-  const solids = pieces.filter((piece) => piece.role !== 'otherTier');
   const unnumbered = labelPieces(sheet, solids, obstacles, 'the side').flatMap(({ keys }) => keys);
   const height = drawRuler(sheet, projection, report, units, foot);
   return sheet.finish(height, describeView('Side view', report), unnumbered);

@@ -12,7 +12,7 @@ import {
 } from '@truckload/core/drawing';
 import { formatCount, type Units } from '@truckload/core/model';
 import type { LoadReport } from '@truckload/core/rules';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -37,18 +37,22 @@ interface Props {
   onSelect: (key: string | null) => void;
 }
 
-function Picture({ drawing }: { drawing: Drawing }): ReactElement {
+const Picture = memo(function Picture({ drawing }: { drawing: Drawing }): ReactElement {
   return (
     <View accessible role="img" aria-label={drawing.description}>
       <DrawingSvg drawing={drawing} />
     </View>
   );
-}
+});
 
-function SizedDeckView({ report, onSelect, ...rest }: Props & { width: number }): ReactElement {
-  const { width, selectedKey } = rest;
-  const fontScale = Math.min(LARGEST_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
-  const base = { ...rest, fontSize: READING_SIZE * fontScale };
+function SizedDeckView(props: Props & { width: number }): ReactElement {
+  const { report, units, lowestBridgeFt, width, selectedKey, onSelect } = props;
+  const fontSize = READING_SIZE * Math.min(LARGEST_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
+  const legend = useMemo(
+    () => drawKey(report, { units, lowestBridgeFt, width, fontSize }),
+    [report, units, lowestBridgeFt, width, fontSize],
+  );
+  const base = { units, lowestBridgeFt, width, fontSize, selectedKey };
   const viewport = useViewport(report, base);
   const { span, tier, moveTo } = viewport;
   const options = { ...base, span, tier };
@@ -86,7 +90,7 @@ function SizedDeckView({ report, onSelect, ...rest }: Props & { width: number })
           <Picture drawing={side} />
         </View>
       </GestureDetector>
-      <Picture drawing={drawKey(report, options)} />
+      <Picture drawing={legend} />
       {top.unnumbered.length > 0 && (
         <Text variant="caption">Zoom in for {formatCount(top.unnumbered.length, 'more number')}.</Text>
       )}

@@ -5,7 +5,7 @@ import Svg, { Path, Text } from 'react-native-svg';
 import { fontFamily } from '../theme';
 import { SCREEN_PALETTE } from './palette';
 
-function renderShape(shape: Shape, key: number, fontSize: number): ReactElement {
+function renderShape(shape: Shape, key: string, fontSize: number): ReactElement {
   const { fill = 'none', stroke, strokeWidth, dash, bold } = SCREEN_PALETTE[shape.role];
   if (shape.kind === 'path') {
     return (
@@ -38,6 +38,8 @@ function renderShape(shape: Shape, key: number, fontSize: number): ReactElement 
 /** A drawing at its own size, or stretched to its parent. It takes no touches. */
 export function DrawingSvg({ drawing, stretch }: { drawing: Drawing; stretch?: boolean }): ReactElement {
   const { width, height, shapes, fontSize } = drawing;
+  // Counted by kind, so that one more piece in view does not turn every later path into a text and back.
+  const counts = { path: 0, text: 0 };
   return (
     <Svg
       width={stretch ? '100%' : width}
@@ -45,7 +47,7 @@ export function DrawingSvg({ drawing, stretch }: { drawing: Drawing; stretch?: b
       viewBox={`0 0 ${width} ${height}`}
       style={{ pointerEvents: 'none' }}
     >
-      {shapes.map((shape, i) => renderShape(shape, i, fontSize))}
+      {shapes.map((shape) => renderShape(shape, `${shape.kind}${counts[shape.kind]++}`, fontSize))}
     </Svg>
   );
 }
