@@ -4,6 +4,7 @@ import {
   type Choices,
   chooseSheet,
   describeQuestions,
+  LENGTH_UNITS,
   ListError,
   MAX_FILE_BYTES,
   noRows,
@@ -16,6 +17,7 @@ import {
   type Sheet,
   tooLarge,
   unreadable,
+  WEIGHT_UNITS,
 } from '@truckload/core/lists';
 import type { Piece } from '@truckload/core/model';
 
@@ -69,11 +71,14 @@ function sheetNamed(sheets: Sheet[], name: string): Sheet {
 }
 
 function remedyFor(question: Question): string {
-  if (question.kind === 'decimalMark') return 'Pass --decimal-mark point or --decimal-mark comma.';
+  if (!('field' in question))
+    return question.kind === 'decimalMark'
+      ? 'Pass --decimal-mark point|comma.'
+      : 'Pass --weight-per each|line.';
   if (question.kind === 'column') return NAME_THE_COLUMNS;
   return question.field === 'weight'
-    ? 'Pass --weight-unit lb|kg|t|ton.'
-    : 'Pass --length-unit in|ft|mm|cm|m.';
+    ? `Pass --weight-unit ${WEIGHT_UNITS.join('|')}.`
+    : `Pass --length-unit ${LENGTH_UNITS.join('|')}.`;
 }
 
 /** Reads a .csv, .txt or .xlsx list. What the app would ask the user is a `ListError` here, naming the flag. */

@@ -1,14 +1,6 @@
 import { IN_PER_FT } from '../model';
 import type { Columns } from './columns';
-import {
-  type Heading,
-  isAboutSize,
-  readHeading,
-  says,
-  sidesIn,
-  unitIn,
-  unitOfWord,
-} from './heading';
+import { type Heading, isAboutSize, readHeading, says, sidesIn, unitIn, unitOfWord } from './heading';
 import { parseLength, plainPunctuation } from './measures';
 import { type MeasureField, type Side, SIDES } from './piece-fields';
 import { type Cell, cellAt, rowText, type SheetRow } from './sheet';
@@ -87,9 +79,13 @@ export function findUnitColumn(
         const unit = typeof cell === 'string' && unitInCell(cell);
         return !!unit && isLengthUnit(unit) === (field !== 'weight');
       };
+      // A "Unit" after the quantity is the quantity's.
+      const isQtyUnit =
+        candidate > 0 && says(headings[candidate - 1], 'qty') && !says(headings[candidate], 'weight', 'size');
       return (
         cells.length * 2 > body.length &&
         cells.every(isUnit) &&
+        !isQtyUnit &&
         !says(headings[candidate], 'stackable', 'mark', 'qty')
       );
     });

@@ -1,3 +1,4 @@
+import { respellingUnder } from './cell-spellings';
 import {
   type ColumnUnit,
   findUnitColumn,
@@ -82,6 +83,7 @@ export function proposeLayout(
     columns,
     units,
     unitColumns,
+    respell: byMeasure((field) => respellingUnder(headingOf(columns[field]), field === 'weight')),
     sizeOrder: sizeOrderOf(headingOf(columns.length)),
     isStackableReversed: !!stackable && (says(stackable, 'not') || /^(no|un|don)|不/i.test(stackable.text)),
   };

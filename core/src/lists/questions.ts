@@ -1,11 +1,12 @@
 import { NO_UNIT } from './measures';
 import type { DecimalMark } from './numbers';
 import { MEASURE_FIELDS, type MeasureField, parseFigure } from './piece-fields';
-import { measuresIn } from './row-cells';
+import { measuresIn, type WeightBasis } from './row-cells';
 import type { Table } from './weight-basis';
 
 /** Something that the list does not say, and that no guess may answer. */
-export type Question = { kind: 'column' | 'unit'; field: MeasureField } | { kind: 'decimalMark' };
+export type Question =
+  { kind: 'column' | 'unit'; field: MeasureField } | { kind: 'decimalMark' | 'weightBasis' };
 
 const SAMPLE_ROWS = 200;
 
@@ -27,22 +28,28 @@ function needsUnit(
   return hasUnclearTons || (bare > 0 && bare >= measures.filter((measure) => 'value' in measure).length);
 }
 
-export function questionsFor(tables: Table[], mark: DecimalMark | null, hasMetricSizes: boolean): Question[] {
+export function questionsFor(
+  tables: Table[],
+  { decimalMark: mark, weightBasis }: { decimalMark: DecimalMark | null; weightBasis: WeightBasis | null },
+  hasMetricSizes: boolean,
+): Question[] {
   const questions = MEASURE_FIELDS.flatMap((field): Question[] => {
     if (tables[0].layout.columns[field] === null) return [{ kind: 'column', field }];
     return tables.some((table) => needsUnit(field, table, mark ?? '.', hasMetricSizes))
       ? [{ kind: 'unit', field }]
       : [];
   });
-  // Units usually settle the mark, so it is asked last.
-  return questions.length === 0 && mark === null ? [{ kind: 'decimalMark' }] : questions;
+  // Each answer may settle the questions after it.
+  if (questions.length > 0) return questions;
+  if (mark === null) return [{ kind: 'decimalMark' }];
+  return weightBasis === null ? [{ kind: 'weightBasis' }] : [];
 }
 
 /** One line for each kind of question, such as "The list gives no unit for length, width and height". */
 export function describeQuestions(questions: Question[]): string[] {
   const fieldsOf = (kind: 'column' | 'unit'): string =>
     questions
-      .flatMap((question) => (question.kind === kind ? question.field : []))
+      .flatMap((question) => ('field' in question && question.kind === kind ? question.field : []))
       .join(', ')
       .replace(/, (\w+)$/, ' and $1');
   return [
@@ -50,5 +57,7 @@ export function describeQuestions(questions: Question[]): string[] {
     fieldsOf('unit') && `The list gives no clear unit for ${fieldsOf('unit')}`,
     questions.some(({ kind }) => kind === 'decimalMark') &&
       'A figure such as 2.150 may have a decimal mark or a thousands mark',
+    questions.some(({ kind }) => kind === 'weightBasis') &&
+      "The list's total ignores the quantities, so a weight may be for one piece or for its whole line",
   ].filter((line): line is string => !!line);
 }

@@ -35,6 +35,16 @@ describe('asks, and never guesses,', () => {
     ['about tons in cells beside metres', 'Mark,L m,W m,H m,Weight\nA,5,2,2,10 tons', ['unit weight']],
     ['about thousands of pounds', 'Mark,L ft,W ft,H ft,"Weight (1,000 lb)"\nA,20,8,8,10', ['unit weight']],
     ['about a heading with two units', 'Mark,L (mm/in),W (mm),H (mm),kg\nA,500,200,200,10', ['unit length']],
+    [
+      "where the only unit column is the quantity's",
+      'No,Qty,Unit,L m,W m,H m,Weight\n1,12,MT,12,1,1,4000',
+      ['unit weight'],
+    ],
+    [
+      'where the total ignores quantities',
+      `${INCHES}\nA,100,50,50,900,2\nB,100,50,50,700,3\nTotal,,,,1600`,
+      ['weightBasis'],
+    ],
     ['for a missing column', 'Mark,L m,W m,Weight kg\nA,5,2,1000', ['column height']],
     ['about 1.250 kg, where both are likely', 'Mark,L cm,W cm,H cm,kg\nA,60,60,60,1.250', ['decimalMark']],
     [
@@ -103,6 +113,14 @@ it('doubts a figure that a wrong unit would explain, and a word that is neither 
   ]);
 });
 
+it('points out a row below the total, a run of cases, and a note that contradicts the header', () => {
+  const { good, notices } = summarize(
+    'Case no,L m,W m,H m,kg\n1-5,6,2,2,4000\nTotal,,,,4000\nSizes below in ft\n40HC,12,2,2,26500',
+  );
+  expect(good[1].doubt).toMatch(/Below the list's total/);
+  expect(notices.join()).toMatch(/mentions ft.*several packages/);
+});
+
 describe('a kept red row', () => {
   const mend = (text: string, changes: object) => {
     const { form, bare } = badRowToForm(summarize(text).bad[0], 'imperial');
@@ -146,6 +164,6 @@ it("totals the pieces, beside the list's own total", () => {
 
 it('reads 20,000 rows and refuses one more', () => {
   const rows = (count: number) => `${INCHES}\n${'A,100,50,50,900\n'.repeat(count - 1)}`;
-  expect(openPastedList(rows(20_000))[0].rows).toHaveLength(20_000);
+  expect(openPastedList(rows(20_000) + ',,,,\n'.repeat(200_000))[0].rows).toHaveLength(20_000);
   expect(() => openPastedList(rows(20_001))).toThrow('more than 20,000 rows');
 });

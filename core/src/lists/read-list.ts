@@ -23,7 +23,7 @@ export interface Mapping {
   columns: Columns;
   units: Record<MeasureField, ColumnUnit | null>;
   decimalMark: DecimalMark | null;
-  weightBasis: WeightBasis;
+  weightBasis: WeightBasis | null;
 }
 
 export interface Reading {
@@ -77,7 +77,8 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
       layout: table.layout,
       decimalMark: mark,
       isMarkChosen: !!choices.decimalMark,
-      weightBasis: basis,
+      weightBasis: basis ?? 'each',
+      totalRow: table.totals.length === 1 ? table.totals[0].number : null,
       checkShape: raggedRowCheck(sheet, table === main ? headerRows : [], table.pieces),
     };
 
@@ -99,8 +100,8 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
   };
   return {
     mapping,
-    questions: questionsFor(tables, decimalMark, hasMetricSizes),
-    notices: noticesFor(mapping, main, found.isInferred && !choices.weightBasis),
+    questions: questionsFor(tables, { decimalMark, weightBasis }, hasMetricSizes),
+    notices: noticesFor(mapping, main, notes, found.isInferred && !choices.weightBasis),
     rows: tables.length > 1 ? rows.sort((a, b) => a.row - b.row) : rows,
     skipped: [...titles.map((row) => skip(row, 'Above the header')), ...skipped],
     statedWeightLb: tables.length === 1 ? statedWeightOf(main, mark) : null,

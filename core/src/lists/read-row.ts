@@ -27,6 +27,8 @@ export interface RowRules {
   isMarkChosen: boolean;
   weightBasis: WeightBasis;
   checkShape: RowCheck;
+  /** The number of the table's total row, where it has just one. */
+  totalRow: number | null;
 }
 
 export interface GoodRow {
@@ -133,6 +135,9 @@ export function readRow(row: SheetRow, rules: RowRules): ReadRow {
     piece: { mark, description, lengthIn, widthIn, heightIn, weightLb, qty, stackable, included },
     doubt:
       unlikely ??
+      (row.number > (rules.totalRow ?? Infinity)
+        ? "Below the list's total: check that it is a piece"
+        : null) ??
       (row.hidden ? 'Hidden in the sheet: check that it ships' : null) ??
       (stackAnswer === undefined ? describe('stackable', stackCell, 'is taken as no') : null),
   };

@@ -15,6 +15,7 @@ import {
 /** Columns lined up with spaces, as in an e-mail or text copied from a PDF. */
 export const ALIGNED = '  ';
 const SEPARATORS = ['\t', ';', ',', '|', ALIGNED];
+const MAX_LINES = MAX_ROWS * 5;
 const SAMPLE_LINES = 60;
 const SAMPLE_LENGTH = 20_000;
 
@@ -56,19 +57,22 @@ function findSeparator(text: string): string {
   return scored.sort((a, b) => b.header - a.header || b.cells - a.cells)[0]?.separator ?? ',';
 }
 
-function hasTooManyLines(text: string): boolean {
-  const filledLine = /[^\s,;|"][^\n]*/g;
-  let lines = 0;
-  // A cell may span lines, so this only spares the parser what is far past the limit.
-  while (filledLine.test(text)) if (++lines > MAX_ROWS * 5) return true;
-  return false;
+/** A formatted sheet exports up to a million rows of bare separators after its last figure. */
+function withoutBlankEnd(text: string): string {
+  let end = text.length;
+  while (end > 0 && '\n\r\t ,;'.includes(text[end - 1])) end--;
+  const lastLine = text.slice(end).search(/[\r\n]/);
+  return lastLine < 0 ? text : text.slice(0, end + lastLine);
 }
 
 /** Reads pasted cells, or the text of a .csv or .txt file. */
 export function readText(written: string): Sheet {
   if (written.length > MAX_FILE_BYTES) throw tooLarge(MAX_FILE_BYTES);
-  const text = written.replace(/\r\n?/g, '\n').replace(/[\ufeff\u200b]/g, '');
-  if (hasTooManyLines(text)) throw tooManyRows();
+  const text = withoutBlankEnd(written)
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\ufeff\u200b]/g, '');
+  // Lines may be blank or lie within a cell, so this only spares the parser what is far past the limit.
+  if (text.split('\n', MAX_LINES + 1).length > MAX_LINES) throw tooManyRows();
   const separator = findSeparator(text);
   const rows = splitRows(text, separator);
   if (rows.length > MAX_ROWS) throw tooManyRows();

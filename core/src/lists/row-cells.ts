@@ -1,3 +1,4 @@
+import type { Respell } from './cell-spellings';
 import { type ColumnUnit, FEET_AND_INCHES, unitInCell } from './column-units';
 import type { Columns } from './columns';
 import type { DecimalMark } from './numbers';
@@ -16,6 +17,7 @@ export interface Layout {
   units: Record<MeasureField, ColumnUnit | null>;
   /** The column that gives each row's unit, where one does. `units` then serves its blanks. */
   unitColumns: Record<MeasureField, number | null>;
+  respell: Record<MeasureField, Respell | null>;
   sizeOrder: Side[];
   /** The stackable column is headed "Do not stack" or the like. */
   isStackableReversed: boolean;
@@ -41,7 +43,8 @@ export function measuresIn(row: SheetRow, layout: Layout): Record<MeasureField, 
   const size = isSizeInOneCell(columns) ? splitSize(cellAt(row, columns.length), layout.sizeOrder) : null;
   return byMeasure((field) => {
     const column = columns[field];
-    const cell = size && field !== 'weight' ? size[field] : cellAt(row, column);
+    const raw = size && field !== 'weight' ? size[field] : cellAt(row, column);
+    const cell = layout.respell[field]?.(raw) ?? raw;
     const unit = units[field];
     if (unit === FEET_AND_INCHES)
       return joinFeetAndInches(cell, cellAt(row, column === null ? null : column + 1));

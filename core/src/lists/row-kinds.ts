@@ -8,7 +8,7 @@ export type RowKind = 'piece' | 'total' | 'note' | 'header';
 
 const TOTAL_WORD =
   '(?:(?:grand|sub|page)[ -]?)?(?:totals?|totale[sn]?|totaal|totaux|sous-total|sum|summe|gesamt\\w*|zwischensumme|suma|summa|razem|toplam|итого|всего|合计|总计|小计|合計)';
-const ONLY_TOTAL = new RegExp(`^${TOTAL_WORD}\\s*[:.]?$`, 'i');
+const ONLY_TOTAL = new RegExp(`^(?:${TOTAL_WORD}|max|maximum|average)\\s*[:.]?$`, 'i');
 const WITH_TOTAL = new RegExp(`(?:^|[\\s(/])${TOTAL_WORD}(?![a-z])`, 'i');
 const NOTE_LABEL = /:$|^(\* |notes?\b|remarks?\b|n\.b\.|[-=_:]{3})/i;
 /** Shippers round each line, so their total is near the sum and not on it. */
@@ -22,13 +22,14 @@ interface Sums {
   weight: number;
   weightTimesQty: number;
   length: number;
+  longest: number;
 }
 
 /** Tells a table's pieces from the totals and notes among them. In doubt a row is a piece, and so comes out red. */
 export class RowSorter {
   private readonly pieces: SheetRow[] = [];
   /** Of the first 0, 1, 2... pieces; worked out only when a row looks like a total. */
-  private readonly sums: Sums[] = [{ weight: 0, weightTimesQty: 0, length: 0 }];
+  private readonly sums: Sums[] = [{ weight: 0, weightTimesQty: 0, length: 0, longest: 0 }];
   private sectionStart = 0;
 
   constructor(
@@ -45,7 +46,7 @@ export class RowSorter {
     return kind;
   }
 
-  /** Some lists add up every column, sizes too. */
+  /** Some totals give sizes too: their sums, or the largest. */
   private kindWithSize(row: SheetRow): RowKind {
     const { mark, description } = this.namesOf(row);
     const label = mark || description || String(row.cells[0]);
@@ -57,8 +58,10 @@ export class RowSorter {
     if (NOTE_LABEL.test(label) && roughFigure(row, 'weight', this.layout, this.mark) === 0) return 'note';
     const previous = this.pieces[this.pieces.length - 1];
     const losesName = !mark && !description && previous !== undefined && this.isNamed(previous);
-    if (!losesName && !WITH_TOTAL.test(label)) return 'piece';
-    return this.addsUp(row, 'weight', 2) && this.addsUp(row, 'length', 2) ? 'total' : 'piece';
+    const isCalledTotal = WITH_TOTAL.test(label);
+    if (!(losesName || isCalledTotal) || !this.addsUp(row, 'weight', 2)) return 'piece';
+    const isLongest = isNear(roughFigure(row, 'length', this.layout, this.mark), this.sumsSoFar().longest);
+    return isCalledTotal || isLongest || this.addsUp(row, 'length', 2) ? 'total' : 'piece';
   }
 
   private kindWithoutSize(row: SheetRow): RowKind {
@@ -67,7 +70,8 @@ export class RowSorter {
     const hasPieceMark = /^\S*\d\S*$/.test(mark) && !ONLY_TOTAL.test(description);
     if (hasPieceMark && description) return 'piece';
     const hasWeight = isFigure(cellAt(row, columns.weight));
-    if (!hasWeight && row.cells.filter(Boolean).length > 2 && mayBeHeader(row)) return 'header';
+    const isWordy = !hasWeight && columns.length !== null && row.cells.filter(Boolean).length > 2;
+    if (isWordy && mayBeHeader(row)) return 'header';
     if (row.cells.some((cell) => WITH_TOTAL.test(String(cell))) && row.cells.some(isFigure)) return 'total';
     if (NOTE_LABEL.test(mark || description)) return 'note';
     const mayBeTotal = !hasPieceMark && !(mark && description);
@@ -106,10 +110,12 @@ export class RowSorter {
     for (let i = this.sums.length - 1; i < this.pieces.length; i++) {
       const [piece, before] = [this.pieces[i], this.sums[i]];
       const weight = roughFigure(piece, 'weight', this.layout, this.mark);
+      const length = roughFigure(piece, 'length', this.layout, this.mark);
       this.sums.push({
         weight: before.weight + weight,
         weightTimesQty: before.weightTimesQty + weight * roughQty(piece, this.layout),
-        length: before.length + roughFigure(piece, 'length', this.layout, this.mark),
+        length: before.length + length,
+        longest: Math.max(before.longest, length),
       });
     }
     return this.sums[this.pieces.length];

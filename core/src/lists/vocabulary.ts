@@ -14,11 +14,12 @@ const WORDS = {
     'weight weights wt wts wgt wght weigth wieght mass masse gewicht gewichte gew poids peso pesos massa vikt vekt waga masa agirlik вес масса 重 중량',
   gross: 'gross gw gwt gr grs brutto brut bruto lordo брутто 毛',
   net: 'net nett nw nwt netto neto liquido dry нетто 净 淨',
-  packed: 'shipping ship transport packed crated overall outer outside external versand',
+  packed:
+    'shipping ship transport packed packing packaged emballage embalaje verpackung crated overall outer outside external versand',
   each: 'each ea per unit single einzel je pro unitaire unitario unitaria unit cad stuk ед единицы 单 單',
   total:
-    'total totals tot ttl line ext extended sum subtotal gesamt ges summe totale totaal общии итого всего 总 總 合计',
-  qty: 'qty quantity quantities qnty quan quant qt count reqd required off menge anzahl stuckzahl stueckzahl anz quantite qte nombre nb nbre cantidad cant quantita qta quantidade qtd qtde aantal antal ilosc adet miktar количество кол 数量 數量 수량',
+    'total totals tot ttl line lot combined ext extended extension sum subtotal gesamt ges summe totale totaal общии итого всего 总 總 合计',
+  qty: 'qty quantity quantities qnty quan quant qt count many reqd required off menge anzahl stuckzahl stueckzahl anz quantite qte nombre nb nbre cantidad cant quantita qta quantidade qtd qtde aantal antal ilosc adet miktar количество кол 数量 數量 수량',
   pieces: 'pcs pces pieces units nos stuck stueck stk piezas pzas unidades uds pezzi pecas stuks шт',
   packages:
     'pkgs packages crates cases cartons ctns pallets bundles boxes colli bultos packstucke мест 件数 箱数',
@@ -30,7 +31,7 @@ const WORDS = {
   number: 'no nr num number n nº sn # pos position posicion posizione seq sr sl lp № номер поз 序号',
   item: 'item items model equipment component article artikel articulo cargo material',
   description:
-    'description descriptions desc descr name commodity goods contents content designation bezeichnung beschreibung benennung inhalt libelle descripcion denominacion descrizione descricao omschrijving beskrivning benamning opis nazwa aciklama наименование описание 品名 名称 描述',
+    'description descriptions desc descr name nom commodity goods contents content designation bezeichnung beschreibung benennung inhalt libelle descripcion denominacion descrizione descricao omschrijving beskrivning benamning opis nazwa aciklama наименование описание 品名 名称 描述',
   stackable:
     'stackable unstackable nonstackable stack stacking stackability stapelbar stapelbaar gerbable empilable apilable impilabile sovrapponibile empilhavel штабелируемыи 堆',
   included: 'included include',

@@ -1,4 +1,4 @@
-import { weightRank } from './columns';
+import { weightRank } from './column-ranks';
 import { type Heading, says, unitIn } from './heading';
 import type { DecimalMark } from './numbers';
 import { parseFigure } from './piece-fields';
@@ -18,15 +18,34 @@ const SAMPLE_ROWS = 30;
 
 function statedBasis(heading: Heading | undefined): WeightBasis | null {
   if (!heading) return null;
-  if (says(heading, 'total')) return 'line';
+  if (says(heading, 'total'))
+    return /\b(each|ea|unit|per (piece|pc))\b/i.test(heading.text) ? 'each' : 'line';
   const isPerPiece =
     says(heading, 'each', 'piece') || /\/ ?(pcs|stk|stück|pkg|package|crate|case)/i.test(heading.text);
   return isPerPiece ? 'each' : null;
 }
 
+function multiplesIn(pieces: SheetRow[], layout: Layout): SheetRow[] {
+  return pieces.filter((row) => roughQty(row, layout) > 1).slice(0, SAMPLE_ROWS);
+}
+
+/** Whether some column, however it is headed, holds the weight times the quantity. */
+function hasLineColumn({ headings, layout, pieces }: Table, mark: DecimalMark): boolean {
+  const multiples = multiplesIn(pieces, layout);
+  return headings.some((_, column) => {
+    const other = { ...layout, columns: { ...layout.columns, weight: column } };
+    return multiples.every((row) =>
+      isNear(
+        roughFigure(row, 'weight', other, mark),
+        roughFigure(row, 'weight', layout, mark) * roughQty(row, layout),
+      ),
+    );
+  });
+}
+
 /** Beside "Unit net weight", a plain "Gross weight" that grows with the quantity is the line's. */
 function basisBySibling({ headings, layout, pieces }: Table, mark: DecimalMark): WeightBasis | null {
-  const multiples = pieces.filter((row) => roughQty(row, layout) > 1).slice(0, SAMPLE_ROWS);
+  const multiples = multiplesIn(pieces, layout);
   const column = headings.findIndex(
     (heading, i) => i !== layout.columns.weight && weightRank(heading) > 0 && statedBasis(heading),
   );
@@ -46,26 +65,30 @@ function basisBySibling({ headings, layout, pieces }: Table, mark: DecimalMark):
   return multiples.length > 0 && lineRows.length === multiples.length ? 'line' : 'each';
 }
 
-/** A total that is the plain sum of the column counts each row once, so the rows hold whole lines. */
-function basisByTotal({ layout, pieces, totals }: Table, mark: DecimalMark): WeightBasis | null {
-  if (totals.length === 0 || pieces.every((row) => roughQty(row, layout) === 1)) return null;
+/** Whether the list's total counts each row's weight once, whatever its quantity. */
+function totalsPlainly({ layout, pieces, totals }: Table, mark: DecimalMark): boolean {
+  if (totals.length === 0) return false;
   const weights = pieces.map((row) => roughFigure(row, 'weight', layout, mark));
   const plain = weights.reduce((sum, weight) => sum + weight, 0);
   const extended = weights.reduce((sum, weight, i) => sum + weight * roughQty(pieces[i], layout), 0);
   const stated = totals.map((row) => roughFigure(row, 'weight', layout, mark));
-  return stated.some((total) => total > 0 && isNear(total, plain) && !isNear(total, extended))
-    ? 'line'
-    : null;
+  return stated.some((total) => total > 0 && isNear(total, plain) && !isNear(total, extended));
 }
 
-/** Each, unless the list shows otherwise: taking a line's weight for one piece errs on the heavy side. */
+/**
+ * Each, unless the list shows otherwise: that errs on the heavy side. A plain total is the custom for gross
+ * weights by the line, but under any other heading it may be a careless sum, so the basis is null: unknown.
+ */
 export function findWeightBasis(
   table: Table,
   mark: DecimalMark,
-): { basis: WeightBasis; isInferred: boolean } {
-  const stated = statedBasis(table.headings[table.layout.columns.weight ?? -1]);
-  const basis = stated ?? basisBySibling(table, mark) ?? basisByTotal(table, mark) ?? 'each';
-  return { basis, isInferred: stated === null };
+): { basis: WeightBasis | null; isInferred: boolean } {
+  const heading: Heading | undefined = table.headings[table.layout.columns.weight ?? -1];
+  const stated = statedBasis(heading);
+  if (stated) return { basis: stated, isInferred: false };
+  const shown = hasLineColumn(table, mark) ? 'each' : basisBySibling(table, mark);
+  if (shown || !totalsPlainly(table, mark)) return { basis: shown ?? 'each', isInferred: true };
+  return { basis: heading && says(heading, 'gross') ? 'line' : null, isInferred: true };
 }
 
 /** The weight on the list's own grand total, in pounds. Subtotals, and a sum of weights each, are not that. */

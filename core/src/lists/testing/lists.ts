@@ -556,4 +556,68 @@ Lp.;Nazwa;Ilość;Długość [m];Szerokość [m];Wysokość [m];Masa [t]
 1;Rama;2;8,4;2,5;1,2;6,3`,
     ['1 8.4x2.5x1.2 6.3 q2'],
   ),
+  list(
+    'a total for each piece',
+    'in lb',
+    `
+Item,Qty,Total weight each (lb),L (in),W (in),H (in)
+1,2,1000,100,50,50`,
+    ['1 100x50x50 1000 q2'],
+  ),
+  list(
+    'bare and packed sizes',
+    'm kg',
+    `
+Tag,Equipment dimensions (mm),,,Packing dimensions (mm),,,Weight (kg),
+,L,W,H,L,W,H,Net,Gross
+A,5000,2000,2000,5200,2200,2300,4000,4400`,
+    ['A 5.2x2.2x2.3 4400'],
+  ),
+  list(
+    'ft-in and kips',
+    'in lb',
+    `
+Mark,Length (ft-in),Width (ft-in),Height (ft-in),Weight (kips)
+A,40-6,8-0,9-6 1/2,41.5`,
+    ['A 486x96x114.5 41500'],
+  ),
+  list(
+    'two systems in each cell',
+    'mm kg',
+    `
+Mark,Length mm (in),Width mm (in),Height mm (in),Weight kg (lb)
+A,2540 (100),1270 (50),1270 (50),454 (1000)`,
+    ['A 2540x1270x1270 454'],
+  ),
+  list(
+    'a total that gives the largest sizes',
+    'm kg',
+    `
+Item,L (m),W (m),H (m),Weight (kg)
+1,6,2,2,4000
+2,8,2,3,5000
+,8,2,3,9000
+Max,8,2,3,5000`,
+    ['1 6x2x2 4000', '2 8x2x3 5000'],
+    { skipped: [4, 5] },
+  ),
+  list(
+    "a careless sum of weights each, beside the lines' weights",
+    'cm kg',
+    `
+Item,Qty,L cm,W cm,H cm,Gross kg,Sum
+1,4,200,100,100,550,2200
+2,2,200,100,100,300,600
+Total,6,,,,850,2800`,
+    ['1 200x100x100 550 q4', '2 200x100x100 300 q2'],
+    { skipped: [4] },
+  ),
+  list(
+    'cartons and their contents',
+    'cm kg',
+    `
+Item,Cartons,Pcs/Ctn,Total Qty,L cm,W cm,H cm,G.W./CTN (kg),Total G.W. (kg)
+1,4,20,80,100,100,100,55,220`,
+    ['1 100x100x100 55 q4'],
+  ),
 ];

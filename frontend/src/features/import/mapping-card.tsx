@@ -9,7 +9,8 @@ import { columnLabel } from './mapping-options';
 
 function readingOf(mapping: Mapping, field: ColumnField): string {
   const unit = mapping.units[field as MeasureField];
-  const basis = field === 'weight' && (mapping.weightBasis === 'each' ? 'each' : 'for the line');
+  const basis =
+    field === 'weight' && mapping.weightBasis && (mapping.weightBasis === 'each' ? 'each' : 'for the line');
   return [COLUMN_NAMES[field], unit && `in ${unit === 'in' ? 'inches' : unit}`, basis]
     .filter(Boolean)
     .join(' ');

@@ -81,16 +81,22 @@ export function MappingFields({ sheet, mapping, choices, onChange }: MappingProp
         {columnField('stackable')}
       </FieldRow>
       {columnField('included')}
-      <Field label="A weight is for">
-        <Segmented
-          label="A weight is for"
-          options={BASIS_OPTIONS}
-          value={mapping.weightBasis}
-          onChange={(weightBasis) => onChange({ ...choices, weightBasis })}
-        />
-      </Field>
+      <WeightBasisField mapping={mapping} choices={choices} onChange={onChange} />
       <DecimalMarkField mapping={mapping} choices={choices} onChange={onChange} />
     </Fragment>
+  );
+}
+
+export function WeightBasisField({ mapping, choices, onChange }: Omit<MappingProps, 'sheet'>): ReactElement {
+  return (
+    <Field label="A weight is for">
+      <Segmented
+        label="A weight is for"
+        options={BASIS_OPTIONS}
+        value={mapping.weightBasis}
+        onChange={(weightBasis) => onChange({ ...choices, weightBasis })}
+      />
+    </Field>
   );
 }
 

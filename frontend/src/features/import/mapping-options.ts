@@ -27,6 +27,7 @@ const UNIT_NAMES: Record<ColumnUnit, string> = {
   kg: 'Kilograms',
   t: 'Tonnes (1,000 kg)',
   ton: 'Short tons (2,000 lb)',
+  kip: 'Kips (1,000 lb)',
 };
 
 function unitOptions<Unit extends ColumnUnit>(units: readonly Unit[]): Option<Unit>[] {

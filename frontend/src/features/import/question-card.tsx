@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Card, Dropdown, Text } from '@/ui';
 
-import { DecimalMarkField, type MappingProps } from './mapping-fields';
+import { DecimalMarkField, type MappingProps, WeightBasisField } from './mapping-fields';
 import { LENGTH_OPTIONS, WEIGHT_OPTIONS } from './mapping-options';
 
 const ROWS_SHOWN = 3;
@@ -44,6 +44,7 @@ export function QuestionCard({
         />
       )}
       {questions.some(({ kind }) => kind === 'decimalMark') && <DecimalMarkField {...props} />}
+      {questions.some(({ kind }) => kind === 'weightBasis') && <WeightBasisField {...props} />}
     </Card>
   );
 }
