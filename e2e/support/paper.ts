@@ -1,31 +1,31 @@
 import { execFileSync } from 'node:child_process';
 
-import { expect, test, type Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
-/** Taps a button that prints, and returns the HTML that reached the print dialog, which is kept shut. */
-export async function printedHtml(page: Page, buttonName: string): Promise<string> {
-  const printed = await page.evaluateHandle(() => {
-    const result = { html: '' };
-    document.addEventListener(
-      'load',
-      ({ target }) => {
-        if (!(target instanceof HTMLIFrameElement)) return;
-        target.contentWindow!.print = () => {
-          result.html = `<!doctype html>${target.contentDocument!.documentElement.outerHTML}`;
-        };
-      },
-      { capture: true },
-    );
-    return result;
-  });
+/** Taps a button that prints, and resolves when its document reaches the print dialog, which is kept shut. */
+export async function tapPrint(page: Page, buttonName: string) {
+  const waiting = await page.evaluateHandle(() => ({
+    printed: new Promise<Document>((resolve) =>
+      document.addEventListener(
+        'load',
+        ({ target }) => {
+          if (!(target instanceof HTMLIFrameElement)) return;
+          target.contentWindow!.print = () => resolve(target.contentDocument!);
+        },
+        { capture: true },
+      ),
+    ),
+  }));
   await page.getByRole('button', { name: buttonName, exact: true }).click();
-  await expect
-    .poll(() => printed.evaluate(({ html }) => html.length), { intervals: [20], timeout: 120_000 })
-    .toBeGreaterThan(0);
-  return printed.evaluate(({ html }) => html);
+  return waiting.evaluateHandle(({ printed }) => printed);
 }
 
-/** Prints that HTML to a real PDF, with backgrounds off as in a print dialog, and reads it back with Poppler. */
+export async function printedHtml(page: Page, buttonName: string): Promise<string> {
+  const printed = await tapPrint(page, buttonName);
+  return printed.evaluate(({ documentElement }) => `<!doctype html>${documentElement.outerHTML}`);
+}
+
+/** Prints that document to a real PDF, with backgrounds off as in a print dialog, and reads it back with Poppler. */
 export async function printedPdf(page: Page, buttonName: string) {
   const html = await printedHtml(page, buttonName);
   const path = test.info().outputPath(`${buttonName}.pdf`);
