@@ -25,7 +25,7 @@ test('the dock reaches each section from inside a job, and shows one screen at a
   }
 });
 
-test('a sheet keeps the focus and its place, and asks before Escape loses what was typed', async ({
+test('a sheet keeps the focus and its place, and asks before Escape or Back loses what was typed', async ({
   page,
 }) => {
   await addJob(page, 'Mill', [piece('Press')]);
@@ -40,6 +40,9 @@ test('a sheet keeps the focus and its place, and asks before Escape loses what w
     .toBeCloseTo(PHONE.height - 56, -1);
 
   await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await expect(mark).toHaveValue('Drum');
+  await page.goBack();
   await button(page, 'Keep editing').click();
   await expect(mark).toHaveValue('Drum');
   await page.keyboard.press('Escape');
@@ -58,6 +61,7 @@ test('a screen that crashes leaves the dock, the screens under it and the job', 
   await stackJob(page);
   await page.evaluate(() => {
     const { toLowerCase } = String.prototype;
+    // eslint-disable-next-line no-extend-native -- no input makes a screen throw, so a fault is planted
     String.prototype.toLowerCase = function () {
       if (this.valueOf() === 'TRIP') throw new Error('Planted fault');
       return toLowerCase.call(this);
@@ -94,6 +98,11 @@ test("the browser's Back asks too, and the address follows the answer", async ({
   await button(page, 'Keep editing').click();
   await expect(description).toHaveValue('Unit 12');
   await expect(page).toHaveURL(/equipment\/new/);
+
+  await page.goBack();
+  await button(page, 'Discard').click();
+  await expect(page).toHaveTitle('Fleet · Truckload');
+  await expect(page).toHaveURL('/fleet');
 });
 
 test('the sidebar takes over from the dock on a wide window, and collapses', async ({ page }) => {

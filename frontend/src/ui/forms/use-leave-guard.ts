@@ -1,8 +1,9 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
 import { confirmDiscard } from '../overlays/dialogs';
+import { useHistoryGuard } from './use-history-guard';
 import { useUnloadWarning } from './use-unload-warning';
 
 /**
@@ -12,11 +13,12 @@ import { useUnloadWarning } from './use-unload-warning';
 export function useLeaveGuard(isDirty: boolean): () => void {
   const navigation = useNavigation();
   const isReleased = useRef(false);
+  const mayLeave = async (): Promise<boolean> => isReleased.current || confirmDiscard();
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isReleased.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (await mayLeave()) navigation.dispatch(data.action);
   });
-
+  useHistoryGuard(useIsFocused() && isDirty, mayLeave);
   useUnloadWarning(isDirty);
 
   return () => {

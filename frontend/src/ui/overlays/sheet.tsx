@@ -4,6 +4,8 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '../controls/button';
 import { Heading, Text } from '../display/text';
+import { useHistoryGuard } from '../forms/use-history-guard';
+import { useUnloadWarning } from '../forms/use-unload-warning';
 import { Inline } from '../layout/inline';
 import { colors, radii, sizes, spacing } from '../theme';
 import { confirmDiscard } from './dialogs';
@@ -53,8 +55,12 @@ function OpenSheet({
   const snapPoints = useMemo(() => [height], [height]);
 
   const requestClose = useCallback(async () => {
-    if (!dirty || (await confirmDiscard())) onClose();
+    const mayClose = !dirty || (await confirmDiscard());
+    if (mayClose) onClose();
+    return mayClose;
   }, [dirty, onClose]);
+  useHistoryGuard(true, requestClose);
+  useUnloadWarning(dirty === true);
   const Scrim = useCallback(
     () => <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.scrim} />,
     [requestClose],
