@@ -14,7 +14,7 @@ import { type Side, SIDES } from './piece-fields';
 import { cellAt, isFigure, mostly, type SheetRow, widthOf } from './sheet';
 import { splitSize } from './size-cell';
 
-export const COLUMN_FIELDS = [...LIST_FIELDS, 'included'] as const;
+const COLUMN_FIELDS = [...LIST_FIELDS, 'included'] as const;
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
 /** Counted from 0. Length, width and height share one column where it holds L x W x H. */
 export type Columns = Record<ColumnField, number | null>;

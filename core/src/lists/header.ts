@@ -10,7 +10,7 @@ export interface Header {
   headings: Heading[];
 }
 
-export const HEADER_SEARCH_ROWS = 100;
+const HEADER_SEARCH_ROWS = 100;
 export const MAX_HEADER_ROWS = 3;
 const MEASURE_SCORE = 10;
 

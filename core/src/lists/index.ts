@@ -5,7 +5,6 @@ export type { ColumnField } from './columns';
 export { decodeText } from './decode-text';
 export type { Choices } from './layout';
 export { type Measure, parseLength, parseWeight } from './measures';
-export type { DecimalMark } from './numbers';
 export { openListFile, openPastedList } from './open-list';
 export { FIELD_NAMES, MEASURE_FIELDS, type MeasureField, type NewPiece, parseFigure } from './piece-fields';
 export {
@@ -31,5 +30,5 @@ export {
   unreadable,
 } from './sheet';
 export type { SkippedRow } from './tables';
-export { LENGTH_UNITS, type LengthUnit, TYPED_UNITS, WEIGHT_UNITS, type WeightUnit } from './units';
+export { LENGTH_UNITS, TYPED_UNITS, WEIGHT_UNITS } from './units';
 export { readWorkbook } from './xlsx/read-workbook';
