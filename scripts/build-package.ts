@@ -34,8 +34,8 @@ async function bundleCommand(): Promise<void> {
 
 /** npm's `prepare` is the only hook that an install from git runs, but it also follows every `npm ci`. */
 function isInstallingTheCheckout(): boolean {
-  const { npm_command: command = '', npm_config_local_prefix: prefix = '.' } = process.env;
-  return ['ci', 'install'].includes(command) && realpathSync(prefix) === realpathSync(ROOT);
+  const isInstall = ['ci', 'install'].includes(process.env.npm_command ?? '');
+  return isInstall && realpathSync(process.env.npm_config_local_prefix ?? '.') === realpathSync(ROOT);
 }
 
 runScript(async () => {

@@ -8,7 +8,8 @@ export async function runExpo(args: string[], env: Record<string, string>): Prom
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: FRONTEND,
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
-    stdio: 'inherit',
+    // Standard output is left to the caller: `npm pack` prints the tarball's name there.
+    stdio: ['inherit', process.stderr, 'inherit'],
   });
   const [code] = await once(expo, 'exit');
   if (code !== 0) throw new Error(`expo ${args[0]} failed. Its own messages are above.`);
