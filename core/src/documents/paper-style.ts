@@ -33,7 +33,7 @@ small { display: block; font-size: 7.5pt; font-weight: 400; color: #333; }
 .notice { margin-top: 6pt; padding: 4pt 6pt; border: 1.5pt solid #000; font-weight: 700; break-inside: avoid; }
 .note { margin-top: 4pt; font-size: 8pt; color: #333; }
 figure { margin-top: 6pt; break-inside: avoid; }
-svg { display: block; width: 100%; height: auto; max-height: 670pt; }
+svg { display: block; width: auto; height: auto; max-width: 100%; max-height: 670pt; margin: auto; }
 table { width: 100%; border-collapse: collapse; font-size: 8.5pt; }
 tr { break-inside: avoid; }
 th, td { padding: 2.5pt 4pt; text-align: left; vertical-align: top; border-bottom: .5pt solid #aaa; }

@@ -15,7 +15,7 @@ export async function printDocument({ name, html }: PaperDocument): Promise<void
   page.title = name;
   page.setAttribute('sandbox', 'allow-same-origin allow-modals');
   page.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
-  page.srcdoc = html + ONE_SHEET_ON_SCREEN;
+  page.srcdoc = html.replace('</head>', `${ONE_SHEET_ON_SCREEN}</head>`);
   await new Promise((resolve) => {
     page.onload = resolve;
     document.body.append(page);
