@@ -116,6 +116,25 @@ test('a piece is found by its mark among 150 loads, of which only some are drawn
   await found.click();
   await expect(title(page, load)).toBeVisible();
   expect(new URL(page.url()).searchParams.get('unit')).toBe('PR-1#140');
+
+  await button(page, 'Move').click();
+  await page.getByRole('radio', { name: /^Cannot take it 1[45]\d$/ }).click();
+  await expect(shown(page, '60,000 lb is over the 48,000 lb payload.').first()).toBeInViewport();
+});
+
+test('Back from a load returns to its card', async ({ page }) => {
+  await addJob(page, 'Presses', [piece('PR-1', { qty: 150 })]);
+  await stackJob(page);
+  const card = page.getByRole('button', { name: /^Load 60 / });
+  await loadCards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(card).toBeAttached({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await card.click();
+  await expect(title(page, 'Load 60')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(card).toBeInViewport();
 });
 
 test.describe('on a wide window', () => {

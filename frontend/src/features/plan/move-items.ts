@@ -10,7 +10,7 @@ import {
   type UnitRef,
   type Units,
 } from '@truckload/core/model';
-import { moveOptions, type MoveTarget } from '@truckload/core/planner';
+import type { MoveOption, MoveTarget } from '@truckload/core/planner';
 import { vehicleOf, type Box } from '@truckload/core/rules';
 
 import { reportsOf } from './reports';
@@ -30,9 +30,9 @@ export interface MoveSection {
   data: MoveChoice[];
 }
 
-function choicesFor(stacked: Stacked, unit: UnitRef, units: Units): MoveChoice[] {
+function choicesFor(stacked: Stacked, options: MoveOption[], units: Units): MoveChoice[] {
   const reports = reportsOf(stacked, units);
-  return moveOptions(stacked, unit, units).flatMap(({ target, refusal }): MoveChoice[] => {
+  return options.flatMap(({ target, refusal }): MoveChoice[] => {
     if (target.kind === 'new') {
       const { carrier, equipmentId } = target;
       const { name } = vehicleOf(stacked.input, equipmentId, carrier === 'barge');
@@ -60,8 +60,8 @@ function choicesFor(stacked: Stacked, unit: UnitRef, units: Units): MoveChoice[]
 }
 
 /** Where the unit can go, then where it cannot. Sections with nothing in them are left out. */
-export function moveSections(stacked: Stacked, unit: UnitRef, units: Units): MoveSection[] {
-  const choices = choicesFor(stacked, unit, units);
+export function moveSections(stacked: Stacked, options: MoveOption[], units: Units): MoveSection[] {
+  const choices = choicesFor(stacked, options, units);
   const open = choices.filter(({ refusal }) => refusal === null);
   return [
     { title: 'Can take it', data: open.filter(({ target }) => target.kind === 'load') },

@@ -9,18 +9,20 @@ import {
 } from '@truckload/core/model';
 import type { MoveTarget } from '@truckload/core/planner';
 import { rulesOf } from '@truckload/core/rules';
-import { useMemo, type ReactElement } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { movePiece, type ReadyJob } from '@/stores/jobs';
 import {
   Banner,
   carrierTones,
   Chip,
+  FilterPills,
   Heading,
   inform,
   listContent,
   ListRow,
+  LoadingState,
   Sheet,
   spacing,
   Text,
@@ -29,6 +31,11 @@ import {
 
 import { moveSections, ridersOf, type MoveChoice } from './move-items';
 import { CARRIER_ICONS } from './reports';
+import { useMoveOptions } from './use-move-options';
+
+/** Past this many choices, a section can lie screens below the top. */
+const LONG_LIST = 20;
+const ALL = 'All';
 
 interface Props {
   view: ReadyJob;
@@ -46,15 +53,14 @@ function OpenPicker(props: Props & { stacked: Stacked; unit: UnitRef }): ReactEl
   const { view, stacked, unit, onClose } = props;
   const { id, units } = view.job;
   const piece = rulesOf(stacked.input).pieces.get(unit.pieceId);
-  const sections = useMemo(
-    () => (piece ? moveSections(stacked, unit, units) : []),
-    [piece, stacked, unit, units],
-  );
+  const options = useMoveOptions(stacked, unit, units);
+  const sections = useMemo(() => moveSections(stacked, options ?? [], units), [stacked, options, units]);
+  const [only, setOnly] = useState(ALL);
   if (!piece) return null;
 
   const label = unitLabel(piece, unit.unitNo);
   const riders = ridersOf(stacked, unit, units);
-  const hasRoom = sections.some(({ data }) => data[0].refusal === null);
+  const isRefusedEverywhere = options?.every(({ refusal }) => refusal !== null);
 
   function moveTo(target: MoveTarget): void {
     const result = movePiece(id, unit, target);
@@ -73,14 +79,27 @@ function OpenPicker(props: Props & { stacked: Stacked; unit: UnitRef }): ReactEl
       subtitle={`${formatSize(piece, units)} · ${formatWeight(piece.weightLb, units)}`}
       onClose={onClose}
     >
+      {options && options.length > LONG_LIST && (
+        <View style={styles.pills}>
+          <FilterPills
+            label="Show"
+            value={only}
+            onChange={setOnly}
+            options={[
+              { value: ALL, label: ALL },
+              ...sections.map(({ title, data }) => ({ value: title, label: `${title} ${data.length}` })),
+            ]}
+          />
+        </View>
+      )}
       <SectionList
         tabIndex={0}
-        sections={sections}
+        sections={sections.filter(({ title }) => only === ALL || title === only)}
         stickySectionHeadersEnabled={false}
-        initialNumToRender={16}
+        ListEmptyComponent={options ? null : <LoadingState label="Trying each load" />}
         contentContainerStyle={listContent}
         ListHeaderComponent={
-          !hasRoom ? (
+          isRefusedEverywhere ? (
             <Banner tone="warning" message="Nothing else can take this piece. Each line says why." />
           ) : riders.length > 0 ? (
             <Banner
@@ -125,6 +144,7 @@ function ChoiceRow(props: { choice: MoveChoice; onChoose: (target: MoveTarget) =
 }
 
 const styles = StyleSheet.create({
+  pills: { paddingHorizontal: spacing.lg },
   heading: { marginTop: spacing.xs },
   refusal: { flex: 1 },
 });
