@@ -126,11 +126,9 @@ test('Back from a load returns to its card', async ({ page }) => {
   await addJob(page, 'Presses', [piece('PR-1', { qty: 150 })]);
   await stackJob(page);
   const card = page.getByRole('button', { name: /^Load 60 / });
-  await loadCards(page).first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 1500);
-    await expect(card).toBeAttached({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+  for (let index = 5; index < 60; index += 5) {
+    await page.getByRole('button', { name: `Load ${index} Broker` }).scrollIntoViewIfNeeded();
+  }
   await card.click();
   await expect(title(page, 'Load 60')).toBeVisible();
   await button(page, 'Back').click();

@@ -1,6 +1,7 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useSession } from '@/stores/session';
 import { restoreSession } from '@/stores/start-stores';
@@ -8,11 +9,13 @@ import { restoreSession } from '@/stores/start-stores';
 import { AppFrame } from './app-frame';
 import { CrashScreen } from './crash-screen';
 import { Providers } from './providers';
-import { Main, Scene, TabScene } from './scene';
+import { Main, Scene, WhileFocused } from './scene';
 
 void SplashScreen.preventAutoHideAsync();
 
 const NO_HEADER = { headerShown: false };
+// In a browser this only stops the stack from hiding the screens below, which WhileFocused does better.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 export function RootNavigator(): ReactElement {
   const status = useSession((state) => state.status);
@@ -56,8 +59,12 @@ export function SignedInNavigator({ banner }: { banner: ReactNode }): ReactEleme
     <AppFrame key={companyId} banner={banner}>
       <Stack
         unstable_screenErrorBoundary={CrashScreen}
-        screenOptions={NO_HEADER}
-        screenLayout={({ children }) => <Scene>{children}</Scene>}
+        screenOptions={{ ...NO_HEADER, presentation: PRESENTATION }}
+        screenLayout={({ children }) => (
+          <WhileFocused>
+            <Scene>{children}</Scene>
+          </WhileFocused>
+        )}
       />
     </AppFrame>
   );
@@ -71,7 +78,7 @@ export function SectionNavigator(): ReactElement {
       unstable_screenErrorBoundary={CrashScreen}
       tabBar={() => null}
       screenOptions={NO_HEADER}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
     />
   );
 }

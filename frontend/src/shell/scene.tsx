@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors } from '@/ui';
 
@@ -29,14 +29,17 @@ export function Main({ children }: Props): ReactElement {
   );
 }
 
-/** In a browser, a tab that was left would otherwise show through the next one and keep its tab stops. */
-export function TabScene({ children }: Props): ReactElement {
+/**
+ * In a browser, a screen that was left would otherwise show through and keep its tab stops.
+ * It keeps its layout: under `display: none`, a long list measures its rows as empty and loses its place.
+ */
+export function WhileFocused({ children }: Props): ReactElement {
   const isHidden = !useIsFocused() && Platform.OS === 'web';
-  return <View style={isHidden ? styles.hidden : styles.fill}>{children}</View>;
+  return <View style={[styles.fill, isHidden && styles.hidden]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   scene: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  hidden: { visibility: 'hidden', contentVisibility: 'hidden' } as ViewStyle,
 });

@@ -18,7 +18,7 @@ export { ClearanceFields } from './forms/clearance-fields';
 export { Dropdown } from './forms/dropdown';
 export { Field, FieldRow } from './forms/field';
 export { Input, SearchField } from './forms/input';
-export { MEASURE_KEYBOARD, MeasureField } from './forms/measure-field';
+export { MeasureField } from './forms/measure-field';
 export { PasswordField } from './forms/password-field';
 export { PieceFields } from './forms/piece-fields';
 export { SubmitBar } from './forms/submit-bar';

@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: spacing.xs },
   counts: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   count: {
+    alignSelf: 'stretch',
     flexGrow: 1,
     flexBasis: '30%',
     paddingHorizontal: 10,
