@@ -21,7 +21,7 @@ export function EquipmentListRow({ row, units }: { row: FleetEquipment; units: U
   ].filter(Boolean);
   return (
     <ListRow
-      icon={isEnclosed(row) ? 'cube-outline' : 'bus-outline'}
+      icon={isEnclosed(row) ? 'cube-outline' : 'truck-outline'}
       tone={carrierTones[row.ownership]}
       title={equipmentName(row)}
       subtitle={equipmentSummary(row, units)}

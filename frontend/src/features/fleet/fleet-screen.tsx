@@ -143,7 +143,7 @@ function NothingShown({ tab, isSearching }: { tab: FleetTab; isSearching: boolea
       ? 'Add your trailers with their real empty weights and deck heights. Until then, plans use broker trucks.'
       : "Without one, pieces that your own trucks can't carry are left unassigned.";
   return (
-    <EmptyState icon="bus-outline" title={`No ${tab} trucks yet`} message={message}>
+    <EmptyState icon="truck-outline" title={`No ${tab} trucks yet`} message={message}>
       <Button label="Start from a preset" onPress={() => addTruck(tab)} />
     </EmptyState>
   );

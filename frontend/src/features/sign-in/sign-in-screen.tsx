@@ -16,6 +16,7 @@ import {
   spacing,
   SubmitBar,
   Text,
+  useIsShort,
   useSubmit,
 } from '@/ui';
 
@@ -28,6 +29,8 @@ const CARD_WIDTH = 440;
 export function SignInScreen(): ReactElement {
   const ended = useSession((state) => state.ended);
   const [modeName, setModeName] = useState<ModeName>('sign-in');
+  // On a phone's side, the brand and the help would push the password out of sight.
+  const isShort = useIsShort();
   const mode = MODES[modeName];
   const form = useForm({
     resolver: zodResolver(mode.schema),
@@ -54,23 +57,25 @@ export function SignInScreen(): ReactElement {
 
   // The card shrinks to the room that the keyboard leaves: its fields scroll, and its button stays.
   return (
-    <SafeAreaView role="main" style={styles.screen}>
+    <SafeAreaView style={styles.screen}>
       <PageTitle title={mode.title} />
       <Card style={styles.card}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-          <View style={styles.brand}>
-            <IconBadge name="layers" size={44} />
-            <View style={styles.brandWords}>
-              <Text variant="figure">Truckload</Text>
-              <Text variant="secondary">Load planning for trucks and barges</Text>
+          {!isShort && (
+            <View style={styles.brand}>
+              <IconBadge name="layers" size={44} />
+              <View style={styles.brandWords}>
+                <Text variant="figure">Truckload</Text>
+                <Text variant="secondary">Load planning for trucks and barges</Text>
+              </View>
             </View>
-          </View>
+          )}
           {ended && <EndedSessionNotice ended={ended} />}
           <View style={styles.intro}>
             <Heading level={1} variant="hero">
               {mode.title}
             </Heading>
-            <Text variant="secondary">{mode.help}</Text>
+            {!isShort && <Text variant="secondary">{mode.help}</Text>}
           </View>
           <SignInFields form={form} mode={modeName} onSubmit={submission.submit} />
           {modeName === 'sign-in' && (
