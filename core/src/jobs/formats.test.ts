@@ -6,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { SAMPLES } from '../catalog';
 import { countPieces, InvalidJobError } from '../model';
 import { stack } from '../planner';
-import { checkPlan, isSound } from '../rules';
+import { checkPlan } from '../rules';
 import { planInputOfFile, readJobFile, writeJobFile } from './job-file';
 import { outlineOf } from './outline';
 import { withoutPiece, withPiece, withPiecesSorted } from './piece-edits';
@@ -63,6 +63,7 @@ describe('a stored record', () => {
   it.each([
     ['a weight below 0', ',30000,', ',-30000,'],
     ['a snapshot of a piece that is not there', '[0,1,2]', '[0,1,7]'],
+    ['a placement that is cut short', ',false,null]', ']'],
     ['a load on a truck that is not there', '"own-flatbed"', '"sold"'],
   ])('is damaged with %s', (_, good, bad) => {
     const record = JSON.parse(writeRecord(job));
@@ -112,7 +113,7 @@ describe('the first format', () => {
     expect(filed).toMatchObject({ name: 'Mill move', bargeIds: ['builtin-deck-110'], badRowCount: 1 });
     expect(countPieces(filed.pieces)).toBe(12);
     expect(filed.stacked?.plan.loads.filter((load) => load.locked)).toHaveLength(1);
-    expect(isSound(filed.stacked!)).toBe(true);
+    expect(checkPlan(filed.stacked!.input, filed.stacked!.plan)).toEqual([]);
   });
 
   it('opens from the store as the same job', () => {

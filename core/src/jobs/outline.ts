@@ -2,9 +2,17 @@ import { z } from 'zod';
 
 import { countPieces, jobSchema, planInputSchema, type Job, type JobState, type Limits } from '../model';
 import { coversPieces, isSameSetting } from './staleness';
-import { planSettingOf, type Fleet } from './today';
+import { planSettingOf, type Fleet, type PlanSetting } from './today';
 
 export const planSettingSchema = planInputSchema.omit({ pieces: true });
+
+const rowsSchema = z.array(z.custom<never>((row) => typeof row === 'object' && row !== null));
+
+/** The list only compares a plan's setting with today's. Its figures are validated when the job is opened. */
+const comparableSetting: z.ZodType<PlanSetting> = planSettingSchema.extend({
+  equipment: rowsSchema,
+  barges: rowsSchema,
+});
 
 /** A job without its long lists: enough to show it in Jobs, and to tell its state. */
 export const outlineSchema = z.object({
@@ -15,7 +23,7 @@ export const outlineSchema = z.object({
       loadCount: z.int(),
       unassignedCount: z.int(),
       coversPieces: z.boolean(),
-      setting: planSettingSchema,
+      setting: comparableSetting,
     })
     .nullable(),
 });

@@ -1,8 +1,8 @@
 import { dequal } from 'dequal';
-import { z } from 'zod';
 
 import { jobSchema, pieceSchema, planSchema, unitKey } from '../model';
-import type { Job, Piece, Placement, Plan } from '../model';
+import type { Job, Piece, Placement, Plan, Stacked } from '../model';
+import { memoised } from '../rules';
 
 // A job's long lists are stored as rows without field names. The snapshot refers to an unchanged piece
 // by its place in the job's list, and a placement refers to its piece by its place in the snapshot.
@@ -35,9 +35,8 @@ const PIECE_COLUMNS = [
   'included',
 ] as const satisfies (keyof Piece)[];
 
-function packPiece(piece: Piece): Row {
-  return PIECE_COLUMNS.map((column) => piece[column]);
-}
+// Writing figures as text is most of the cost of a save, so what an edit leaves alone is written once.
+const pieceJson = memoised((piece: Piece) => JSON.stringify(PIECE_COLUMNS.map((column) => piece[column])));
 
 function unpackPiece(row: Row): unknown {
   const piece: Record<string, unknown> = {};
@@ -57,40 +56,51 @@ function packPlacements(placements: readonly Placement[], piecePlaces: Map<strin
   });
 }
 
-function unpackPlacements(rows: Row[], snapshot: readonly Piece[]): unknown[] {
-  const idOf = (row: Row): string => snapshot[row[0] as number].id;
-  const keyOf = (row: Row): string => unitKey({ pieceId: idOf(row), unitNo: row[1] as number });
+const planJson = memoised(({ input, plan }: Stacked): string => {
+  const places = placesOf(input.pieces);
+  const loads = plan.loads.map((load) => ({ ...load, placements: packPlacements(load.placements, places) }));
+  return JSON.stringify({ ...plan, loads });
+});
+
+export function packLists({ pieces, badRows, stacked }: Job): string {
+  const places = placesOf(pieces);
+  const snapshot = (stacked?.input.pieces ?? []).map((piece) => {
+    const place = places.get(piece.id);
+    return place !== undefined && dequal(piece, pieces[place]) ? place : pieceJson(piece);
+  });
+  const lists = `"pieces":[${pieces.map(pieceJson).join()}],"snapshot":[${snapshot.join()}]`;
+  return `{${lists},"badRows":${JSON.stringify(badRows)},"plan":${stacked && planJson(stacked)}}`;
+}
+
+type PlacementRow = [number, number, number, number, number, boolean, number | null];
+
+/** Checked by hand, since a schema over a thousand placements takes a phone longer than all the rest. */
+function isPlacementRow(row: Row): row is PlacementRow {
+  const hasPosition = Number.isFinite(row[2]) && Number.isFinite(row[3]) && Number.isFinite(row[4]);
+  return hasPosition && Number.isInteger(row[1]) && typeof row[5] === 'boolean';
+}
+
+function unpackPlacements(rows: Row[], snapshot: readonly Piece[]): Placement[] {
+  if (!rows.every(isPlacementRow)) throw new TypeError('A placement is damaged');
+  const keyOf = (row: PlacementRow): string => unitKey({ pieceId: snapshot[row[0]].id, unitNo: row[1] });
   return rows.map((row) => ({
-    pieceId: idOf(row),
+    pieceId: snapshot[row[0]].id,
     unitNo: row[1],
     xIn: row[2],
     yIn: row[3],
     zIn: row[4],
     rotated: row[5],
-    onTopOf: row[6] === null ? null : keyOf(rows[row[6] as number]),
+    onTopOf: row[6] === null ? null : keyOf(rows[row[6]]),
   }));
 }
 
-export function packLists({ pieces, badRows, stacked }: Job): string {
-  const snapshot = stacked?.input.pieces ?? [];
-  const places = placesOf(pieces);
-  const snapshotPlaces = placesOf(snapshot);
-  const packed: PackedLists = {
-    pieces: pieces.map(packPiece),
-    badRows,
-    snapshot: snapshot.map((piece) => {
-      const place = places.get(piece.id);
-      return place !== undefined && dequal(piece, pieces[place]) ? place : packPiece(piece);
-    }),
-    plan: stacked && {
-      ...stacked.plan,
-      loads: stacked.plan.loads.map((load) => ({
-        ...load,
-        placements: packPlacements(load.placements, snapshotPlaces),
-      })),
-    },
-  };
-  return JSON.stringify(packed);
+function unpackPlan(packed: PackedPlan, snapshot: readonly Piece[]): Plan {
+  const plan = planSchema.parse({
+    ...packed,
+    loads: packed.loads.map((load) => ({ ...load, placements: [] })),
+  });
+  plan.loads.forEach((load, i) => (load.placements = unpackPlacements(packed.loads[i].placements, snapshot)));
+  return plan;
 }
 
 /** Throws on anything but what `packLists` wrote. */
@@ -102,17 +112,6 @@ export function unpackLists(text: string): JobLists {
     if (!pieces[entry]) throw new RangeError(`No piece at place ${entry}`);
     return pieces[entry];
   });
-  const plan = packed.plan && {
-    ...packed.plan,
-    loads: packed.plan.loads.map((load) => ({
-      ...load,
-      placements: unpackPlacements(load.placements, snapshot),
-    })),
-  };
-  return {
-    pieces,
-    badRows: jobSchema.shape.badRows.parse(packed.badRows),
-    snapshot,
-    plan: z.nullable(planSchema).parse(plan),
-  };
+  const badRows = jobSchema.shape.badRows.parse(packed.badRows);
+  return { pieces, badRows, snapshot, plan: packed.plan && unpackPlan(packed.plan, snapshot) };
 }

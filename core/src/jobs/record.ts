@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Job } from '../model';
-import { outlineOf, outlineSchema, type JobOutline } from './outline';
+import { outlineOf, outlineSchema, planSettingSchema, type JobOutline } from './outline';
 import { packLists, unpackLists } from './packed-lists';
 import { isDrawable } from './drawable';
 import { FORMAT_VERSION, isNewerVersion } from './version';
@@ -38,7 +38,8 @@ export function readRecordOutline(text: string): RecordReading<JobOutline> {
 export function readRecord(text: string): RecordReading<Job> {
   return read(text, ({ outline, lists }) => {
     const { pieces, badRows, snapshot, plan } = unpackLists(lists);
-    const stacked = plan && outline.plan && { input: { ...outline.plan.setting, pieces: snapshot }, plan };
+    const input = outline.plan && { ...planSettingSchema.parse(outline.plan.setting), pieces: snapshot };
+    const stacked = plan && input && { input, plan };
     if (stacked && !isDrawable(stacked)) throw new RangeError('The plan cannot be drawn');
     return { ...outline.job, pieces, badRows, stacked };
   });

@@ -55,6 +55,13 @@ describe('a stacked job goes stale after', () => {
     expect(stateOf(job, FLEET, { ...DEFAULT_LIMITS, heightIn: 168 })).toBe('stale');
   });
 
+  it('a load breaking a rule, though its inputs are the same', () => {
+    const [first, ...rest] = job.stacked.plan.loads;
+    const placements = first.placements.map((at) => ({ ...at, xIn: -50 }));
+    const plan = { ...job.stacked.plan, loads: [{ ...first, placements }, ...rest] };
+    expect(stateOf({ ...job, stacked: { ...job.stacked, plan } })).toBe('stale');
+  });
+
   it('losing a load, though its inputs are the same', () => {
     const plan = { ...job.stacked.plan, loads: job.stacked.plan.loads.slice(1) };
     expect(stateOf({ ...job, stacked: { ...job.stacked, plan } })).toBe('stale');

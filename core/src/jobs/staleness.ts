@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
-import type { Job, PlanInput, Stacked } from '../model';
-import { isSound } from '../rules';
+import type { Job, Load, PlanInput, Stacked } from '../model';
+import { checkAllotment, checkLoad, memoised } from '../rules';
 import { sameRows } from './rows';
 import type { PlanSetting } from './today';
 
@@ -18,9 +18,16 @@ export function isSameSetting(snapshot: PlanSetting, today: PlanSetting): boolea
   return changedSettings(snapshot, today).length === 0;
 }
 
+/** Remembered for each load, so that a move in a long plan checks only the two that it changed. */
+const keepsTheRules = memoised((input: PlanInput) =>
+  memoised((load: Load) => checkLoad(input, load, 'imperial').length === 0),
+);
+const isComplete = memoised(({ input, plan }: Stacked) => checkAllotment(input, plan).length === 0);
+
 /** The half of staleness that the job decides alone, whatever the fleet and the limits are today. */
 export function coversPieces(stacked: Stacked, pieces: Job['pieces']): boolean {
-  return sameRows(stacked.input.pieces, pieces) && isSound(stacked);
+  const { input, plan } = stacked;
+  return sameRows(input.pieces, pieces) && isComplete(stacked) && plan.loads.every(keepsTheRules(input));
 }
 
 /** Why a stale plan is stale, as a sentence for its banner. */

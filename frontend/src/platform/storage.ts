@@ -23,7 +23,8 @@ const MAX_VALUE_BYTES = 2_000_000;
 export class TooLargeError extends Error {}
 
 export async function writeText(key: string, text: string): Promise<void> {
-  if (new TextEncoder().encode(text).length > MAX_VALUE_BYTES) {
+  // A character of a string takes at most three bytes.
+  if (text.length * 3 > MAX_VALUE_BYTES && new TextEncoder().encode(text).length > MAX_VALUE_BYTES) {
     throw new TooLargeError('It is over the 2 MB that the device keeps in one record.');
   }
   await AsyncStorage.setItem(key, text);

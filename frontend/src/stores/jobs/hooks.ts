@@ -106,7 +106,7 @@ export function useJobList(): JobList {
     else if (saveErrors[key] === undefined) list.jobs.push(describe(entry.outline));
     else list.jobs.push({ ...describe(entry.outline), isUnsaved: true });
   }
-  list.jobs.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  list.jobs.sort((a, b) => (a.updatedAt === b.updatedAt ? 0 : a.updatedAt < b.updatedAt ? 1 : -1));
   return list;
 }
 
