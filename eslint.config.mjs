@@ -92,6 +92,11 @@ export default defineConfig(
     },
   },
   {
+    // Only Metro needs each variable spelt out, to inline it.
+    ignores: ['frontend/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: ['frontend/*.js', 'frontend/{jest,plugins}/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
