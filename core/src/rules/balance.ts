@@ -69,23 +69,30 @@ export function idealCgIn(vehicle: Vehicle, cargoLb: number, limits: Limits): nu
   return clamp(forTandemsIn, vehicle.lengthIn * CG_BAND.from + 1, vehicle.lengthIn * CG_BAND.to - 1);
 }
 
+/** How far past each warning's threshold a load is, as a share of the deck or of the tandem figure; 0 within it. */
 export interface Imbalance {
-  lengthwise: boolean;
-  sideways: boolean;
-  drives: boolean;
-  trailer: boolean;
+  lengthwise: number;
+  sideways: number;
+  drives: number;
+  trailer: number;
+}
+
+function excess(value: number, limit: number, whole: number): number {
+  return isOver(value, limit) ? (value - limit) / whole : 0;
 }
 
 export function imbalanceOf(vehicle: Vehicle, gravity: Gravity, limits: Limits): Imbalance {
-  const { cgFromFrontIn, cgFromLeftIn } = gravity;
+  const { lengthIn, widthIn } = vehicle;
   const axles = estimateAxles(vehicle, gravity, limits);
   return {
-    lengthwise:
-      isOver(vehicle.lengthIn * CG_BAND.from, cgFromFrontIn) ||
-      isOver(cgFromFrontIn, vehicle.lengthIn * CG_BAND.to),
-    sideways: isOver(Math.abs(cgFromLeftIn - vehicle.widthIn / 2), vehicle.widthIn * MAX_SIDE_OFFSET),
-    drives: axles !== null && isOver(axles.driveLb, TANDEM_LIMIT_LB),
-    trailer: axles !== null && isOver(axles.trailerLb, TANDEM_LIMIT_LB),
+    lengthwise: excess(
+      Math.abs(gravity.cgFromFrontIn - lengthIn / 2),
+      lengthIn * (CG_BAND.to - 0.5),
+      lengthIn,
+    ),
+    sideways: excess(Math.abs(gravity.cgFromLeftIn - widthIn / 2), widthIn * MAX_SIDE_OFFSET, widthIn),
+    drives: excess(axles?.driveLb ?? 0, TANDEM_LIMIT_LB, TANDEM_LIMIT_LB),
+    trailer: excess(axles?.trailerLb ?? 0, TANDEM_LIMIT_LB, TANDEM_LIMIT_LB),
   };
 }
 

@@ -1,5 +1,6 @@
 import {
   includedUnits,
+  TOLERANCE,
   unitKey,
   type Load,
   type Placement,
@@ -13,24 +14,16 @@ import { boxesOf } from './boxes';
 import { deckFaults, payloadFault } from './check-deck';
 import { stackFaults } from './check-stacks';
 import { envelopeOf } from './envelope';
+import { figuresOf, type LoadFigures } from './inspect';
 import { rulesOf } from './job-rules';
 import { memoised } from './memoised';
 import { permitFaults } from './permit';
-import type { Vehicle } from './report';
+import type { Box, Vehicle } from './report';
 import { carrierOf, findVehicle, unitsOf } from './vehicle';
 
 type Allotment = Pick<Plan, 'loads' | 'unassigned'>;
 
-/** The rules that these placements break on this vehicle. Stack, moves and stored plans all pass through here. */
-export function checkPlacements(
-  input: PlanInput,
-  vehicle: Vehicle,
-  placements: readonly Placement[],
-  units: Units,
-): string[] {
-  const boxes = boxesOf(vehicle, placements, rulesOf(input).pieces);
-  if (boxes.length < placements.length) return ['It carries a piece that is no longer on the list'];
-  if (!boxes.length) return ['It is empty'];
+function boxFaults(input: PlanInput, vehicle: Vehicle, boxes: readonly Box[], units: Units): string[] {
   const envelope = envelopeOf(vehicle, boxes);
   const payload = payloadFault(vehicle, envelope.grossLb - vehicle.tareLb, units);
   return [
@@ -41,11 +34,33 @@ export function checkPlacements(
   ];
 }
 
+/** The rules that these placements would break on this vehicle. */
+export function checkPlacements(
+  input: PlanInput,
+  vehicle: Vehicle,
+  placements: readonly Placement[],
+  units: Units,
+): string[] {
+  return boxFaults(input, vehicle, boxesOf(vehicle, placements, rulesOf(input).pieces), units);
+}
+
+function statesFigures(load: Load, figures: LoadFigures): boolean {
+  return (Object.keys(figures) as (keyof LoadFigures)[]).every(
+    (name) => Math.abs(Number(load[name]) - Number(figures[name])) <= TOLERANCE,
+  );
+}
+
+/** The rules that the load breaks, under inputs that may have changed since it was made. */
 export function checkLoad(input: PlanInput, load: Load, units: Units): string[] {
   const vehicle = findVehicle(input, load.equipmentId, load.carrier === 'barge');
   if (!vehicle || carrierOf(vehicle) !== load.carrier)
     return ['Its truck or barge is not available to this job'];
-  return checkPlacements(input, vehicle, load.placements, units);
+  const boxes = boxesOf(vehicle, load.placements, rulesOf(input).pieces);
+  if (boxes.length < load.placements.length) return ['It carries a piece that is no longer on the list'];
+  if (!boxes.length) return ['It is empty'];
+  const faults = boxFaults(input, vehicle, boxes, units);
+  if (faults.length || statesFigures(load, figuresOf(vehicle, boxes, input.limits))) return faults;
+  return ['Its weight, height or permit is no longer as planned'];
 }
 
 function listedUnits(plan: Allotment): UnitRef[] {

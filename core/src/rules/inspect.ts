@@ -1,12 +1,28 @@
-import type { Load, Placement, PlanInput, Units } from '../model';
+import type { Limits, Load, Placement, PlanInput, Units } from '../model';
 import { balanceWarnings, estimateAxles, gravityOf } from './balance';
 import { airClearanceFt, bargeDraftFt } from './barge';
 import { boxesOf, inLoadingOrder } from './boxes';
 import { brokenLimits, envelopeOf } from './envelope';
 import { rulesOf } from './job-rules';
 import { permitOf, permitReasons } from './permit';
-import type { LoadReport, Vehicle } from './report';
+import type { Box, LoadReport, Vehicle } from './report';
 import { carrierOf, vehicleOf } from './vehicle';
+
+export type LoadFigures = Omit<Load, 'carrier' | 'equipmentId' | 'index' | 'placements'>;
+
+export function figuresOf(vehicle: Vehicle, boxes: readonly Box[], limits: Limits): LoadFigures {
+  const envelope = envelopeOf(vehicle, boxes);
+  const { cargoLb, cgFromFrontIn } = gravityOf(boxes);
+  const barge = vehicle.kind === 'barge' ? vehicle.barge : null;
+  return {
+    grossLb: envelope.grossLb,
+    cgFromFrontIn,
+    overallHeightIn: envelope.heightIn,
+    needsPermit: !barge && brokenLimits(envelope, limits).length > 0,
+    draftFt: barge && bargeDraftFt(barge, cargoLb),
+    airDraftFt: barge && airClearanceFt(barge, cargoLb, envelope.heightIn),
+  };
+}
 
 /** A load with its figures worked out, and its placements in loading order. */
 export function loadOf(
@@ -16,19 +32,11 @@ export function loadOf(
   index: number,
 ): Load {
   const boxes = inLoadingOrder(boxesOf(vehicle, placements, rulesOf(input).pieces));
-  const envelope = envelopeOf(vehicle, boxes);
-  const { cargoLb, cgFromFrontIn } = gravityOf(boxes);
-  const barge = vehicle.kind === 'barge' ? vehicle.barge : null;
   return {
     carrier: carrierOf(vehicle),
     equipmentId: vehicle.id,
     index,
-    grossLb: envelope.grossLb,
-    cgFromFrontIn,
-    overallHeightIn: envelope.heightIn,
-    needsPermit: !barge && brokenLimits(envelope, input.limits).length > 0,
-    draftFt: barge && bargeDraftFt(barge, cargoLb),
-    airDraftFt: barge && airClearanceFt(barge, cargoLb, envelope.heightIn),
+    ...figuresOf(vehicle, boxes, input.limits),
     placements: boxes.map((box) => box.placement),
   };
 }

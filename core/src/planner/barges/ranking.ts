@@ -1,0 +1,25 @@
+import { leastExcess, rulesOf } from '../../rules';
+import { isPauseDue, type Steps } from '../effort';
+import type { Item } from '../packing/item';
+import type { Yard } from '../yard';
+
+/** Excesses closer than this differ only by rounding. */
+const SAME_EXCESS = 1e-9;
+
+/** Hardest to truck first: what no truck can carry, then by permit excess, then by weight. */
+export function* hardestFirst(yard: Yard): Steps<Item[]> {
+  const rules = rulesOf(yard.input);
+  const ranked: { item: Item; excess: number }[] = [];
+  for (const item of yard.items) {
+    const twin = ranked[ranked.length - 1];
+    const isTwin = twin?.item.kind === item.kind;
+    ranked.push({ item, excess: isTwin ? twin.excess : leastExcess(rules.seats(item.piece)) });
+    yard.effort.work += isTwin ? 5 : 10 + 6 * rules.trucks.length;
+    if (isPauseDue(yard.effort)) yield;
+  }
+  return ranked
+    .sort((a, b) =>
+      Math.abs(a.excess - b.excess) > SAME_EXCESS ? b.excess - a.excess : b.item.weight - a.item.weight,
+    )
+    .map(({ item }) => item);
+}

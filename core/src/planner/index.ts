@@ -1,0 +1,3 @@
+export * from './adjust/fill-barges';
+export * from './adjust/move';
+export * from './stack';

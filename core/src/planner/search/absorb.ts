@@ -1,0 +1,53 @@
+import { isPauseDue, isSpent, type Steps } from '../effort';
+import type { Item } from '../packing/item';
+import { exchange } from './exchange';
+import { gather } from './gather';
+import type { Search } from './search';
+
+/** What a waiting item gains each sweep, as a share of its size. Under `LOADS_FOR_GAIN` a sweep is short, so it gains less. */
+const GAIN = 0.05;
+const LOADS_FOR_GAIN = 20;
+/** Every so many sweeps, values fall this much of the way back. */
+const SWEEPS_PER_FADE = 20;
+const FADE = 0.1;
+/** After this much work the table of failures is too full to tell one set from another. */
+const WORK_PER_FORGETTING = 1_000_000;
+
+function sweepFrom(search: Search, from: number, until: number): number {
+  const { loads, pool } = search;
+  const { effort } = search.yard;
+  let index = from;
+  for (const count = loads.length; index < count && pool.length > 0 && effort.work < until; index++) {
+    exchange(search, index);
+    gather(search);
+    if (index & 1) gather(search);
+  }
+  return index;
+}
+
+/** Works the pool into the loads. What stays in the pool gains value each sweep, until it outbids something aboard. */
+export function* absorb(search: Search, items: readonly Item[], until: number): Steps<boolean> {
+  const { loads, pool } = search;
+  const { effort } = search.yard;
+  const scale = Math.min(1, loads.length / LOADS_FOR_GAIN);
+  const gain = GAIN * scale * Math.sqrt(scale);
+  let forgetAt = effort.work + WORK_PER_FORGETTING;
+  let sweeps = 0;
+  let index = 0;
+  for (const item of items) item.value = item.worth;
+  while (pool.length && loads.length && !isSpent(effort, until)) {
+    if (isPauseDue(effort)) yield;
+    index = sweepFrom(search, index, until < effort.pauseAt ? until : effort.pauseAt);
+    if (index < loads.length) continue;
+    index = 0;
+    for (const item of pool) item.value += gain * item.share;
+    effort.work += 1.5 + pool.length * 0.1;
+    if (++sweeps % SWEEPS_PER_FADE) continue;
+    for (const item of items) item.value += (item.worth - item.value) * FADE;
+    effort.work += items.length * 0.1;
+    if (effort.work < forgetAt) continue;
+    search.failures.fill(0);
+    forgetAt = effort.work + WORK_PER_FORGETTING;
+  }
+  return !pool.length;
+}

@@ -1,0 +1,85 @@
+import { drawPoint } from '../effort';
+import type { Item } from '../packing/item';
+import type { Stowage } from '../packing/stowage';
+import { repackWith } from './pack-all';
+import { SLOT_MASK, type Search } from './search';
+import { CROWDED } from './trial';
+
+/** The trade found by `findTrade`; reused, to spare an allocation a move. */
+const trade: { given: Item | null; returned: Item | null } = { given: null, returned: null };
+
+/** Finds the untried trade that moves the most to the taker, and leaves it fuller than the giver was. */
+function findTrade(taker: Stowage, giver: Stowage, takerBulk: number, failures: Uint8Array): boolean {
+  const takerWeight = taker.rig.payload - taker.weight;
+  const giverWeight = giver.weight - giver.rig.payload;
+  const giverBulk = giver.bulk - giver.rig.area;
+  const mask = SLOT_MASK;
+  let most = (giver.share > taker.share ? giver.share - taker.share : 0) + 1e-9;
+  trade.given = null;
+  for (let spot = giver.last; spot !== null; spot = spot.previous) {
+    const item = spot.item;
+    const share = item.share;
+    if (share <= most) continue;
+    const { weight, bulk, hash } = item;
+    if (weight <= takerWeight && bulk <= takerBulk && failures[(taker.hash + hash) & mask] === 0) {
+      most = share;
+      trade.given = item;
+      trade.returned = null;
+      continue;
+    }
+    for (let other = taker.last; other !== null; other = other.previous) {
+      const back = other.item;
+      if (share - back.share <= most) continue;
+      const bulkMoved = bulk - back.bulk;
+      if (bulkMoved > takerBulk || bulkMoved < giverBulk) continue;
+      const weightMoved = weight - back.weight;
+      if (weightMoved > takerWeight || weightMoved < giverWeight) continue;
+      const hashMoved = hash - back.hash;
+      if (failures[(taker.hash + hashMoved) & mask] > 0 || failures[(giver.hash - hashMoved) & mask] > 0)
+        continue;
+      most = share - back.share;
+      trade.given = item;
+      trade.returned = back;
+    }
+  }
+  return trade.given !== null;
+}
+
+function traded(search: Search, load: Stowage, going: Item | null, coming: Item | null): Stowage | null {
+  const packed = repackWith(search.yard, load, going, coming);
+  if (packed === null)
+    search.failures[(load.hash + (coming?.hash ?? 0) - (going?.hash ?? 0)) & SLOT_MASK] += 1;
+  return packed;
+}
+
+/** Trades an item between two loads so that the fuller gets fuller, which gathers spare room where the pool can use it. */
+export function gather(search: Search): void {
+  const { loads, failures } = search;
+  const { effort } = search.yard;
+  const { draws } = effort;
+  const count = loads.length;
+  const at = drawPoint(effort);
+  // From the seed's other bits, so that every pair of loads can come up.
+  const takerAt = (effort.seed >>> 14) % count;
+  const one = (draws[at] * count) | 0;
+  const another = (draws[at + 1] * count) | 0;
+  const giverAt = loads[one].share < loads[another].share ? one : another;
+  const taker = loads[takerAt];
+  const giver = loads[giverAt];
+  const pairSlot = (3 * taker.hash + giver.hash) & SLOT_MASK;
+  effort.work += 0.9;
+  if (taker === giver || taker.count > CROWDED || giver.count > 2 * CROWDED || failures[pairSlot] > 0) return;
+
+  effort.work += 1 + 0.08 * taker.count * giver.count;
+  // Some of the free floor is always in scraps.
+  if (!findTrade(taker, giver, (taker.rig.area - taker.bulk) * (1 - 0.5 * draws[at + 2]), failures)) {
+    failures[pairSlot] = 1;
+    return;
+  }
+  const { given, returned } = trade;
+  const fuller = traded(search, taker, returned, given);
+  const emptier = fuller && traded(search, giver, given, returned);
+  if (!fuller || !emptier) return;
+  loads[takerAt] = fuller;
+  loads[giverAt] = emptier;
+}

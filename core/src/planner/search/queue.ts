@@ -1,0 +1,59 @@
+import { DRAW_MASK } from '../effort';
+import type { Item } from '../packing/item';
+import { occupy, surfaceOf, type Stowage } from '../packing/stowage';
+
+/** Relinks the items, largest first by one of four measures, with noise that keeps identical pieces together. */
+export function shuffled(items: Item | null, draws: number[], at: number): Item | null {
+  const measure = draws[at];
+  const noise = draws[at + 1] * 0.5;
+  const stride = (draws[at + 2] * 512) | 1;
+  const mask = DRAW_MASK;
+  let head: Item | null = null;
+  while (items !== null) {
+    const item: Item = items;
+    items = item.next;
+    let size = item.area;
+    if (measure < 0.3) size = item.value;
+    else if (measure < 0.5) size = item.longSide * item.longSide;
+    else if (measure < 0.7) size *= item.weight;
+    const priority = size * (1 + noise * draws[(at + stride * item.kind) & mask]);
+    item.priority = priority;
+    if (head === null || head.priority <= priority) {
+      item.next = head;
+      head = item;
+      continue;
+    }
+    let before: Item = head;
+    while (before.next !== null && before.next.priority > priority) before = before.next;
+    item.next = before.next;
+    before.next = item;
+  }
+  return head;
+}
+
+/**
+ * Leaves the items at one end of the parent's floors where they are, since a tight packing is hard to find again, and
+ * returns the rest. `cut` is the share of the length kept at the front or, if negative, given up there.
+ */
+export function keepOneEnd(stowage: Stowage, parent: Stowage, items: Item | null, cut: number): Item | null {
+  // Until the queue is shuffled, priority only marks the items that still need a place.
+  for (let spot = parent.last; spot !== null; spot = spot.previous) spot.item.priority = 0;
+  for (let item = items; item !== null; item = item.next) item.priority = 1;
+  for (let spot = parent.last; spot !== null; spot = spot.previous) {
+    const { item, surface, x, turned } = spot;
+    if (item.priority === 0 || surface.base !== null) continue;
+    const cutAt = cut * surface.floor.length;
+    if (cut > 0 ? x + (turned ? item.width : item.length) > cutAt : x < -cutAt) continue;
+    occupy(stowage, item, surfaceOf(stowage, surface.floor), x, spot.y, turned);
+    item.priority = 0;
+  }
+  let rest: Item | null = null;
+  while (items !== null) {
+    const item: Item = items;
+    items = item.next;
+    if (item.priority === 0) continue;
+    item.next = rest;
+    rest = item;
+  }
+  return rest;
+}
