@@ -1,0 +1,13 @@
+import { join } from 'node:path';
+
+import type { Plan, PlanInput } from '@truckload/core/model';
+
+import { runOnHermes } from './run-on-hermes';
+
+export async function planOnHermes(inputs: PlanInput[]): Promise<Plan[]> {
+  const output = await runOnHermes(join(import.meta.dirname, 'stack-entry.ts'), inputs);
+  return output
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line) as Plan);
+}

@@ -1,0 +1,76 @@
+import { parseArgs } from 'node:util';
+
+import { LENGTH_UNITS, WEIGHT_UNITS } from '@truckload/core/lists';
+
+import type { ListOptions } from '../list-file';
+
+export const USAGE = `Usage: truckload stack [options] FILE...
+
+Plans packing lists (.csv, .txt, .xlsx) on the open-deck starter trucks, or jobs (.json) on their own.
+
+  --json                 print each plan as one line of JSON
+  --pieces               print the list as it was read, in inches and pounds, and plan nothing
+  --xlsx OUT.xlsx        also write the plan's workbook
+  --bills OUT.html       also write its bills of lading
+
+To say what a list does not:
+  --length-unit ${LENGTH_UNITS.join('|')}
+  --weight-unit ${WEIGHT_UNITS.join('|')}
+  --decimal-mark point|comma
+  --weight-per each|line
+  --sheet NAME`;
+
+export interface StackOptions {
+  files: string[];
+  help: boolean;
+  json: boolean;
+  pieces: boolean;
+  xlsxPath?: string;
+  billsPath?: string;
+  list: ListOptions;
+}
+
+function oneOf<Choice extends string>(
+  flag: string,
+  value: string | undefined,
+  choices: readonly Choice[],
+): Choice | undefined {
+  const choice = choices.find((candidate) => candidate === value?.toLowerCase());
+  if (value !== undefined && !choice)
+    throw new Error(`--${flag} must be one of ${choices.join(', ')}, not "${value}".`);
+  return choice;
+}
+
+export function parseStackOptions(args: string[]): StackOptions {
+  const [text, flag] = [{ type: 'string' }, { type: 'boolean', default: false }] as const;
+  const { values, positionals: files } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: {
+      help: { ...flag, short: 'h' },
+      json: flag,
+      pieces: flag,
+      xlsx: text,
+      bills: text,
+      'length-unit': text,
+      'weight-unit': text,
+      'decimal-mark': text,
+      'weight-per': text,
+      sheet: text,
+    },
+  });
+  const { help, json, pieces, xlsx: xlsxPath, bills: billsPath, sheet } = values;
+  if (!help && !files.length) throw new Error(USAGE);
+  if ((xlsxPath || billsPath) && (pieces || files.length > 1)) {
+    throw new Error('--xlsx and --bills write one plan: give one file, without --pieces.');
+  }
+  const decimalMark = oneOf('decimal-mark', values['decimal-mark'], ['point', 'comma']);
+  const list: ListOptions = {
+    sheet,
+    lengthUnit: oneOf('length-unit', values['length-unit'], LENGTH_UNITS),
+    weightUnit: oneOf('weight-unit', values['weight-unit'], WEIGHT_UNITS),
+    weightBasis: oneOf('weight-per', values['weight-per'], ['each', 'line']),
+    decimalMark: decimalMark && (decimalMark === 'point' ? '.' : ','),
+  };
+  return { files, help, json, pieces, xlsxPath, billsPath, list };
+}
