@@ -76,7 +76,7 @@ export function axleFigures(
   const tandem = (weightLb: number): string => formatWeight(weightLb, units, TANDEM_LIMIT_LB);
   return [
     { label: 'Steer axle, estimated', value: formatWeight(axles.steerLb, units), isOver: false },
-    { label: 'Drive tandem, estimated', value: tandem(axles.driveLb), isOver: drives },
-    { label: 'Trailer tandem, estimated', value: tandem(axles.trailerLb), isOver: trailer },
+    { label: 'Drive tandem, estimated', value: tandem(axles.driveLb), isOver: drives > 0 },
+    { label: 'Trailer tandem, estimated', value: tandem(axles.trailerLb), isOver: trailer > 0 },
   ];
 }
