@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   card: { padding: spacing.md },
   settings: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   setting: {
-    flexBasis: 140,
+    flexBasis: 125,
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',

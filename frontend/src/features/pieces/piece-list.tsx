@@ -80,7 +80,7 @@ export function PieceList({ job, onEdit, onAdd, onImport, children }: Props): Re
           {children}
           <View style={styles.line}>
             <View style={styles.fill}>
-              <SearchField label="Search pieces" value={search} onChange={setSearch} />
+              <SearchField label="Search pieces" placeholder="Search" value={search} onChange={setSearch} />
             </View>
             <IconButton icon="document-attach-outline" label="Import list" onPress={onImport} />
             <Button

@@ -78,7 +78,7 @@ const edits = fc.oneof(
 const move = step('move', [anyIndex, anyIndex], ({ id, stacked, units }, n, m) => {
   const unit = stacked && pick(includedUnits(stacked.input.pieces), n);
   if (!unit) return;
-  const options = moveOptions(stacked, unit, units);
+  const options = [...moveOptions(stacked, unit, units)];
   const option = pick([...options.filter(({ refusal }) => refusal === null), ...options.slice(0, 1)], m);
   if (option) expect('refusal' in movePiece(id, unit, option.target)).toBe(option.refusal !== null);
 });
