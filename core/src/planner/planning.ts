@@ -13,11 +13,11 @@ const SHARE_FOR_LAST_BARGE = 0.12;
 /** Work by piece count, between which it is interpolated. The planner's speed targets on Hermes set these. */
 const WORK_BY_PIECES = [
   [0, 50_000],
-  [20, 720_000],
-  [100, 720_000],
-  [150, 1_400_000],
-  [500, 1_400_000],
-  [1000, 2_800_000],
+  [20, 800_000],
+  [100, 800_000],
+  [150, 1_550_000],
+  [500, 1_550_000],
+  [1000, 3_100_000],
 ];
 
 export function defaultWork(input: PlanInput): number {

@@ -27,6 +27,9 @@ export interface Item {
   worth: number;
   /** How much the search wants it aboard: its worth, raised for as long as it has had to wait. */
   value: number;
+  /** The first and last sweeps of its latest wait in the search's pool. */
+  waitingSince: number;
+  lastWaited: number;
   /** Its place in the queue of one packing trial. */
   priority: number;
   next: Item | null;
@@ -89,6 +92,8 @@ export function itemsOf(pieces: Map<string, Piece>, room: Room, wanted: readonly
         share: 1,
         worth: 1,
         value: 1,
+        waitingSince: 0,
+        lastWaited: 0,
         priority: 0,
         next: null,
       });

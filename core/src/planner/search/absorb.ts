@@ -4,14 +4,23 @@ import { exchange } from './exchange';
 import { gather } from './gather';
 import type { Search } from './search';
 
-/** What a waiting item gains each sweep, as a share of its size. Under `LOADS_FOR_GAIN` a sweep is short, so it gains less. */
-const GAIN = 0.05;
-const LOADS_FOR_GAIN = 20;
+/** An item gains this much faster for each sweep that it has waited without a break. */
+const IMPATIENCE = 0.1;
 /** Every so many sweeps, values fall this much of the way back. */
 const SWEEPS_PER_FADE = 20;
 const FADE = 0.1;
 /** After this much work the table of failures is too full to tell one set from another. */
 const WORK_PER_FORGETTING = 1_000_000;
+
+/**
+ * What a waiting item gains each sweep, as a share of its size. A few loads of plain cargo pack tightest when little
+ * is given up at a time; a few loads of mixed cargo get stuck unless they are shaken harder.
+ */
+function gainFor({ loads, isMixed }: Search): number {
+  if (isMixed) return 0.05 * Math.min(2, Math.max(1, 30 / loads.length));
+  const scale = Math.min(1, loads.length / 20);
+  return 0.05 * scale * Math.sqrt(scale);
+}
 
 function sweepFrom(search: Search, from: number, until: number): number {
   const { loads, pool } = search;
@@ -29,19 +38,25 @@ function sweepFrom(search: Search, from: number, until: number): number {
 export function* absorb(search: Search, items: readonly Item[], until: number): Steps<boolean> {
   const { loads, pool } = search;
   const { effort } = search.yard;
-  const scale = Math.min(1, loads.length / LOADS_FOR_GAIN);
-  const gain = GAIN * scale * Math.sqrt(scale);
+  const gain = gainFor(search);
   let forgetAt = effort.work + WORK_PER_FORGETTING;
   let sweeps = 0;
   let index = 0;
-  for (const item of items) item.value = item.worth;
+  for (const item of items) {
+    item.value = item.worth;
+    item.waitingSince = item.lastWaited = -1;
+  }
   while (pool.length && loads.length && !isSpent(effort, until)) {
     if (isPauseDue(effort)) yield;
     index = sweepFrom(search, index, until < effort.pauseAt ? until : effort.pauseAt);
     if (index < loads.length) continue;
     index = 0;
-    for (const item of pool) item.value += gain * item.share;
-    effort.work += 1.5 + pool.length * 0.1;
+    for (const item of pool) {
+      if (item.lastWaited !== sweeps - 1) item.waitingSince = sweeps;
+      item.lastWaited = sweeps;
+      item.value += gain * item.share * (1 + IMPATIENCE * (sweeps - item.waitingSince));
+    }
+    effort.work += 1.5 + pool.length * 0.2;
     if (++sweeps % SWEEPS_PER_FADE) continue;
     for (const item of items) item.value += (item.worth - item.value) * FADE;
     effort.work += items.length * 0.1;

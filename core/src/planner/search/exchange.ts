@@ -10,9 +10,10 @@ import { SLOT_MASK, type Search } from './search';
 import { CROWDED, packTrial, type Leeway } from './trial';
 
 /** How often a move tries another rig, brings a second item, and lets the packing choose what leaves. */
-const CHANGES_RIG = 0.2;
+const CHANGES_RIG = 0.4;
 const BRINGS_PARTNER = 0.6;
 const LEAVES_TO_PACKING = 0.15;
+const LEAVES_TO_PACKING_IF_MIXED = 0.5;
 /** A set of items is given up after failing this often. */
 const PATIENCE = 2;
 
@@ -105,7 +106,7 @@ export function exchange(search: Search, index: number): void {
   }
 
   let governor = rig.governor === null ? null : governorOf(load);
-  if (draws[at + 1] < CHANGES_RIG || !admits(rig, entrant)) {
+  if ((search.isMixed && draws[at + 1] < CHANGES_RIG) || !admits(rig, entrant)) {
     governor = chooseGovernor(load, entrant, draws[at + 2]);
     if (governor !== null && rig.governor === null && !search.mayAddPermits) return;
     rig = chooseRig(yard, load, entrant, governor, draws[at + 3]);
@@ -132,7 +133,8 @@ export function exchange(search: Search, index: number): void {
     effort.work += 0.5 + load.count * load.count * 0.03;
     // An entrant of twice the size of those aboard may need more than two to leave, which only the packing can choose.
     if (leaving.first === null && entrant.share * load.count < 2 * load.share) return;
-    if (draws[at + 8] < LEAVES_TO_PACKING) leaving.first = leaving.second = null;
+    if (draws[at + 8] < (search.isMixed ? LEAVES_TO_PACKING_IF_MIXED : LEAVES_TO_PACKING))
+      leaving.first = leaving.second = null;
   }
   const packed = repack(search, load, rig, governor, entrant, partner, spare);
   if (packed !== null) accept(search, index, packed, entrant, partner);

@@ -69,6 +69,6 @@ export function packTrial(
     item.next = leeway.dropped;
     leeway.dropped = item;
   }
-  effort.work += 6 + stowage.count * 2.6 + stowage.looks * 0.33;
+  effort.work += 6 + stowage.count * (2.6 + stowage.count * 0.04) + stowage.looks * 0.33;
   return spare >= 0 ? stowage : null;
 }
