@@ -1,5 +1,5 @@
 export { checkEdit } from './check-edit';
-export { MAX_JOB_FILE_BYTES, planInputOfFile, readJobFile, writeJobFile, type FiledJob } from './job-file';
+export { MAX_JOB_FILE_BYTES, planInputOfFile, readJobFile, writeJobFile } from './job-file';
 export { reviewLocks, unlockedAdjustedLoads, withLock, type LockReview } from './locks';
 export { newJob, unusedName, type JobSeed } from './new-job';
 export { outlineOf, outlineState, type JobOutline } from './outline';

@@ -1,7 +1,7 @@
 export { createJob, createJobFromSample, deleteJob, duplicateJob, renameJob, updateJob } from './edits';
 export { countCompanyJobs, exportCompanyJobs, exportJobs, exportUnreadable, openJobFile } from './files';
 export { dismissSplitCopies, useHasJobs, useJob, useJobList, useSaveTroubles, useUndoAction } from './hooks';
-export type { JobView, ListedJob, ReadyJob, UnreadableJob } from './hooks';
+export type { ListedJob, ReadyJob, UnreadableJob } from './hooks';
 export { listJobs } from './listing';
 export { movePiece, setLocked, undo } from './plan-edits';
 export { retrySaves } from './records';
