@@ -14,3 +14,7 @@ export const TOLERANCE = 0.01;
 export function isOver(value: number, limit: number): boolean {
   return value > limit + TOLERANCE;
 }
+
+export function clamp(value: number, least: number, most: number): number {
+  return Math.max(least, Math.min(most, value));
+}

@@ -13,11 +13,11 @@ const SHARE_FOR_LAST_BARGE = 0.12;
 /** Work by piece count, between which it is interpolated. The planner's speed targets on Hermes set these. */
 const WORK_BY_PIECES = [
   [0, 50_000],
-  [20, 800_000],
-  [100, 800_000],
-  [150, 1_550_000],
-  [500, 1_550_000],
-  [1000, 3_100_000],
+  [20, 780_000],
+  [100, 780_000],
+  [150, 1_500_000],
+  [500, 1_500_000],
+  [1000, 2_900_000],
 ];
 
 export function defaultWork(input: PlanInput): number {

@@ -1,4 +1,5 @@
 import { balanceTrucks } from './balance/balance-trucks';
+import { balanced } from './balance/best-layout';
 import type { Layout } from './balance/layout';
 import { lowerBound, ridesAlone } from './bound/lower-bound';
 import { isSpent, shareOf, type Steps } from './effort';
@@ -12,9 +13,10 @@ import { rebook, rigsFor, type Yard } from './yard';
 
 /** How the work is divided; what a step does not use passes to the next. */
 const SHARE_FOR_STRANDED = 0.5;
-const SHARE_FOR_PERMITS = 0.07;
-const SHARE_FOR_BALANCE = 0.18;
-const BALANCE_WORK_PER_PIECE = 700;
+const SHARE_FOR_PERMITS = 0.05;
+const SHARE_FOR_BALANCE = 0.15;
+/** One layer on one kind of deck leaves little to choose. */
+const SHARE_FOR_PLAIN_BALANCE = 0.06;
 
 export interface TruckStage {
   loads: Cargo[];
@@ -91,9 +93,10 @@ export function* truckStage(
   const shared = first.filter((load) => !isLone(yard, load));
   const goal = goalFor(yard, shared);
   yield;
-  const balanceStart = Math.max(
-    shareOf(effort, until, 1 - SHARE_FOR_BALANCE),
-    until - BALANCE_WORK_PER_PIECE * items.length,
+  const balanceStart = shareOf(
+    effort,
+    until,
+    1 - (yard.isMixed ? SHARE_FOR_BALANCE : SHARE_FOR_PLAIN_BALANCE),
   );
   const permitsShare = shared.filter((load) => load.rig.governor).length > 1 ? SHARE_FOR_PERMITS : 0;
   yield* fewerLoads(yard, shared, goal, shareOf(effort, balanceStart, 1 - permitsShare), () =>
@@ -101,8 +104,12 @@ export function* truckStage(
   );
   yield* fewerPermits(yard, shared, balanceStart);
   const stowages = [...lone, ...shared];
-  const stranded = yield* firstFit(yard, unplaced, stowages);
+  const waiting = yield* firstFit(yard, unplaced, stowages);
   const loads = yield* balanceTrucks(yard, stowages, until);
+  // A load that moved to a lighter rig may have freed the own truck that a waiting piece needs.
+  const late: Stowage[] = [];
+  const stranded = yield* firstFit(yard, waiting, late);
+  loads.push(...late.map((load) => balanced(yard, load)));
   return {
     loads: loads.map((load) => load.cargo),
     layouts: loads.map((load) => load.layout),

@@ -20,6 +20,8 @@ export interface Yard {
   effort: Effort;
   items: Item[];
   minSide: number;
+  /** With stacks or several kinds of deck, sums say little of what fits, so more is left to trial. */
+  isMixed: boolean;
   supplies: Supply[];
   /** Every rig that needs no permit. */
   allRigs: Rig[];
@@ -55,6 +57,7 @@ export function yardOf(
     effort,
     items,
     minSide,
+    isMixed: rigs.length > 1 || items.some((item) => item.stackable),
     supplies,
     allRigs,
     rigs,

@@ -1,4 +1,4 @@
-import { formatLength, formatWeight, isOver, type Limits, type Units } from '../model';
+import { clamp, formatLength, formatWeight, isOver, type Limits, type Units } from '../model';
 import { weightOf } from './boxes';
 import type { Axles, Box, Vehicle } from './report';
 
@@ -57,7 +57,6 @@ export function estimateAxles(
 
 /** Mid-deck, moved within the band as far as the tandems need; where both cannot be met, they share the excess. */
 export function idealCgIn(vehicle: Vehicle, cargoLb: number, limits: Limits): number {
-  const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
   const middleIn = vehicle.lengthIn / 2;
   const spanIn = leverIn(vehicle, cargoLb, limits);
   if (spanIn === null) return middleIn;

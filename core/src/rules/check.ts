@@ -6,7 +6,6 @@ import {
   type Placement,
   type Plan,
   type PlanInput,
-  type Stacked,
   type UnitRef,
   type Units,
 } from '../model';
@@ -16,7 +15,6 @@ import { stackFaults } from './check-stacks';
 import { envelopeOf } from './envelope';
 import { figuresOf, type LoadFigures } from './inspect';
 import { rulesOf } from './job-rules';
-import { memoised } from './memoised';
 import { permitFaults } from './permit';
 import type { Box, Vehicle } from './report';
 import { carrierOf, findVehicle, unitsOf } from './vehicle';
@@ -109,6 +107,3 @@ export function checkPlan(input: PlanInput, plan: Allotment): string[] {
     ),
   ];
 }
-
-/** Whether every unit has its place and every load keeps the rules. */
-export const isSound = memoised(({ input, plan }: Stacked): boolean => !checkPlan(input, plan).length);

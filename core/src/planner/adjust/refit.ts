@@ -1,4 +1,4 @@
-import type { Placement, PlanInput, UnitRef } from '../../model';
+import { unitKey, type Placement, type PlanInput, type UnitRef } from '../../model';
 import { checkPlacements, type Vehicle } from '../../rules';
 import { demeritsOf } from '../balance/arrange';
 import { balanced, bestOnRig } from '../balance/best-layout';
@@ -9,7 +9,6 @@ import { place, placeOn, PLAIN_STYLE } from '../packing/place';
 import { itemsByKey, stowageOf } from '../packing/restow';
 import type { Rig } from '../packing/rig';
 import { itemsAboard, type Stowage, type Surface } from '../packing/stowage';
-import { unitKey } from '../../model';
 import { packAll } from '../search/pack-all';
 import { rigsForAll, yardOf, type Yard } from '../yard';
 
@@ -42,7 +41,7 @@ function addInPlace(
     const item = items.get(unitKey(arrival)) as Item;
     const top = tops.get(arrival.onTopOf ?? '');
     const placed =
-      (top && placeOn(load, top, top.next, item, PLAIN_STYLE, 1)) || place(load, item, PLAIN_STYLE, 1);
+      (top && placeOn(load, top, top.nextSurface, item, PLAIN_STYLE, 1)) || place(load, item, PLAIN_STYLE, 1);
     if (load.tops?.base?.item === item) tops.set(unitKey(arrival), load.tops);
     return placed;
   };

@@ -27,7 +27,7 @@ function trySwap(yard: Yard, loads: Balanced[], at: number): void {
   const weight = (given?.weight ?? 0) - (taken?.weight ?? 0);
   const bulk = (given?.bulk ?? 0) - (taken?.bulk ?? 0);
   const hasRoom = ({ cargo }: Balanced, sign: number): boolean =>
-    cargo.weight + sign * weight <= cargo.rig.payload && cargo.bulk + sign * bulk <= cargo.rig.area;
+    cargo.cargoWeight + sign * weight <= cargo.rig.payload && cargo.cargoBulk + sign * bulk <= cargo.rig.area;
   if (other === load || given?.kind === taken?.kind || !hasRoom(other, 1) || !hasRoom(load, -1)) return;
   const theirs = repackWith(yard, other.cargo, taken, given);
   const ours = theirs?.count ? repackWith(yard, load.cargo, given, taken) : null;

@@ -43,8 +43,8 @@ function placeOrOpen(yard: Yard, loads: Stowage[], item: Item): boolean {
 }
 
 function hasHope(loads: readonly Stowage[], item: Item): boolean {
-  const spareWeight = loads.reduce((spare, load) => spare + load.rig.payload - load.weight, 0);
-  const spareFloor = loads.reduce((spare, load) => spare + load.rig.area * FULLEST - load.bulk, 0);
+  const spareWeight = loads.reduce((spare, load) => spare + load.rig.payload - load.cargoWeight, 0);
+  const spareFloor = loads.reduce((spare, load) => spare + load.rig.area * FULLEST - load.cargoBulk, 0);
   return (
     item.weight <= spareWeight && item.bulk <= spareFloor && loads.some((load) => admits(load.rig, item))
   );

@@ -38,7 +38,7 @@ function discard(surface: Surface, space: Space): void {
 function stackUp(stowage: Stowage, oldTops: Surface | null, queue: Item | null, style: Style): Item | null {
   let before: Item | null = null;
   for (let item = queue; item !== null; item = item.next) {
-    const mayStack = item.stackable && stowage.weight + item.weight <= stowage.rig.payload;
+    const mayStack = item.stackable && stowage.cargoWeight + item.weight <= stowage.rig.payload;
     if (!mayStack || !placeOn(stowage, stowage.tops, oldTops, item, style, 1)) before = item;
     else if (before === null) queue = item.next;
     else before.next = item.next;
@@ -58,17 +58,18 @@ export function fillFromFront(
   turns: number,
 ): Item | null {
   const { headroom } = floor;
+  const flush = FLUSH;
+  let sliver = Infinity;
+  for (let item = queue; item !== null; item = item.next)
+    if (item.shortSide < sliver) sliver = item.shortSide;
   while (queue !== null && floor.spaces !== null) {
     const space = findNotch(floor.spaces);
     const { highSide, lowSide } = notch;
     const along = space.x1 - space.x0;
     const across = space.y1 - space.y0;
-    const spareWeight = stowage.rig.payload - stowage.weight;
+    const spareWeight = stowage.rig.payload - stowage.cargoWeight;
     const sizeWorth = 3 / queue.priority;
-    let sliver = Infinity;
-    let looks = 6;
-    for (let item: Item | null = queue; item !== null; item = item.next)
-      if (item.shortSide < sliver) sliver = item.shortSide;
+    let looks = 7;
     let best: Item | null = null;
     let beforeBest: Item | null = null;
     let bestFit = -Infinity;
@@ -82,18 +83,25 @@ export function fillFromFront(
       const worth = sizeWorth * item.priority;
       // The queue is in falling order, so nothing later can make up for its size by fitting well.
       if (worth + 4 <= bestFit) break;
-      if (item.shortSide > across || item.height > headroom || item.weight > spareWeight) continue;
+      if (
+        item.shortSide > across ||
+        item.shortSide > along ||
+        item.height > headroom ||
+        item.weight > spareWeight
+      )
+        continue;
+      const { length: itemLength, width: itemWidth } = item;
       for (let way = 0, turn = (item.hash & turns) !== 0; way < 2; way++, turn = !turn) {
-        const length = turn ? item.width : item.length;
-        const width = turn ? item.length : item.width;
+        const length = turn ? itemWidth : itemLength;
+        const width = turn ? itemLength : itemWidth;
         const behind = along - length;
         const beside = across - width;
         if (behind < 0 || beside < 0) continue;
         // Each flush edge earns points, and a strip too narrow for any item loses some.
         let fit = worth;
-        if (beside < FLUSH) fit += length - lowSide < FLUSH && lowSide - length < FLUSH ? 3 : 2;
+        if (beside < flush) fit += length - lowSide < flush && lowSide - length < flush ? 3 : 2;
         else if (beside < sliver) fit -= (1.5 * beside) / width;
-        if (length - highSide < FLUSH && highSide - length < FLUSH) fit += 1;
+        if (length - highSide < flush && highSide - length < flush) fit += 1;
         else if (behind < sliver) fit -= (1.5 * behind) / length;
         if (fit <= bestFit) continue;
         bestFit = fit;

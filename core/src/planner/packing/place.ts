@@ -11,7 +11,7 @@ export interface Style {
   /** The narrower of the two gaps left in the space. */
   gap: number;
   /** The headroom of the surface. */
-  headroom: number;
+  lowRoof: number;
   /** Whether a run of identical pieces turns whichever way makes the largest block. */
   blocks: boolean;
   /** Whether a piece goes to the corner of its space that is nearest an end and a side of the deck. */
@@ -22,7 +22,7 @@ export const PLAIN_STYLE: Style = {
   rear: 0.1,
   space: 0.001,
   gap: 1,
-  headroom: 1,
+  lowRoof: 1,
   blocks: true,
   outward: false,
 };
@@ -48,13 +48,14 @@ export function placeOn(
   run: number,
 ): boolean {
   const { length, width, height, weight } = item;
+  const { rear: forRear, space: forSpace, gap: forGap, lowRoof: forRoom } = style;
   const overhang = stowage.rig.overhang;
   let best: Space | null = null;
   let bestSurface = first;
   let bestScore = Infinity;
   let turned = false;
   let looks = 0;
-  for (let surface = first; surface !== end && surface !== null; surface = surface.next) {
+  for (let surface = first; surface !== end && surface !== null; surface = surface.nextSurface) {
     looks += 1;
     if (height > surface.headroom || weight > surface.bears) continue;
     for (let space = surface.spaces; space !== null; space = space.next) {
@@ -69,17 +70,26 @@ export function placeOn(
       const fitsStraight = length <= along && width <= across;
       const fitsTurned = width <= along && length <= across;
       if (!fitsStraight && !fitsTurned) continue;
-      const cost = style.space * along * across + style.headroom * surface.stackRoom;
-      for (let way = fitsStraight ? 0 : 1; way < (fitsTurned ? 2 : 1); way++) {
-        const taken = way === 0 ? length : width;
-        const behind = along - taken;
-        const beside = across - (way === 0 ? width : length);
-        const score = cost + style.rear * (x + taken) + style.gap * (behind < beside ? behind : beside);
+      const cost = forSpace * along * across + forRoom * surface.stackRoom + forRear * x;
+      // Written out for each way round, since a loop over the two costs as much as the sums.
+      if (fitsStraight) {
+        const gap = along - length < across - width ? along - length : across - width;
+        const score = cost + forRear * length + forGap * gap;
         if (score < bestScore) {
           bestScore = score;
           best = space;
           bestSurface = surface;
-          turned = way === 1;
+          turned = false;
+        }
+      }
+      if (fitsTurned) {
+        const gap = along - width < across - length ? along - width : across - length;
+        const score = cost + forRear * width + forGap * gap;
+        if (score < bestScore) {
+          bestScore = score;
+          best = space;
+          bestSurface = surface;
+          turned = true;
         }
       }
     }
@@ -103,7 +113,7 @@ export function placeOn(
 
 /** Adds the item without moving anything, on top of another piece if it can, since that spares floor. */
 export function place(stowage: Stowage, item: Item, style: Style, run: number): boolean {
-  if (stowage.weight + item.weight > stowage.rig.payload) return false;
+  if (stowage.cargoWeight + item.weight > stowage.rig.payload) return false;
   if (item.stackable && stowage.tops !== null && placeOn(stowage, stowage.tops, null, item, style, run))
     return true;
   return placeOn(stowage, stowage.floors, null, item, style, run);

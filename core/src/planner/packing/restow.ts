@@ -36,7 +36,8 @@ export function restow({ stowage, tops, corners }: Restowing, item: Item, placem
   const middle = placement.xIn - airIn + along / 2;
   const floor = rig.floors.find(({ x, length }) => x <= middle && middle <= x + length);
   const surface = onTopOf === null ? floor && surfaceOf(stowage, floor) : tops.get(onTopOf);
-  if (!surface || item.weight > surface.bears || stowage.weight + item.weight > rig.payload) return false;
+  if (!surface || item.weight > surface.bears || stowage.cargoWeight + item.weight > rig.payload)
+    return false;
   const base = onTopOf === null ? undefined : corners.get(onTopOf);
   const x = placement.xIn - (base ? base.xIn : surface.floor.x + airIn);
   const y = placement.yIn - (base ? base.yIn : surface.floor.y + airIn);

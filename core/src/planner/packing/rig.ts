@@ -31,7 +31,7 @@ export interface Rig {
   supply: Supply;
   isBroker: boolean;
   /** Added to the hashes of the items aboard. */
-  hash: number;
+  emptyHash: number;
   floors: Floor[];
   area: number;
   payload: number;
@@ -62,7 +62,9 @@ function rigOf(supply: Supply, allowed: Envelope, legal: Limits, fromIn: number)
   return {
     supply,
     isBroker: carrierOf(vehicle) === 'broker',
-    hash: scatter(floors.reduce((sum, floor) => sum + floor.length * floor.headroom + floor.width, 5000)),
+    emptyHash: scatter(
+      floors.reduce((sum, floor) => sum + floor.length * floor.headroom + floor.width, 5000),
+    ),
     floors,
     area: floors.reduce((area, floor) => area + (floor.length + SLACK) * (floor.width + SLACK), 0),
     payload: Math.min(vehicle.payloadLb, allowed.grossLb - vehicle.tareLb) + SLACK,

@@ -21,6 +21,9 @@ export function carve(
 ): Space | null {
   let kept: Space | null = null;
   let cut: Space | null = null;
+  // Only a space that touches the rectangle can cover a new one, so the others are set apart.
+  let far: Space | null = null;
+  let lastFar: Space | null = null;
   while (spaces !== null) {
     const space: Space = spaces;
     spaces = space.next;
@@ -28,6 +31,12 @@ export function carve(
     const right = space.y1;
     const front = space.x0;
     const rear = space.x1;
+    if (front > x1 || rear < x0 || left > y1 || right < y0) {
+      if (far === null) lastFar = space;
+      space.next = far;
+      far = space;
+      continue;
+    }
     if (front >= x1 || rear <= x0 || left >= y1 || right <= y0) {
       space.next = kept;
       kept = space;
@@ -60,5 +69,7 @@ export function carve(
     space.next = kept;
     kept = space;
   }
-  return kept;
+  if (lastFar === null) return kept;
+  lastFar.next = kept;
+  return far;
 }

@@ -14,7 +14,7 @@ export interface Surface {
   stackRoom: number;
   /** The weight that may still rest directly on it. */
   bears: number;
-  next: Surface | null;
+  nextSurface: Surface | null;
 }
 
 /** Where one item lies. Spots never change, so the last one of a load is a snapshot of it. */
@@ -33,15 +33,15 @@ export interface Cargo {
   last: Spot | null;
 }
 
-/** A load that is being packed. */
+/** A load that is being packed. Its totals are named apart from an item's, since Hermes caches a property by its name alone. */
 export interface Stowage extends Cargo {
   floors: Surface | null;
   tops: Surface | null;
   count: number;
-  weight: number;
-  bulk: number;
-  hash: number;
-  share: number;
+  cargoWeight: number;
+  cargoBulk: number;
+  cargoHash: number;
+  cargoShare: number;
   /** Spaces narrower than this are of no use to any piece. */
   minSide: number;
   /** The work of packing it, in spaces looked at. */
@@ -59,7 +59,7 @@ export function emptyStowage(rig: Rig, minSide: number): Stowage {
       headroom: floor.headroom + SLACK,
       stackRoom: floor.stackRoom + SLACK,
       bears: Infinity,
-      next: floors,
+      nextSurface: floors,
     };
   }
   return {
@@ -68,10 +68,10 @@ export function emptyStowage(rig: Rig, minSide: number): Stowage {
     floors,
     tops: null,
     count: 0,
-    weight: 0,
-    bulk: 0,
-    hash: rig.hash,
-    share: 0,
+    cargoWeight: 0,
+    cargoBulk: 0,
+    cargoHash: rig.emptyHash,
+    cargoShare: 0,
     minSide,
     looks: 0,
   };
@@ -94,10 +94,10 @@ export function occupy(
   surface.bears -= weight;
   stowage.last = spot;
   stowage.count += 1;
-  stowage.weight += weight;
-  stowage.bulk += item.bulk;
-  stowage.hash += item.hash;
-  stowage.share += item.share;
+  stowage.cargoWeight += weight;
+  stowage.cargoBulk += item.bulk;
+  stowage.cargoHash += item.hash;
+  stowage.cargoShare += item.share;
   if (item.stackable) {
     const room = surface.stackRoom - item.height;
     if (room > 0) {
@@ -108,7 +108,7 @@ export function occupy(
         headroom: room,
         stackRoom: room,
         bears: weight + ROUNDING,
-        next: stowage.tops,
+        nextSurface: stowage.tops,
       };
     }
   }
@@ -117,7 +117,7 @@ export function occupy(
 
 export function surfaceOf(stowage: Stowage, floor: Floor): Surface {
   let surface = stowage.floors as Surface;
-  while (surface.floor !== floor) surface = surface.next as Surface;
+  while (surface.floor !== floor) surface = surface.nextSurface as Surface;
   return surface;
 }
 

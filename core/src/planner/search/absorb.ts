@@ -16,8 +16,8 @@ const WORK_PER_FORGETTING = 1_000_000;
  * What a waiting item gains each sweep, as a share of its size. A few loads of plain cargo pack tightest when little
  * is given up at a time; a few loads of mixed cargo get stuck unless they are shaken harder.
  */
-function gainFor({ loads, isMixed }: Search): number {
-  if (isMixed) return 0.05 * Math.min(2, Math.max(1, 30 / loads.length));
+function gainFor({ loads, yard }: Search): number {
+  if (yard.isMixed) return 0.05 * Math.min(2, Math.max(1, 30 / loads.length));
   const scale = Math.min(1, loads.length / 20);
   return 0.05 * scale * Math.sqrt(scale);
 }

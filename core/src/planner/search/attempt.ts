@@ -25,7 +25,6 @@ export function* attempt(yard: Yard, loads: Stowage[], change: Attempt, until: n
     failures: new Uint8Array(SLOT_MASK + 1),
     loads: trying,
     pool: [...change.pool],
-    isMixed: yard.rigs.length > 1 || items.some((item) => item.stackable),
     mayAddPermits: change.mayAddPermits ?? true,
   };
   const succeeded = yield* absorb(search, items, until);

@@ -17,7 +17,7 @@ const LEAVES_TO_PACKING_IF_MIXED = 0.5;
 /** A set of items is given up after failing this often. */
 const PATIENCE = 2;
 
-const leaving: Leaving = { weight: 0, bulk: 0, hash: 0, value: 0, first: null, second: null };
+const leaving: Leaving = { weightOver: 0, bulkOver: 0, fullHash: 0, mostValue: 0, first: null, second: null };
 const leeway: Leeway = { spare: 0, dropped: null };
 
 /** Repacks the load on `rig` with the entrants and without the leavers; more may drop out, up to `spare` in value. */
@@ -34,7 +34,7 @@ function repack(
   const isNewRig = rig !== load.rig;
   let items: Item | null = null;
   let dropped: Item | null = null;
-  let hash = leaving.hash;
+  let hash = leaving.fullHash;
   for (let spot = load.last; spot !== null; spot = spot.previous) {
     const item = spot.item;
     if (item === governor) continue;
@@ -65,7 +65,7 @@ function repack(
     ? null
     : packTrial(search.yard, rig, governor, items, leeway, isNewRig ? null : load);
   if (packed === null) search.failures[hash & SLOT_MASK] += isHopeless ? PATIENCE : 1;
-  else search.failures[packed.hash & SLOT_MASK] = 0;
+  else search.failures[packed.cargoHash & SLOT_MASK] = 0;
   return packed;
 }
 
@@ -81,7 +81,8 @@ function accept(search: Search, index: number, packed: Stowage, entrant: Item, p
   for (let i = 0, count = pool.length; i < count; i++) {
     const item = pool[i];
     if (item === entrant || item === partner) continue;
-    if (packed.bulk + item.bulk > rig.area || !place(packed, item, PLAIN_STYLE, 1)) pool[waiting++] = item;
+    if (packed.cargoBulk + item.bulk > rig.area || !place(packed, item, PLAIN_STYLE, 1))
+      pool[waiting++] = item;
   }
   for (let item = leeway.dropped; item !== null; item = item.next) pool[waiting++] = item;
   pool.length = waiting;
@@ -99,14 +100,14 @@ export function exchange(search: Search, index: number): void {
   const entrant = pool[pick];
   let rig: Rig | null = load.rig;
   effort.work += 2 + load.count * 0.25;
-  if (load.bulk + entrant.bulk <= rig.area && place(load, entrant, PLAIN_STYLE, 1)) {
+  if (load.cargoBulk + entrant.bulk <= rig.area && place(load, entrant, PLAIN_STYLE, 1)) {
     pool[pick] = pool[pool.length - 1];
     pool.pop();
     return;
   }
 
   let governor = rig.governor === null ? null : governorOf(load);
-  if ((search.isMixed && draws[at + 1] < CHANGES_RIG) || !admits(rig, entrant)) {
+  if ((yard.isMixed && draws[at + 1] < CHANGES_RIG) || !admits(rig, entrant)) {
     governor = chooseGovernor(load, entrant, draws[at + 2]);
     if (governor !== null && rig.governor === null && !search.mayAddPermits) return;
     rig = chooseRig(yard, load, entrant, governor, draws[at + 3]);
@@ -120,20 +121,28 @@ export function exchange(search: Search, index: number): void {
   // A little value may be lost, which lets pieces of nearly one size change places.
   const spare = (entrant.value + (partner === null ? 0 : partner.value)) * (1 + 0.02 * draws[at + 6]);
   // Some of the free floor is always in scraps, so more must leave than the sums say.
-  const scraps = rig.area > load.bulk ? (rig.area - load.bulk) * draws[at + 7] * 0.2 : 0;
-  leaving.weight = load.weight + entrant.weight + (partner === null ? 0 : partner.weight) - rig.payload;
-  leaving.bulk = load.bulk + entrant.bulk + (partner === null ? 0 : partner.bulk) + scraps - rig.area;
-  leaving.hash = load.hash - load.rig.hash + rig.hash + entrant.hash + (partner === null ? 0 : partner.hash);
-  leaving.value = spare;
+  const scraps = rig.area > load.cargoBulk ? (rig.area - load.cargoBulk) * draws[at + 7] * 0.2 : 0;
+  leaving.weightOver =
+    load.cargoWeight + entrant.weight + (partner === null ? 0 : partner.weight) - rig.payload;
+  leaving.bulkOver =
+    load.cargoBulk + entrant.bulk + (partner === null ? 0 : partner.bulk) + scraps - rig.area;
+  leaving.fullHash =
+    load.cargoHash -
+    load.rig.emptyHash +
+    rig.emptyHash +
+    entrant.hash +
+    (partner === null ? 0 : partner.hash);
+  leaving.mostValue = spare;
   leaving.first = null;
   leaving.second = null;
-  const needsRoom = leaving.weight > 0 || leaving.bulk > 0 || failures[leaving.hash & SLOT_MASK] >= PATIENCE;
+  const needsRoom =
+    leaving.weightOver > 0 || leaving.bulkOver > 0 || failures[leaving.fullHash & SLOT_MASK] >= PATIENCE;
   if (needsRoom && load.count <= CROWDED) {
     chooseLeavers(leaving, load.last, governor, entrant, failures, PATIENCE);
     effort.work += 0.5 + load.count * load.count * 0.03;
     // An entrant of twice the size of those aboard may need more than two to leave, which only the packing can choose.
-    if (leaving.first === null && entrant.share * load.count < 2 * load.share) return;
-    if (draws[at + 8] < (search.isMixed ? LEAVES_TO_PACKING_IF_MIXED : LEAVES_TO_PACKING))
+    if (leaving.first === null && entrant.share * load.count < 2 * load.cargoShare) return;
+    if (draws[at + 8] < (yard.isMixed ? LEAVES_TO_PACKING_IF_MIXED : LEAVES_TO_PACKING))
       leaving.first = leaving.second = null;
   }
   const packed = repack(search, load, rig, governor, entrant, partner, spare);

@@ -10,18 +10,18 @@ const trade: { given: Item | null; returned: Item | null } = { given: null, retu
 
 /** Finds the untried trade that moves the most to the taker, and leaves it fuller than the giver was. */
 function findTrade(taker: Stowage, giver: Stowage, takerBulk: number, failures: Uint8Array): boolean {
-  const takerWeight = taker.rig.payload - taker.weight;
-  const giverWeight = giver.weight - giver.rig.payload;
-  const giverBulk = giver.bulk - giver.rig.area;
+  const takerWeight = taker.rig.payload - taker.cargoWeight;
+  const giverWeight = giver.cargoWeight - giver.rig.payload;
+  const giverBulk = giver.cargoBulk - giver.rig.area;
   const mask = SLOT_MASK;
-  let most = (giver.share > taker.share ? giver.share - taker.share : 0) + 1e-9;
+  let most = (giver.cargoShare > taker.cargoShare ? giver.cargoShare - taker.cargoShare : 0) + 1e-9;
   trade.given = null;
   for (let spot = giver.last; spot !== null; spot = spot.previous) {
     const item = spot.item;
     const share = item.share;
     if (share <= most) continue;
     const { weight, bulk, hash } = item;
-    if (weight <= takerWeight && bulk <= takerBulk && failures[(taker.hash + hash) & mask] === 0) {
+    if (weight <= takerWeight && bulk <= takerBulk && failures[(taker.cargoHash + hash) & mask] === 0) {
       most = share;
       trade.given = item;
       trade.returned = null;
@@ -35,7 +35,10 @@ function findTrade(taker: Stowage, giver: Stowage, takerBulk: number, failures: 
       const weightMoved = weight - back.weight;
       if (weightMoved > takerWeight || weightMoved < giverWeight) continue;
       const hashMoved = hash - back.hash;
-      if (failures[(taker.hash + hashMoved) & mask] > 0 || failures[(giver.hash - hashMoved) & mask] > 0)
+      if (
+        failures[(taker.cargoHash + hashMoved) & mask] > 0 ||
+        failures[(giver.cargoHash - hashMoved) & mask] > 0
+      )
         continue;
       most = share - back.share;
       trade.given = item;
@@ -48,7 +51,7 @@ function findTrade(taker: Stowage, giver: Stowage, takerBulk: number, failures: 
 function traded(search: Search, load: Stowage, going: Item | null, coming: Item | null): Stowage | null {
   const packed = repackWith(search.yard, load, going, coming);
   if (packed === null)
-    search.failures[(load.hash + (coming?.hash ?? 0) - (going?.hash ?? 0)) & SLOT_MASK] += 1;
+    search.failures[(load.cargoHash + (coming?.hash ?? 0) - (going?.hash ?? 0)) & SLOT_MASK] += 1;
   return packed;
 }
 
@@ -63,16 +66,16 @@ export function gather(search: Search): void {
   const takerAt = (effort.seed >>> 14) % count;
   const one = (draws[at] * count) | 0;
   const another = (draws[at + 1] * count) | 0;
-  const giverAt = loads[one].share < loads[another].share ? one : another;
+  const giverAt = loads[one].cargoShare < loads[another].cargoShare ? one : another;
   const taker = loads[takerAt];
   const giver = loads[giverAt];
-  const pairSlot = (3 * taker.hash + giver.hash) & SLOT_MASK;
+  const pairSlot = (3 * taker.cargoHash + giver.cargoHash) & SLOT_MASK;
   effort.work += 0.9;
   if (taker === giver || taker.count > CROWDED || giver.count > 2 * CROWDED || failures[pairSlot] > 0) return;
 
   effort.work += 1 + 0.08 * taker.count * giver.count;
   // Some of the free floor is always in scraps.
-  if (!findTrade(taker, giver, (taker.rig.area - taker.bulk) * (1 - 0.5 * draws[at + 2]), failures)) {
+  if (!findTrade(taker, giver, (taker.rig.area - taker.cargoBulk) * (1 - 0.5 * draws[at + 2]), failures)) {
     failures[pairSlot] = 1;
     return;
   }

@@ -4,12 +4,12 @@ import { SLOT_MASK } from './search';
 
 /** What must come off a load to let others on, and the answer. One is reused, to spare an allocation a move. */
 export interface Leaving {
-  weight: number;
-  bulk: number;
+  weightOver: number;
+  bulkOver: number;
   /** The hash of the load with the entrants aboard and nobody gone. */
-  hash: number;
+  fullHash: number;
   /** The most that the leavers may be worth. */
-  value: number;
+  mostValue: number;
   first: Item | null;
   second: Item | null;
 }
@@ -23,9 +23,9 @@ export function chooseLeavers(
   failures: Uint8Array,
   patience: number,
 ): void {
-  const { weight, bulk, hash } = leaving;
+  const { weightOver: weight, bulkOver: bulk, fullHash: hash } = leaving;
   const entrantKind = entrant.kind;
-  let cheapest = leaving.value;
+  let cheapest = leaving.mostValue;
   for (let spot = last; spot !== null; spot = spot.previous) {
     const item = spot.item;
     const value = item.value;

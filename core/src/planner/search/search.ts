@@ -12,8 +12,6 @@ export interface Search {
   pool: Item[];
   /** How often each set of items has failed to fit, so that work goes to sets that have not been tried. */
   failures: Uint8Array;
-  /** With stacks or several kinds of deck, sums say little of what fits, so more is left to trial. */
-  isMixed: boolean;
   /** Whether a legal load may become a permit load. */
   mayAddPermits: boolean;
 }

@@ -42,7 +42,7 @@ export function packTrial(
   style.rear = chance * chance * 0.1;
   style.space = (forSpace * forSpace) / rig.floors[0].width;
   style.gap = forGap * forGap;
-  style.headroom = draws[at + 3] * 8 - 2;
+  style.lowRoof = draws[at + 3] * 8 - 2;
   style.blocks = (at & 1) === 0;
   style.outward = (at & 2) === 0;
 
@@ -53,7 +53,7 @@ export function packTrial(
   let queue = shuffled(items, draws, at + 7);
   if (rig.overhang === 0 && draws[at + 6] < (isCrowded ? 0.9 : 0.3)) {
     const turns = 1 << ((at >> 2) & 15);
-    for (let floor = stowage.floors; floor !== null; floor = floor.next)
+    for (let floor = stowage.floors; floor !== null; floor = floor.nextSurface)
       queue = fillFromFront(stowage, floor, queue, style, turns);
   }
   let { spare } = leeway;

@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { countTrucks, type PlanInput } from '../model';
+import { rulesOf, unitsLeft } from '../rules';
+import { moveOptions, moveUnit } from './adjust/move';
+import { stack } from './stack';
+import { anyJob } from './testing/any-job';
+import { audit } from './testing/audit';
+import { counts } from './testing/jobs';
+
+const forAnyJob = (seed: number, numRuns: number, holds: (input: PlanInput) => void) =>
+  fc.assert(fc.property(anyJob, holds), { seed, numRuns });
+
+it('places each unit once, within every limit, with no new permit, and never beats its lower bound', () => {
+  forAnyJob(1, 120, (input) => {
+    const plan = stack(input);
+    expect(audit(input, plan)).toEqual([]);
+    expect(plan.truckLowerBound).toBeLessThanOrEqual(countTrucks(plan));
+  });
+});
+
+it('leaves a unit unassigned only when no truck that is left could take it', () => {
+  forAnyJob(2, 60, (input) => {
+    const { loads, unassigned } = stack(input);
+    const rules = rulesOf(input);
+    const seats = unassigned.flatMap(({ pieceId }) => rules.properSeats(rules.pieces.get(pieceId)!));
+    expect(seats.filter((seat) => unitsLeft(seat.truck, loads) > 0)).toEqual([]);
+  });
+});
+
+it('never hires more trucks than first fit does', () => {
+  forAnyJob(3, 60, (job) => {
+    const input = { ...job, barges: [] };
+    const [first, searched] = [counts(stack(input, { searches: false })), counts(stack(input))];
+    if (!first.unassigned) expect(searched.broker).toBeLessThanOrEqual(first.broker);
+    expect(searched.unassigned).toBeLessThanOrEqual(first.unassigned);
+  });
+});
+
+it('gives the same plan whatever order the pieces and trucks are listed in', () => {
+  forAnyJob(4, 25, (input) => {
+    const reversed = {
+      ...input,
+      pieces: [...input.pieces].reverse(),
+      equipment: [...input.equipment].reverse(),
+    };
+    expect(stack(reversed)).toEqual(stack(input));
+  });
+});
+
+it('makes every move that it offers, and keeps the plan sound', () => {
+  forAnyJob(5, 60, (input) => {
+    let plan = stack(input, { searches: false });
+    for (let turn = 1; turn <= 4 && plan.loads.length; turn++) {
+      const units = [...plan.loads.flatMap((load) => load.placements), ...plan.unassigned];
+      const unit = units[(turn * 7) % units.length];
+      const allowed = [...moveOptions({ input, plan }, unit, 'imperial')].filter(({ refusal }) => !refusal);
+      if (!allowed.length) continue;
+      const moved = moveUnit({ input, plan }, unit, allowed[turn % allowed.length].target, 'imperial');
+      if ('refusal' in moved) throw new Error(moved.refusal);
+      plan = moved.plan;
+      expect(audit(input, plan)).toEqual([]);
+      expect(plan.truckLowerBound).toBeLessThanOrEqual(countTrucks(plan));
+    }
+  });
+});

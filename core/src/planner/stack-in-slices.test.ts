@@ -1,0 +1,62 @@
+import { expect, it } from 'vitest';
+
+import { countTrucks } from '../model';
+import { stack, stackInSlices } from './stack';
+import { audit } from './testing/audit';
+import { job, type Row } from './testing/jobs';
+
+const input = job(
+  Array.from({ length: 26 }, (_, i): Row => [
+    60 + ((i * 53) % 190),
+    30 + ((i * 29) % 70),
+    60,
+    1500 + ((i * 977) % 9000),
+    { qty: 4 },
+  ]),
+);
+
+/** A clock that moves on each time it is read, so that a slow phone can be played without waiting. */
+function clock(msPerReading: number) {
+  let time = 0;
+  return { now: () => (time += msPerReading), pause: async () => {} };
+}
+
+it('gives the plan of `stack`, and reports the count falling', async () => {
+  const seen: number[] = [];
+  let time = 0;
+  // Each slice is over at its first reading, and the deadline never comes.
+  const plan = await stackInSlices(input, {
+    now: () => (time += 21),
+    pause: async () => void (time = 0),
+    onProgress: ({ trucks }) => seen.push(trucks),
+  });
+  expect(plan.loads).toEqual(stack(input).loads);
+  expect(seen).toEqual([...seen].sort((a, b) => b - a));
+  expect([seen[0], seen[seen.length - 1]]).toEqual([
+    countTrucks(stack(input, { searches: false })),
+    countTrucks(plan),
+  ]);
+  expect(seen[0]).toBeGreaterThan(countTrucks(plan));
+});
+
+it('keeps a sound plan when it is stopped at once', async () => {
+  const plan = await stackInSlices(input, { ...clock(1), shouldStop: () => true });
+  expect(plan.loads).toEqual(stack(input, { searches: false }).loads);
+  expect(audit(input, plan)).toEqual([]);
+});
+
+it('stops a slow phone within 5 s', async () => {
+  const plan = await stackInSlices(input, clock(25));
+  expect(plan.elapsedMs).toBeGreaterThan(4000);
+  expect(plan.elapsedMs).toBeLessThan(5000);
+  expect(audit(input, plan)).toEqual([]);
+});
+
+it('searches longer for a better plan, and otherwise keeps the one it has', async () => {
+  const first = stack(input, { searches: false });
+  const better = await stackInSlices(input, { ...clock(20), longerThan: first });
+  expect(countTrucks(better)).toBeLessThan(countTrucks(first));
+  expect(await stackInSlices(input, { ...clock(1), longerThan: better, shouldStop: () => true })).toBe(
+    better,
+  );
+});

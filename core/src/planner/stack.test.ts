@@ -1,0 +1,296 @@
+import { describe, expect, it } from 'vitest';
+
+import { BUILTIN_BARGES, SAMPLES, STARTER_EQUIPMENT } from '../catalog';
+import { planInputOf } from '../jobs';
+import { countTrucks, DEFAULT_CLEARANCE, DEFAULT_LIMITS, type PlanInput } from '../model';
+import { inspectLoad } from '../rules';
+import { stack } from './stack';
+import { audit } from './testing/audit';
+import { barges, broker, counts, job, loadWith, OPEN_DECKS, own, type Row } from './testing/jobs';
+
+const flatbed = { equipment: [broker('Flatbed 48')] };
+const withOwn = { equipment: [own('Flatbed 48'), ...OPEN_DECKS] };
+const small: Row = [48, 40, 40, 500];
+const stackable = true;
+
+describe('jobs with a worked answer', () => {
+  it.each<[string, Row[], Partial<PlanInput>, object]>([
+    ['equal to every limit is legal', [[400, 2590.8 / 25.4, 98, 48_000]], flatbed, { broker: 1, permits: 0 }],
+    [
+      'a hair over, within the tolerance, is legal',
+      [[576.009, 102.009, 98, 48_000]],
+      flatbed,
+      { broker: 1, permits: 0 },
+    ],
+    [
+      '6 long, 3 across and 3 high is 54',
+      [[95, 33, 29, 300, { qty: 54, stackable }]],
+      flatbed,
+      { broker: 1 },
+    ],
+    ['turned, sixteen fit one deck', [[80, 36, 80, 400, { qty: 16 }]], flatbed, { broker: 1 }],
+    [
+      'a counterweight never rides on a light frame',
+      [
+        [570, 100, 30, 3000, { stackable }],
+        [100, 96, 22, 18_000, { stackable }],
+      ],
+      flatbed,
+      { broker: 2 },
+    ],
+    [
+      '24 + 12 + 12 and 16 + 16 + 16',
+      [
+        [100, 90, 50, 24_000],
+        [90, 90, 50, 16_000, { qty: 3 }],
+        [80, 90, 50, 12_000, { qty: 2 }],
+      ],
+      flatbed,
+      { broker: 2 },
+    ],
+    [
+      'the payload splits a legal gross',
+      [[120, 96, 60, 30_000, { qty: 2 }]],
+      { equipment: [own('Flatbed 48', 2, { tareLb: 16_000 })] },
+      { own: 2, permits: 0 },
+    ],
+    [
+      'a broker step deck spares the own flatbed a permit',
+      [[240, 96, 114, 12_000], small],
+      withOwn,
+      { own: 0, broker: 1, permits: 0 },
+    ],
+    [
+      'the second oversize load goes by broker',
+      [[360, 120, 80, 30_000, { qty: 2 }]],
+      withOwn,
+      { own: 1, broker: 1, permits: 2 },
+    ],
+    [
+      'without a broker it is unassigned',
+      [[360, 120, 80, 30_000, { qty: 2 }]],
+      { equipment: [own('Flatbed 48')] },
+      { own: 1, unassigned: 1 },
+    ],
+    [
+      'a stretch trailer is not filled into a permit',
+      [[420, 100, 60, 9000, { qty: 2 }]],
+      {},
+      { broker: 2, permits: 0 },
+    ],
+    ['an overweight piece rides alone', [[200, 96, 80, 60_000], small], {}, { broker: 2, permits: 1 }],
+    [
+      'no permit raises a rating',
+      [[252, 122, 150, 200_000], small],
+      {},
+      { broker: 1, unassigned: 1, permits: 0 },
+    ],
+    ['a small piece rides with a tall one', [[200, 96, 168, 15_000], small], {}, { broker: 1, permits: 1 }],
+    [
+      'wide and tall stay apart',
+      [
+        [140, 130, 60, 5000],
+        [120, 90, 150, 5000],
+      ],
+      {},
+      { broker: 2, permits: 2 },
+    ],
+    [
+      'unless one piece is both',
+      [
+        [140, 130, 150, 5000],
+        [120, 90, 150, 5000],
+      ],
+      {},
+      { broker: 1, permits: 1 },
+    ],
+    [
+      'two wide pieces share one permit',
+      [
+        [280, 120, 60, 9000],
+        [280, 110, 60, 9000],
+        [280, 96, 60, 9000, { qty: 2 }],
+      ],
+      {},
+      { broker: 2, permits: 1 },
+    ],
+    [
+      'an own truck that saves no broker truck stays idle',
+      [[200, 96, 60, 9000, { qty: 2 }]],
+      { equipment: [own('Flatbed 48', 5), ...OPEN_DECKS] },
+      { own: 1, broker: 0 },
+    ],
+    [
+      'the own step deck goes to the piece that needs it',
+      [
+        [480, 96, 60, 9000],
+        [240, 96, 114, 9000],
+        [240, 96, 114, 9000],
+      ],
+      { equipment: [own('Step deck 53'), broker('Flatbed 48')] },
+      { own: 1, broker: 1, unassigned: 0 },
+    ],
+    [
+      '370 tons takes four of five',
+      [[200, 120, 100, 160_000, { qty: 5 }]],
+      { barges: barges('Deck 120') },
+      { barge: 1, broker: 1 },
+    ],
+    [
+      'one barge of three is enough',
+      [
+        [400, 150, 140, 120_000],
+        [240, 96, 60, 20_000, { qty: 6 }],
+      ],
+      { barges: barges('Deck 110', 'Deck 110', 'Rake hopper') },
+      { barge: 1, broker: 0 },
+    ],
+    [
+      'a job with everything left out',
+      [[48, 40, 40, 500, { included: false }]],
+      { barges: barges('Deck 110') },
+      { barge: 0, broker: 0, unassigned: 0 },
+    ],
+  ])('%s', (_, rows, rest, expected) => {
+    const input = job(rows, rest);
+    const plan = stack(input);
+    expect(counts(plan)).toMatchObject(expected);
+    expect(audit(input, plan)).toEqual([]);
+  });
+});
+
+describe('the choice of rig', () => {
+  const rigFor = (row: Row) => stack(job([row])).loads[0].equipmentId;
+  it('is the lightest that does the job', () =>
+    expect(rigFor([200, 96, 60, 9000])).toBe('starter-flatbed-48'));
+  it('is the lowest for a load that is over-height either way', () =>
+    expect(rigFor([200, 96, 138, 9000])).toBe('starter-double-drop'));
+  it('puts height before a weight permit', () =>
+    expect(rigFor([240, 96, 168, 46_000])).toBe('starter-lowboy-3'));
+});
+
+describe('balance', () => {
+  it('moves a heavy piece to the middle and mirrors lopsided rows', () => {
+    const input = job(
+      [
+        [100, 100, 40, 1000, { qty: 2 }],
+        [60, 100, 40, 20_000],
+        [150, 60, 40, 500, { qty: 2 }],
+        [150, 40, 40, 6000, { qty: 2 }],
+      ],
+      flatbed,
+    );
+    const { loads } = stack(input);
+    expect(loads.map((load) => inspectLoad(input, load, 'imperial').warnings)).toEqual([[]]);
+  });
+
+  it('shifts a heavy load off mid-deck to keep both tandems legal', () => {
+    const input = job([[200, 96, 60, 46_000]], flatbed);
+    const report = inspectLoad(input, stack(input).loads[0], 'imperial');
+    expect(report.cgFromFrontIn).toBeLessThan(282);
+    expect(report.warnings).toEqual([]);
+  });
+
+  it('levels a barge', () => {
+    const input = job(
+      [
+        [400, 150, 100, 200_000, { qty: 2 }],
+        [200, 96, 60, 3000, { qty: 9 }],
+      ],
+      { barges: barges('Rake hopper') },
+    );
+    const report = inspectLoad(input, stack(input).loads[0], 'imperial');
+    expect(Math.abs(report.cgFromFrontIn - 990)).toBeLessThan(20);
+    expect(Math.abs(report.cgFromLeftIn - 168)).toBeLessThan(4);
+  });
+});
+
+describe('barges', () => {
+  it('take what no truck can, then the worst excess, then the heaviest', () => {
+    const [barge] = barges('Deck 110');
+    const rows: Row[] = [
+      [300, 96, 60, 30_000],
+      [300, 96, 60, 40_000],
+      [300, 110, 60, 9000],
+      [300, 130, 60, 8000],
+      [300, 96, 60, 180_000],
+    ];
+    const afloat = (berths: number) => {
+      const { loads } = stack(
+        job(rows, { barges: [{ ...barge, cargoLengthFt: 27 * berths, cargoWidthFt: 13 }] }),
+      );
+      return loads[0].placements
+        .map(({ pieceId }) => pieceId)
+        .sort()
+        .join('');
+    };
+    expect([1, 2, 3, 4].map(afloat)).toEqual(['E', 'DE', 'CDE', 'BCDE']);
+  });
+
+  it('say what the last one saves', () => {
+    const plan = stack(
+      job(
+        [
+          [200, 96, 60, 40_000, { qty: 3 }],
+          [200, 96, 60, 190_000],
+        ],
+        { barges: barges('Deck 110') },
+      ),
+    );
+    expect(plan).toMatchObject({ lastBargeSavesTrucks: 3, lastBargeOnlyPieces: 1, truckLowerBound: 0 });
+  });
+});
+
+describe('the lower bound', () => {
+  it.each<[string, Row[], number]>([
+    ['weight', [[50, 50, 50, 10_000, { qty: 10 }]], 3],
+    ['pieces over half a payload', [[50, 50, 50, 25_000, { qty: 7 }]], 7],
+    ['floor', [[100, 100, 60, 100, { qty: 13 }]], 3],
+    ['overweight pieces', [[50, 50, 50, 60_000, { qty: 2 }], small], 3],
+    [
+      'pieces that cannot share',
+      [
+        [140, 130, 60, 5000],
+        [120, 90, 150, 5000],
+      ],
+      2,
+    ],
+  ])('counts %s', (_, rows, bound) => expect(stack(job(rows)).truckLowerBound).toBe(bound));
+});
+
+it('plans around a locked load, which keeps its number and its truck', () => {
+  const input = job(
+    [
+      [200, 96, 60, 30_000],
+      [200, 96, 60, 31_000],
+      [200, 96, 60, 32_000],
+    ],
+    withOwn,
+  );
+  const locked = { ...stack(input).loads[0], index: 2, locked: true };
+  const plan = stack(input, { locked: [locked] });
+  expect(plan.loads.map(({ index, carrier }) => `${index} ${carrier}`)).toEqual([
+    '2 own',
+    '1 broker',
+    '3 broker',
+  ]);
+  expect(loadWith(plan, locked.placements[0].pieceId)).toEqual(locked);
+});
+
+it('gives the samples their pinned counts of barges and trucks', () => {
+  const fleet = { equipment: STARTER_EQUIPMENT, barges: BUILTIN_BARGES };
+  const found = SAMPLES.map((sample) => {
+    const plan = stack(
+      planInputOf({ ...sample, clearance: DEFAULT_CLEARANCE } as never, fleet, DEFAULT_LIMITS),
+    );
+    return [sample.id, counts(plan).barge, countTrucks(plan), plan.unassigned.length];
+  });
+  expect(found).toEqual([
+    ['crawler-crane', 2, 0, 0],
+    ['asphalt-plant', 0, 17, 0],
+    ['transformer', 0, 4, 0],
+    ['structural-steel', 0, 14, 0],
+    ['machine-shop', 0, 6, 0],
+    ['process-plant', 1, 26, 0],
+  ]);
+});
