@@ -13,8 +13,8 @@ const SHARE_FOR_LAST_BARGE = 0.12;
 /** Work by piece count, between which it is interpolated. The planner's speed targets on Hermes set these. */
 const WORK_BY_PIECES = [
   [0, 50_000],
-  [20, 780_000],
-  [100, 780_000],
+  [20, 820_000],
+  [100, 820_000],
   [150, 1_500_000],
   [500, 1_500_000],
   [1000, 2_900_000],

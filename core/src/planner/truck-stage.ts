@@ -16,7 +16,7 @@ const SHARE_FOR_STRANDED = 0.5;
 const SHARE_FOR_PERMITS = 0.05;
 const SHARE_FOR_BALANCE = 0.15;
 /** One layer on one kind of deck leaves little to choose. */
-const SHARE_FOR_PLAIN_BALANCE = 0.06;
+const SHARE_FOR_PLAIN_BALANCE = 0.04;
 
 export interface TruckStage {
   loads: Cargo[];

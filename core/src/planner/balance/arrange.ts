@@ -87,6 +87,7 @@ export function demeritsOf(layout: Layout, limits: Limits): number {
     gravityOfLayout(layout),
     limits,
   );
-  const counted = (excess: number): number => (excess > 0 ? 1 + excess : 0);
-  return CG_DEMERITS * (counted(lengthwise) + counted(sideways)) + counted(drives) + counted(trailer);
+  const counted = (excess: number): number => (excess > 0 ? 1 + Math.sqrt(excess) : 0);
+  // Lengthwise counts twice, since it also overloads axles.
+  return CG_DEMERITS * (2 * counted(lengthwise) + counted(sideways)) + counted(drives) + counted(trailer);
 }

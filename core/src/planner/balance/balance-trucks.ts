@@ -6,7 +6,7 @@ import { rebook, type Yard } from '../yard';
 import { CG_DEMERITS } from './arrange';
 import { balanced, bestLayout, type Balanced } from './best-layout';
 
-const SWAPS_PER_LOAD = 300;
+const SWAPS_PER_LOAD = 1500;
 
 function pickFrom(yard: Yard, load: Stowage): Item | null {
   let spot = load.last;
@@ -80,7 +80,7 @@ export function* balanceTrucks(yard: Yard, stowages: readonly Stowage[], until: 
   yield* swapWhileOver(yard, loads, CG_DEMERITS, shareOf(effort, swapsEnd, 0.8));
   yield* swapWhileOver(yard, loads, 1, swapsEnd);
   yield* chooseRigs(
-    all.filter((at) => loads[at] !== before[at]),
+    all.filter((at) => loads[at] !== before[at] || loads[at].demerits >= CG_DEMERITS),
     until,
   );
   return loads;

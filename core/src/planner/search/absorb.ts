@@ -18,8 +18,8 @@ const WORK_PER_FORGETTING = 1_000_000;
  */
 function gainFor({ loads, yard }: Search): number {
   if (yard.isMixed) return 0.05 * Math.min(2, Math.max(1, 30 / loads.length));
-  const scale = Math.min(1, loads.length / 20);
-  return 0.05 * scale * Math.sqrt(scale);
+  const scale = Math.min(1, loads.length / 11);
+  return 0.05 * scale * scale;
 }
 
 function sweepFrom(search: Search, from: number, until: number): number {
