@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-export const MAX_ID_LENGTH = 200;
+const MAX_ID_LENGTH = 200;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_DESCRIPTION_LENGTH = 500;
 /** Far past any real cargo, and low enough that sums and products stay exact to the tolerance. */
-export const MAX_FIGURE = 1e9;
+const MAX_FIGURE = 1e9;
 
 const figure = z.number('must be a number').max(MAX_FIGURE, 'is too large');
 

@@ -21,7 +21,7 @@ export const LIST_FIELDS = [
 export type ListField = (typeof LIST_FIELDS)[number];
 
 /** An imported row that failed. Its cells carry their units, so it can be fixed without the file. */
-export const badRowSchema = z.object({
+const badRowSchema = z.object({
   row: z.int(),
   reason: z.string(),
   cells: z.record(z.enum(LIST_FIELDS), z.string()),
@@ -31,7 +31,7 @@ export type BadRow = z.infer<typeof badRowSchema>;
 const shippingLine = textUpTo(MAX_DESCRIPTION_LENGTH);
 
 /** What a bill of lading names besides the cargo. Empty fields print as lines to fill in. */
-export const shippingSchema = z.object({
+const shippingSchema = z.object({
   shipper: shippingLine,
   consignee: shippingLine,
   origin: shippingLine,
@@ -50,7 +50,7 @@ export const EMPTY_SHIPPING: Shipping = {
 };
 
 /** A plan with the inputs that made it. It is always drawn from these, never from today's. */
-export const stackedSchema = z.object({ input: planInputSchema, plan: planSchema });
+const stackedSchema = z.object({ input: planInputSchema, plan: planSchema });
 export type Stacked = z.infer<typeof stackedSchema>;
 
 /** A job as the app keeps it. The order of `pieces` is the user's sort order. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { aboveZero, idText, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, textUpTo } from './fields';
 import { formatNumber } from './format';
 
-export const MAX_QTY = 999;
+const MAX_QTY = 999;
 export const MAX_PIECES = 1000;
 
 const QTY_RULE = `must be a whole number from 1 to ${MAX_QTY}`;

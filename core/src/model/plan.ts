@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const unitFields = { pieceId: z.string(), unitNo: z.int() };
 
-export const placementSchema = z.object({
+const placementSchema = z.object({
   ...unitFields,
   /** The piece's own front-left corner, from the front of the deck and the left edge of its usable width. */
   xIn: z.number(),
@@ -15,7 +15,7 @@ export const placementSchema = z.object({
 });
 export type Placement = z.infer<typeof placementSchema>;
 
-export const loadSchema = z.object({
+const loadSchema = z.object({
   carrier: z.enum(['barge', 'own', 'broker']),
   /** The id of the equipment or of the barge. */
   equipmentId: z.string(),

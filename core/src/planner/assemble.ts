@@ -38,12 +38,20 @@ export function reloaded(
   return { ...load, ...loadOf(input, vehicle, placements, load.index) };
 }
 
-/** Numbers the `fresh` loads around those that are `kept`: by carrier, permit loads first, then the heaviest. */
-export function numbered(kept: readonly Load[], fresh: readonly Load[]): Load[] {
+/** Numbers the `fresh` loads around those that are `kept`: barges by slot, and trucks by carrier, permit and weight. */
+export function numbered(input: PlanInput, kept: readonly Load[], fresh: readonly Load[]): Load[] {
   const taken = new Set(kept.map((load) => load.index));
+  const slotOf = (load: Load): number =>
+    load.carrier === 'barge' ? input.barges.findIndex(({ id }) => id === load.equipmentId) : 0;
   let index = 0;
   const loads = [...fresh]
-    .sort((a, b) => byCarrier(a, b) || Number(b.needsPermit) - Number(a.needsPermit) || b.grossLb - a.grossLb)
+    .sort(
+      (a, b) =>
+        byCarrier(a, b) ||
+        slotOf(a) - slotOf(b) ||
+        Number(b.needsPermit) - Number(a.needsPermit) ||
+        b.grossLb - a.grossLb,
+    )
     .map((load): Load => {
       do index += 1;
       while (taken.has(index));

@@ -61,7 +61,7 @@ export function* planLoads(planning: Planning): Steps<Plan> {
     ? yield* bargeStage(yardOf(input, hulls, units, locked, effort), shareOf(effort, until, SHARE_FOR_BARGES))
     : null;
   const fresh = afloat?.layouts.map((layout) => loadFrom(input, layout)) ?? [];
-  const lastBarge = numbered([], fresh).pop()?.placements ?? [];
+  const lastBarge = numbered(input, [], fresh).pop()?.placements ?? [];
   const onLastBarge = new Set(lastBarge.map(unitKey));
 
   const yard = yardOf(
@@ -84,7 +84,7 @@ export function* planLoads(planning: Planning): Steps<Plan> {
   }
   handToIdleOwn(input, locked, fresh);
 
-  const loads = numbered(locked, fresh);
+  const loads = numbered(input, locked, fresh);
   const plan: Plan = {
     loads,
     unassigned: road.stranded.map((item) => unassignedUnit(input, unitOf(item))),

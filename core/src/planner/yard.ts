@@ -67,7 +67,7 @@ export function yardOf(
 }
 
 /** One rig for each proper seat of a piece that needs a permit. */
-export function allGovernedRigs(yard: Yard, item: Item): Rig[] {
+function allGovernedRigs(yard: Yard, item: Item): Rig[] {
   const known = yard.allGoverned.get(item.kind);
   if (known) return known;
   const rigs: Rig[] = [];

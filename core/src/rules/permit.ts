@@ -26,7 +26,7 @@ function isInProperSeat(input: PlanInput, vehicle: Vehicle, box: Box): boolean {
 }
 
 /** The piece that alone causes all of the load's excess, from a proper seat. Without one, the load is not allowed. */
-export function governingBox(
+function governingBox(
   input: PlanInput,
   vehicle: Vehicle,
   boxes: readonly Box[],

@@ -35,8 +35,9 @@ describe('a move', () => {
       [240, 96, 114, 9000],
       [560, 96, 60, 9000],
       {},
-      `A would make the height 14' 10", over 13' 6"; another truck carries it lower`,
+      `A would make the height 14' 10", over 13' 6", and another truck spares it that permit`,
     ],
+    [[240, 110, 114, 9000], [560, 96, 60, 9000], {}, `A would make the height 14' 10"`],
   ])('is refused with the rule in figures (%#)', (a, b, rest, refusal) => {
     expect(move(stacked(job([a, b], rest)), 'A', 'B').refusal).toContain(refusal);
   });

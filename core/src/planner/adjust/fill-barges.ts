@@ -98,6 +98,7 @@ function addToBarges(
     bargeStage(yardOf(input, unused, left.map(unitOf), [], startEffort()), WORK_TO_FILL),
   );
   return numbered(
+    input,
     filled,
     layouts.map((layout) => loadFrom(input, layout)),
   );

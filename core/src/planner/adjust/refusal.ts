@@ -21,6 +21,7 @@ import {
   payloadFault,
   roofFault,
   rulesOf,
+  type LimitName,
   type Vehicle,
 } from '../../rules';
 
@@ -89,14 +90,21 @@ export function packingRefusal(
   if (!mildest || seats.some((seat) => !brokenLimits(seat, allowed).length)) {
     return vehicle.kind === 'barge' ? `There is no room for ${label} (${formatSize(piece, units)})` : noRoom;
   }
-  const [name] = brokenLimits(mildest, allowed);
-  const figure = formatFigure(name, mildest[name], units, allowed[name]);
-  const excess = `${label} would make the ${LIMIT_WORDS[name]} ${figure}, over ${formatFigure(name, allowed[name], units)}`;
+  const broken = brokenLimits(mildest, allowed);
+  const excess = (name: LimitName): string =>
+    `${label} would make the ${LIMIT_WORDS[name]} ${formatFigure(name, mildest[name], units, allowed[name])}, over ${formatFigure(name, allowed[name], units)}`;
   const proper = rules.properSeats(piece).filter((seat) => seat.truck.id === vehicle.id);
-  if (!proper.length) return `${excess}; another truck carries it lower or with less of a permit`;
+  if (!proper.length) {
+    const spared = broken.find((name) =>
+      rules.properSeats(piece).some((seat) => !isOver(seat[name], input.limits[name])),
+    );
+    return spared
+      ? `${excess(spared)}, and another truck spares it that permit`
+      : `${excess(broken.includes('heightIn') ? 'heightIn' : broken[0])}, and another truck carries it with less`;
+  }
   const envelope = envelopeOf(vehicle, boxes);
   const clashes = proper.every(
     (seat) => brokenLimits({ ...envelope, lengthIn: 0 }, allowanceOf(seat, input.limits)).length,
   );
-  return clashes ? `${excess}, and no one piece would need all of that permit` : noRoom;
+  return clashes ? `${excess(broken[0])}, and no one piece would need all of that permit` : noRoom;
 }

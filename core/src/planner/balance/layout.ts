@@ -1,7 +1,7 @@
 import type { Placement } from '../../model';
 import type { Gravity } from '../../rules';
 import { keyOf, type Item } from '../packing/item';
-import type { Floor, Rig } from '../packing/rig';
+import type { Rig } from '../packing/rig';
 import { spotsOf, type Cargo, type Spot } from '../packing/stowage';
 
 /** 0 runs along the deck and 1 across it. */
@@ -58,10 +58,6 @@ export function layoutOf(cargo: Cargo): Layout {
   }
   [...piles.values()].reverse().forEach(weigh);
   return { rig, floors };
-}
-
-export function floorCorner(floor: Floor, axis: Axis): number {
-  return axis === 0 ? floor.x : floor.y;
 }
 
 export function gravityOfLayout({ rig, floors }: Layout): Gravity {
