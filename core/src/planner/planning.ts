@@ -17,7 +17,7 @@ const WORK_BY_PIECES = [
   [100, 820_000],
   [150, 1_500_000],
   [500, 1_500_000],
-  [1000, 2_900_000],
+  [1000, 2_700_000],
 ];
 
 export function defaultWork(input: PlanInput): number {

@@ -39,25 +39,16 @@ function* makeRoom(yard: Yard, loads: Stowage[], stranded: readonly Item[], unti
 
 /** Pieces that no broker truck can take have first call on the own trucks. */
 function* firstPlan(yard: Yard, items: readonly Item[], loads: Stowage[], until: number): Steps<Item[]> {
-  const hirable = new Map<number, boolean>();
-  for (const item of items) {
-    if (!hirable.has(item.kind))
-      hirable.set(
-        item.kind,
-        rigsFor(yard, item).some((rig) => rig.isBroker),
-      );
-  }
-  const unplaced = yield* firstFit(
-    yard,
-    items.filter((item) => !hirable.get(item.kind)),
-    loads,
-  );
-  const stranded = yield* makeRoom(yard, loads, unplaced, until);
-  yield* firstFit(
-    yard,
-    items.filter((item) => hirable.get(item.kind)),
-    loads,
-  );
+  const ownOnly: Item[] = [];
+  const hirable: Item[] = [];
+  let group = hirable;
+  items.forEach((item, i) => {
+    if (item.kind !== items[i - 1]?.kind)
+      group = rigsFor(yard, item).some((rig) => rig.isBroker) ? hirable : ownOnly;
+    group.push(item);
+  });
+  const stranded = yield* makeRoom(yard, loads, yield* firstFit(yard, ownOnly, loads), until);
+  yield* firstFit(yard, hirable, loads);
   // A stranded piece may yet ride under another piece's permit.
   return yield* firstFit(yard, stranded, loads);
 }
