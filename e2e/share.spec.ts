@@ -100,7 +100,7 @@ test('the tables of a 1,000-piece job repeat their heads on every page', async (
 
   for (const [document, heads] of [
     ['Plan PDF', /Load \d: pieces in loading order No\. Mark Description/],
-    ['Bills of lading', /Freight on bill \w+-00\d Packages Mark Description/],
+    ['Bills of lading', /Freight on bill \w+-00\d-\w+ Packages Mark Description/],
   ] as const) {
     const listing = (await printedPdf(page, document)).pages.filter((text) => /K\d+ Crate/.test(text));
     expect(listing.length).toBeGreaterThan(10);

@@ -60,6 +60,19 @@ describe('bills of lading', () => {
     expect(chosen).toEqual([broker]);
   });
 
+  it('gets a new number when its freight changes, and only then', () => {
+    const numbers = (changes) => billsHtml(paperworkWith(changes)).match(/(?<=No\. )[\w-]+/g);
+    const { input, plan } = paperworkWith().stacked;
+    const [, truck] = plan.loads;
+    const withTruck = (placements) => ({
+      stacked: { input, plan: { ...plan, loads: [{ ...truck, placements }] } },
+    });
+    const before = numbers({})[1];
+    expect(before).toMatch(/^3F9A1C2E-002-[0-9A-F]{6}$/);
+    expect(numbers(withTruck(truck.placements.map((at) => ({ ...at, xIn: 100 }))))).toEqual([before]);
+    expect(numbers(withTruck(truck.placements.slice(0, 1)))).not.toEqual([before]);
+  });
+
   it('holds one copy of the logo and shows it on every bill', () => {
     const html = billsHtml(paperworkWith({ logoDataUri: LOGO }));
     expect(html.split(LOGO)).toHaveLength(2);

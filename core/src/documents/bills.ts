@@ -1,3 +1,5 @@
+import CRC32 from 'crc-32';
+
 import { loadFigures, loadTitle, type LoadFigure } from '../drawing';
 import { formatNumber, formatWeight, type Piece, type Shipping, type Units } from '../model';
 import { AIR_CLEARANCE_NOTE, formatFigure, type LimitName, type LoadReport } from '../rules';
@@ -36,9 +38,20 @@ function receipt(number: string): Markup {
   </div>`;
 }
 
-/** The same on every reprint, and different between jobs. */
-function billNumber(jobId: string, { load }: LoadReport): string {
-  return `${jobId.slice(0, 8).toUpperCase()}-${String(load.index).padStart(3, '0')}`;
+/** The same on every reprint. Its last part changes with the freight, as Re-stack reuses loads' numbers. */
+function billNumber(jobId: string, { load, boxes }: LoadReport): string {
+  const packages = boxes.map(({ piece }) =>
+    JSON.stringify([
+      piece.mark,
+      piece.description,
+      piece.lengthIn,
+      piece.widthIn,
+      piece.heightIn,
+      piece.weightLb,
+    ]),
+  );
+  const checksum = (CRC32.str(packages.sort().join()) >>> 0).toString(16).padStart(8, '0');
+  return `${jobId.slice(0, 8)}-${String(load.index).padStart(3, '0')}-${checksum.slice(2)}`.toUpperCase();
 }
 
 function parties(shipping: Shipping): Markup {
