@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { billsHtml } from './bills';
-import { html } from './html';
+import { html, render } from './html';
 import { planHtml } from './plan-document';
 import { bargeSpecSheetHtml } from './spec-sheet';
 import { paperworkWith } from './testing/paperwork';
@@ -10,7 +10,7 @@ import { sheetTexts, tagNames } from './testing/read-html';
 const TYPED = `<u>"A" & 'B'</u> $& &amp;`;
 
 it('escapes text, keeps markup and drops what is absent', () => {
-  expect(html`${'<'}${[html`<br />`, 0, false, null]}`.markup).toBe('&lt;<br />0');
+  expect(render(html`${'<'}${[html`<br />`, 0, false, null]}`)).toBe('&lt;<br />0');
 });
 
 it('keeps typed text as text in every document', () => {

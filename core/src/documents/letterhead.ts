@@ -1,4 +1,4 @@
-import { html, type Markup } from './html';
+import { html, trusted, type Markup } from './html';
 import type { Paperwork } from './paperwork';
 
 const IMAGE_PREFIX = /^data:image\/[\w.+-]+;base64,/;
@@ -16,7 +16,7 @@ export function letterhead({ companyName, logoDataUri: logo }: Paperwork): Lette
   const hasLogo = logo !== null && IMAGE_PREFIX.test(logo) && !NOT_IN_DATA_URI.test(logo);
   return {
     // As `content` the logo prints even where backgrounds are switched off.
-    style: hasLogo && { markup: `<style>.logo { content: url("${logo}"); }</style>` },
+    style: hasLogo && trusted(`<style>.logo { content: url("${logo}"); }</style>`),
     issuer: html`${hasLogo && html`<div class="logo"></div>`}<span>${companyName}</span>`,
   };
 }

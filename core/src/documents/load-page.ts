@@ -10,7 +10,7 @@ import {
 import type { Drawing, LoadingRow } from '../drawing';
 import type { Units } from '../model';
 import { AIR_CLEARANCE_NOTE, AXLE_ESTIMATE_NOTE, type LoadReport } from '../rules';
-import { html, type Content } from './html';
+import { html, trusted, type Content } from './html';
 import { fieldGrid, note, notice, ruledTable, type Column, type Field } from './paper';
 import { CONTENT_WIDTH_PX } from './paper-style';
 import type { Paperwork } from './paperwork';
@@ -35,7 +35,7 @@ function estimateNote(report: LoadReport, units: Units): Content {
 }
 
 function figure(drawing: Drawing, caption?: string): Content {
-  const svg = { markup: drawingToSvg(drawing) };
+  const svg = trusted(drawingToSvg(drawing));
   return html`<figure>${caption ? html`<figcaption>${caption}</figcaption>` : null}${svg}</figure>`;
 }
 

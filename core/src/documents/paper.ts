@@ -1,4 +1,4 @@
-import { html, type Content, type Markup } from './html';
+import { html, render, trusted, type Content, type Markup } from './html';
 import { PAPER_STYLE } from './paper-style';
 
 /** A label and its value. An empty value prints as a line to fill in. */
@@ -14,11 +14,11 @@ export interface Column<Row> {
 
 export function paperDocument(title: string, sheets: Content): string {
   // prettier-ignore
-  return html`<!doctype html>
+  return render(html`<!doctype html>
 <html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
-<title>${title}</title><style>${{ markup: PAPER_STYLE }}</style></head>
-<body>${sheets}</body></html>`.markup;
+<title>${title}</title><style>${trusted(PAPER_STYLE)}</style></head>
+<body>${sheets}</body></html>`);
 }
 
 /** Starts a new page, under a two-sided head. */

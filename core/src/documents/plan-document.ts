@@ -1,6 +1,6 @@
 import { loadTitle, vehicleLine } from '../drawing';
 import { formatNumber, type Piece, type Units } from '../model';
-import type { Content, Markup } from './html';
+import { trusted, type Content, type Markup } from './html';
 import { letterhead } from './letterhead';
 import { loadPage } from './load-page';
 import { notice, paperDocument, ruledTable, sheet } from './paper';
@@ -10,9 +10,9 @@ import { pieceColumns } from './piece-columns';
 import { describeLoad, planSummary } from './plan-summary';
 
 /** A printer that lacks page margin boxes leaves them out. */
-const PAGE_NUMBERS: Markup = {
-  markup: `<style>@page { @bottom-right { content: counter(page) " of " counter(pages); font: 8pt sans-serif; } }</style>`,
-};
+const PAGE_NUMBERS = trusted(
+  `<style>@page { @bottom-right { content: counter(page) " of " counter(pages); font: 8pt sans-serif; } }</style>`,
+);
 
 function notCarried(stranded: StrandedUnit[], leftOut: Piece[], units: Units): Content {
   return [

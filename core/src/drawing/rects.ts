@@ -25,10 +25,6 @@ export function overlaps(a: Rect, b: Rect): boolean {
   return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 }
 
-export function clamp(value: number, least: number, most: number): number {
-  return Math.max(least, Math.min(most, value));
-}
-
 /** Whether a line that is not level passes through the rectangle. */
 export function crosses(rect: Rect, from: Point, to: Point): boolean {
   const top = Math.max(rect.top, Math.min(from.y, to.y));

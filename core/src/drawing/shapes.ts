@@ -51,7 +51,7 @@ export interface Rect {
   bottom: number;
 }
 
-export interface PathShape {
+interface PathShape {
   kind: 'path';
   role: Role;
   /** SVG path data. */

@@ -20,8 +20,19 @@ function letterWidth(letter: string): number {
   return letter >= 'a' ? 0.62 : 0.76;
 }
 
+const ASCII_WIDTHS = Array.from({ length: 128 }, (_, code) => letterWidth(String.fromCharCode(code)));
+
 function tenths(value: number): number {
   return Math.round(value * 10) / 10;
+}
+
+/** Each tenth of a pixel on a page or a screen, as text once it has been needed. Hermes prints fractions slowly. */
+const TENTHS_TEXT = new Array<string | undefined>(20_000);
+
+function pixels(value: number): string {
+  const count = Math.round(value * 10);
+  if (count < 0 || count >= TENTHS_TEXT.length) return String(count / 10);
+  return (TENTHS_TEXT[count] ??= String(count / 10));
 }
 
 /** Collects the shapes of one drawing, in pixels from its top left. */
@@ -55,7 +66,7 @@ export class Sheet {
 
   textWidth(text: string): number {
     let width = 0;
-    for (let i = 0; i < text.length; i++) width += letterWidth(text[i]);
+    for (let i = 0; i < text.length; i++) width += ASCII_WIDTHS[text.charCodeAt(i)] ?? letterWidth(text[i]);
     return width * this.fontSize;
   }
 
@@ -84,17 +95,18 @@ export class Sheet {
 export function linePath(points: number[]): string {
   let d = '';
   for (let i = 0; i < points.length; i += 2)
-    d += `${i ? 'L' : 'M'}${tenths(points[i])} ${tenths(points[i + 1])}`;
+    d += `${i ? 'L' : 'M'}${pixels(points[i])} ${pixels(points[i + 1])}`;
   return d;
 }
 
 export function rectPath({ left, top, right, bottom }: Rect): string {
-  const x = tenths(left);
-  return `M${x} ${tenths(top)}H${tenths(right)}V${tenths(bottom)}H${x}Z`;
+  const x = pixels(left);
+  return `M${x} ${pixels(top)}H${pixels(right)}V${pixels(bottom)}H${x}Z`;
 }
 
 export function circlePath(x: number, y: number, radius: number): string {
   const r = tenths(radius);
-  const arc = `a${r} ${r} 0 1 0 `;
-  return `M${tenths(x - r)} ${tenths(y)}${arc}${2 * r} 0${arc}${-2 * r} 0Z`;
+  const across = pixels(2 * r);
+  const arc = `a${pixels(r)} ${pixels(r)} 0 1 0 `;
+  return `M${pixels(x - r)} ${pixels(y)}${arc}${across} 0${arc}-${across} 0Z`;
 }

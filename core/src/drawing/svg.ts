@@ -1,5 +1,6 @@
 import { escape } from 'html-escaper';
 
+import { memoised } from '../rules';
 import type { Drawing, Ink, Palette, Shape } from './shapes';
 
 const SVG_FONT = 'Helvetica, Arial, sans-serif';
@@ -54,18 +55,20 @@ function inkAttributes({ fill = 'none', stroke, strokeWidth, dash, bold }: Ink):
   );
 }
 
-function shapeToSvg(shape: Shape, palette: Palette): string {
-  const ink = inkAttributes(palette[shape.role]);
+const attributesOf = memoised(inkAttributes);
+
+function shapeToSvg(shape: Shape): string {
+  const ink = attributesOf(PAPER[shape.role]);
   if (shape.kind === 'path') return `<path d="${shape.d}" ${ink}/>`;
   const place = `x="${shape.x}" y="${shape.baseline}" text-anchor="${shape.anchor}"`;
   return `<text ${place} ${ink}>${escape(shape.text)}</text>`;
 }
 
-export function drawingToSvg(drawing: Drawing, palette = PAPER): string {
+export function drawingToSvg(drawing: Drawing): string {
   const { width, height, fontSize, description, shapes } = drawing;
   return (
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"` +
     ` role="img" aria-label="${escape(description)}" font-family="${SVG_FONT}" font-size="${fontSize}">` +
-    `${shapes.map((shape) => shapeToSvg(shape, palette)).join('')}</svg>`
+    `${shapes.map(shapeToSvg).join('')}</svg>`
   );
 }

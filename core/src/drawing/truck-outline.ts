@@ -1,7 +1,6 @@
-import { isEnclosed } from '../model';
+import { clamp, isEnclosed } from '../model';
 import { KINGPIN_FROM_NOSE_IN, TRAILER_AXLES_FROM_TAIL_IN, type Segment, type Truck } from '../rules';
 import { slab, symmetric, type Outline, type Part } from './outline';
-import { clamp } from './rects';
 import {
   FIFTH_WHEEL_HEIGHT_IN,
   TRACTOR_AHEAD_OF_KINGPIN_IN,

@@ -1,5 +1,5 @@
+import { clamp } from '../model';
 import type { Box, LoadReport } from '../rules';
-import { clamp } from './rects';
 import { sceneOf } from './scene';
 import type { Drawing, Span, ViewOptions } from './shapes';
 import { drawTopView } from './top-view';
