@@ -1,7 +1,8 @@
+import { memoised } from '../rules';
 import { type Columns, findColumns } from './columns';
 import { type Heading, isAboutSize, isAboutWeight, readHeading, says, sidesIn } from './heading';
 import { MEASURE_FIELDS } from './piece-fields';
-import { cellAt, isFigure, type SheetRow, widthOf } from './sheet';
+import { isFigure, type SheetRow, widthOf } from './sheet';
 
 /** A header of one to three rows, by their places in the sheet's rows. */
 export interface Header {
@@ -21,8 +22,12 @@ function isSubheading(heading: Heading): boolean {
   return isAboutSize(heading) || isAboutWeight(heading) || hasUnit(heading) || says(heading, 'each', 'total');
 }
 
+/** Remembered, since a row is tried as each of a header's rows in turn. */
+const readCells = memoised((row: SheetRow) => row.cells.map((cell) => readHeading(String(cell))));
+
 function headingsOf(row: SheetRow, width: number): Heading[] {
-  return Array.from({ length: width }, (_, column) => readHeading(String(cellAt(row, column))));
+  const headings = readCells(row);
+  return Array.from({ length: width }, (_, column) => headings[column] ?? readHeading(''));
 }
 
 export function holdsNoFigures(row: SheetRow): boolean {

@@ -18,7 +18,7 @@ const MAX_HEADING_LENGTH = 300;
 const WORD = /[\d.,]*\d|[a-zßøıłºа-я]+[23²³]?|[\u3040-\u9fff\uac00-\ud7af]+|[#"'№]/g;
 const UNITS_WITHOUT_SPACES = ['毫米', '厘米', '公斤', '千克', '吨', '米'];
 
-export function wordsOf(text: string): string[] {
+function wordsOf(text: string): string[] {
   const spaced = text.slice(0, MAX_HEADING_LENGTH).replace(/([a-z]{3})([A-Z])(?=[a-z]|\b)/g, '$1 $2');
   const plain = plainPunctuation(spaced)
     .normalize('NFD')

@@ -5,12 +5,12 @@ import { findHeader, type Header, headerEndingAt, holdsNoFigures } from './heade
 import { type Choices, isMetricLayout, proposeLayout } from './layout';
 import { noticesFor } from './notices';
 import type { DecimalMark } from './numbers';
-import { byMeasure, type MeasureField } from './piece-fields';
+import { byMeasure, MEASURE_FIELDS, type MeasureField } from './piece-fields';
 import { type Question, questionsFor } from './questions';
 import { raggedRowCheck } from './ragged-rows';
 import { readRow, type ReadRow } from './read-row';
 import { type WeightBasis } from './row-cells';
-import { type Sheet, type SheetRow, widthOf } from './sheet';
+import { cellAt, isFigure, MAX_WORDY_CELLS, type Sheet, type SheetRow, tooWordy, widthOf } from './sheet';
 import { sampleOf, skip, type SkippedRow, splitTables } from './tables';
 import { isMetric } from './units';
 import { findWeightBasis, statedWeightOf } from './weight-basis';
@@ -51,7 +51,13 @@ function footnotesIn(body: SheetRow[]): SheetRow[] {
   return body.filter((row) => row.cells.filter(Boolean).length <= 2 && holdsNoFigures(row)).slice(-MAX_NOTES);
 }
 
-/** Reads a sheet's rows as pieces. Every row comes back: as a piece, as a bad row, or as skipped. */
+function countWordyCells(body: SheetRow[], columns: Columns): number {
+  return body
+    .filter((row) => !MEASURE_FIELDS.some((field) => isFigure(cellAt(row, columns[field]))))
+    .reduce((count, row) => count + row.cells.filter(Boolean).length, 0);
+}
+
+/** Reads a sheet's rows as pieces. Every row comes back: as a piece, as a bad row, or as skipped. Throws `ListError`. */
 export function readList(sheet: Sheet, choices: Choices = {}): Reading {
   const header = chosenHeader(sheet.rows, choices.headerRow);
   const headings = header?.headings ?? [];
@@ -62,6 +68,9 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
 
   const notes = unitsInNotes([...titles, ...footnotesIn(body)]);
   const layout = proposeLayout(headings, sample, notes, choices);
+  // Without a length column no row is tried as a header, and the user still has to map the columns.
+  if (layout.columns.length !== null && countWordyCells(body, layout.columns) > MAX_WORDY_CELLS)
+    throw tooWordy();
   const hasMetricSizes = isMetricLayout(layout, sample);
   const decimalMark =
     choices.decimalMark ?? findDecimalMark(body, layout, hasMetricSizes || isMetric(layout.units.weight));

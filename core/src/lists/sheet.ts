@@ -24,6 +24,8 @@ export const MAX_FILE_BYTES = 20 * MB;
 export const MAX_UNZIPPED_BYTES = 100 * MB;
 export const MAX_ROWS = 20_000;
 export const MAX_COLUMNS = 256;
+/** Each is read as a possible heading, which costs far more than a figure. */
+export const MAX_WORDY_CELLS = 100_000;
 const MAX_CELL_LENGTH = 1000;
 
 /** A refusal of the whole list, worded for the user. */
@@ -51,6 +53,13 @@ export function tooLarge(limit: number, state = ''): ListError {
 export function tooManyRows(): ListError {
   return unreadable(
     `It has more than ${formatNumber(MAX_ROWS)} rows. Copy this job's rows into a file of their own.`,
+  );
+}
+
+export function tooWordy(): ListError {
+  return new ListError(
+    "Can't read this sheet",
+    `It has more than ${formatNumber(MAX_WORDY_CELLS)} cells in rows that give no size or weight. Copy the pieces into a file of their own.`,
   );
 }
 

@@ -24,12 +24,16 @@ export class PickFileError extends Error {
   }
 }
 
+/** Both phones reject with this code when a second tap comes while the picker is opening. */
+const ALREADY_OPEN = 'ERR_PICKING_IN_PROGRESS';
+
 const BYTES_PER_MB = 1024 * 1024;
 
 const MIME_TYPES: Record<FileKind, string[]> = {
   // Android's providers label a .csv in many ways, and the picker greys out whatever is not listed.
   list: [
     'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    'application/vnd.ms-excel.sheet.macroenabled.12',
     'application/vnd.ms-excel',
     'application/csv',
     'application/octet-stream',
@@ -72,6 +76,7 @@ export async function pickFile(kinds: FileKind[], maxBytes: number): Promise<Pic
     };
   } catch (error) {
     if (error instanceof PickFileError) throw error;
+    if ((error as { code?: string }).code === ALREADY_OPEN) return null;
     throw new PickFileError(
       'denied',
       'The device did not let the app open the file. Allow access to files in its settings, or copy the file onto the device.',

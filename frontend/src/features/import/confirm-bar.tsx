@@ -3,7 +3,7 @@ import { countPieces, formatCount } from '@truckload/core/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, spacing, Text } from '@/ui';
+import { Button, spacing, Text, useIsShort } from '@/ui';
 
 import type { RowGroups } from './row-filter';
 
@@ -30,22 +30,18 @@ function summaryOf({ red, doubtful, skipped }: RowGroups, pieces: NewPiece[]): s
 /** Says what Confirm will do, since on a phone the rows themselves may be out of sight. */
 export function ConfirmBar({ groups, pieces, canConfirm, onConfirm, onShowRows }: Props): ReactElement {
   const needsUser = !groups || groups.red.length + groups.doubtful.length > 0;
+  const isShort = useIsShort();
   return (
-    <View style={styles.bar}>
-      <View style={styles.line}>
-        <Text
-          role="status"
-          variant="secondary"
-          tone={needsUser ? 'warning' : undefined}
-          style={styles.summary}
-        >
+    <View style={[styles.bar, isShort && styles.line]}>
+      <View style={[styles.line, isShort && styles.fill]}>
+        <Text role="status" variant="secondary" tone={needsUser ? 'warning' : undefined} style={styles.fill}>
           {groups ? summaryOf(groups, pieces) : 'Answer the question above to go on'}
         </Text>
         {groups && needsUser && (
           <Button variant="plain" label="Show" accessibilityLabel="Show these rows" onPress={onShowRows} />
         )}
       </View>
-      <Button label="Confirm" disabled={!canConfirm} onPress={onConfirm} />
+      <Button label="Confirm" disabled={!canConfirm} onPress={onConfirm} style={styles.confirm} />
     </View>
   );
 }
@@ -53,5 +49,6 @@ export function ConfirmBar({ groups, pieces, canConfirm, onConfirm, onShowRows }
 const styles = StyleSheet.create({
   bar: { flex: 1, gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1 },
+  fill: { flex: 1 },
+  confirm: { minWidth: 160 },
 });

@@ -17,7 +17,7 @@ export function DestinationField({ destination, onChange }: Props): ReactElement
         label="Job name"
         maxLength={MAX_NAME_LENGTH}
         value={destination.name}
-        onChangeText={(name) => onChange({ mode: 'new', name })}
+        onChangeText={(name) => onChange({ ...destination, name })}
       />
     );
   }

@@ -1,11 +1,16 @@
 import { isBadRow, isGoodRow, type ReadRow } from '@truckload/core/lists';
-import { countPieces, type Job, MAX_KEPT_BAD_ROWS } from '@truckload/core/model';
+import { countPieces, type Job, MAX_KEPT_BAD_ROWS, type Units } from '@truckload/core/model';
 
 import { newId } from '@/platform/ids';
 import { createJob, updateJob } from '@/stores/jobs';
 
 /** Where the rows go. `mend` takes the rows in place of the job's kept red rows. */
-export type Destination = { mode: 'new'; name: string } | { mode: 'add' | 'replace' | 'mend'; job: Job };
+export type Destination =
+  { mode: 'new'; name: string; units: Units } | { mode: 'add' | 'replace' | 'mend'; job: Job };
+
+export function unitsOf(destination: Destination): Units {
+  return destination.mode === 'new' ? destination.units : destination.job.units;
+}
 
 export function piecesKeptBy(destination: Destination): number {
   return destination.mode === 'new' || destination.mode === 'replace'
@@ -17,7 +22,9 @@ export function piecesKeptBy(destination: Destination): number {
 export function saveRows(destination: Destination, rows: ReadRow[]): string {
   const pieces = rows.filter(isGoodRow).map(({ piece }) => ({ ...piece, id: newId() }));
   const bad = rows.filter(isBadRow);
-  if (destination.mode === 'new') return createJob({ name: destination.name, pieces, badRows: bad });
+  if (destination.mode === 'new') {
+    return createJob({ name: destination.name, units: destination.units, pieces, badRows: bad });
+  }
 
   const {
     mode,

@@ -150,3 +150,27 @@ test('a file over 20 MB is refused, though the picker gives no size', async () =
   await press('Open file');
   expect(screen.getByText('The file is larger than 20 MB.')).toBeTruthy();
 });
+
+test('a second tap while the picker opens is not taken for a refusal', async () => {
+  const busy = Object.assign(new Error('In progress'), { code: 'ERR_PICKING_IN_PROGRESS' });
+  jest.mocked(getDocumentAsync).mockRejectedValue(busy);
+  show(<ImportScreen />);
+  await press('Open file');
+  expect(getDocumentAsync).toHaveBeenCalled();
+  expect(screen.queryByText('No access to the file')).toBeNull();
+});
+
+test('a sheet of countless notes is refused with the reason', async () => {
+  const notes = Array(500).fill(Array(250).fill('note').join());
+  await openList([LIST, ...notes].join('\n'));
+  expect(screen.getByText(/more than 100,000 cells in rows that give no size/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+});
+
+test('a metric list can start a metric job, where the usual units are imperial', async () => {
+  await openList('Mark,Length (mm),Width (mm),Height (mm),Weight (kg)\nFAN,2500,1200,900,750');
+  await press('Metres and kilos', 'radio');
+  expect(screen.getByRole('button', { name: /^Edit row 2, FAN: 2.50 × 1.20 × 0.90 m, 750 kg/ })).toBeTruthy();
+  await press('Confirm');
+  expect(jest.mocked(createJob).mock.lastCall[0].units).toBe('metric');
+});

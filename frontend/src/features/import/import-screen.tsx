@@ -27,8 +27,7 @@ export function ImportScreen({ job }: { job?: Job }): ReactElement {
     );
   }
   const step: StepProps = {
-    units: job?.units ?? defaultUnits,
-    destination: job ? { mode: 'add', job } : { mode: 'new', name: source.jobName },
+    destination: job ? { mode: 'add', job } : { mode: 'new', name: source.jobName, units: defaultUnits },
     onStartOver: () => setSource(null),
   };
   return source.list ? <ListReview {...step} list={source.list} /> : <TypedReview {...step} />;

@@ -1,4 +1,11 @@
-import { type Choices, chooseSheet, readList, type Sheet } from '@truckload/core/lists';
+import {
+  type Choices,
+  chooseSheet,
+  ListError,
+  type Reading,
+  readList,
+  type Sheet,
+} from '@truckload/core/lists';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { Banner, Dropdown } from '@/ui';
@@ -12,6 +19,16 @@ export interface OpenedList {
   sheets: Sheet[];
 }
 
+function tryReading(sheet: Sheet, choices: Choices): { reading: Reading; refusal?: ListError } {
+  try {
+    return { reading: readList(sheet, choices) };
+  } catch (error) {
+    if (!(error instanceof ListError)) throw error;
+    // Another sheet can still be chosen.
+    return { reading: { ...readList({ ...sheet, rows: [] }), questions: [] }, refusal: error };
+  }
+}
+
 /** The mapping step, over a preview of the converted rows. */
 export function ListReview({
   list: { name, sheets },
@@ -23,7 +40,7 @@ export function ListReview({
     choices: {},
   });
   const sheet = sheets[index];
-  const reading = useMemo(() => readList(sheet, choices), [sheet, choices]);
+  const { reading, refusal } = useMemo(() => tryReading(sheet, choices), [sheet, choices]);
   const { mapping, questions, notices, rows } = reading;
   const mappingProps = {
     sheet,
@@ -31,7 +48,7 @@ export function ListReview({
     choices,
     onChange: (next: Choices) => setChosen({ index, choices: next }),
   };
-  const isEmpty = rows.length === 0 && questions.length === 0;
+  const isEmpty = !refusal && rows.length === 0 && questions.length === 0;
   const hasOtherLists = index === proposed.index && proposed.otherLists.length > 0;
 
   return (
@@ -54,15 +71,18 @@ export function ListReview({
           message={`These also hold a list: ${proposed.otherLists.join(', ')}. Import each again to add it to the job.`}
         />
       )}
+      {refusal && <Banner tone="danger" title={refusal.title} message={refusal.detail} />}
       {isEmpty && (
         <Banner tone="danger" title="No rows found" message="There are no pieces under this header." />
       )}
       {questions.length > 0 && <QuestionCard {...mappingProps} questions={questions} />}
-      <MappingCard
-        key={index}
-        {...mappingProps}
-        startsOpen={mapping.headerRow === null || questions.some(({ kind }) => kind === 'column')}
-      />
+      {!refusal && (
+        <MappingCard
+          key={index}
+          {...mappingProps}
+          startsOpen={mapping.headerRow === null || questions.some(({ kind }) => kind === 'column')}
+        />
+      )}
       {rows.length > 0 && questions.length === 0 && notices.length > 0 && (
         <Banner message={notices.join(' ')} />
       )}

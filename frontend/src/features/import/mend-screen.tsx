@@ -29,13 +29,7 @@ export function MendScreen({ job }: { job: Job }): ReactElement {
       ? ` ${formatCount(notKept, 'more red row was', 'more red rows were')} not kept: mend the list and import it again.`
       : '';
   return (
-    <ReviewScreen
-      title="Fix red rows"
-      subtitle={job.name}
-      units={job.units}
-      destination={{ mode: 'mend', job }}
-      rows={rows}
-    >
+    <ReviewScreen title="Fix red rows" subtitle={job.name} destination={{ mode: 'mend', job }} rows={rows}>
       {job.badRowCount === 0 ? (
         <Banner tone="accent" message="This job has no red rows." />
       ) : (

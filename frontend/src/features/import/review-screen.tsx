@@ -1,5 +1,5 @@
 import { isGoodRow, type Reading, type ReadRow, type SkippedRow } from '@truckload/core/lists';
-import { countPieces, formatCount, type Units } from '@truckload/core/model';
+import { countPieces, formatCount } from '@truckload/core/model';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -18,16 +18,16 @@ import {
 } from '@/ui';
 
 import { ConfirmBar } from './confirm-bar';
-import { type Destination, piecesKeptBy, saveRows } from './destination';
+import { type Destination, piecesKeptBy, saveRows, unitsOf } from './destination';
 import { DestinationField } from './destination-field';
 import { RowCard, SkippedCard } from './row-card';
 import { type Filter, groupRows, RowFilter } from './row-filter';
 import { RowSheet } from './row-sheet';
 import { TotalsCard } from './totals-card';
+import { UnitsField } from './units-field';
 import { type Draft, useDrafts } from './use-drafts';
 
 export interface StepProps {
-  units: Units;
   destination: Destination;
   /** Goes back to the choice of source. */
   onStartOver?: () => void;
@@ -47,8 +47,9 @@ interface Props extends StepProps {
 
 /** The last step of every source: the rows as they will enter the job, red ones first, and Confirm. */
 export function ReviewScreen(props: Props): ReactElement {
-  const { title, subtitle, units, rows, reading, isTyped, onStartOver, children } = props;
+  const { title, subtitle, rows, reading, isTyped, onStartOver, children } = props;
   const [destination, setDestination] = useState(props.destination);
+  const units = unitsOf(destination);
   const { drafts, isEdited, edit } = useDrafts(rows, piecesKeptBy(destination));
   const [chosenFilter, setFilter] = useState<Filter>('all');
   const [opened, setOpened] = useState<Draft | null>(null);
@@ -58,6 +59,9 @@ export function ReviewScreen(props: Props): ReactElement {
   const releaseGuard = useLeaveGuard(isDirty);
 
   const isSettled = !reading?.questions.length;
+  const listUnits = reading && (reading.isMetric ? 'metric' : 'imperial');
+  const hasOtherUnits =
+    isSettled && rows.length > 0 && !!listUnits && listUnits !== unitsOf(props.destination);
   const groups = useMemo(() => groupRows(drafts, reading?.skipped ?? []), [drafts, reading]);
   const pieces = useMemo(() => drafts.flatMap(({ row }) => (isGoodRow(row) ? row.piece : [])), [drafts]);
   const filter = groups[chosenFilter].length > 0 ? chosenFilter : 'all';
@@ -124,11 +128,17 @@ export function ReviewScreen(props: Props): ReactElement {
           <View style={styles.header} onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
             <DestinationField destination={destination} onChange={setDestination} />
             {children}
+            {destination.mode === 'new' && (hasOtherUnits || units !== unitsOf(props.destination)) && (
+              <UnitsField
+                value={units}
+                onChange={(chosen) => setDestination({ ...destination, units: chosen })}
+              />
+            )}
             {isSettled && (
               <TotalsCard
                 pieces={pieces}
                 units={units}
-                listUnits={reading && (reading.isMetric ? 'metric' : 'imperial')}
+                listUnits={listUnits}
                 statedWeightLb={reading?.statedWeightLb}
               />
             )}

@@ -123,7 +123,7 @@ export function SourceScreen({ job, pasted, onPastedChange, onOpen, onType }: Pr
           multiline
           label="Pasted rows"
           placeholder="Copy the rows with their header"
-          hint={pasteHint}
+          hint={pasted ? undefined : pasteHint}
           autoCapitalize="none"
           autoCorrect={false}
           value={pasted}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/ui';
 
+import { unitsOf } from './destination';
 import { ReviewScreen, type StepProps } from './review-screen';
 import { RowSheet } from './row-sheet';
 
@@ -16,7 +17,7 @@ export function TypedReview(step: StepProps): ReactElement {
       </ReviewScreen>
       {isAdding && (
         <RowSheet
-          units={step.units}
+          units={unitsOf(step.destination)}
           onSave={(piece) => piece && setRows([...rows, { row: rows.length + 1, piece, doubt: null }])}
           onClose={() => setAdding(false)}
         />
