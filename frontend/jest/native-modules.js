@@ -11,14 +11,7 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
 // jest-expo's stand-in leaves the bytes at zero, which would give every id the same value.
-jest.mock('expo-crypto', () => {
-  const { randomBytes, randomFillSync, randomUUID } = require('node:crypto');
-  return {
-    getRandomBytes: (count) => new Uint8Array(randomBytes(count)),
-    getRandomValues: randomFillSync,
-    randomUUID,
-  };
-});
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 
 // A phone reads the app's configuration from its native build.
 jest.mock('expo-constants', () => {
