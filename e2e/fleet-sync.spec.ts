@@ -145,3 +145,19 @@ test('a save that the device refuses is shown, and the form keeps what was typed
   await saveForm(page);
   await expect(fleetRow(page, 'Yard flatbed')).toBeVisible();
 });
+
+test('a full device is not taken for a lost signal', async ({ page, server, company }) => {
+  await openSection(page, 'Fleet');
+  await expect(page.getByText('0 own trucks · synced')).toBeVisible();
+  await editOnServer(server, company, 'Flatbed 48', { tareLb: 31_000 });
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await announceNetwork(page);
+  await expect(page.getByText("0 own trucks · can't save")).toBeVisible();
+  await expect(page.getByText(/storage is full/)).toBeVisible();
+  await openSection(page, 'Setup');
+  await expect(page.getByText("Can't save", { exact: true })).toBeVisible();
+});

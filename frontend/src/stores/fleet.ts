@@ -11,7 +11,7 @@ import { onWriteFromAnotherTab } from '@/platform/storage-changes';
 
 import { FleetStorage } from './fleet-storage';
 import { followSession, withSession } from './session';
-import { onDevice } from './stored-record';
+import { DeviceStorageError, onDevice } from './stored-record';
 
 export interface Fleet extends Omit<FleetState, 'barges'> {
   /** The company's own, then the built-in ones. */
@@ -23,6 +23,12 @@ export interface Fleet extends Omit<FleetState, 'barges'> {
 const NO_FLEET: Fleet = { ...INITIAL_FLEET_STATE, barges: [...BUILTIN_BARGES], unreadableEdits: 0 };
 
 export const useFleet = create<Fleet>(() => NO_FLEET);
+
+/** What stopped the last sync; null after one that worked. */
+export function syncTrouble({ failure }: Fleet): 'storage' | 'offline' | null {
+  if (failure === null) return null;
+  return failure instanceof DeviceStorageError ? 'storage' : 'offline';
+}
 
 let current: { sync: FleetSync; storage: FleetStorage } | null = null;
 

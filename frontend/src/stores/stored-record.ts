@@ -9,7 +9,7 @@ export function parseRecord<T>(text: string, schema: z.ZodType<T>): T | null {
   }
 }
 
-class DeviceStorageError extends Error {
+export class DeviceStorageError extends Error {
   constructor(cause: unknown) {
     super("This device's storage is full or can't be used. Free some space and try again.", { cause });
   }

@@ -3,14 +3,24 @@ import type { SyncNotice } from '@truckload/core/sync';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { discardUnreadableEdits, dismissNotice, syncFleet, useFleet, type Fleet } from '@/stores/fleet';
+import {
+  discardUnreadableEdits,
+  dismissNotice,
+  syncFleet,
+  syncTrouble,
+  useFleet,
+  type Fleet,
+} from '@/stores/fleet';
 import { attempt, Banner, Button, confirm, messageOf } from '@/ui';
 
 import { rowName } from './wording';
 
-export function syncSummary({ waiting, failure, hasPulled }: Fleet): string {
+export function syncSummary(fleet: Fleet): string {
+  const { waiting, hasPulled } = fleet;
+  const trouble = syncTrouble(fleet);
+  if (trouble === 'storage') return "can't save";
   if (waiting.length > 0) return `${formatCount(waiting.length, 'edit')} waiting`;
-  if (failure) return 'offline';
+  if (trouble) return 'offline';
   return hasPulled ? 'synced' : 'syncing';
 }
 
@@ -53,12 +63,18 @@ async function askAndDiscardUnreadable(): Promise<void> {
 /** What is waiting, what the backend did not take, and what this device can't read. */
 export function SyncStatus(): ReactElement {
   const { waiting, notices, failure, syncing, hasPulled, unreadableEdits } = useFleet();
+  const trouble = useFleet(syncTrouble);
   const retry = (
     <Button variant="secondary" icon="sync" label="Sync now" busy={syncing} onPress={syncFleet} />
   );
   return (
     <>
-      {failure !== null && waiting.length > 0 && (
+      {trouble === 'storage' && (
+        <Banner tone="danger" title="This device can't save the fleet's changes" message={messageOf(failure)}>
+          {retry}
+        </Banner>
+      )}
+      {trouble === 'offline' && waiting.length > 0 && (
         <Banner
           icon="cloud-offline"
           title={`${formatCount(waiting.length, 'edit')} saved here, not yet sent`}
@@ -67,7 +83,7 @@ export function SyncStatus(): ReactElement {
           {retry}
         </Banner>
       )}
-      {failure !== null && waiting.length === 0 && !hasPulled && (
+      {trouble === 'offline' && waiting.length === 0 && !hasPulled && (
         <Banner
           tone="warning"
           title="The company's fleet is not on this device yet"

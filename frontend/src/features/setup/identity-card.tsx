@@ -2,11 +2,17 @@ import type { Session } from '@truckload/core/sync';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFleet } from '@/stores/fleet';
+import { syncTrouble, useFleet } from '@/stores/fleet';
 import { Card, Chip, IconBadge, Text } from '@/ui';
 
+const STATUSES = {
+  live: { label: 'Live', tone: 'accent' },
+  offline: { label: 'Offline', tone: 'warning' },
+  storage: { label: "Can't save", tone: 'danger' },
+} as const;
+
 export function IdentityCard({ session: { company, member } }: { session: Session }): ReactElement {
-  const isOffline = useFleet((fleet) => fleet.failure !== null);
+  const status = STATUSES[useFleet(syncTrouble) ?? 'live'];
   return (
     <Card style={styles.card}>
       <IconBadge name="business" size={48} />
@@ -17,7 +23,7 @@ export function IdentityCard({ session: { company, member } }: { session: Sessio
         </Text>
       </View>
       <View>
-        <Chip label={isOffline ? 'Offline' : 'Live'} tone={isOffline ? 'warning' : 'accent'} />
+        <Chip {...status} />
       </View>
     </Card>
   );

@@ -92,7 +92,7 @@ function closeApp() {
   useSession.setState({ status: 'restoring', session: null, ended: null });
 }
 
-export function storesReady() {
+function storesReady() {
   return waitFor(
     () => expect([useFleet.getState().ready, useSettings.getState().ready]).toEqual([true, true]),
     { interval: 1 },
@@ -112,7 +112,7 @@ export async function signInTo(companyId: string) {
   await syncFleet();
 }
 
-export function ownTruck(id: string) {
+function ownTruck(id: string) {
   return { ...STARTER_EQUIPMENT[0], id, description: id, ownership: 'own' as const, unitCount: 1 };
 }
 
