@@ -14,6 +14,9 @@ import { rebook, rigsFor, type Yard } from './yard';
 /** How the work is divided; what a step does not use passes to the next. */
 const SHARE_FOR_STRANDED = 0.5;
 const SHARE_FOR_PERMITS = 0.05;
+/** A small job's count of loads settles early, so its permits can have more. */
+const SMALL_JOB = 100;
+const SHARE_FOR_SMALL_JOB_PERMITS = 0.15;
 const SHARE_FOR_BALANCE = 0.15;
 /** One layer on one kind of deck leaves little to choose. */
 const SHARE_FOR_PLAIN_BALANCE = 0.04;
@@ -89,7 +92,12 @@ export function* truckStage(
     until,
     1 - (yard.isMixed ? SHARE_FOR_BALANCE : SHARE_FOR_PLAIN_BALANCE),
   );
-  const permitsShare = shared.filter((load) => load.rig.governor).length > 1 ? SHARE_FOR_PERMITS : 0;
+  const mayMergePermits = shared.filter((load) => load.rig.governor).length > 1;
+  const permitsShare = !mayMergePermits
+    ? 0
+    : items.length > SMALL_JOB
+      ? SHARE_FOR_PERMITS
+      : SHARE_FOR_SMALL_JOB_PERMITS;
   yield* fewerLoads(yard, shared, goal, shareOf(effort, balanceStart, 1 - permitsShare), () =>
     onCount(lone.length + shared.length),
   );
