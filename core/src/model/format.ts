@@ -2,7 +2,10 @@ import { IN_PER_FT, isOver, KG_PER_LB, LB_PER_TON, MM_PER_IN, TOLERANCE, type Un
 
 /** Digits in threes. Written out because Intl differs between Hermes, browsers and Node. */
 export function formatNumber(value: number, decimals = 0): string {
-  const [whole, fraction] = value.toFixed(decimals).split('.');
+  const text = value.toFixed(decimals);
+  // Most figures need no comma, and a plan's pages hold many thousands of them.
+  if (Math.abs(value) < 999) return text;
+  const [whole, fraction] = text.split('.');
   return whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');
 }
 

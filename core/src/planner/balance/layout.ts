@@ -6,7 +6,7 @@ import { spotsOf, type Cargo, type Spot } from '../packing/stowage';
 
 /** 0 runs along the deck and 1 across it. */
 export type Axis = 0 | 1;
-export type Pair = [along: number, across: number];
+type Pair = [along: number, across: number];
 
 /** A piece and all that rests on it, which move as one. */
 export interface Pile {
