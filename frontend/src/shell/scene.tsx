@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { colors } from '@/ui';
+import { colors, IsCovered, LagsWhileCovered } from '@/ui';
 
 import { Backdrop } from './backdrop';
 
@@ -34,8 +34,14 @@ export function Main({ children }: Props): ReactElement {
  * It keeps its layout: under `display: none`, a long list measures its rows as empty and loses its place.
  */
 export function WhileFocused({ children }: Props): ReactElement {
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
-  return <View style={[styles.fill, isHidden && styles.hidden]}>{children}</View>;
+  const isCovered = !useIsFocused();
+  return (
+    <View style={[styles.fill, isCovered && Platform.OS === 'web' && styles.hidden]}>
+      <IsCovered value={isCovered}>
+        <LagsWhileCovered>{children}</LagsWhileCovered>
+      </IsCovered>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

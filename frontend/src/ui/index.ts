@@ -26,6 +26,7 @@ export { TextField } from './forms/text-field';
 export { useLeaveGuard } from './forms/use-leave-guard';
 export { useSubmit, type Submission } from './forms/use-submit';
 export { useUnloadWarning } from './forms/use-unload-warning';
+export { IsCovered, LagsWhileCovered } from './layout/covered';
 export { goBack } from './layout/go-back';
 export { Inline } from './layout/inline';
 export { PageTitle } from './layout/page-title';

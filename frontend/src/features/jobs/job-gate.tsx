@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useJob, type ReadyJob } from '@/stores/jobs';
-import { Button, ErrorState, LoadingState, Screen } from '@/ui';
+import { Button, ErrorState, LagsWhileCovered, LoadingState, Screen } from '@/ui';
 
 interface Props {
   /** The route's `id` unless given. */
@@ -14,7 +14,7 @@ interface Props {
 export function JobGate({ id, children }: Props): ReactElement {
   const params = useLocalSearchParams<{ id: string }>();
   const view = useJob(id ?? params.id);
-  if (view.status === 'ready') return <Fragment key={view.job.id}>{children(view)}</Fragment>;
+  if (view.status === 'ready') return <LagsWhileCovered key={view.job.id}>{children(view)}</LagsWhileCovered>;
 
   const problem =
     view.status === 'unreadable'

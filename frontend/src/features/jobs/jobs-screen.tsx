@@ -4,16 +4,33 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listJobs, useJobList, type ListedJob } from '@/stores/jobs';
-import { Button, EmptyState, ErrorState, LoadingState, Screen, spacing } from '@/ui';
+import { Button, EmptyState, ErrorState, LagsWhileCovered, LoadingState, Screen, spacing } from '@/ui';
 
 import { askToDelete, openFromFile } from './job-actions';
 import { JobList } from './job-list';
 import { JobMenu } from './job-menu';
 import { SamplesSheet } from './samples-sheet';
 
-/** `selectedId` is the job that is open beside the list. */
-export function JobsScreen({ selectedId }: { selectedId?: string }): ReactElement {
-  const { status, jobs, unreadable } = useJobList();
+interface Props {
+  /** The job that is open beside the list. */
+  selectedId?: string;
+}
+
+export function JobsScreen({ selectedId }: Props): ReactElement {
+  const list = useJobList();
+  return (
+    <LagsWhileCovered>
+      <ListedJobs {...list} selectedId={selectedId} />
+    </LagsWhileCovered>
+  );
+}
+
+function ListedJobs({
+  status,
+  jobs,
+  unreadable,
+  selectedId,
+}: Props & ReturnType<typeof useJobList>): ReactElement {
   const [isChoosingSample, setChoosingSample] = useState(false);
   const [menuJob, setMenuJob] = useState<ListedJob | null>(null);
   const count = jobs.length + unreadable.length;
