@@ -46,6 +46,19 @@ test('a reload straight after an edit loses nothing', async ({ page }) => {
   await expect(loadCards(page)).toHaveCount(1);
 });
 
+test('an edit is saved when the page is left before its next frame', async ({ page }) => {
+  await addJob(page, 'Mill', MILL);
+  await Promise.all([
+    page.waitForEvent('load'),
+    include(page, 'Press-A').evaluate((box: HTMLElement) => {
+      window.requestAnimationFrame = () => 0;
+      box.click();
+      location.reload();
+    }),
+  ]);
+  await expect(include(page, 'Press-A')).not.toBeChecked();
+});
+
 test('a full store is shown, and the job is kept, exported and saved once there is room', async ({
   page,
 }) => {

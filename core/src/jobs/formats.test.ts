@@ -34,6 +34,24 @@ describe('a stored record', () => {
     expect(readRecord(writeRecord(edited))).toEqual({ value: edited });
   });
 
+  it('holds each later edit to the same pieces', () => {
+    const cells = {
+      mark: 'C',
+      description: '',
+      length: '',
+      width: '',
+      height: '',
+      weight: '',
+      qty: '',
+      stackable: '',
+    };
+    const renamed = { ...job, name: 'Kiln' };
+    const withBadRow = { ...renamed, badRows: [{ row: 2, reason: 'No weight', cells }] };
+    for (const edited of [job, renamed, withBadRow, { ...withBadRow, stacked: null }]) {
+      expect(readRecord(writeRecord(edited))).toEqual({ value: edited });
+    }
+  });
+
   it('keeps any text and any figure exactly', () => {
     const text = fc.string({ unit: 'binary', maxLength: 40 });
     const figure = fc.double({ min: 1e-6, max: 1e9, noNaN: true });

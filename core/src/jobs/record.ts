@@ -17,9 +17,20 @@ type JobRecord = z.infer<typeof recordSchema>;
 export type RecordProblem = 'damaged' | 'newer';
 export type RecordReading<T> = { value: T } | { problem: RecordProblem };
 
+/** By the job's pieces: its lists as last written, which an edit to its name or shipping leaves alone. */
+const lastPacked = new WeakMap<Job['pieces'], Pick<Job, 'badRows' | 'stacked'> & { json: string }>();
+
+function listsJson(job: Job): string {
+  const { pieces, badRows, stacked } = job;
+  const last = lastPacked.get(pieces);
+  if (last?.badRows === badRows && last.stacked === stacked) return last.json;
+  const json = JSON.stringify(packLists(job));
+  lastPacked.set(pieces, { badRows, stacked, json });
+  return json;
+}
+
 export function writeRecord(job: Job): string {
-  const record: JobRecord = { version: FORMAT_VERSION, outline: outlineOf(job), lists: packLists(job) };
-  return JSON.stringify(record);
+  return `{"version":${FORMAT_VERSION},"outline":${JSON.stringify(outlineOf(job))},"lists":${listsJson(job)}}`;
 }
 
 function read<T>(text: string, take: (record: JobRecord) => T): RecordReading<T> {

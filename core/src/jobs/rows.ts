@@ -12,6 +12,9 @@ export function indexById<T extends Row>(rows: readonly T[]): Map<string, T> {
 export function sameRows<T extends Row>(before: readonly T[], after: readonly T[]): boolean {
   if (before === after) return true;
   if (before.length !== after.length) return false;
-  const afterById = indexById(after);
-  return before.every((row) => dequal(row, afterById.get(row.id)));
+  // Most edits keep the order, and then need no index.
+  let afterById: Map<string, T> | undefined;
+  return before.every((row, place) =>
+    dequal(row, after[place].id === row.id ? after[place] : (afterById ??= indexById(after)).get(row.id)),
+  );
 }

@@ -3,8 +3,9 @@ import { z } from 'zod';
 /** Of stored jobs and of job files. Raise it with any change that this version could not read. */
 export const FORMAT_VERSION = 1;
 
-const newerSchema = z.object({ version: z.number().gt(FORMAT_VERSION) });
+const versionedSchema = z.object({ version: z.number() });
 
 export function isNewerVersion(data: unknown): boolean {
-  return newerSchema.safeParse(data).success;
+  const parsed = versionedSchema.safeParse(data);
+  return parsed.success && parsed.data.version > FORMAT_VERSION;
 }

@@ -4,7 +4,7 @@ import { stack } from '../../planner';
 import { newJob } from '../new-job';
 import { planInputOf, type Fleet } from '../today';
 
-export const OWN_FLATBED: Equipment = {
+const OWN_FLATBED: Equipment = {
   ...STARTER_EQUIPMENT[0],
   id: 'own-flatbed',
   ownership: 'own',

@@ -4,6 +4,7 @@ import { newId } from '@/platform/ids';
 import { readText, removeStored, TooLargeError, writeText } from '@/platform/storage';
 
 import { inTurn } from '../stored-record';
+import { afterPaint } from './after-paint';
 import { idOf, openEntry, openEntryAt, setEntry, takenNames, useShelf } from './shelf';
 import type { Entry, OpenEntry } from './shelf';
 
@@ -98,7 +99,7 @@ async function writeLatest(key: string): Promise<void> {
 export function saveEntry(key: string, entry: OpenEntry): void {
   unsavedKeys.add(key);
   setEntry(key, entry);
-  void takeTurn(() => writeLatest(key));
+  void afterPaint().then(() => takeTurn(() => writeLatest(key)));
 }
 
 /** Resolves once every unsaved job has been written, or has failed again. */

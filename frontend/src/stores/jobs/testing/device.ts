@@ -12,7 +12,7 @@ import { deleteJob, retrySaves, useJob, useJobList, type ReadyJob } from '..';
 // The fleet is set by hand here, so nothing calls a backend.
 jest.mock('../../fleet', () => ({ useFleet: jest.requireActual('zustand').create(() => ({})) }));
 
-export const OWN_FLATBED: Equipment = { ...STARTER_EQUIPMENT[0], id: 'own', ownership: 'own', unitCount: 2 };
+const OWN_FLATBED: Equipment = { ...STARTER_EQUIPMENT[0], id: 'own', ownership: 'own', unitCount: 2 };
 
 export function piece(mark: string, changes: Partial<Piece> = {}): Piece {
   const size = { lengthIn: 120, widthIn: 96, heightIn: 48, weightLb: 30_000 };
