@@ -6,12 +6,7 @@ const ES_MODULES = ['uuid', '@borewit/text-codec'];
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
-  moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/src/$1',
-    // Metro takes this source too. In the compiled copy, Babel does not find the gesture's worklets.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-  },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest/native-modules.js'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

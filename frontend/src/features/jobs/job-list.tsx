@@ -41,7 +41,7 @@ export function JobList({ jobs, unreadable, selectedId, children, ...actions }: 
     <FlatList
       data={shown}
       renderItem={({ item }) => <JobRow job={item} selected={item.id === selectedId} {...actions} />}
-      initialNumToRender={7}
+      initialNumToRender={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listContent}

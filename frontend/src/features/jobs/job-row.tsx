@@ -1,11 +1,11 @@
 import { formatCount, formatNumber } from '@truckload/core/model';
 import dayjs from 'dayjs';
 import { memo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { ListedJob } from '@/stores/jobs';
-import { Chip, colors, Icon, IconButton, JobStateChip, ListRow, radii, tones } from '@/ui';
+import { Chip, IconButton, JobStateChip, ListRow } from '@/ui';
+
+import { SwipeToDelete } from './swipe-to-delete';
 
 interface Props {
   job: ListedJob;
@@ -17,24 +17,12 @@ interface Props {
 
 /** A swipe asks to delete. The menu has the same for a mouse or a screen reader. */
 export const JobRow = memo(function JobRow({ job, selected, onOpen, onMenu, onDelete }: Props): ReactElement {
-  const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the release that ends a swipe also clicks the row.
   const isSwiping = useRef(false);
   const isPlanned = job.state !== 'draft';
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={DeleteHint}
-      childrenContainerStyle={styles.cover}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableWillOpen={async () => {
-        await onDelete(job);
-        swipeable.current?.close();
-      }}
-    >
+    <SwipeToDelete onSwiping={(isOn) => (isSwiping.current = isOn)} onDelete={() => onDelete(job)}>
       <ListRow
         icon={job.hasBarges ? 'boat-outline' : 'cube-outline'}
         tone={job.hasBarges ? 'info' : 'accent'}
@@ -62,25 +50,6 @@ export const JobRow = memo(function JobRow({ job, selected, onOpen, onMenu, onDe
         }
         onPress={() => isSwiping.current || onOpen(job.id)}
       />
-    </Swipeable>
+    </SwipeToDelete>
   );
-});
-
-function DeleteHint(): ReactElement {
-  return (
-    <View aria-hidden style={styles.hint}>
-      <Icon name="trash-outline" color={tones.danger.color} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  cover: { backgroundColor: colors.ground, borderRadius: radii.row },
-  hint: {
-    width: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: tones.danger.fill,
-    borderRadius: radii.row,
-  },
 });
