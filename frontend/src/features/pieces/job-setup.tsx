@@ -1,7 +1,7 @@
 import { withBargeCount } from '@truckload/core/jobs';
 import { formatCount, formatFeet, formatLength, MAX_BARGES } from '@truckload/core/model';
 import type { Job, PlanInput, Units } from '@truckload/core/model';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { updateJob, type ReadyJob } from '@/stores/jobs';
@@ -25,33 +25,51 @@ interface Props {
 
 /** What Stack has to work with, besides the pieces. */
 export function JobSetup({ view: { job, today }, onOpen }: Props): ReactElement {
-  const { id, units, clearance, bargeIds } = job;
+  return (
+    <SetupCard
+      id={job.id}
+      units={job.units}
+      bargeCount={job.bargeIds.length}
+      tow={describeTow(job, today)}
+      lacksBarge={today.barges.length < job.bargeIds.length}
+      truckKinds={today.equipment.length}
+      cribIn={job.clearance.truckCribIn}
+      onOpen={onOpen}
+    />
+  );
+}
 
+interface CardProps extends Pick<Job, 'id' | 'units'>, Pick<Props, 'onOpen'> {
+  bargeCount: number;
+  tow: string;
+  lacksBarge: boolean;
+  truckKinds: number;
+  cribIn: number;
+}
+
+/** Takes plain figures, so that an edit to a piece does not draw it again. */
+const SetupCard = memo(function SetupCard(props: CardProps): ReactElement {
+  const { id, units, bargeCount, tow, lacksBarge, truckKinds, cribIn, onOpen } = props;
   return (
     <Card style={styles.card}>
       <Stepper
         label="Barges"
         hint="Hardest to truck go first"
-        value={bargeIds.length}
+        value={bargeCount}
         max={MAX_BARGES}
         onChange={(count) => updateJob(id, (latest) => withBargeCount(latest, count))}
       />
       <View style={styles.settings}>
-        <Setting
-          label="Tow and bridge"
-          value={describeTow(job, today)}
-          isWarning={today.barges.length < bargeIds.length}
-          onPress={() => onOpen('tow')}
-        />
+        <Setting label="Tow and bridge" value={tow} isWarning={lacksBarge} onPress={() => onOpen('tow')} />
         <Setting
           label="Trucks"
-          value={`${formatCount(today.equipment.length, 'kind')} on`}
-          isWarning={today.equipment.length === 0}
+          value={`${formatCount(truckKinds, 'kind')} on`}
+          isWarning={truckKinds === 0}
           onPress={() => onOpen('trucks')}
         />
         <Setting
           label="Clearance"
-          value={`Truck crib ${formatLength(clearance.truckCribIn, units)}`}
+          value={`Truck crib ${formatLength(cribIn, units)}`}
           onPress={() => onOpen('clearance')}
         />
         <Setting
@@ -65,7 +83,7 @@ export function JobSetup({ view: { job, today }, onOpen }: Props): ReactElement 
       </View>
     </Card>
   );
-}
+});
 
 interface SettingProps {
   label: string;

@@ -1,7 +1,7 @@
 import { countPieces, formatCount, formatNumber, formatWeight } from '@truckload/core/model';
 import type { Job, Piece } from '@truckload/core/model';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { useFleet } from '@/stores/fleet';
 import { FLEET_MISSING, isFleetMissing, type ReadyJob } from '@/stores/jobs';
@@ -28,6 +28,7 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
   const { job, state, today } = view;
   const [sheet, setSheet] = useState<SetupPanel | 'new-piece' | Piece | null>(null);
   const sheetProps = { job, onClose: () => setSheet(null) };
+  const addPiece = useCallback(() => setSheet('new-piece'), []);
   const hasNoFleet = useFleet(isFleetMissing);
   const canPlan = !hasNoFleet && job.pieces.some((piece) => piece.included);
 
@@ -60,12 +61,7 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
         </>
       }
     >
-      <PieceList
-        job={job}
-        onEdit={setSheet}
-        onAdd={() => setSheet('new-piece')}
-        onImport={() => router.navigate(`/import?jobId=${job.id}`)}
-      >
+      <PieceList job={job} onEdit={setSheet} onAdd={addPiece}>
         {job.stacked && <PlanLink plan={job.stacked.plan} state={state} onPress={showPlan} />}
         {hasNoFleet && <Banner tone="warning" message={FLEET_MISSING} />}
         {job.badRowCount > 0 && (
