@@ -9,7 +9,7 @@ import {
 } from '@truckload/core/model';
 import type { MoveTarget } from '@truckload/core/planner';
 import { rulesOf } from '@truckload/core/rules';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { movePiece, type ReadyJob } from '@/stores/jobs';
@@ -56,21 +56,23 @@ function OpenPicker(props: Props & { stacked: Stacked; unit: UnitRef }): ReactEl
   const options = useMoveOptions(stacked, unit, units);
   const sections = useMemo(() => moveSections(stacked, options ?? [], units), [stacked, options, units]);
   const [only, setOnly] = useState(ALL);
+  const label = piece && unitLabel(piece, unit.unitNo);
+  const moveTo = useCallback(
+    (target: MoveTarget) => {
+      const result = movePiece(id, unit, target);
+      if ('refusal' in result) {
+        void inform({ title: `${label} was not moved`, message: `${result.refusal}.` });
+        return;
+      }
+      toast(`Moved ${label} to ${loadTitle({ index: result.loadIndex })}.`);
+      onClose();
+    },
+    [id, unit, label, onClose],
+  );
   if (!piece) return null;
 
-  const label = unitLabel(piece, unit.unitNo);
   const riders = ridersOf(stacked, unit, units);
   const isRefusedEverywhere = options?.every(({ refusal }) => refusal !== null);
-
-  function moveTo(target: MoveTarget): void {
-    const result = movePiece(id, unit, target);
-    if ('refusal' in result) {
-      void inform({ title: `${label} was not moved`, message: `${result.refusal}.` });
-      return;
-    }
-    toast(`Moved ${label} to ${loadTitle({ index: result.loadIndex })}.`);
-    onClose();
-  }
 
   return (
     <Sheet
@@ -95,6 +97,8 @@ function OpenPicker(props: Props & { stacked: Stacked; unit: UnitRef }): ReactEl
       <SectionList
         tabIndex={0}
         sections={sections.filter(({ title }) => only === ALL || title === only)}
+        initialNumToRender={8}
+        windowSize={3}
         stickySectionHeadersEnabled={false}
         ListEmptyComponent={options ? null : <LoadingState label="Trying each load" />}
         contentContainerStyle={listContent}
@@ -114,7 +118,10 @@ function OpenPicker(props: Props & { stacked: Stacked; unit: UnitRef }): ReactEl
   );
 }
 
-function ChoiceRow(props: { choice: MoveChoice; onChoose: (target: MoveTarget) => void }): ReactElement {
+const ChoiceRow = memo(function ChoiceRow(props: {
+  choice: MoveChoice;
+  onChoose: (target: MoveTarget) => void;
+}): ReactElement {
   const { title, subtitle, carrier, permit, refusal, target } = props.choice;
   if (refusal !== null) {
     return (
@@ -141,7 +148,7 @@ function ChoiceRow(props: { choice: MoveChoice; onChoose: (target: MoveTarget) =
       onPress={() => props.onChoose(target)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   pills: { paddingHorizontal: spacing.lg },

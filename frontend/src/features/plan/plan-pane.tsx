@@ -10,6 +10,7 @@ import { Screen, spacing } from '@/ui';
 import { LoadCard } from './load-card';
 import { PlanBrowser } from './plan-browser';
 import { reportsOf } from './reports';
+import { ShareButton } from './share-button';
 
 const DRAWING_HEIGHT = 106;
 const WORDS_HEIGHT = 60;
@@ -27,10 +28,15 @@ function showLoad(index: number, unit?: string): void {
 
 /** The plan's cards, as the list pane beside Load detail. */
 export function PlanPane({ view, selectedIndex }: Props): ReactElement | null {
-  const { name, stacked } = view.job;
+  const { id, name, stacked } = view.job;
   if (!stacked) return null;
   return (
-    <Screen scroll={false} title="Plan" subtitle={`${name} · ${describeLoads(stacked.plan)}`}>
+    <Screen
+      scroll={false}
+      title="Plan"
+      subtitle={`${name} · ${describeLoads(stacked.plan)}`}
+      actions={<ShareButton jobId={id} />}
+    >
       <PlanBrowser view={view} stacked={stacked} onOpen={showLoad}>
         {() => <PaneCards view={view} stacked={stacked} selectedIndex={selectedIndex} />}
       </PlanBrowser>

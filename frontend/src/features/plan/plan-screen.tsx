@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 
 import type { ReadyJob } from '@/stores/jobs';
-import { Button, Screen } from '@/ui';
+import { Screen } from '@/ui';
 
 import { NoPlan } from './no-plan';
 import { PlanBrowser } from './plan-browser';
 import { PlanList } from './plan-list';
+import { ShareButton } from './share-button';
 import { UndoButton } from './undo-button';
 
 export function PlanScreen({ view }: { view: ReadyJob }): ReactElement {
@@ -27,11 +28,7 @@ export function PlanScreen({ view }: { view: ReadyJob }): ReactElement {
         stacked && (
           <>
             <UndoButton jobId={id} />
-            <Button
-              icon="share-outline"
-              label="Share"
-              onPress={() => router.navigate({ pathname: '/job/[id]/share', params: { id } })}
-            />
+            <ShareButton jobId={id} />
           </>
         )
       }
