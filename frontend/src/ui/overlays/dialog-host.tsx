@@ -12,6 +12,20 @@ export function DialogHost(): ReactElement | null {
   const dialog = useDialogs(({ queue }) => queue[0]);
   if (!dialog) return null;
   const cancel = (): void => dialog.answer(null);
+  // Three buttons do not fit across a phone.
+  const isColumn = dialog.choices.length > 1;
+  const cancelButton = (
+    <Button key="" grow={!isColumn} variant="secondary" label={dialog.cancelLabel} onPress={cancel} />
+  );
+  const choices = dialog.choices.map(({ value, label, variant }) => (
+    <Button
+      key={value}
+      grow={!isColumn}
+      variant={variant}
+      label={label}
+      onPress={() => dialog.answer(value)}
+    />
+  ));
   return (
     <Modal
       transparent
@@ -21,16 +35,15 @@ export function DialogHost(): ReactElement | null {
     >
       <View style={styles.scrim}>
         <View style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.words}>
+          <ScrollView contentContainerStyle={styles.stack}>
             <Heading variant="figure">{dialog.title}</Heading>
             {dialog.message ? <Text selectable>{dialog.message}</Text> : null}
           </ScrollView>
-          <Inline>
-            <Button grow variant="secondary" label={dialog.cancelLabel} onPress={cancel} />
-            {dialog.choices.map(({ value, label, variant }) => (
-              <Button grow key={value} variant={variant} label={label} onPress={() => dialog.answer(value)} />
-            ))}
-          </Inline>
+          {isColumn ? (
+            <View style={styles.stack}>{[...choices, cancelButton]}</View>
+          ) : (
+            <Inline>{[cancelButton, ...choices]}</Inline>
+          )}
         </View>
       </View>
     </Modal>
@@ -56,5 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     borderWidth: 1,
   },
-  words: { gap: spacing.sm },
+  stack: { gap: spacing.sm },
 });
