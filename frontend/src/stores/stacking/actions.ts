@@ -1,5 +1,5 @@
 import { describeSaving, reviewLocks, unlockedAdjustedLoads, type LockReview } from '@truckload/core/jobs';
-import { countTrucks, formatCount, parsePlanInput } from '@truckload/core/model';
+import { countTrucks, formatCount, formatNumber, MAX_EQUIPMENT, parsePlanInput } from '@truckload/core/model';
 import type { Job, Load, Plan, PlanInput, Stacked } from '@truckload/core/model';
 import { fillBarges, stackInSlices } from '@truckload/core/planner';
 
@@ -51,6 +51,12 @@ function requirePlannable(input: PlanInput): void {
   if (isFleetMissing(useFleet.getState())) throw new Error(FLEET_MISSING);
   if (useSettings.getState().unreadable) {
     throw new Error("The saved legal limits can't be read. Check and save them in Setup.");
+  }
+  if (input.equipment.length > MAX_EQUIPMENT) {
+    const count = formatNumber(input.equipment.length);
+    throw new Error(
+      `${count} kinds of truck are switched on, and a job takes at most ${MAX_EQUIPMENT}. Switch some off under Trucks.`,
+    );
   }
   // A plan from inputs past the format's limits could be saved but not read back. Edits check the pieces.
   parsePlanInput({ ...input, pieces: [] });

@@ -1,3 +1,3 @@
 export { runFillBarges, runStack, searchLonger } from './actions';
 export { dismissStackNotices, stopStack, useStackNotices, useStackRun } from './runs';
-export type { StackNotice, StackRun } from './runs';
+export type { StackRun } from './runs';
