@@ -1,9 +1,9 @@
 import { MIN_PASSWORD_LENGTH } from '@truckload/core/sync';
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 
-import { PasswordField, TextField } from '@/ui';
+import { PasswordField, spacing, TextField } from '@/ui';
 
 import type { ModeName, SignInValues } from './modes';
 
@@ -11,6 +11,15 @@ interface Props {
   form: UseFormReturn<SignInValues>;
   mode: ModeName;
   onSubmit: () => void;
+}
+
+/** One field to a line in the usual card, and side by side in the wide card of a phone turned sideways. */
+function Columns({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.columns}>
+      {Children.map(children, (field) => field && <View style={styles.column}>{field}</View>)}
+    </View>
+  );
 }
 
 export function SignInFields({ form: { control, setFocus }, mode, onSubmit }: Props): ReactElement {
@@ -21,7 +30,7 @@ export function SignInFields({ form: { control, setFocus }, mode, onSubmit }: Pr
     onSubmitEditing: () => setFocus(next),
   });
   return (
-    <>
+    <Columns>
       {mode === 'create' && (
         <TextField
           control={control}
@@ -62,6 +71,11 @@ export function SignInFields({ form: { control, setFocus }, mode, onSubmit }: Pr
         enterKeyHint="go"
         onSubmitEditing={onSubmit}
       />
-    </>
+    </Columns>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  column: { flexBasis: 220, flexGrow: 1 },
+});

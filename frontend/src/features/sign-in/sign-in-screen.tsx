@@ -59,7 +59,7 @@ export function SignInScreen(): ReactElement {
   return (
     <SafeAreaView style={styles.screen}>
       <PageTitle title={mode.title} />
-      <Card style={styles.card}>
+      <Card style={[styles.card, isShort && styles.wideCard]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
           {!isShort && (
             <View style={styles.brand}>
@@ -98,6 +98,7 @@ export function SignInScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   card: { flexShrink: 1, width: '100%', maxWidth: CARD_WIDTH },
+  wideCard: { maxWidth: 2 * CARD_WIDTH },
   fields: { gap: spacing.md },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: spacing.sm },
   brandWords: { flex: 1 },
