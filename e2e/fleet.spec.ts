@@ -30,7 +30,7 @@ test('an own truck is added from a preset with its segments, edited and deleted'
   await pick(page, 'Preset', 'Step deck 53');
   await expect(field(page, 'Segment 2 length')).toHaveValue(`42' 0"`);
   await button(page, 'Add a segment').click();
-  await fill(page, { Description: 'Step deck 7', Units: '3', 'Segment 2 length': `37'-6"` });
+  await fill(page, { Description: 'Step deck 7', 'Number of units': '3', 'Segment 2 length': `37'-6"` });
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Segment 3 length is required',

@@ -45,7 +45,7 @@ export function EquipmentFields({ form: { control, setValue }, units, kindField 
           <TextField
             control={control}
             name="unitCount"
-            label="Units"
+            label="Number of units"
             hint="How many of these one job may use."
             inputMode="numeric"
             selectTextOnFocus
