@@ -24,7 +24,11 @@ export const LoadCard = memo(function LoadCard(props: Props): ReactElement {
   const figures = loadFigures(report, units);
   const gross = figures.find(({ id }) => id === 'gross');
   const flags = loadFlags(report, props);
-  const afloat = compact ? figures.filter(({ id }) => id === 'draft' || id === 'airClearance') : [];
+  const hitsBridge = !clearsBridge(load, props);
+  // The bridge's flag leaves room on the line for only the figure that it is about.
+  const afloat = compact
+    ? figures.filter(({ id }) => id === 'airClearance' || (id === 'draft' && !hitsBridge))
+    : [];
   return (
     <Touchable
       aria-current={selected}
@@ -45,7 +49,7 @@ export const LoadCard = memo(function LoadCard(props: Props): ReactElement {
         </View>
       </View>
       <DeckThumbnail report={report} />
-      {!compact && <Figures figures={figures} hitsBridge={!clearsBridge(load, props)} />}
+      {!compact && <Figures figures={figures} hitsBridge={hitsBridge} />}
       {flags.length + afloat.length > 0 && (
         <Inline style={compact && styles.oneLine}>
           {flags.map((flag, i) => (
