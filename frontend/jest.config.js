@@ -8,7 +8,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/src'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/jest/native-modules.js'],
+  setupFilesAfterEnv: ['<rootDir>/jest/native-modules.js', '<rootDir>/jest/patience.js'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
   ),
