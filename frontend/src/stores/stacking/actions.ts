@@ -85,7 +85,7 @@ export async function runStack(id: string, ask: Ask): Promise<boolean> {
   return true;
 }
 
-/** Carries on from the plan as it is, with that plan's own inputs, and replaces it only with a better one. */
+/** Searches again on the plan's own inputs, and replaces it only with a better one. */
 export async function searchLonger(id: string, ask: Ask): Promise<void> {
   const { stacked } = (await startOf(id)).job;
   if (!stacked || !(await mayDiscardMoves(stacked, 'Search longer', ask))) return;
