@@ -50,6 +50,15 @@ describe('bills of lading', () => {
     expect(barge).toContain(`Cargo 102 tons Draft 2' 1.2" Air clearance 15' 2.4"`);
   });
 
+  it("warns of a bridge that is too low on the barge's bill alone", () => {
+    const warned = sheetTexts(billsHtml(paperworkWith({}, { lowestBridgeFt: 14 })));
+    expect(warned.map((bill) => bill.includes(`the lowest bridge gives 14' 0"`))).toEqual([
+      true,
+      false,
+      false,
+    ]);
+  });
+
   it('prints an empty party as a line to fill in', () => {
     const html = billsHtml(paperworkWith({}, { shipping: { ...EMPTY_SHIPPING, shipper: '  ' } }));
     expect(html).toContain('<dt>Shipper</dt><dd><span class="blank">');

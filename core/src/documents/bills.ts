@@ -6,7 +6,14 @@ import { AIR_CLEARANCE_NOTE, formatFigure, type LimitName, type LoadReport } fro
 import { html, type Content, type Markup } from './html';
 import { letterhead } from './letterhead';
 import { BLANK_LINE, fieldGrid, note, notice, paperDocument, ruledTable, sheet, type Field } from './paper';
-import { chosenReports, documentName, piecesAboard, printStamp, type Paperwork } from './paperwork';
+import {
+  bridgeWarnings,
+  chosenReports,
+  documentName,
+  piecesAboard,
+  printStamp,
+  type Paperwork,
+} from './paperwork';
 import { pieceColumns } from './piece-columns';
 
 export const SHIPPING_LABELS: Record<keyof Shipping, string> = {
@@ -126,7 +133,7 @@ export function billsHtml(paperwork: Paperwork): string {
       fieldGrid(conveyance(report, companyName), 'thirds'),
       fieldGrid(loadedFigures(report, job.units), 'row'),
       report.vehicle.kind === 'barge' && note(AIR_CLEARANCE_NOTE),
-      notice(report.permitReasons),
+      notice([...bridgeWarnings(report, job), ...report.permitReasons]),
       freight(number, report, job.units),
       receipt(number),
     ]);

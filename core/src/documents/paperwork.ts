@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 
+import { bridgeWarning } from '../drawing';
 import { unitLabel, type Job, type Piece, type Stacked, type UnitRef } from '../model';
-import { inspectLoad, unplannedUnits, type LoadReport } from '../rules';
+import { explainUnassigned, inspectLoad, rulesOf, unplannedUnits, type LoadReport } from '../rules';
 
 /** All that a document is made from. */
 export interface Paperwork {
@@ -25,6 +26,12 @@ export function chosenReports({ stacked, loadIndexes, job }: Paperwork): LoadRep
     .map((load) => inspectLoad(stacked.input, load, job.units));
 }
 
+/** The load's warning of the job's lowest bridge, if it has one. */
+export function bridgeWarnings({ load }: LoadReport, job: Paperwork['job']): string[] {
+  const warning = bridgeWarning(load, job.lowestBridgeFt, job.units);
+  return warning ? [warning] : [];
+}
+
 /** Each list row on these loads, with how many of it they carry as its quantity. */
 export function piecesAboard(reports: readonly LoadReport[]): Piece[] {
   const counts = new Map<Piece, number>();
@@ -41,16 +48,17 @@ export interface StrandedUnit {
 }
 
 /** Included units that no load carries. A document of chosen loads speaks of those loads alone. */
-export function strandedUnits({ stacked: { input, plan }, loadIndexes }: Paperwork): StrandedUnit[] {
+export function strandedUnits({ stacked: { input, plan }, loadIndexes, job }: Paperwork): StrandedUnit[] {
   if (loadIndexes) return [];
-  const pieces = new Map(input.pieces.map((piece) => [piece.id, piece]));
-  const stranded = ({ pieceId, unitNo }: UnitRef, reason: string): StrandedUnit[] => {
-    const piece = pieces.get(pieceId);
-    return piece?.included ? [{ label: unitLabel(piece, unitNo), piece, reason }] : [];
-  };
+  const stranded = (loose: readonly UnitRef[], explain: (piece: Piece) => string): StrandedUnit[] =>
+    loose.flatMap(({ pieceId, unitNo }) => {
+      const piece = rulesOf(input).pieces.get(pieceId);
+      return piece?.included ? { label: unitLabel(piece, unitNo), piece, reason: explain(piece) } : [];
+    });
   return [
-    ...plan.unassigned.flatMap((unit) => stranded(unit, unit.reason)),
-    ...unplannedUnits(input, plan).flatMap((unit) => stranded(unit, 'Not planned yet')),
+    // The plan's own reasons are in inches and pounds, whatever the job's units.
+    ...stranded(plan.unassigned, (piece) => explainUnassigned(input, piece, job.units)),
+    ...stranded(unplannedUnits(input, plan), () => 'Not planned yet'),
   ];
 }
 

@@ -41,7 +41,14 @@ describe('the plan', () => {
   });
 
   it('ends with the Unassigned and left-out pieces', () => {
-    expect(rest).toMatch(/Unassigned .* HUGE .* No deck is long enough\. Left out .* SPARE .* 500 lb 3/);
+    expect(rest).toMatch(
+      /Unassigned .* HUGE .* 900,000 lb is over the largest payload.* Left out .* SPARE .* 500 lb 3/,
+    );
+  });
+
+  it("says why a piece is Unassigned in the job's units", () => {
+    const metric = sheetTexts(planHtml(paperworkWith({}, { units: 'metric' })));
+    expect(metric.pop()).toContain('408,234 kg is over the largest payload, 21,773 kg');
     expect(extra).toEqual([]);
   });
 

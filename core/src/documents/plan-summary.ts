@@ -1,9 +1,9 @@
-import { bridgeWarning, loadFigures, permitFlag, vehicleLine, type LoadFigure } from '../drawing';
+import { loadFigures, permitFlag, vehicleLine, type LoadFigure } from '../drawing';
 import { formatFeet, formatLength, formatNumber, formatWeight, type Carrier } from '../model';
 import type { LoadReport } from '../rules';
 import { html, type Content } from './html';
 import { fieldGrid, ruledTable, type Field } from './paper';
-import type { Paperwork } from './paperwork';
+import { bridgeWarnings, type Paperwork } from './paperwork';
 
 /** A load with the words that both the summary and its own page use. */
 export interface DescribedLoad {
@@ -13,8 +13,7 @@ export interface DescribedLoad {
 }
 
 export function describeLoad(report: LoadReport, { job }: Paperwork): DescribedLoad {
-  const bridge = bridgeWarning(report.load, job.lowestBridgeFt, job.units);
-  const warnings = bridge ? [bridge, ...report.warnings] : report.warnings;
+  const warnings = [...bridgeWarnings(report, job), ...report.warnings];
   return { report, figures: loadFigures(report, job.units), warnings };
 }
 

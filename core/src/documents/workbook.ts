@@ -1,6 +1,6 @@
 import { CARRIER_NAMES, IN_PER_FT, KG_PER_LB, MM_PER_IN, type Piece, type Units } from '../model';
 import type { Box, LoadReport } from '../rules';
-import { chosenReports, OUT_OF_DATE, piecesAboard, strandedUnits } from './paperwork';
+import { bridgeWarnings, chosenReports, OUT_OF_DATE, piecesAboard, strandedUnits } from './paperwork';
 import type { Paperwork, StrandedUnit } from './paperwork';
 import type { Cell, Worksheet } from './xlsx/worksheet';
 import { writeXlsx } from './xlsx/write-xlsx';
@@ -35,7 +35,7 @@ function measuresIn(units: Units, round: (value: number) => number): Measures {
 
 const yesNo = (flag: boolean): string => (flag ? 'Yes' : 'No');
 
-function loadColumns({ inches, feet, pounds }: Measures): Column<LoadReport>[] {
+function loadColumns({ inches, feet, pounds }: Measures, job: Paperwork['job']): Column<LoadReport>[] {
   return [
     ['Load', ({ load }) => load.index],
     ['Carrier', ({ load }) => CARRIER_NAMES[load.carrier]],
@@ -52,7 +52,7 @@ function loadColumns({ inches, feet, pounds }: Measures): Column<LoadReport>[] {
     feet('Air clearance', ({ load }) => load.airDraftFt),
     ['Permit', ({ permit }) => yesNo(permit !== null)],
     ['Permit reasons', ({ permitReasons }) => permitReasons.join(' ')],
-    ['Warnings', ({ warnings }) => warnings.join(' ')],
+    ['Warnings', (report) => [...bridgeWarnings(report, job), ...report.warnings].join(' ')],
   ];
 }
 
@@ -118,7 +118,7 @@ export function planWorkbook(paperwork: Paperwork): Promise<Uint8Array> {
   const stranded = strandedUnits(paperwork);
   const measures = measuresIn(job.units, roundedUp);
   return writeXlsx([
-    sheet('Loads', loadColumns(measures), reports),
+    sheet('Loads', loadColumns(measures, job), reports),
     sheet('Placements', placementColumns(measures), placed),
     sheet('Pieces', pieceColumns(measuresIn(job.units, exact)), pieces),
     ...(stranded.length ? [sheet('Unassigned', STRANDED_COLUMNS, stranded)] : []),
