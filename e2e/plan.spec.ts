@@ -48,6 +48,15 @@ test('cards carry their permit flags, and a piece that nothing carries says why'
   await expectAccessible(page);
 });
 
+test('the move picker names the permit that a move would bring', async ({ page }) => {
+  await addJob(page, 'Mill', [piece('Tank', { widthIn: 144, lengthIn: 240 })]);
+  await stackJob(page);
+
+  await loadCards(page).click();
+  await button(page, 'Move Tank').click();
+  await expect(page.getByRole('button', { name: /^New Flatbed 53/ })).toContainText('Permit: width');
+});
+
 test('Fill barges on a draft flags a low bridge, and what it leaves can be placed by hand', async ({
   page,
 }) => {

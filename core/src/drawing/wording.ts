@@ -22,7 +22,7 @@ export function vehicleLine({ load, vehicle }: LoadReport): string {
 }
 
 /** "Permit: width, height", or null for a legal load. */
-export function permitFlag({ permit }: LoadReport): string | null {
+export function permitFlag({ permit }: Pick<LoadReport, 'permit'>): string | null {
   if (!permit) return null;
   const limits = permit.broken.map((limit) => LIMIT_WORDS[limit]).join(', ');
   return `${permit.superload ? 'Superload permit' : 'Permit'}: ${limits}`;

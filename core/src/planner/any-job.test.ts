@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { countTrucks, type PlanInput } from '../model';
-import { rulesOf, unitsLeft } from '../rules';
+import { countTrucks, unitKey, type PlanInput } from '../model';
+import { inspectLoad, rulesOf, unitsLeft } from '../rules';
 import { moveOptions, moveUnit } from './adjust/move';
 import { stack } from './stack';
 import { anyJob } from './testing/any-job';
@@ -49,7 +49,7 @@ it('gives the same plan whatever order the pieces and trucks are listed in', () 
   });
 });
 
-it('makes every move that it offers, and keeps the plan sound', () => {
+it('makes every move that it offers, with the permit that it named, and keeps the plan sound', () => {
   forAnyJob(5, 60, (input) => {
     let plan = stack(input, { searches: false });
     for (let turn = 1; turn <= 4 && plan.loads.length; turn++) {
@@ -57,9 +57,12 @@ it('makes every move that it offers, and keeps the plan sound', () => {
       const unit = units[(turn * 7) % units.length];
       const allowed = [...moveOptions({ input, plan }, unit, 'imperial')].filter(({ refusal }) => !refusal);
       if (!allowed.length) continue;
-      const moved = moveUnit({ input, plan }, unit, allowed[turn % allowed.length].target, 'imperial');
+      const { target, permit } = allowed[turn % allowed.length];
+      const moved = moveUnit({ input, plan }, unit, target, 'imperial');
       if ('refusal' in moved) throw new Error(moved.refusal);
       plan = moved.plan;
+      const taker = plan.loads.find((load) => load.placements.map(unitKey).includes(unitKey(unit)));
+      expect(inspectLoad(input, taker, 'imperial').permit?.broken).toEqual(permit?.broken);
       expect(audit(input, plan)).toEqual([]);
       expect(plan.truckLowerBound).toBeLessThanOrEqual(countTrucks(plan));
     }

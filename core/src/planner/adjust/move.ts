@@ -16,10 +16,11 @@ import {
   unitsLeft,
   vehicleOf,
   vehicleUnder,
+  type Permit,
   type Vehicle,
 } from '../../rules';
 import { inPlanOrder, reloaded, truckLowerBoundOf } from '../assemble';
-import { refit, settledPlacements, type Arrival, type Refit } from './refit';
+import { permitFor, refit, settledPlacements, type Arrival, type Refit } from './refit';
 import { packingRefusal, plainRefusal } from './refusal';
 
 export type MoveTarget =
@@ -29,6 +30,8 @@ export interface MoveOption {
   target: MoveTarget;
   /** The rule that the move would break, in figures; null if it is allowed. */
   refusal: string | null;
+  /** What the target would need once the move is made. */
+  permit: Permit | null;
 }
 
 type Refusal = { refusal: string };
@@ -108,7 +111,7 @@ function land(
     : { refusal: packingRefusal(input, vehicle, aboard, arrivals[0], units) };
 }
 
-/** Every other load, and a new load on each truck and unused barge, with the reason where the move is refused. One at a time, so that a screen can pause between them. */
+/** Every other load, then a new one on each truck and unused barge. One at a time, so that a screen can pause. */
 export function* moveOptions(stacked: Stacked, unit: UnitRef, units: Units): Generator<MoveOption, void> {
   const { input, plan } = stacked;
   const { trucks, hulls } = rulesOf(input);
@@ -126,7 +129,9 @@ export function* moveOptions(stacked: Stacked, unit: UnitRef, units: Units): Gen
   const lifted = lift(stacked, unit, units);
   for (const target of targets) {
     const outcome = 'refusal' in lifted ? lifted : land(stacked, lifted, target, units);
-    yield { target, refusal: 'refusal' in outcome ? outcome.refusal : null };
+    yield 'refusal' in outcome
+      ? { target, refusal: outcome.refusal, permit: null }
+      : { target, refusal: null, permit: permitFor(outcome.fit) };
   }
 }
 

@@ -1,5 +1,13 @@
 import { unitKey, type Placement, type PlanInput, type UnitRef } from '../../model';
-import { checkPlacements, type Vehicle } from '../../rules';
+import {
+  boxesOf,
+  checkPlacements,
+  envelopeOf,
+  permitOf,
+  rulesOf,
+  type Permit,
+  type Vehicle,
+} from '../../rules';
 import { demeritsOf } from '../balance/arrange';
 import { balanced, bestOnRig } from '../balance/best-layout';
 import { layoutOf, placementsOf } from '../balance/layout';
@@ -73,6 +81,13 @@ export function refit(
     if (keepsTheRules(stowage)) return { yard, stowage, inPlace: false };
   }
   return null;
+}
+
+export function permitFor({ yard: { input }, stowage }: Refit): Permit | null {
+  if (!stowage.rig.governor) return null;
+  const { vehicle } = stowage.rig.supply;
+  const boxes = boxesOf(vehicle, placementsOf(layoutOf(stowage)), rulesOf(input).pieces);
+  return permitOf(input, vehicle, boxes, envelopeOf(vehicle, boxes));
 }
 
 /** The refitted load's placements: as they lie if that raises no warning, and otherwise balanced again. */

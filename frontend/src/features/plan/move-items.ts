@@ -21,6 +21,7 @@ export interface MoveChoice {
   carrier: Carrier;
   title: string;
   subtitle: string;
+  /** The permit that the load would need after the move. */
   permit: string | null;
   refusal: string | null;
 }
@@ -32,22 +33,14 @@ export interface MoveSection {
 
 function choicesFor(stacked: Stacked, options: MoveOption[], units: Units): MoveChoice[] {
   const reports = reportsOf(stacked, units);
-  return options.flatMap(({ target, refusal }): MoveChoice[] => {
+  return options.flatMap((option): MoveChoice | [] => {
+    const { target, refusal } = option;
+    const outcome = { target, refusal, permit: permitFlag(option) };
     if (target.kind === 'new') {
       const { carrier, equipmentId } = target;
       const { name } = vehicleOf(stacked.input, equipmentId, carrier === 'barge');
       const key = `${carrier} ${equipmentId}`;
-      return [
-        {
-          key,
-          target,
-          refusal,
-          carrier,
-          title: `New ${name}`,
-          subtitle: CARRIER_NAMES[carrier],
-          permit: null,
-        },
-      ];
+      return { ...outcome, key, carrier, title: `New ${name}`, subtitle: CARRIER_NAMES[carrier] };
     }
     const report = reports.find(({ load }) => load.index === target.index);
     if (!report) return [];
@@ -55,7 +48,7 @@ function choicesFor(stacked: Stacked, options: MoveOption[], units: Units): Move
     const cargo = (carrier === 'barge' ? formatTons : formatWeight)(report.cargoLb, units);
     const title = loadTitle(report.load);
     const subtitle = `${vehicleLine(report)} · ${formatCount(report.boxes.length, 'piece')}, ${cargo}`;
-    return [{ key: title, target, refusal, carrier, title, subtitle, permit: permitFlag(report) }];
+    return { ...outcome, key: title, carrier, title, subtitle };
   });
 }
 
