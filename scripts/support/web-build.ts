@@ -33,7 +33,7 @@ async function addServiceWorker(folder: string): Promise<void> {
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 20_000_000,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(health|openapi\.json)/],
+    navigateFallbackDenylist: [/^\/openapi\.json/],
     inlineWorkboxRuntime: true,
     skipWaiting: true,
     sourcemap: false,

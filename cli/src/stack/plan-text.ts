@@ -1,4 +1,5 @@
 import { loadFigures, loadingRows, loadTitle, vehicleLine } from '@truckload/core/drawing';
+import { countBarges } from '@truckload/core/jobs';
 import { countTrucks, formatCount, unitLabel, type Load, type Plan, type Units } from '@truckload/core/model';
 import { explainUnassigned, inspectLoad, rulesOf } from '@truckload/core/rules';
 
@@ -43,7 +44,7 @@ function loadLines({ input }: JobToPlan, load: Load, units: Units): string[] {
 
 function summaryLine({ name, badRows }: JobToPlan, plan: Plan): string {
   const trucks = countTrucks(plan);
-  const barges = plan.loads.length - trucks;
+  const barges = countBarges(plan);
   const bound = trucks === plan.truckLowerBound ? 'fewest possible' : `at least ${plan.truckLowerBound}`;
   const parts = [
     barges && formatCount(barges, 'barge'),

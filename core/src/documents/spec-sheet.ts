@@ -1,5 +1,6 @@
 import { BUILTIN_BARGES_LABEL } from '../catalog';
 import {
+  BARGE_KIND_NAMES,
   formatFeet,
   formatNumber,
   formatTons,
@@ -13,7 +14,7 @@ import {
 import { bargeCapacityLb, bargeDraftFt } from '../rules';
 import { fieldGrid, note, paperDocument, ruledTable, sheet } from './paper';
 
-export interface DraftRow {
+interface DraftRow {
   draftFt: number;
   cargoLb: number;
 }
@@ -37,6 +38,18 @@ export function tonsByDraft(barge: Barge, units: Units): DraftRow[] {
   return [...rows, { draftFt: fullDraftFt, cargoLb: capacityLb }];
 }
 
+/** The heads, then the rows, for the screen and for paper. */
+export function draftTable(barge: Barge, units: Units): string[][] {
+  return [
+    ['Draft', 'Freeboard', 'Cargo'],
+    ...tonsByDraft(barge, units).map(({ draftFt, cargoLb }) => [
+      formatFeet(draftFt, units),
+      formatFeet(barge.hullDepthFt - draftFt, units),
+      formatTons(cargoLb, units),
+    ]),
+  ];
+}
+
 /** A barge's figures as labels and values, for the screen and for paper. */
 export function bargeParticulars(barge: Barge, units: Units): [label: string, value: string][] {
   const feet = (...figures: number[]): string => figures.map((ft) => formatFeet(ft, units)).join(' × ');
@@ -57,23 +70,16 @@ export function bargeParticulars(barge: Barge, units: Units): [label: string, va
 }
 
 export function bargeSpecSheetHtml(barge: Barge, units: Units): string {
-  const subtitle = barge.kind === 'hopper' ? 'Hopper barge' : 'Deck barge';
+  const subtitle = BARGE_KIND_NAMES[barge.kind];
+  const [heads, ...rows] = draftTable(barge, units);
   return paperDocument(
     `${barge.name} spec sheet`,
     sheet({ issuer: barge.name, title: 'Spec sheet', subtitle }, [
       fieldGrid(bargeParticulars(barge, units), 'halves'),
-      ruledTable<DraftRow>(
+      ruledTable<string[]>(
         'Cargo by draft',
-        [
-          { head: 'Draft', cell: (row) => formatFeet(row.draftFt, units) },
-          {
-            head: 'Freeboard',
-            kind: 'figure',
-            cell: (row) => formatFeet(barge.hullDepthFt - row.draftFt, units),
-          },
-          { head: 'Cargo', kind: 'figure', cell: (row) => formatTons(row.cargoLb, units) },
-        ],
-        tonsByDraft(barge, units),
+        heads.map((head, i) => ({ head, kind: i ? 'figure' : undefined, cell: (row) => row[i] })),
+        rows,
       ),
       note('Drafts are worked out from the immersion figure, at level trim.'),
       barge.source === 'builtin' && note(`${BUILTIN_BARGES_LABEL}.`),

@@ -1,9 +1,8 @@
 import { dequal } from 'dequal';
 
-import { unitLabel } from '../model';
+import { indexById, unitLabel } from '../model';
 import type { Load, Piece, Placement, PlanInput, Stacked, Units } from '../model';
 import { checkLoad } from '../rules';
-import { indexById } from './rows';
 
 export function withLock(stacked: Stacked, index: number, locked: boolean): Stacked {
   const loads = stacked.plan.loads.map((load) => (load.index === index ? { ...load, locked } : load));

@@ -1,12 +1,6 @@
 import { dequal } from 'dequal';
 
-interface Row {
-  id: string;
-}
-
-export function indexById<T extends Row>(rows: readonly T[]): Map<string, T> {
-  return new Map(rows.map((row) => [row.id, row]));
-}
+import { indexById, type Row } from '../model';
 
 /** The same rows, in any order. */
 export function sameRows<T extends Row>(before: readonly T[], after: readonly T[]): boolean {

@@ -27,3 +27,5 @@ export const bargeSchema = z
     message: 'must be more than the light draft',
   });
 export type Barge = z.infer<typeof bargeSchema>;
+
+export const BARGE_KIND_NAMES: Record<Barge['kind'], string> = { hopper: 'Hopper barge', deck: 'Deck barge' };

@@ -7,3 +7,4 @@ export * from './measures';
 export * from './piece';
 export * from './plan';
 export * from './plan-input';
+export * from './rows';

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { unitKey } from './piece';
+
 const unitFields = { pieceId: z.string(), unitNo: z.int() };
 
 const placementSchema = z.object({
@@ -59,6 +61,11 @@ export const planSchema = z.object({
 export type Plan = z.infer<typeof planSchema>;
 export type UnassignedUnit = Plan['unassigned'][number];
 
-export function countTrucks(plan: Pick<Plan, 'loads'>): number {
+export function countTrucks(plan: { loads: readonly Load[] }): number {
   return plan.loads.filter((load) => load.carrier !== 'barge').length;
+}
+
+/** `key` is a `unitKey`. */
+export function loadCarrying(loads: readonly Load[], key: string | null): Load | undefined {
+  return loads.find((load) => load.placements.some((placement) => unitKey(placement) === key));
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { countTrucks, unitKey, type PlanInput } from '../model';
+import { countTrucks, loadCarrying, unitKey, type PlanInput } from '../model';
 import { inspectLoad, rulesOf, unitsLeft } from '../rules';
 import { moveOptions, moveUnit } from './adjust/move';
 import { stack } from './stack';
@@ -61,7 +61,7 @@ it('makes every move that it offers, with the permit that it named, and keeps th
       const moved = moveUnit({ input, plan }, unit, target, 'imperial');
       if ('refusal' in moved) throw new Error(moved.refusal);
       plan = moved.plan;
-      const taker = plan.loads.find((load) => load.placements.map(unitKey).includes(unitKey(unit)));
+      const taker = loadCarrying(plan.loads, unitKey(unit));
       expect(inspectLoad(input, taker, 'imperial').permit?.broken).toEqual(permit?.broken);
       expect(audit(input, plan)).toEqual([]);
       expect(plan.truckLowerBound).toBeLessThanOrEqual(countTrucks(plan));

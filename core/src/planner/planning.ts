@@ -1,4 +1,4 @@
-import { countPieces, unitKey, type Load, type Plan, type PlanInput } from '../model';
+import { countPieces, countTrucks, unitKey, type Load, type Plan, type PlanInput } from '../model';
 import { checkAllotment, checkLoad, rulesOf, unplannedUnits } from '../rules';
 import { handToIdleOwn, loadFrom, numbered, truckLowerBoundOf, unassignedUnit } from './assemble';
 import { bargeStage } from './barges/barge-stage';
@@ -54,7 +54,7 @@ function* assertSound({ input, effort }: Planning, plan: Plan): Steps {
 export function* planLoads(planning: Planning): Steps<Plan> {
   const { input, locked, effort, until } = planning;
   const { trucks, hulls } = rulesOf(input);
-  const lockedTrucks = locked.filter((load) => load.carrier !== 'barge').length;
+  const lockedTrucks = countTrucks({ loads: locked });
   const units = unplannedUnits(input, { loads: [...locked], unassigned: [] });
 
   const afloat = hulls.length

@@ -23,6 +23,21 @@ function boxOf(vehicle: Vehicle, piece: Piece, placement: Placement): Box {
   };
 }
 
+/** So that each base comes before what rests on it. */
+export function lowestFirst(placements: readonly Placement[]): Placement[] {
+  return [...placements].sort((a, b) => a.zIn - b.zIn);
+}
+
+/** The placements that stay when only `keeps` are kept: what rested on another loses its place with it. */
+export function remaining(placements: readonly Placement[], keeps: (key: string) => boolean): Placement[] {
+  const kept = new Map<string, Placement>();
+  for (const placement of lowestFirst(placements)) {
+    const key = unitKey(placement);
+    if (keeps(key) && (placement.onTopOf === null || kept.has(placement.onTopOf))) kept.set(key, placement);
+  }
+  return [...kept.values()];
+}
+
 /** The placements as boxes, lowest first. One whose piece is unknown is left for the plan's check to name. */
 export function boxesOf(
   vehicle: Vehicle,
@@ -31,7 +46,7 @@ export function boxesOf(
 ): Box[] {
   const boxes: Box[] = [];
   const lower = new Map<string, Box>();
-  for (const placement of [...placements].sort((a, b) => a.zIn - b.zIn)) {
+  for (const placement of lowestFirst(placements)) {
     const piece = pieces.get(placement.pieceId);
     if (!piece) continue;
     const box = boxOf(vehicle, piece, placement);

@@ -1,4 +1,4 @@
-import type { Piece, PlanInput } from '../model';
+import { byId, indexById, type Piece, type PlanInput } from '../model';
 import { memoised } from './memoised';
 import type { Hull, Truck } from './report';
 import { properSeats, seatsOf, type Seat } from './seats';
@@ -14,10 +14,6 @@ export interface JobRules {
   properSeats(piece: Piece): Seat[];
 }
 
-export function byId(a: { id: string }, b: { id: string }): number {
-  return a.id < b.id ? -1 : Number(a.id > b.id);
-}
-
 export const rulesOf = memoised((input: PlanInput): JobRules => {
   const trucks = input.equipment
     .map((equipment) => truckOf(equipment, input.clearance))
@@ -25,7 +21,7 @@ export const rulesOf = memoised((input: PlanInput): JobRules => {
     .sort(byId);
   const seats = memoised((piece: Piece) => seatsOf(piece, trucks, input.limits));
   return {
-    pieces: new Map(input.pieces.map((piece) => [piece.id, piece])),
+    pieces: indexById(input.pieces),
     trucks,
     hulls: input.barges.map((barge) => hullOf(barge, input.clearance)),
     seats,

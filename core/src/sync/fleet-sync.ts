@@ -1,4 +1,5 @@
 import type { FleetRemote, FleetRows, SyncOp } from './fleet-wire';
+import { inTurn } from './in-turn';
 import {
   EMPTY_REPLICA,
   liveFleet,
@@ -54,7 +55,7 @@ interface FleetSyncOptions {
 export class FleetSync {
   private state = INITIAL_FLEET_STATE;
   private stored: { text: string | null; replica: Replica } = { text: null, replica: EMPTY_REPLICA };
-  private lastUpdate: Promise<unknown> = Promise.resolve();
+  private readonly takeTurn = inTurn();
   private running: Promise<void> | null = null;
   private needsRound = false;
   private stopped = false;
@@ -138,7 +139,7 @@ export class FleetSync {
 
   /** One change at a time, each made to what the storage holds now, since browser tabs share it. */
   private update(change: (replica: Replica) => Replica): Promise<Replica> {
-    const update = this.lastUpdate.then(async () => {
+    return this.takeTurn(async () => {
       const before = this.stored;
       const text = await this.options.storage.read();
       const current = text === before.text ? before.replica : parseReplica(text);
@@ -149,8 +150,6 @@ export class FleetSync {
       if (newText !== before.text || !this.state.ready) this.publishReplica(replica);
       return replica;
     });
-    this.lastUpdate = update.catch(() => undefined);
-    return update;
   }
 
   private publishReplica(replica: Replica): void {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { EQUIPMENT_TYPES, type Barge, type Equipment } from '../model';
+import { byId, compareText, EQUIPMENT_TYPES, indexById, type Barge, type Equipment } from '../model';
 import {
   pullReplySchema,
   syncOpSchema,
@@ -36,12 +36,8 @@ export type FleetEdit = { op: SyncOp['op'] } & (
 
 type Row = SyncOp['payload'];
 
-function byId<T extends Row>(rows: readonly T[]): Map<string, T> {
-  return new Map(rows.map((row) => [row.id, row]));
-}
-
 function latestLiveRows<T extends Row>(pulled: readonly T[], edited: readonly T[]): T[] {
-  const rows = byId(pulled);
+  const rows = indexById(pulled);
   for (const row of edited) {
     const current = rows.get(row.id);
     if (!current || Date.parse(row.updatedAt) >= Date.parse(current.updatedAt)) rows.set(row.id, row);
@@ -49,17 +45,13 @@ function latestLiveRows<T extends Row>(pulled: readonly T[], edited: readonly T[
   return [...rows.values()].filter((row) => !row.deleted);
 }
 
-function compareText(a: string, b: string): number {
-  return Number(a > b) - Number(a < b);
-}
-
 function byTypeThenTare(a: FleetEquipment, b: FleetEquipment): number {
   const byType = EQUIPMENT_TYPES.indexOf(a.type) - EQUIPMENT_TYPES.indexOf(b.type);
-  return byType || a.tareLb - b.tareLb || compareText(a.id, b.id);
+  return byType || a.tareLb - b.tareLb || byId(a, b);
 }
 
 function byName(a: FleetBarge, b: FleetBarge): number {
-  return compareText(a.name.toLowerCase(), b.name.toLowerCase()) || compareText(a.id, b.id);
+  return compareText(a.name.toLowerCase(), b.name.toLowerCase()) || byId(a, b);
 }
 
 /** What the device plans with: waiting edits applied, deleted rows gone, in the same order on every device. */
@@ -109,8 +101,8 @@ export function mergeRound(replica: Replica, results: readonly OpResult[], pulle
     return status === 'applied' ? [] : [{ op, status, message }];
   });
   return {
-    equipment: [...byId([...replica.equipment, ...pulled.equipment]).values()],
-    barges: [...byId([...replica.barges, ...pulled.barges]).values()],
+    equipment: [...indexById([...replica.equipment, ...pulled.equipment]).values()],
+    barges: [...indexById([...replica.barges, ...pulled.barges]).values()],
     since: pulled.since,
     queue: replica.queue.filter((op) => !answers.has(op.id)),
     notices: [...replica.notices, ...notices],

@@ -1,4 +1,4 @@
-import type { Session } from '@truckload/core/sync';
+import { inTurn, type Session } from '@truckload/core/sync';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -7,7 +7,7 @@ import { readLogoCache, writeLogoCache } from '@/platform/logo-cache';
 import type { PickedFile } from '@/platform/pick-file';
 
 import { followSession, updateIdentity, useSession, withSession } from './session';
-import { inTurn, onDevice, parseRecord } from './stored-record';
+import { onDevice, parseRecord } from './stored-record';
 
 const logoRecordSchema = z.object({
   version: z.literal(1),

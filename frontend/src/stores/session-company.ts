@@ -1,11 +1,15 @@
-import type { ChangePasswordRequest, CompanyDetails, IssuedCode } from '@truckload/core/sync';
+import {
+  inTurn,
+  type ChangePasswordRequest,
+  type CompanyDetails,
+  type IssuedCode,
+} from '@truckload/core/sync';
 import { create } from 'zustand';
 
 import { accountApi } from '@/api/account';
 import { companyApi } from '@/api/company';
 
 import { followSession, updateIdentity, useSession, withSession } from './session';
-import { inTurn } from './stored-record';
 
 interface CompanyState {
   /** Members and invitations, as last fetched. They are not kept on the device. */

@@ -1,3 +1,4 @@
+import { inTurn } from '@truckload/core/sync';
 import type { Identity, JoinRequest, LoginRequest, Session, SignUpRequest } from '@truckload/core/sync';
 import { create } from 'zustand';
 
@@ -13,7 +14,7 @@ import {
   type EndedSession,
   type SessionRecord,
 } from './session-record';
-import { inTurn, onDevice } from './stored-record';
+import { onDevice } from './stored-record';
 
 interface SessionState {
   status: 'restoring' | 'signed-out' | 'signed-in';

@@ -5,6 +5,7 @@ import {
   limitsSchema,
   unitsSchema,
 } from '@truckload/core/model';
+import { inTurn } from '@truckload/core/sync';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -12,7 +13,7 @@ import { companyKey, readStored, writeStored } from '@/platform/storage';
 import { onWriteFromAnotherTab } from '@/platform/storage-changes';
 
 import { followSession } from './session';
-import { inTurn, onDevice } from './stored-record';
+import { onDevice } from './stored-record';
 
 const settingsSchema = z.object({ units: unitsSchema, clearance: clearanceSchema, limits: limitsSchema });
 const settingsRecordSchema = settingsSchema.extend({ version: z.literal(1) });

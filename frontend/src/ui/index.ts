@@ -1,5 +1,6 @@
 export { Button, IconButton } from './controls/button';
 export { FilterPills, Segmented, type Option } from './controls/choices';
+export { ExportJobsButton } from './controls/export-jobs-button';
 export { SourceTile } from './controls/source-tile';
 export { Stepper } from './controls/stepper';
 export { Checkbox, Toggle } from './controls/toggle';

@@ -3,12 +3,19 @@ import {
   includedUnits,
   unitKey,
   type Load,
-  type Placement,
   type PlanInput,
   type Stacked,
   type UnitRef,
 } from '../../model';
-import { checkLoad, findVehicle, rulesOf, unitsLeft, unplannedUnits, vehicleUnder } from '../../rules';
+import {
+  checkLoad,
+  findVehicle,
+  remaining,
+  rulesOf,
+  unitsLeft,
+  unplannedUnits,
+  vehicleUnder,
+} from '../../rules';
 import { loadFrom, numbered, reloaded, truckLowerBoundOf, unassignedUnit } from '../assemble';
 import { layoutOf, placementsOf } from '../balance/layout';
 import { bargeStage, placeAboard } from '../barges/barge-stage';
@@ -45,16 +52,6 @@ function snapshotFor(today: PlanInput, previous: Stacked, loads: readonly Load[]
   const barges = previous.input.barges.filter(({ id }) => isMissing(id, true));
   if (!equipment.length && !barges.length) return today;
   return { ...today, equipment: [...today.equipment, ...equipment], barges: [...today.barges, ...barges] };
-}
-
-/** The placements that stay when only `keeps` are kept: what rested on another loses its place with it. */
-function remaining(placements: readonly Placement[], keeps: (key: string) => boolean): Placement[] {
-  const kept = new Map<string, Placement>();
-  for (const placement of [...placements].sort((a, b) => a.zIn - b.zIn)) {
-    const key = unitKey(placement);
-    if (keeps(key) && (placement.onTopOf === null || kept.has(placement.onTopOf))) kept.set(key, placement);
-  }
-  return [...kept.values()];
 }
 
 /** Adds units to the barges around what is aboard, then to the barges that are unused. */

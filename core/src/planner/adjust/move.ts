@@ -1,8 +1,8 @@
 import {
+  loadCarrying,
   unitKey,
   type Carrier,
   type Load,
-  type Placement,
   type Plan,
   type Stacked,
   type UnitRef,
@@ -12,6 +12,8 @@ import {
   carrierOf,
   checkPlacements,
   loadOf,
+  lowestFirst,
+  remaining,
   rulesOf,
   unitsLeft,
   vehicleOf,
@@ -45,10 +47,8 @@ interface Lift {
 }
 
 function lift({ input, plan }: Stacked, unit: UnitRef, units: Units): Lift | Refusal {
-  const lifted = new Set([unitKey(unit)]);
-  const source = plan.loads.find((load) =>
-    load.placements.some((placement) => lifted.has(unitKey(placement))),
-  );
+  const key = unitKey(unit);
+  const source = loadCarrying(plan.loads, key);
   if (!source) {
     const piece = rulesOf(input).pieces.get(unit.pieceId);
     const isPlanned = piece?.included && unit.unitNo >= 1 && unit.unitNo <= piece.qty;
@@ -57,12 +57,8 @@ function lift({ input, plan }: Stacked, unit: UnitRef, units: Units): Lift | Ref
       : { refusal: 'That piece is not in this plan' };
   }
   if (source.locked) return { refusal: `Load ${source.index} is locked` };
-  const arrivals: Placement[] = [];
-  const staying: Placement[] = [];
-  for (const placement of [...source.placements].sort((a, b) => a.zIn - b.zIn)) {
-    if (placement.onTopOf !== null && lifted.has(placement.onTopOf)) lifted.add(unitKey(placement));
-    (lifted.has(unitKey(placement)) ? arrivals : staying).push(placement);
-  }
+  const staying = remaining(source.placements, (other) => other !== key);
+  const arrivals = lowestFirst(source.placements).filter((placement) => !staying.includes(placement));
   if (!staying.length) return { source, arrivals, remains: null };
   const vehicle = vehicleUnder(input, source);
   const remains = refit(input, vehicle, staying, []);
@@ -115,11 +111,9 @@ function land(
 export function* moveOptions(stacked: Stacked, unit: UnitRef, units: Units): Generator<MoveOption, void> {
   const { input, plan } = stacked;
   const { trucks, hulls } = rulesOf(input);
-  const key = unitKey(unit);
+  const source = loadCarrying(plan.loads, unitKey(unit));
   const targets = [
-    ...plan.loads
-      .filter((load) => !load.placements.some((placement) => unitKey(placement) === key))
-      .map(({ index }): MoveTarget => ({ kind: 'load', index })),
+    ...plan.loads.filter((load) => load !== source).map(({ index }): MoveTarget => ({ kind: 'load', index })),
     ...[...hulls.filter((hull) => unitsLeft(hull, plan.loads) > 0), ...trucks].map((vehicle): MoveTarget => ({
       kind: 'new',
       carrier: carrierOf(vehicle),

@@ -5,7 +5,7 @@ import { openLoad } from '../first-fit';
 import { keyOf, type Item } from '../packing/item';
 import { place, PLAIN_STYLE, type Style } from '../packing/place';
 import { restow, startRestowing, type Restowing } from '../packing/restow';
-import { admits, SLACK } from '../packing/rig';
+import { admits } from '../packing/rig';
 import type { Stowage } from '../packing/stowage';
 import { attempt } from '../search/attempt';
 import { fewerLoads } from '../search/fewer-loads';
@@ -79,7 +79,7 @@ function* settleByRank(
 ): Steps<{ loads: Stowage[]; ashore: Item[]; changed: boolean }> {
   const berths = new Map<string, { restowing: Restowing; placement: Placement }>();
   const loads = layouts.map((layout) => {
-    const restowing = startRestowing(layout.rig, Math.max(yard.minSide - SLACK, SLACK));
+    const restowing = startRestowing(layout.rig, yard.minSide);
     for (const placement of placementsOf(layout)) berths.set(unitKey(placement), { restowing, placement });
     return restowing.stowage;
   });

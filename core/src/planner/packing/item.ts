@@ -1,5 +1,4 @@
-import { unitKey, type Piece, type UnitRef } from '../../model';
-import { byId } from '../../rules';
+import { byId, unitKey, type Piece, type UnitRef } from '../../model';
 
 /** One unit as the packer sees it: a footprint with its air, and a height with its cribbing. */
 export interface Item {

@@ -1,4 +1,5 @@
 import { unitKey, type Placement } from '../../model';
+import { lowestFirst } from '../../rules';
 import { keyOf, type Item } from './item';
 import { SLACK, type Rig } from './rig';
 import { emptyStowage, occupy, surfaceOf, type Stowage, type Surface } from './stowage';
@@ -12,7 +13,12 @@ export interface Restowing {
 }
 
 export function startRestowing(rig: Rig, minSide: number): Restowing {
-  return { stowage: emptyStowage(rig, minSide), tops: new Map(), corners: new Map() };
+  // Rounded positions can make an exact gap look a hair too narrow for the piece that is in it.
+  return {
+    stowage: emptyStowage(rig, Math.max(minSide - SLACK, SLACK)),
+    tops: new Map(),
+    corners: new Map(),
+  };
 }
 
 function isFree(surface: Surface, x: number, y: number, along: number, across: number): boolean {
@@ -57,10 +63,8 @@ export function stowageOf(
   items: Map<string, Item>,
   minSide: number,
 ): Stowage | null {
-  // Rounded positions can make an exact gap look a hair too narrow for the piece that is in it.
-  const restowing = startRestowing(rig, Math.max(minSide - SLACK, SLACK));
-  const lowestFirst = [...placements].sort((a, b) => a.zIn - b.zIn);
-  const isWhole = lowestFirst.every((placement) =>
+  const restowing = startRestowing(rig, minSide);
+  const isWhole = lowestFirst(placements).every((placement) =>
     restow(restowing, items.get(unitKey(placement)) as Item, placement),
   );
   return isWhole ? restowing.stowage : null;

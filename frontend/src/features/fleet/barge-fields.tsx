@@ -1,11 +1,10 @@
-import type { Units } from '@truckload/core/model';
+import { BARGE_KIND_NAMES, type Units } from '@truckload/core/model';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import { Card, FieldRow, MeasureField, Segmented, TextField } from '@/ui';
 
 import type { BargeValues } from './barge-values';
-import { BARGE_KIND_NAMES } from './wording';
 
 const KINDS = (['deck', 'hopper'] as const).map((value) => ({ value, label: BARGE_KIND_NAMES[value] }));
 

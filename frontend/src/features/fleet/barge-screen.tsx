@@ -1,5 +1,5 @@
 import { BUILTIN_BARGES_LABEL } from '@truckload/core/catalog';
-import { formatFeet, formatTons } from '@truckload/core/model';
+import { BARGE_KIND_NAMES, formatFeet, formatTons } from '@truckload/core/model';
 import { bargeCapacityLb } from '@truckload/core/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -22,7 +22,7 @@ import {
 
 import { TAB_ROUTES } from './fleet-tabs';
 import { RoutedBarge, type BargeViewProps } from './routed-barge';
-import { BARGE_KIND_NAMES, bargeSize } from './wording';
+import { bargeSize } from './wording';
 
 interface LinkProps {
   icon: IconName;

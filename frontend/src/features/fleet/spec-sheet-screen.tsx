@@ -1,6 +1,5 @@
 import { BUILTIN_BARGES_LABEL } from '@truckload/core/catalog';
-import { bargeParticulars, bargeSpecSheetHtml, tonsByDraft } from '@truckload/core/documents';
-import { formatFeet, formatTons } from '@truckload/core/model';
+import { bargeParticulars, bargeSpecSheetHtml, draftTable } from '@truckload/core/documents';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -50,16 +49,8 @@ function SpecSheet({ barge, units }: BargeViewProps): ReactElement {
       </Card>
       <Card title="Cargo by draft">
         <View role="table" aria-label="Cargo by draft">
-          <TableRow isHead cells={['Draft', 'Freeboard', 'Cargo']} />
-          {tonsByDraft(barge, units).map(({ draftFt, cargoLb }) => (
-            <TableRow
-              key={draftFt}
-              cells={[
-                formatFeet(draftFt, units),
-                formatFeet(barge.hullDepthFt - draftFt, units),
-                formatTons(cargoLb, units),
-              ]}
-            />
+          {draftTable(barge, units).map((cells, i) => (
+            <TableRow key={i} isHead={i === 0} cells={cells} />
           ))}
         </View>
         <Text variant="secondary">Worked out from the immersion figure, at level trim.</Text>

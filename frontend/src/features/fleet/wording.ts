@@ -10,8 +10,6 @@ import {
   type Units,
 } from '@truckload/core/model';
 
-export const BARGE_KIND_NAMES: Record<Barge['kind'], string> = { hopper: 'Hopper barge', deck: 'Deck barge' };
-
 export function rowName(row: Equipment | Barge): string {
   return 'name' in row ? row.name : equipmentName(row);
 }

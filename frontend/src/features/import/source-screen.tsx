@@ -4,6 +4,7 @@ import { type Dispatch, type ReactElement, type SetStateAction, useState } from 
 import { StyleSheet } from 'react-native';
 
 import { readClipboard } from '@/platform/clipboard';
+import { pause } from '@/platform/frames';
 import { pickFile, PickFileError } from '@/platform/pick-file';
 import { Banner, Button, Inline, Input, messageOf, Screen, SourceTile, Text, useLeaveGuard } from '@/ui';
 
@@ -26,8 +27,6 @@ interface Trouble {
 const NO_CLIPBOARD =
   'The clipboard is empty, or the app may not read it. Copy the rows, then paste them into this box.';
 
-const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
-
 function troubleOf(error: unknown): Trouble {
   if (error instanceof ListError) return { title: error.title, message: error.detail };
   if (error instanceof PickFileError && error.reason === 'denied') {
@@ -49,8 +48,8 @@ export function SourceScreen({ job, pasted, onPastedChange, onOpen, onType }: Pr
       const file = await pickFile(['list'], MAX_FILE_BYTES);
       if (!file) return;
       setReading(true);
-      await letScreenDraw();
-      const sheets = await openListFile(file.bytes, letScreenDraw);
+      await pause();
+      const sheets = await openListFile(file.bytes, pause);
       onOpen({ name: file.name, sheets }, file.name.replace(/\.\w+$/, ''));
     } catch (error) {
       setTrouble(troubleOf(error));

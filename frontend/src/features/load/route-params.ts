@@ -1,4 +1,4 @@
-import { unitKey, type Load } from '@truckload/core/model';
+import { loadCarrying, type Load } from '@truckload/core/model';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 
@@ -16,9 +16,7 @@ export function useSelectedKey(): string | null {
 export function useShownLoad(loads: Load[]): Load | undefined {
   const index = useLoadIndex();
   const key = useSelectedKey();
-  const load =
-    loads.find((entry) => entry.index === index) ??
-    loads.find(({ placements }) => placements.some((unit) => unitKey(unit) === key));
+  const load = loads.find((entry) => entry.index === index) ?? loadCarrying(loads, key);
   const shownIndex = load?.index;
   useFocusEffect(
     useCallback(() => {

@@ -2,7 +2,7 @@ import type { Stacked, UnitRef, Units } from '@truckload/core/model';
 import { moveOptions, type MoveOption } from '@truckload/core/planner';
 import { useEffect, useState } from 'react';
 
-import { pause } from '@/stores/stacking/runs';
+import { pause } from '@/platform/frames';
 
 const SLICE_MS = 30;
 

@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useFleet } from '@/stores/fleet';
 import { deleteAccount } from '@/stores/session';
 import { useJobsExport } from '@/stores/session-jobs';
-import { attempt, Banner, Button, PasswordField, Text, toast, useSubmit } from '@/ui';
+import { Banner, ExportJobsButton, PasswordField, Text, toast, useSubmit } from '@/ui';
 
 import { FormSheet, type SheetProps } from './form-sheet';
 
@@ -35,12 +35,7 @@ export function DeleteAccountSheet({ session, onClose }: SheetProps & { session:
           title="Export your jobs first"
           message="They are only on this device, and you can't open them without this account."
         >
-          <Button
-            variant="secondary"
-            icon="download-outline"
-            label={jobsExport.label}
-            onPress={() => attempt("Can't export the jobs", jobsExport.run)}
-          />
+          <ExportJobsButton {...jobsExport} />
         </Banner>
       )}
       <Text>

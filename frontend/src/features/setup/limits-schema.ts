@@ -1,4 +1,5 @@
-import { formatLength, formatWeight, limitsSchema, type Limits, type Units } from '@truckload/core/model';
+import { limitsSchema, type Limits, type Units } from '@truckload/core/model';
+import { formatFigure } from '@truckload/core/rules';
 import type { z } from 'zod';
 
 /** Wide enough for any road. A figure outside it was typed in the wrong unit, and would hide or invent permits. */
@@ -14,8 +15,7 @@ export function limitsFormSchema(units: Units): z.ZodType<Limits, Limits> {
     for (const name of Object.keys(PLAUSIBLE) as (keyof Limits)[]) {
       const [least, most] = PLAUSIBLE[name];
       if (limits[name] >= least && limits[name] <= most) continue;
-      const format = name === 'grossLb' ? formatWeight : formatLength;
-      const message = `must be from ${format(least, units)} to ${format(most, units)}`;
+      const message = `must be from ${formatFigure(name, least, units)} to ${formatFigure(name, most, units)}`;
       context.addIssue({ code: 'custom', path: [name], message });
     }
   });

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { afterPaint } from '@/platform/frames';
 import { messageOf } from '@/ui';
 
 export interface Sending {
@@ -7,11 +8,6 @@ export interface Sending {
   busy: string | null;
   failure: { title: string; reason: string } | null;
   start: (title: string, send: () => Promise<void>) => Promise<void>;
-}
-
-/** Making a document holds the thread, so the spinner gets a frame first. */
-function nextFrame(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
 }
 
 /** One export at a time: the phone's print and share dialogs each refuse a second. */
@@ -26,7 +22,8 @@ export function useSending(): Sending {
     setBusy(title);
     setFailure(null);
     try {
-      await nextFrame();
+      // Making a document holds the thread, so the spinner gets a frame first.
+      await afterPaint();
       await send();
     } catch (error) {
       setFailure({ title, reason: messageOf(error) });

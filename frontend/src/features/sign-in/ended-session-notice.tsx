@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useJobsExport } from '@/stores/session-jobs';
 import type { EndedSession } from '@/stores/session-record';
-import { attempt, Banner, Button } from '@/ui';
+import { Banner, ExportJobsButton } from '@/ui';
 
 /** A removed member can't sign in again, so this is how their jobs leave the device. */
 export function EndedSessionNotice({ ended }: { ended: EndedSession }): ReactElement {
@@ -13,14 +13,7 @@ export function EndedSessionNotice({ ended }: { ended: EndedSession }): ReactEle
       title={`You were signed out of ${ended.companyName}`}
       message="Your password was changed, your session ran out, or the admin removed you. Your jobs and unsent edits are still on this device, and come back when you sign in."
     >
-      {jobsExport && (
-        <Button
-          variant="secondary"
-          icon="download-outline"
-          label={jobsExport.label}
-          onPress={() => attempt("Can't export the jobs", jobsExport.run)}
-        />
-      )}
+      {jobsExport && <ExportJobsButton {...jobsExport} />}
     </Banner>
   );
 }

@@ -1,5 +1,5 @@
 import { withLock } from '@truckload/core/jobs';
-import { unitKey, type Stacked, type UnitRef } from '@truckload/core/model';
+import { loadCarrying, unitKey, type Load, type Stacked, type UnitRef } from '@truckload/core/model';
 import { moveUnit, type MoveTarget } from '@truckload/core/planner';
 
 import { requireOpen, saveEdit } from './edits';
@@ -23,8 +23,7 @@ export function movePiece(id: string, unit: UnitRef, target: MoveTarget): MoveRe
   const result = moveUnit(stacked, unit, target, units);
   if ('refusal' in result) return result;
   replacePlan(id, 'move', { ...stacked, plan: result.plan });
-  const key = unitKey(unit);
-  const [taker] = result.plan.loads.filter((load) => load.placements.some((at) => unitKey(at) === key));
+  const taker = loadCarrying(result.plan.loads, unitKey(unit)) as Load;
   return { loadIndex: taker.index };
 }
 

@@ -1,10 +1,10 @@
 import { readRecord, readRecordOutline, unusedName, writeRecord } from '@truckload/core/jobs';
+import { inTurn } from '@truckload/core/sync';
 
+import { afterPaint } from '@/platform/frames';
 import { newId } from '@/platform/ids';
 import { readText, removeStored, TooLargeError, writeText } from '@/platform/storage';
 
-import { inTurn } from '../stored-record';
-import { afterPaint } from './after-paint';
 import { idOf, openEntry, openEntryAt, setEntry, takenNames, useShelf } from './shelf';
 import type { Entry, OpenEntry } from './shelf';
 

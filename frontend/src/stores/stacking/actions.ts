@@ -3,11 +3,13 @@ import { countTrucks, formatCount, formatNumber, MAX_EQUIPMENT, parsePlanInput }
 import type { Job, Load, Plan, PlanInput, Stacked } from '@truckload/core/model';
 import { fillBarges, stackInSlices } from '@truckload/core/planner';
 
+import { pause } from '@/platform/frames';
+
 import { useFleet } from '../fleet';
 import { requireOpen } from '../jobs/edits';
 import { FLEET_MISSING, isFleetMissing, todaysInput } from '../jobs/today';
 import { useSettings } from '../settings';
-import { pause, startRun, stopStack, updateRun, useStacking, type StackNotice } from './runs';
+import { startRun, stopStack, updateRun, useStacking, type StackNotice } from './runs';
 
 /** Puts a question to the user. Screens pass `confirm`, which a store may not import. */
 export type Ask = (question: {

@@ -1,6 +1,8 @@
 import type { Stacked } from '@truckload/core/model';
 import { create } from 'zustand';
 
+import { pause } from '@/platform/frames';
+
 import { replacePlan } from '../jobs/plan-edits';
 import { keyOf, openEntryAt, useShelf } from '../jobs/shelf';
 
@@ -60,11 +62,6 @@ export function updateRun(change: Partial<StackRun>): void {
 export function stopStack(): Promise<void> {
   updateRun({ isStopping: true });
   return running;
-}
-
-/** Lets the screen draw and take taps. */
-export function pause(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 function keep({ jobId, action }: StackRun, base: Stacked | null, outcome: Outcome): StackNotice[] {

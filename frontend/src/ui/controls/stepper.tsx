@@ -10,12 +10,11 @@ interface Props {
   label: string;
   hint?: string;
   value: number;
-  min?: number;
   max: number;
   onChange: (value: number) => void;
 }
 
-export function Stepper({ label, hint, value, min = 0, max, onChange }: Props): ReactElement {
+export function Stepper({ label, hint, value, max, onChange }: Props): ReactElement {
   const noun = label.toLowerCase();
   return (
     <View role="group" aria-label={label} style={styles.line}>
@@ -26,7 +25,7 @@ export function Stepper({ label, hint, value, min = 0, max, onChange }: Props): 
       <IconButton
         icon="remove"
         label={`Fewer ${noun}`}
-        disabled={value <= min}
+        disabled={value <= 0}
         onPress={() => onChange(value - 1)}
       />
       <Text variant="figure" aria-live="polite" style={styles.value}>

@@ -1,16 +1,16 @@
+import { clamp } from '@truckload/core/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, tones, type Tone } from '../theme';
+import { colors, radii } from '../theme';
 
 interface Props {
   label: string;
   fraction: number;
-  tone?: Tone;
 }
 
-export function ProgressBar({ label, fraction, tone = 'accent' }: Props): ReactElement {
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+export function ProgressBar({ label, fraction }: Props): ReactElement {
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       role="progressbar"
@@ -20,7 +20,7 @@ export function ProgressBar({ label, fraction, tone = 'accent' }: Props): ReactE
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={{ width: `${percent}%`, backgroundColor: tones[tone].color }} />
+      <View style={{ width: `${percent}%`, backgroundColor: colors.accent }} />
     </View>
   );
 }

@@ -15,8 +15,6 @@ const GRIP_HEIGHT = 20;
 const SLIDE = { duration: 180 };
 
 interface Props {
-  /** Leave it out to show the sheet for as long as it is mounted. */
-  open?: boolean;
   title: string;
   subtitle?: string;
   onClose: () => void;
@@ -29,12 +27,8 @@ interface Props {
   children: ReactNode;
 }
 
-/** A bottom sheet as tall as its content, which is mounted only while it is open. */
-export function Sheet({ open = true, ...props }: Props): ReactElement | null {
-  return open ? <OpenSheet {...props} /> : null;
-}
-
-function OpenSheet({
+/** A bottom sheet as tall as its content, shown for as long as it is mounted. */
+export function Sheet({
   title,
   subtitle,
   onClose,

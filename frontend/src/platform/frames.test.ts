@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { afterPaint } from './after-paint';
+import { afterPaint } from './frames';
 
 beforeEach(() => {
   jest.useFakeTimers();
