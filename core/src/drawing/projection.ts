@@ -17,6 +17,10 @@ export class Projection {
     this.zeroY = frame.top + highIn * this.scale;
   }
 
+  equals(other: Projection): boolean {
+    return this.scale === other.scale && this.zeroX === other.zeroX && this.zeroY === other.zeroY;
+  }
+
   x(inches: number): number {
     return this.zeroX + inches * this.scale;
   }
@@ -82,6 +86,14 @@ export function ruleAt(sheet: Sheet, y: number): Rect {
   return { left: 0, right: sheet.width, top: y - HAIRLINE, bottom: y + HAIRLINE };
 }
 
+/** Page after page of a plan shows the same truck in the same place. */
+const lastDrawn = new WeakMap<Part[], { projection: Projection; paths: string[] }>();
+
 export function drawParts(sheet: Sheet, projection: Projection, parts: Part[]): void {
-  for (const part of parts) sheet.path(part.role, projection.partPath(part));
+  const last = lastDrawn.get(parts);
+  const paths = last?.projection.equals(projection)
+    ? last.paths
+    : parts.map((part) => projection.partPath(part));
+  lastDrawn.set(parts, { projection, paths });
+  parts.forEach((part, i) => sheet.path(part.role, paths[i]));
 }

@@ -1,4 +1,4 @@
-import { memoised, type Box, type LoadReport } from '../rules';
+import { memoised, type Box, type LoadReport, type Vehicle } from '../rules';
 import { bargeOutline } from './barge-outline';
 import type { Outline, Profile } from './outline';
 import type { Span } from './shapes';
@@ -41,8 +41,18 @@ function withCargo(profile: Profile, pieces: Silhouette[]): Elevation {
   };
 }
 
+/** By the fleet's row, which many loads of a plan share. */
+const outlines = new WeakMap<object, Outline>();
+
+function outlineOf(vehicle: Vehicle): Outline {
+  if (vehicle.kind === 'barge') return bargeOutline(vehicle);
+  const outline = outlines.get(vehicle.equipment) ?? truckOutline(vehicle);
+  outlines.set(vehicle.equipment, outline);
+  return outline;
+}
+
 function buildScene({ vehicle, boxes }: LoadReport): Scene {
-  const outline: Outline = vehicle.kind === 'truck' ? truckOutline(vehicle) : bargeOutline(vehicle);
+  const outline = outlineOf(vehicle);
   const top = withCargo(
     outline.top,
     boxes

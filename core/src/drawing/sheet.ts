@@ -29,7 +29,7 @@ function tenths(value: number): number {
 /** Each tenth of a pixel on a page or a screen, as text once it has been needed. Hermes prints fractions slowly. */
 const TENTHS_TEXT = new Array<string | undefined>(20_000);
 
-function pixels(value: number): string {
+export function pixels(value: number): string {
   const count = Math.round(value * 10);
   if (count < 0 || count >= TENTHS_TEXT.length) return String(count / 10);
   return (TENTHS_TEXT[count] ??= String(count / 10));

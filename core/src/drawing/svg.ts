@@ -2,6 +2,7 @@ import { escape } from 'html-escaper';
 
 import { memoised } from '../rules';
 import type { Drawing, Ink, Palette, Shape } from './shapes';
+import { pixels } from './sheet';
 
 const SVG_FONT = 'Helvetica, Arial, sans-serif';
 
@@ -60,7 +61,7 @@ const attributesOf = memoised(inkAttributes);
 function shapeToSvg(shape: Shape): string {
   const ink = attributesOf(PAPER[shape.role]);
   if (shape.kind === 'path') return `<path d="${shape.d}" ${ink}/>`;
-  const place = `x="${shape.x}" y="${shape.baseline}" text-anchor="${shape.anchor}"`;
+  const place = `x="${pixels(shape.x)}" y="${pixels(shape.baseline)}" text-anchor="${shape.anchor}"`;
   return `<text ${place} ${ink}>${escape(shape.text)}</text>`;
 }
 
