@@ -15,6 +15,7 @@ import { stackFaults } from './check-stacks';
 import { envelopeOf } from './envelope';
 import { figuresOf, type LoadFigures } from './inspect';
 import { rulesOf } from './job-rules';
+import { memoised } from './memoised';
 import { permitFaults } from './permit';
 import type { Box, Vehicle } from './report';
 import { carrierOf, findVehicle, unitsOf } from './vehicle';
@@ -80,10 +81,12 @@ export function unitsLeft(vehicle: Vehicle, loads: readonly Load[]): number {
   );
 }
 
+const includedKeys = memoised((input: PlanInput) => includedUnits(input.pieces).map(unitKey));
+
 /** Every included unit is in the plan once, and no more trucks or barges are used than there are. */
 export function checkAllotment(input: PlanInput, plan: Allotment): string[] {
   const faults: string[] = [];
-  const expected = new Set(includedUnits(input.pieces).map(unitKey));
+  const expected = new Set(includedKeys(input));
   for (const key of listedUnits(plan).map(unitKey)) {
     if (!expected.delete(key)) faults.push(`${key} is in the plan twice, or is not an included piece`);
   }

@@ -31,6 +31,7 @@ export { IsCovered, LagsWhileCovered } from './layout/covered';
 export { goBack } from './layout/go-back';
 export { Inline } from './layout/inline';
 export { PageTitle } from './layout/page-title';
+export { RedrawsLater } from './layout/redraws-later';
 export { listContent, Screen } from './layout/screen';
 export { SplitPane } from './layout/split-pane';
 export { useIsShort, useIsWide } from './layout/window';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { JobGate } from '@/features/jobs/job-gate';
 import { LoadScreen, useLoadIndex } from '@/features/load';
 import { MovePicker, PlanPane, StaleBanner, UndoButton } from '@/features/plan';
-import { SplitPane } from '@/ui';
+import { RedrawsLater, SplitPane } from '@/ui';
 
 export default function LoadRoute(): ReactElement {
   const index = useLoadIndex();
@@ -12,15 +12,19 @@ export default function LoadRoute(): ReactElement {
   return (
     <JobGate>
       {(view) => (
-        <SplitPane list={<PlanPane view={view} selectedIndex={index} />}>
-          <LoadScreen
-            job={view.job}
-            banner={<StaleBanner view={view} />}
-            undoButton={<UndoButton jobId={view.job.id} />}
-            onMove={setMoving}
-          />
+        <>
+          <RedrawsLater>
+            <SplitPane list={<PlanPane view={view} selectedIndex={index} />}>
+              <LoadScreen
+                job={view.job}
+                banner={<StaleBanner view={view} />}
+                undoButton={<UndoButton jobId={view.job.id} />}
+                onMove={setMoving}
+              />
+            </SplitPane>
+          </RedrawsLater>
           <MovePicker view={view} unit={moving} onClose={() => setMoving(null)} />
-        </SplitPane>
+        </>
       )}
     </JobGate>
   );
