@@ -55,6 +55,13 @@ export function shareOf(effort: Effort, until: number, share: number): number {
   return effort.work + (until - effort.work) * share;
 }
 
+/** Counts the work up to `work` as done. The next pause is as far off as it was. */
+export function skipTo(effort: Effort, work: number): void {
+  if (work <= effort.work) return;
+  effort.pauseAt += work - effort.work;
+  effort.work = work;
+}
+
 export function isPauseDue(effort: Effort): boolean {
   if (effort.work < effort.pauseAt) return false;
   effort.pauseAt = effort.work + WORK_PER_SLICE;

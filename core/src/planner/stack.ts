@@ -1,5 +1,5 @@
 import { countPieces, countTrucks, type Load, type Plan, type PlanInput } from '../model';
-import { runToEnd, startEffort } from './effort';
+import { runToEnd, skipTo, startEffort } from './effort';
 import { defaultWork, planLoads } from './planning';
 
 export interface StackOptions {
@@ -39,8 +39,10 @@ const SLICE_MS = 20;
 /** The search ends here on a slow phone, which leaves it time to finish the plan within 5 s for 500 pieces. */
 const SEARCH_MS_PER_500_PIECES = 4200;
 const LONGER_SEARCH_MS = 29_000;
+/** Until this share of its time has passed, a run may be behind without harm: a screen may have been opening. */
+const KEEPS_PACE_FROM = 0.5;
 
-/** One run of the planner, in slices, until its work is done or `endsAt` comes. */
+/** One run of the planner, in slices. If it falls behind it skips work, so that each step still has its turn. */
 async function runInSlices(
   input: PlanInput,
   options: SlicedStackOptions,
@@ -53,9 +55,12 @@ async function runInSlices(
   const until = defaultWork(input) * 3 ** round;
   let trucks: number | undefined;
   const steps = planLoads({ input, locked, effort, until, onCount: (count) => (trucks = count) });
-  let sliceStartedAt = now();
+  const startedAt = now();
+  let sliceStartedAt = startedAt;
   for (;;) {
-    effort.stopped ||= now() >= endsAt || Boolean(shouldStop?.());
+    const due = Math.min(1, (now() - startedAt) / Math.max(1, endsAt - startedAt));
+    if (due >= KEEPS_PACE_FROM) skipTo(effort, due * until);
+    effort.stopped ||= Boolean(shouldStop?.());
     const step = steps.next();
     if (step.done) return step.value;
     if (now() - sliceStartedAt < SLICE_MS) continue;
