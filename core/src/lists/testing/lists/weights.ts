@@ -1,0 +1,78 @@
+import { list } from './sample-list';
+
+export const WEIGHT_LISTS = [
+  list(
+    'empty and operating weights',
+    'ft lb',
+    `
+Tag,L (ft),W (ft),H (ft),Operating weight (lb),Empty weight (lb)
+V-1,60,10,10,240000,85000`,
+    ['V-1 60x10x10 85000'],
+  ),
+  list(
+    'a gross weight for the line beside a net weight each',
+    'cm kg',
+    `
+Item,Qty,L cm,W cm,H cm,Unit net weight kg,Gross weight kg
+1,4,200,100,100,500,2200
+2,1,200,100,100,700,760`,
+    ['1 200x100x100 550 q4', '2 200x100x100 760'],
+  ),
+  list(
+    'line weights that only the total gives away',
+    'cm kg',
+    `
+Item,Qty,L cm,W cm,H cm,Gross weight kg
+1,4,200,100,100,2200
+2,1,200,100,100,760
+Total,5,,,,2960`,
+    ['1 200x100x100 550 q4', '2 200x100x100 760'],
+    { skipped: [4] },
+  ),
+  list(
+    'weights each that the total confirms',
+    'cm kg',
+    `
+Item,Qty,L cm,W cm,H cm,Weight kg
+1,4,200,100,100,550
+2,1,200,100,100,760
+,5,,,,2960`,
+    ['1 200x100x100 550 q4', '2 200x100x100 760'],
+    { skipped: [4] },
+  ),
+  list(
+    'a line total headed by its unit alone',
+    'in lb',
+    `
+Mark,Pieces,L in,W in,H in,Total lbs
+B1,6,480,12,24,19200`,
+    ['B1 480x12x24 3200 q6'],
+  ),
+  list(
+    'weight per foot beside the weight',
+    'ft lb',
+    `
+Mark,Length (ft),Width (ft),Height (ft),Weight per ft (lb),Weight (lb)
+B1,40,1,2,80,3200`,
+    ['B1 40x1x2 3200'],
+  ),
+  list(
+    'a total for each piece',
+    'in lb',
+    `
+Item,Qty,Total weight each (lb),L (in),W (in),H (in)
+1,2,1000,100,50,50`,
+    ['1 100x50x50 1000 q2'],
+  ),
+  list(
+    "a careless sum of weights each, beside the lines' weights",
+    'cm kg',
+    `
+Item,Qty,L cm,W cm,H cm,Gross kg,Sum
+1,4,200,100,100,550,2200
+2,2,200,100,100,300,600
+Total,6,,,,850,2800`,
+    ['1 200x100x100 550 q4', '2 200x100x100 300 q2'],
+    { skipped: [4] },
+  ),
+];
