@@ -101,6 +101,21 @@ test('the mapping can be changed, and the preview follows', async ({ page }) => 
   ).toBeVisible();
 });
 
+test("a quantity that may be a case's contents is asked about before Confirm", async ({ page }) => {
+  await startImport(
+    page,
+    'cases.csv',
+    'Case no,Contents,Qty,L in,W in,H in,Gross lb\nC1,Bolts,240,40,40,30,860',
+  );
+  await expect(page.getByRole('alert')).toContainText(
+    'Column C (Qty) may count packages, or what is inside one',
+  );
+  await expect(button(page, 'Confirm')).toBeDisabled();
+  await page.getByRole('radio', { name: 'One piece' }).click();
+  await expect(page.getByText('1 piece to add')).toBeVisible();
+  await expect(button(page, 'Confirm')).toBeEnabled();
+});
+
 test('Paste takes the clipboard, then adds to a list or replaces it', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await startImport(page, 'pumps.csv', ONE_BAD_WEIGHT);

@@ -9,6 +9,7 @@ import { SAMPLE_LISTS } from '../../core/src/lists/testing/lists';
 import { buildWorkbook } from '../../core/src/lists/testing/workbook';
 import { runOnHermes } from './hermes/run-on-hermes';
 import { readListFile } from './list-file';
+import { parseStackOptions } from './stack/options';
 
 const folder = await mkdtemp(join(tmpdir(), 'truckload-lists-'));
 afterAll(() => rm(folder, { recursive: true }));
@@ -26,6 +27,15 @@ it('names the flags that a list without units needs, and reads it with them', as
     bad: [{ row: 3, reason: 'Weight “abc” is not a number' }],
     skipped: [{ row: 4, reason: 'Total: Total · 2' }],
   });
+});
+
+it('asks whether a quantity counts cases, and takes --qty-column for the answer', async () => {
+  const list = 'Case no,Qty,L in,W in,H in,Gross lb\nC1,240,40,40,30,860';
+  const answered = (column: string) => read(list, parseStackOptions(['list', '--qty-column', column]).list);
+  await expect(read(list)).rejects.toThrow('--qty-column B, or --qty-column none');
+  expect((await answered('none')).pieces[0].qty).toBe(1);
+  expect((await answered('b')).pieces[0].qty).toBe(240);
+  await expect(answered('Z')).rejects.toThrow('no column Z');
 });
 
 it('says which sheets it left unread, and reads the one that is named', async () => {

@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import {
   type Choices,
   chooseSheet,
+  columnLetter,
   describeQuestions,
   LENGTH_UNITS,
   ListError,
@@ -23,7 +24,7 @@ import type { Piece } from '@truckload/core/model';
 
 export interface ListOptions extends Pick<
   Choices,
-  'lengthUnit' | 'weightUnit' | 'decimalMark' | 'weightBasis'
+  'lengthUnit' | 'weightUnit' | 'decimalMark' | 'weightBasis' | 'columns'
 > {
   sheet?: string;
 }
@@ -71,6 +72,8 @@ function sheetNamed(sheets: Sheet[], name: string): Sheet {
 }
 
 function remedyFor(question: Question): string {
+  if (question.kind === 'count')
+    return `Pass --qty-column ${columnLetter(question.column)}, or --qty-column none for one piece a row.`;
   if (!('field' in question))
     return question.kind === 'decimalMark'
       ? 'Pass --decimal-mark point|comma.'
@@ -92,6 +95,10 @@ export async function readListFile(
   const { mapping, questions, notices, rows, skipped } = readList(sheet, choices);
   if (mapping.headerRow === null) {
     throw new ListError('No header row found', NAME_THE_COLUMNS);
+  }
+  const { qty } = mapping.columns;
+  if (qty !== null && qty >= mapping.columnNames.length) {
+    throw new ListError(`The list has no column ${columnLetter(qty)}`, 'Check --qty-column.');
   }
   if (questions.length > 0) {
     throw new ListError(

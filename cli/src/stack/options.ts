@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { LENGTH_UNITS, WEIGHT_UNITS } from '@truckload/core/lists';
+import { columnOf, LENGTH_UNITS, WEIGHT_UNITS } from '@truckload/core/lists';
 
 import type { ListOptions } from '../list-file';
 
@@ -18,6 +18,7 @@ To say what a list does not:
   --weight-unit ${WEIGHT_UNITS.join('|')}
   --decimal-mark point|comma
   --weight-per each|line
+  --qty-column LETTER|none
   --sheet NAME`;
 
 export interface StackOptions {
@@ -41,6 +42,13 @@ function oneOf<Choice extends string>(
   return choice;
 }
 
+function qtyColumn(value: string | undefined): ListOptions['columns'] {
+  if (value === undefined) return undefined;
+  if (value.toLowerCase() === 'none') return { qty: null };
+  if (/^[a-z]{1,2}$/i.test(value)) return { qty: columnOf(value) };
+  throw new Error(`--qty-column must be a column's letter or none, not "${value}".`);
+}
+
 export function parseStackOptions(args: string[]): StackOptions {
   const [text, flag] = [{ type: 'string' }, { type: 'boolean', default: false }] as const;
   const { values, positionals: files } = parseArgs({
@@ -56,6 +64,7 @@ export function parseStackOptions(args: string[]): StackOptions {
       'weight-unit': text,
       'decimal-mark': text,
       'weight-per': text,
+      'qty-column': text,
       sheet: text,
     },
   });
@@ -67,6 +76,7 @@ export function parseStackOptions(args: string[]): StackOptions {
   const decimalMark = oneOf('decimal-mark', values['decimal-mark'], ['point', 'comma']);
   const list: ListOptions = {
     sheet,
+    columns: qtyColumn(values['qty-column']),
     lengthUnit: oneOf('length-unit', values['length-unit'], LENGTH_UNITS),
     weightUnit: oneOf('weight-unit', values['weight-unit'], WEIGHT_UNITS),
     weightBasis: oneOf('weight-per', values['weight-per'], ['each', 'line']),

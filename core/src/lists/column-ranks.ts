@@ -7,14 +7,17 @@ export type Rank = (heading: Heading) => number;
 export const isMeasure = (heading: Heading): boolean =>
   isAboutWeight(heading) || (isAboutSize(heading) && heading.unknownWords === 0);
 
-/** "Length" beats "Bundle length", and "Shipping length" beats both. */
+/** "Shipping height" beats "Height with saddles", which beats "Height", which beats "Bundle height". */
 function measureRank(heading: Heading, base: number): number {
   if (says(heading, 'decoy')) return 0;
   const isNarrowed =
-    heading.unknownWords > 0 || heading.words.includes('bundle') || heading.words.includes('max');
+    (heading.unknownWords > 0 && !says(heading, 'with')) ||
+    says(heading, 'without') ||
+    heading.words.includes('bundle') ||
+    heading.words.includes('max');
   return (
     base +
-    (says(heading, 'packed', 'package') ? 4 : 0) +
+    (says(heading, 'packed', 'packing', 'package') ? 4 : says(heading, 'with', 'final') ? 3 : 0) +
     (says(heading, 'gross') ? 40 : 0) -
     (says(heading, 'net') ? 40 : 0) -
     (isNarrowed ? 12 : 0)
@@ -42,7 +45,8 @@ export const sizeRank: Rank = (heading) =>
 export const weightRank: Rank = (heading) => {
   if (!isAboutWeight(heading) || says(heading, 'stackable')) return 0;
   const isPerLength = heading.words.some((word) => /^(ft|foot|m|metre|meter)$/.test(word));
-  if (isPerLength) return 0;
+  const isWallThickness = heading.words.includes('mm') && heading.weightUnits.length === 0;
+  if (isPerLength || isWallThickness) return 0;
   const isNamed = says(heading, 'weight', 'gross', 'net');
   if (!isNamed && heading.unknownWords > 0) return 0;
   const basis = says(heading, 'total') ? -2 : says(heading, 'each', 'piece', 'pieces') ? 2 : 0;
@@ -60,15 +64,14 @@ function startsWithNumber(heading: Heading): boolean {
 export const qtyRank: Rank = (heading) => {
   if (isMeasure(heading) || says(heading, 'decoy', 'mark', 'description', 'stackable')) return 0;
   const isCount = says(heading, 'qty') || startsWithNumber(heading);
-  if (
-    heading.words.includes('per') ||
-    /\/ ?(pkg|package|crate|case|box|ctn|carton|pallet)/i.test(heading.text)
-  )
+  if (/(\/|\bper) ?(pkg|pack|crate|case|box|ctn|carton|pallet|bundle|skid|truck|load)/i.test(heading.text))
     return 0;
   if (says(heading, 'number') && !isCount) return 0;
   if (says(heading, 'packages') || (isCount && says(heading, 'package'))) return 30 - heading.unknownWords;
-  if (isCount) return 20 + (says(heading, 'packed') ? 1 : 0) - Math.min(heading.unknownWords, 5);
-  return says(heading, 'pieces') ? 10 : 0;
+  // "Qty per turbine" serves only where there is no "Total qty".
+  const share = says(heading, 'each') || /\/ ?set/i.test(heading.text) ? 3 : 0;
+  if (isCount) return 20 + (says(heading, 'packed') ? 1 : 0) - share - Math.min(heading.unknownWords, 5);
+  return says(heading, 'pieces') ? 10 - share : 0;
 };
 
 export const markRank: Rank = (heading) => {

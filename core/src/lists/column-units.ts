@@ -2,9 +2,10 @@ import { IN_PER_FT } from '../model';
 import type { Columns } from './columns';
 import { type Heading, isAboutSize, readHeading, says, sidesIn, unitIn, unitOfWord } from './heading';
 import { parseLength, plainPunctuation } from './measures';
-import { type MeasureField, type Side, SIDES } from './piece-fields';
+import { MEASURE_FIELDS, type MeasureField, type Side, SIDES } from './piece-fields';
 import { type Cell, cellAt, rowText, type SheetRow } from './sheet';
-import { isLengthUnit, isMetric, type Unit, UNIT_WORDS, type UnitWord } from './units';
+import { sizeOrderIn } from './size-order';
+import { isLengthUnit, isMetric, type Unit, UNIT_WORDS, type UnitWord, type WeightUnit } from './units';
 
 /** Feet in the field's column, and inches in the next. */
 export const FEET_AND_INCHES = 'ft+in';
@@ -13,9 +14,12 @@ export type ColumnUnit = Unit | typeof FEET_AND_INCHES;
 export interface StatedUnits {
   length: UnitWord | null;
   weight: UnitWord | null;
+  /** From a note such as "Dimensions are H x W x L". */
+  sizeOrder: Side[] | null;
 }
 
 const NOTE_CUES = ['unit', 'units', 'uom', 'all', 'einheit', 'einheiten', 'unites', 'unidades', 'alle'];
+const THREE_SIDES = /[a-z] ?[x×*] ?[a-z]{1,8} ?[x×*] ?[a-z]/i;
 
 function single<T>(values: (T | null)[]): T | null {
   const distinct = new Set(values.filter((value) => value !== null));
@@ -53,15 +57,40 @@ function unitsInNote(text: string): UnitWord[] {
 
 /** Units given in a title or footnote, such as "All dimensions in mm". Notes that disagree give none. */
 export function unitsInNotes(notes: SheetRow[]): StatedUnits {
-  const units = notes.flatMap((row) => unitsInNote(rowText(row)));
+  const texts = notes.map((row) => rowText(row));
+  const units = texts.flatMap(unitsInNote);
   return {
     length: single(units.filter(isLengthUnit)),
     weight: single(units.filter((unit) => !isLengthUnit(unit))),
+    sizeOrder:
+      texts
+        .filter((text) => THREE_SIDES.test(text))
+        .map(readHeading)
+        .map(sizeOrderIn)
+        .find(Boolean) ?? null,
   };
 }
 
 export function unitInCell(cell: Cell): UnitWord | undefined {
   return UNIT_WORDS.get(plainPunctuation(String(cell)).replace(/\.$/, ''));
+}
+
+/** The units of a row that holds nothing else under the measures; null for any other row. */
+export function unitsInRow(
+  row: SheetRow,
+  columns: Columns,
+  tons: WeightUnit | undefined,
+): Partial<Record<MeasureField, Unit | null>> | null {
+  const units: Partial<Record<MeasureField, Unit | null>> = {};
+  for (const field of MEASURE_FIELDS) {
+    const text = String(cellAt(row, columns[field])).replace(/[()[\]]/g, '');
+    if (text === '') continue;
+    const unit = unitInCell(text);
+    // Ditto marks are not inches.
+    if (!unit || text === '"' || isLengthUnit(unit) === (field === 'weight')) return null;
+    units[field] = unit === 'tons' ? (tons ?? null) : unit;
+  }
+  return Object.keys(units).length > 0 ? units : null;
 }
 
 /** A column that gives each row's unit: the nearest to the right of the figures, or else to their left. */

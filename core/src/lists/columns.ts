@@ -1,7 +1,7 @@
 import { LIST_FIELDS } from '../model';
+import { columnFigures } from './column-figures';
 import {
   descriptionRank,
-  isMeasure,
   markRank,
   qtyRank,
   type Rank,
@@ -9,16 +9,20 @@ import {
   sizeRank,
   weightRank,
 } from './column-ranks';
-import { type Heading, says, sidesIn } from './heading';
-import { type Side, SIDES } from './piece-fields';
+import { type Heading, says } from './heading';
+import { SIDES } from './piece-fields';
 import { cellAt, isFigure, mostly, type SheetRow, widthOf } from './sheet';
 import { splitSize } from './size-cell';
+import { sizeOrderIn } from './size-order';
+import { stackableRank } from './stackable';
 
 const COLUMN_FIELDS = [...LIST_FIELDS, 'included'] as const;
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
 /** Counted from 0. Length, width and height share one column where it holds L x W x H. */
 export type Columns = Record<ColumnField, number | null>;
 
+/** More than the rounding between two systems of units. */
+const CLEARLY_LARGER = 1.02;
 const NO_COLUMNS = Object.fromEntries(COLUMN_FIELDS.map((field) => [field, null])) as Columns;
 
 /** "Dimensions" merged over three columns leaves the other two without a heading. */
@@ -32,12 +36,14 @@ function spreadSize(first: number, headings: Heading[], body: SheetRow[]): numbe
   return spread.length === SIDES.length ? spread : [first, first, first];
 }
 
-/** The order of the sides in a heading such as "W x H x D"; depth is whichever side is not named. */
-export function sizeOrderOf(heading: Heading | undefined): Side[] {
-  const named = heading ? sidesIn(heading) : [];
-  const missing = SIDES.filter((side) => !named.includes(side));
-  if (named.length === 2 && heading?.words.includes('t')) named.push('depth');
-  return named.length === 3 ? named.map((side) => (side === 'depth' ? missing[0] : side)) : [...SIDES];
+/** Of "Top diameter" and "Bottom diameter", or "Min width" and "Max width", the larger has to fit. */
+function hasLargerPeer(column: number, rank: Rank, headings: Heading[], body: SheetRow[]): boolean {
+  if (headings[column].unknownWords === 0 || body.length === 0) return false;
+  const largestIn = (each: number): number => Math.max(...columnFigures('length', each, headings, body));
+  return headings.some(
+    (heading, peer) =>
+      rank(heading) === rank(headings[column]) && largestIn(peer) > largestIn(column) * CLEARLY_LARGER,
+  );
 }
 
 /** Proposes a column for each field, from the headings and a sample of the rows below them. */
@@ -58,10 +64,13 @@ export function findColumns(headings: Heading[], body: SheetRow[]): Columns {
   };
   const holdsFigures = (column: number): boolean =>
     body.length === 0 || isEmpty(column) || body.some((row) => isFigure(cellAt(row, column)));
+  const takeSide = (rank: Rank): number | null =>
+    take(rank, (column) => holdsFigures(column) && !hasLargerPeer(column, rank, headings, body)) ??
+    take(rank);
 
   const columns = { ...NO_COLUMNS };
   columns.weight = take(weightRank, holdsFigures) ?? take(weightRank);
-  for (const side of SIDES) columns[side] = take(sideRank(side), holdsFigures) ?? take(sideRank(side));
+  for (const side of SIDES) columns[side] = takeSide(sideRank(side));
   // The French write L for length and l for width.
   columns.width ??= take((heading) => (heading.words.includes('l') ? sideRank('length')(heading) : 0));
   const size = SIDES.every((side) => columns[side] !== null) ? null : take(sizeRank, holdsFigures);
@@ -69,16 +78,15 @@ export function findColumns(headings: Heading[], body: SheetRow[]): Columns {
   const isWholeSize =
     size !== null &&
     (columns.length === null || spread[1] !== size || mostly(body, size, (cell) => splitSize(cell) !== null));
-  if (isWholeSize) sizeOrderOf(headings[size]).forEach((side, i) => (columns[side] = spread[i]));
+  if (isWholeSize) (sizeOrderIn(headings[size]) ?? SIDES).forEach((side, i) => (columns[side] = spread[i]));
   for (const side of SIDES) columns[side] ??= take(sideRank('depth'));
-  columns.height ??= take(sideRank('thickness'));
-  const diameter = take(sideRank('diameter'));
-  if (columns.length !== null || columns.height !== null)
-    for (const side of SIDES) columns[side] ??= diameter;
+  const diameter = takeSide(sideRank('diameter'));
+  const hasSide = (): boolean => SIDES.some((side) => columns[side] !== null);
+  // The thickness of a pipe or a coil is its wall's.
+  if (diameter === null || !hasSide()) columns.height ??= take(sideRank('thickness'));
+  if (hasSide()) for (const side of SIDES) columns[side] ??= diameter;
 
-  columns.stackable = take((heading) =>
-    says(heading, 'stackable') && !isMeasure(heading) ? 1 / (1 + heading.unknownWords) : 0,
-  );
+  columns.stackable = take(stackableRank, (column) => !body.some((row) => Number(cellAt(row, column)) > 1));
   columns.included = take((heading) => (heading.words.length === 1 && says(heading, 'included') ? 1 : 0));
   columns.qty =
     take(qtyRank, holdsFigures) ??

@@ -43,7 +43,9 @@ function belongsOver(upper: Heading, lower: Heading, isSpread: boolean): boolean
   // A title has many words that no heading has.
   return (
     upper.unknownWords <= 2 &&
-    (!isSpread || (upper.unknownWords === 0 && isSubheading(upper)) || says(upper, 'packed', 'decoy'))
+    (!isSpread ||
+      (upper.unknownWords === 0 && isSubheading(upper)) ||
+      says(upper, 'packed', 'packing', 'decoy'))
   );
 }
 
@@ -87,6 +89,15 @@ export function headerEndingAt(rows: SheetRow[], last: number): Header {
 
 export function countMeasures(columns: Columns): number {
   return MEASURE_FIELDS.filter((field) => columns[field] !== null).length;
+}
+
+/** Whether the mark and every measure are headed again further right. */
+export function repeatsSideways(headings: Heading[], columns: Columns): boolean {
+  return [columns.mark ?? columns.description, ...MEASURE_FIELDS.map((field) => columns[field])].every(
+    (column) =>
+      column !== null &&
+      headings.some(({ text }, other) => other > column && text !== '' && text === headings[column].text),
+  );
 }
 
 /** Whether the row could end a header, judged cheaply: most rows of a list are figures or notes. */

@@ -27,7 +27,11 @@ function wordsOf(text: string): string[] {
     .replace(/ı/g, 'i')
     .replace(/ł/g, 'l')
     .replace(/([a-z])'(?=[a-z])/g, '$1')
-    .replace(/\b([gn])[./] ?(wt?)\b/g, '$1$2')
+    .replace(/\bq[.-]?(ty|ta|te)\b/g, 'qty')
+    .replace(/\b([gn])[./] ?(?:wt?|weight)\b/g, '$1w')
+    .replace(/\bp\. ?([bn])\b(?=.*\b(?:kg|t)\b)/g, (_, kind) => (kind === 'b' ? 'gw' : 'nw'))
+    .replace(/\bw\/(o\b| )/g, (_, out) => (out === 'o' ? 'without' : 'with '))
+    .replace(/\b(?:m[./] ?tons?|tons?\W+metric)\b/g, 'tonnes')
     .replace(/\b([sm])[./]([nt])\b/g, '$1$2')
     .replace(/\b([lwhbd])x?([lwhbd])x?([lwhbdt])\b/g, '$1 $2 $3');
   const words = plain.match(WORD) ?? [];

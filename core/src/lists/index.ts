@@ -21,6 +21,7 @@ export type { GoodRow, ReadRow } from './read-row';
 export { holdToPieceLimit, isBadRow, isGoodRow, totalsOf } from './totals';
 export {
   columnLetter,
+  columnOf,
   ListError,
   MAX_FILE_BYTES,
   noRows,

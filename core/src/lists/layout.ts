@@ -7,12 +7,16 @@ import {
   sideUnit,
   type StatedUnits,
 } from './column-units';
-import { type Columns, columnsByPosition, findColumns, sizeOrderOf } from './columns';
+import { type Columns, columnsByPosition, findColumns } from './columns';
+import { provenCountColumn } from './count-columns';
 import { type Heading, says, unitIn } from './heading';
 import type { DecimalMark } from './numbers';
+import { columnPastPacking } from './packing-columns';
 import { byMeasure, type MeasureField, SIDES } from './piece-fields';
 import type { Layout, WeightBasis } from './row-cells';
 import type { SheetRow } from './sheet';
+import { sizeOrderIn } from './size-order';
+import { forbidsStacking } from './stackable';
 import type { LengthUnit, UnitWord, WeightUnit } from './units';
 
 /** What the user has settled. Whatever is absent is proposed from the list. */
@@ -41,6 +45,16 @@ export function isMetricLayout(layout: Pick<Layout, 'units' | 'columns'>, sample
   );
 }
 
+/** By the headings, then as the figures correct them, then as the user does. */
+function settleColumns(headings: Heading[], sample: SheetRow[], chosen: Choices['columns']): Columns {
+  if (headings.length === 0) return { ...columnsByPosition(sample), ...chosen };
+  const headed = findColumns(headings, sample);
+  headed.qty ??= provenCountColumn(headed, headings, sample);
+  const measures = byMeasure((field) => columnPastPacking(field, headed, headings, sample));
+  const columns = { ...headed, ...measures, ...chosen };
+  return columns.mark === columns.qty ? { ...columns, mark: null, ...chosen } : columns;
+}
+
 /** A unit comes from the user, else the heading, a unit column, the other sides, or a note; never from a guess. */
 export function proposeLayout(
   headings: Heading[],
@@ -48,8 +62,7 @@ export function proposeLayout(
   notes: StatedUnits,
   choices: Choices,
 ): Layout {
-  const proposed = headings.length > 0 ? findColumns(headings, sample) : columnsByPosition(sample);
-  const columns = { ...proposed, ...choices.columns };
+  const columns = settleColumns(headings, sample, choices.columns);
   const headingOf = (column: number | null): Heading | undefined => headings[column ?? -1];
   const weightHeading = headingOf(columns.weight);
   const weightWord = weightHeading ? unitIn(weightHeading, true) : null;
@@ -78,13 +91,14 @@ export function proposeLayout(
   units.weight =
     choices.units?.weight ?? settleTons(weightWord, isMetricList) ?? noted ?? choices.weightUnit ?? null;
 
-  const stackable = headingOf(columns.stackable);
+  const [mark, stackable] = [columns.mark, columns.stackable].map(headingOf);
   return {
     columns,
     units,
     unitColumns,
     respell: byMeasure((field) => respellingUnder(headingOf(columns[field]), field === 'weight')),
-    sizeOrder: sizeOrderOf(headingOf(columns.length)),
-    isStackableReversed: !!stackable && (says(stackable, 'not') || /^(no|un|don)|不/i.test(stackable.text)),
+    sizeOrder: sizeOrderIn(headingOf(columns.length)) ?? notes.sizeOrder ?? SIDES,
+    isStackableReversed: !!stackable && forbidsStacking(stackable),
+    numbersPackages: mark?.unknownWords === 0 && (says(mark, 'package') || mark.text.includes('箱')),
   };
 }

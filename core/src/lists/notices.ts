@@ -10,7 +10,7 @@ export function noticesFor(
   mapping: Mapping,
   { headings, layout, pieces }: Table,
   notes: StatedUnits,
-  isBasisInferred: boolean,
+  { isBasisInferred, hasMetricSizes }: { isBasisInferred: boolean; hasMetricSizes: boolean },
 ): string[] {
   const { columns, headerRow, weightBasis } = mapping;
   const weightHeading = headings[columns.weight ?? -1];
@@ -35,6 +35,10 @@ export function noticesFor(
     columns.qty === null && 'There is no quantity column, so each row is one piece.',
     spansPackages && 'A row numbered like 1-5 may be several packages: check its quantity.',
     weightHeading && says(weightHeading, 'net') && 'The weights are net, so they leave out any packing.',
+    weightHeading?.words.includes('t') &&
+      mapping.units.weight === 't' &&
+      !hasMetricSizes &&
+      '“T” is read as tonnes of 2,205 lb, not as short tons.',
     hasMultiples &&
       (weightBasis === 'line'
         ? "The list's other figures show that each weight is for a whole line, so it is divided by the quantity."

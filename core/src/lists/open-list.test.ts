@@ -65,6 +65,17 @@ it('decodes an accent that comes only after pages of plain text', async () => {
 });
 
 describe('a workbook', () => {
+  it('marks a row that is struck out, but not one with a single struck cell', async () => {
+    const styles = `<styleSheet><fonts><font><strike val="0"/></font><font><strike/></font></fonts>
+      <cellXfs><xf fontId="0"/><xf fontId="1"/></cellXfs></styleSheet>`;
+    const row = (...used: number[]) =>
+      `<row>${used.map((style) => `<c s="${style}"><v>1</v></c>`).join('')}</row>`;
+    const [{ rows }] = await openListFile(
+      await buildWorkbook({ List: row(1, 1, 1) + row(0, 1, 0) }, { 'xl/styles.xml': styles }),
+    );
+    expect(rows.map(({ struckOut }) => struckOut)).toEqual([true, false]);
+  });
+
   it('gives each kind of cell as the user sees it', async () => {
     const row = `<x:row r="3"><x:c t="inlineStr"><x:is><x:r><x:t>00</x:t></x:r><x:r><x:t>7 &amp; &#176;_x000A_a</x:t></x:r><x:rPh><x:t>no</x:t></x:rPh></x:is></x:c>
       <x:c r="C3"><x:v>88.48999999999999</x:v></x:c><x:c t="b"><x:v>1</x:v></x:c><x:c t="e"><x:v>#N/A</x:v></x:c>

@@ -78,6 +78,12 @@ export function parseQty(written: string | number): Measure {
   return check(pieceSchema.shape.qty, value) ?? { value };
 }
 
+/** A quantity for comparing figures, where a bad one counts as 1. */
+export function roughCount(written: string | number): number {
+  const qty = parseQty(written);
+  return 'value' in qty ? qty.value : 1;
+}
+
 export function checkText(field: 'mark' | 'description', text: string): { error: string } | null {
   return check(pieceSchema.shape[field], text);
 }

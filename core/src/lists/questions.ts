@@ -1,3 +1,4 @@
+import { type CountQuestion, countQuestionFor } from './count-question';
 import { NO_UNIT } from './measures';
 import type { DecimalMark } from './numbers';
 import { MEASURE_FIELDS, type MeasureField, parseFigure } from './piece-fields';
@@ -6,7 +7,13 @@ import type { Table } from './weight-basis';
 
 /** Something that the list does not say, and that no guess may answer. */
 export type Question =
-  { kind: 'column' | 'unit'; field: MeasureField } | { kind: 'decimalMark' | 'weightBasis' };
+  { kind: 'column' | 'unit'; field: MeasureField } | { kind: 'decimalMark' | 'weightBasis' } | CountQuestion;
+
+interface Settled {
+  decimalMark: DecimalMark | null;
+  weightBasis: WeightBasis | null;
+  isQtyChosen: boolean;
+}
 
 const SAMPLE_ROWS = 200;
 
@@ -30,7 +37,7 @@ function needsUnit(
 
 export function questionsFor(
   tables: Table[],
-  { decimalMark: mark, weightBasis }: { decimalMark: DecimalMark | null; weightBasis: WeightBasis | null },
+  { decimalMark: mark, weightBasis, isQtyChosen }: Settled,
   hasMetricSizes: boolean,
 ): Question[] {
   const questions = MEASURE_FIELDS.flatMap((field): Question[] => {
@@ -42,6 +49,8 @@ export function questionsFor(
   // Each answer may settle the questions after it.
   if (questions.length > 0) return questions;
   if (mark === null) return [{ kind: 'decimalMark' }];
+  const count = isQtyChosen ? null : countQuestionFor(tables[0], mark);
+  if (count) return [count];
   return weightBasis === null ? [{ kind: 'weightBasis' }] : [];
 }
 
@@ -58,6 +67,7 @@ export function describeQuestions(questions: Question[]): string[] {
     questions.some(({ kind }) => kind === 'decimalMark') &&
       'A figure such as 2.150 may have a decimal mark or a thousands mark',
     questions.some(({ kind }) => kind === 'weightBasis') &&
-      "The list's total ignores the quantities, so a weight may be for one piece or for its whole line",
+      "By the list's own sums, a weight may be for one piece or for its whole line",
+    ...questions.map((question) => question.kind === 'count' && question.text),
   ].filter((line): line is string => !!line);
 }

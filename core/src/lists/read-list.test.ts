@@ -8,6 +8,7 @@ import { summarize } from './testing/read';
 import { holdToPieceLimit, isBadRow, totalsOf } from './totals';
 
 const INCHES = 'Mark,Length (in),Width (in),Height (in),Weight (lb),Qty,Stackable';
+const CASES = 'Case No.,Contents,Qty,L in,W in,H in,Gross lb\nC1,Bolts,240,40,40,30,860';
 
 it.each(SAMPLE_LISTS)('reads $name', ({ text, units, pieces, red = [], skipped = [] }) => {
   const reading = summarize(text, units);
@@ -45,6 +46,17 @@ describe('asks, and never guesses,', () => {
       `${INCHES}\nA,100,50,50,900,2\nB,100,50,50,700,3\nTotal,,,,1600`,
       ['weightBasis'],
     ],
+    [
+      "where a plain volume is the line's",
+      'No,Pkgs,L m,W m,H m,Gross kg,CBM\n1,5,12,1,0.8,21000,48',
+      ['weightBasis'],
+    ],
+    ["about a quantity that may be a case's contents", CASES, ['count']],
+    [
+      'about a column that may be the quantity',
+      'Name,Number,L m,W m,H m,kg\nSlab,8,2,2,1,900\nCab,1,3,1,2,900',
+      ['count'],
+    ],
     ['for a missing column', 'Mark,L m,W m,Weight kg\nA,5,2,1000', ['column height']],
     ['about 1.250 kg, where both are likely', 'Mark,L cm,W cm,H cm,kg\nA,60,60,60,1.250', ['decimalMark']],
     [
@@ -60,6 +72,13 @@ describe('asks, and never guesses,', () => {
       weightUnit: 'kg',
     });
     expect({ asks, pieces }).toEqual({ asks: [], pieces: ['A 100x50x50 1000'] });
+  });
+
+  it.each([
+    [null, 'C1 40x40x30 860'],
+    [2, 'C1 40x40x30 860 q240'],
+  ])('and takes column %s as the quantity', (qty, piece) => {
+    expect(summarize(CASES, 'in lb', { columns: { qty } })).toMatchObject({ asks: [], pieces: [piece] });
   });
 
   it('and takes the answer for rows that a unit column leaves out', () => {
@@ -119,6 +138,39 @@ it('points out a row below the total, a run of cases, and a note that contradict
   );
   expect(good[1].doubt).toMatch(/Below the list's total/);
   expect(notices.join()).toMatch(/mentions ft.*several packages/);
+});
+
+it('points out a cancelled row, a count within a name, and a quantity in metres', () => {
+  const doubts = (text: string) => summarize(text).good.map(({ doubt }) => doubt);
+  expect(
+    doubts(
+      'Name,L m,W m,H m,kg,Remarks\nFan,2,2,2,900,CANCELLED\n2 x Crawler,9,1,1,9000\nBeam W24x68,9,1,1,900,Shipped loose',
+    ),
+  ).toEqual(['Marked “CANCELLED”: check that it ships', 'Its name gives a count: check the quantity', null]);
+  expect(doubts('Name,Qty,UoM,L m,W m,H m,kg\nCable,500,m,2,2,2,900\nPump,2,ea,2,2,2,900')).toEqual([
+    'Its quantity is in m: check how many pieces that is',
+    null,
+  ]);
+});
+
+it.each([
+  ['Stackable / Non-stackable', true],
+  ['Stackable or not', true],
+  ['Unit stackable? (Yes/No)', true],
+  ['Cannot stack', false],
+  ['No stacking', false],
+  ['Stacking prohibited', false],
+  ['Unstackable', false],
+])('takes a yes under "%s" as stackable: %s', (heading, isStackable) => {
+  const rows = ['yes', 'no', 'n/a'].map((answer) => `A,6,2,2,900,${answer}`);
+  const { good } = summarize([`Mark,L m,W m,H m,kg,${heading}`, ...rows].join('\n'));
+  expect(good.map(({ piece }) => piece.stackable)).toEqual([isStackable, !isStackable, false]);
+});
+
+it('refuses two lists side by side, as one would be lost', () => {
+  expect(() => summarize('Mark,L m,W m,H m,kg,,Mark,L m,W m,H m,kg\nA,6,2,2,900,,B,5,2,2,800')).toThrow(
+    'side by side',
+  );
 });
 
 describe('a kept red row', () => {

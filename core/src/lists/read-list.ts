@@ -1,7 +1,7 @@
 import { type ColumnUnit, unitsInNotes } from './column-units';
 import type { Columns } from './columns';
 import { findDecimalMark } from './decimal-mark';
-import { findHeader, type Header, headerEndingAt, holdsNoFigures } from './header';
+import { findHeader, type Header, headerEndingAt, holdsNoFigures, repeatsSideways } from './header';
 import { type Choices, isMetricLayout, proposeLayout } from './layout';
 import { noticesFor } from './notices';
 import type { DecimalMark } from './numbers';
@@ -10,7 +10,16 @@ import { type Question, questionsFor } from './questions';
 import { raggedRowCheck } from './ragged-rows';
 import { readRow, type ReadRow } from './read-row';
 import { type WeightBasis } from './row-cells';
-import { cellAt, isFigure, MAX_WORDY_CELLS, type Sheet, type SheetRow, tooWordy, widthOf } from './sheet';
+import {
+  cellAt,
+  isFigure,
+  MAX_WORDY_CELLS,
+  type Sheet,
+  type SheetRow,
+  sideBySide,
+  tooWordy,
+  widthOf,
+} from './sheet';
 import { sampleOf, skip, type SkippedRow, splitTables } from './tables';
 import { isMetric } from './units';
 import { findWeightBasis, statedWeightOf } from './weight-basis';
@@ -71,6 +80,7 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
   // Without a length column no row is tried as a header, and the user still has to map the columns.
   if (layout.columns.length !== null && countWordyCells(body, layout.columns) > MAX_WORDY_CELLS)
     throw tooWordy();
+  if (repeatsSideways(headings, layout.columns)) throw sideBySide();
   const hasMetricSizes = isMetricLayout(layout, sample);
   const decimalMark =
     choices.decimalMark ?? findDecimalMark(body, layout, hasMetricSizes || isMetric(layout.units.weight));
@@ -109,8 +119,15 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
   };
   return {
     mapping,
-    questions: questionsFor(tables, { decimalMark, weightBasis }, hasMetricSizes),
-    notices: noticesFor(mapping, main, notes, found.isInferred && !choices.weightBasis),
+    questions: questionsFor(
+      tables,
+      { decimalMark, weightBasis, isQtyChosen: choices.columns?.qty !== undefined },
+      hasMetricSizes,
+    ),
+    notices: noticesFor(mapping, main, notes, {
+      isBasisInferred: found.isInferred && !choices.weightBasis,
+      hasMetricSizes,
+    }),
     rows: tables.length > 1 ? rows.sort((a, b) => a.row - b.row) : rows,
     skipped: [...titles.map((row) => skip(row, 'Above the header')), ...skipped],
     statedWeightLb: tables.length === 1 ? statedWeightOf(main, mark) : null,

@@ -16,8 +16,10 @@ import {
 import { doubtAbout, type Figures } from './plausible';
 import type { RowCheck } from './ragged-rows';
 import { isSizeInOneCell, type Layout, measuresIn, type WeightBasis, type Written } from './row-cells';
+import { doubtAboutRow } from './row-doubts';
 import { type Cell, cellAt, type SheetRow } from './sheet';
 import { splitSize } from './size-cell';
+import { readStackable } from './stackable';
 import { readYesNo } from './yes-no';
 
 export interface RowRules {
@@ -107,10 +109,7 @@ export function readRow(row: SheetRow, rules: RowRules): ReadRow {
   figures.weight /= share;
 
   const stackCell = cellAt(row, columns.stackable);
-  const stackAnswer = readYesNo(stackCell);
-  const stackable =
-    stackAnswer === !layout.isStackableReversed &&
-    !(layout.isStackableReversed && /stack/i.test(String(stackCell)));
+  const stackable = readStackable(stackCell, layout.isStackableReversed);
   const unlikely = reasons.length === 0 ? doubtAbout(figures) : null;
   const twoWay = unlikely && !rules.isMarkChosen && findTwoWayFigure(written, figures, decimalMark);
   const fault = rules.checkShape(row, unlikely !== null) ?? twoWay;
@@ -135,10 +134,7 @@ export function readRow(row: SheetRow, rules: RowRules): ReadRow {
     piece: { mark, description, lengthIn, widthIn, heightIn, weightLb, qty, stackable, included },
     doubt:
       unlikely ??
-      (row.number > (rules.totalRow ?? Infinity)
-        ? "Below the list's total: check that it is a piece"
-        : null) ??
-      (row.hidden ? 'Hidden in the sheet: check that it ships' : null) ??
-      (stackAnswer === undefined ? describe('stackable', stackCell, 'is taken as no') : null),
+      doubtAboutRow(row, columns, rules.totalRow) ??
+      (readYesNo(stackCell) === undefined ? describe('stackable', stackCell, 'is taken as no') : null),
   };
 }

@@ -26,11 +26,15 @@ function splitRecords(text: string, separator: string): string[][] {
     .replace(new RegExp(`(^|[${separator}]) +"(?!"(?! *([${separator}]|$)))`, 'gm'), '$1"')
     .replace(/" +$/gm, '"');
   const whole = Papa.parse<string[]>(tight, options);
-  if (whole.errors.length === 0) return whole.data;
+  // A ditto mark opens a quote that the next one closes, which swallows the cells or rows between them.
+  const swallows = (cell: string): boolean => cell[0] === separator && cell.endsWith(separator);
+  const isSound = ({ data, errors }: Papa.ParseResult<string[]>): boolean =>
+    errors.length === 0 && !data.some((cells) => cells.some(swallows));
+  if (isSound(whole)) return whole.data;
   // A stray quote would swallow the rows after it, so each line stands alone.
   return tight.split('\n').map((line) => {
-    const { data, errors } = Papa.parse<string[]>(line, options);
-    return errors.length > 0 ? line.split(separator) : (data[0] ?? []);
+    const alone = Papa.parse<string[]>(line, options);
+    return isSound(alone) ? (alone.data[0] ?? []) : line.split(separator);
   });
 }
 

@@ -2,7 +2,7 @@ import type { Respell } from './cell-spellings';
 import { type ColumnUnit, FEET_AND_INCHES, unitInCell } from './column-units';
 import type { Columns } from './columns';
 import type { DecimalMark } from './numbers';
-import { byMeasure, type MeasureField, parseFigure, parseQty, type Side } from './piece-fields';
+import { byMeasure, type MeasureField, parseFigure, roughCount, type Side } from './piece-fields';
 import { type Cell, cellAt, type SheetRow } from './sheet';
 import { splitSize } from './size-cell';
 import type { Unit } from './units';
@@ -18,9 +18,11 @@ export interface Layout {
   /** The column that gives each row's unit, where one does. `units` then serves its blanks. */
   unitColumns: Record<MeasureField, number | null>;
   respell: Record<MeasureField, Respell | null>;
-  sizeOrder: Side[];
+  sizeOrder: readonly Side[];
   /** The stackable column is headed "Do not stack" or the like. */
   isStackableReversed: boolean;
+  /** The mark column is headed "Case no." or the like, so other cells may be about a case's contents. */
+  numbersPackages: boolean;
 }
 
 export interface Written {
@@ -62,6 +64,5 @@ export function roughFigure(row: SheetRow, field: MeasureField, layout: Layout, 
 }
 
 export function roughQty(row: SheetRow, layout: Layout): number {
-  const qty = parseQty(cellAt(row, layout.columns.qty));
-  return 'value' in qty ? qty.value : 1;
+  return roughCount(cellAt(row, layout.columns.qty));
 }

@@ -1,22 +1,19 @@
+import { isNear } from './column-figures';
 import { mayBeHeader } from './header';
 import type { DecimalMark } from './numbers';
 import { MEASURE_FIELDS, SIDES } from './piece-fields';
 import { type Layout, roughFigure, roughQty } from './row-cells';
 import { cellAt, isFigure, type SheetRow } from './sheet';
 
-export type RowKind = 'piece' | 'total' | 'note' | 'header';
+export type RowKind = 'piece' | 'total' | 'note' | 'header' | 'contents';
 
 const TOTAL_WORD =
   '(?:(?:grand|sub|page)[ -]?)?(?:totals?|totale[sn]?|totaal|totaux|sous-total|sum|summe|gesamt\\w*|zwischensumme|suma|summa|razem|toplam|итого|всего|合计|总计|小计|合計)';
 const ONLY_TOTAL = new RegExp(`^(?:${TOTAL_WORD}|max|maximum|average)\\s*[:.]?$`, 'i');
 const WITH_TOTAL = new RegExp(`(?:^|[\\s(/])${TOTAL_WORD}(?![a-z])`, 'i');
 const NOTE_LABEL = /:$|^(\* |notes?\b|remarks?\b|n\.b\.|[-=_:]{3})/i;
-/** Shippers round each line, so their total is near the sum and not on it. */
-const SUM_TOLERANCE = 0.005;
-
-export function isNear(value: number, target: number): boolean {
-  return Math.abs(value - target) <= target * SUM_TOLERANCE;
-}
+/** Enough for a size and a weight, as where a row fills in only the list's other system of units. */
+const FIGURES_OF_A_PIECE = 4;
 
 interface Sums {
   weight: number;
@@ -72,14 +69,23 @@ export class RowSorter {
     const hasWeight = isFigure(cellAt(row, columns.weight));
     const isWordy = !hasWeight && columns.length !== null && row.cells.filter(Boolean).length > 2;
     if (isWordy && mayBeHeader(row)) return 'header';
+    const filled = MEASURE_FIELDS.filter((field) => cellAt(row, columns[field]) !== '').length;
+    const awaitsSize = filled === MEASURE_FIELDS.length && hasWeight && mark && !WITH_TOTAL.test(mark);
+    if (awaitsSize && description && !ONLY_TOTAL.test(description)) return 'piece';
     if (row.cells.some((cell) => WITH_TOTAL.test(String(cell))) && row.cells.some(isFigure)) return 'total';
     if (NOTE_LABEL.test(mark || description)) return 'note';
     const mayBeTotal = !hasPieceMark && !(mark && description);
     if (hasWeight)
       return mayBeTotal && this.addsUp(row, 'weight', this.isNamed(row) ? 2 : 1) ? 'total' : 'piece';
 
-    const filled = MEASURE_FIELDS.filter((field) => cellAt(row, columns[field]) !== '').length;
-    const namesPiece = isFigure(cellAt(row, columns.qty)) || filled >= 3 || (hasPieceMark && filled > 0);
+    const figures = row.cells.filter(isFigure).length;
+    const followsPackage = this.layout.numbersPackages && this.pieces.length > 0;
+    if (followsPackage && !mark && description && filled === 0 && figures > 0) return 'contents';
+    const namesPiece =
+      isFigure(cellAt(row, columns.qty)) ||
+      filled >= 3 ||
+      (hasPieceMark && filled > 0) ||
+      figures >= FIGURES_OF_A_PIECE;
     return this.isNamed(row) && namesPiece ? 'piece' : 'note';
   }
 

@@ -8,6 +8,8 @@ export interface SheetRow {
   number: number;
   cells: Cell[];
   hidden?: boolean;
+  /** Most of its cells have a line through them. */
+  struckOut?: boolean;
 }
 
 export interface Sheet {
@@ -63,6 +65,10 @@ export function tooWordy(): ListError {
   );
 }
 
+export function sideBySide(): ListError {
+  return new ListError("Can't read this sheet", 'It has two lists side by side. Move one below the other.');
+}
+
 /** Text this long is a bad cell whatever follows, and cutting it bounds the work on it. */
 export function trimCell(text: string): string {
   return text.trim().slice(0, MAX_CELL_LENGTH);
@@ -101,4 +107,11 @@ export function columnLetter(column: number): string {
   return (
     (column >= 26 ? columnLetter(Math.floor(column / 26) - 1) : '') + String.fromCharCode(65 + (column % 26))
   );
+}
+
+/** The column that a reference such as C or AB12 starts with, from 0. */
+export function columnOf(reference: string): number {
+  let column = 0;
+  for (let i = 0; reference.charCodeAt(i) >= 65; i++) column = column * 26 + (reference.charCodeAt(i) & 31);
+  return column - 1;
 }

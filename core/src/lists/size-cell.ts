@@ -3,7 +3,7 @@ import { type Side, SIDES } from './piece-fields';
 import type { Cell } from './sheet';
 
 const TIMES = / ?(?:[x×*х]|\bby\b) ?/;
-const LABEL = /^\(?([lwbh])\)?[ :=]*(?=[\d.])|[ (]*([lwbh])\)?$/;
+const LABEL = /^\(?([lwbhd])\)?[ :=]*(?=[\d.])|[ (]*([lwbhd])\)?$/;
 const SIDE_BY_LETTER: Record<string, Side> = { l: 'length', w: 'width', b: 'width', h: 'height' };
 const BARE = /^[\d.,' ]*\d$/;
 const TRAILING_UNIT = /^[\d., ]*\d ?\(?([^\d()]+)\)?$/;
@@ -16,10 +16,10 @@ export function splitSize(cell: Cell, order: readonly Side[] = SIDES): Record<Si
     .replace(/^approx\.? ?/, '')
     .split(TIMES);
   if (labelled.length !== SIDES.length) return null;
-  const labels = labelled
-    .map((part) => LABEL.exec(part))
-    .map((match) => match && SIDE_BY_LETTER[match[1] ?? match[2]]);
-  const sides = labels.map((label, i) => label ?? order[i]);
+  const letters = labelled.map((part) => LABEL.exec(part)).map((match) => match?.[1] ?? match?.[2] ?? '');
+  // Depth is whichever side is not named.
+  const depth = SIDES.find((side) => letters.every((letter) => SIDE_BY_LETTER[letter] !== side));
+  const sides = letters.map((letter, i) => (letter === 'd' ? depth : SIDE_BY_LETTER[letter]) ?? order[i]);
   if (new Set(sides).size !== SIDES.length) return null;
 
   const parts = labelled.map((part) => part.replace(LABEL, ''));

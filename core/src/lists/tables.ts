@@ -1,11 +1,11 @@
-import type { StatedUnits } from './column-units';
+import { type StatedUnits, unitsInRow } from './column-units';
 import { findColumns } from './columns';
 import { countMeasures, findHeader, type Header, MAX_HEADER_ROWS } from './header';
 import type { Heading } from './heading';
 import { type Choices, proposeLayout } from './layout';
 import type { DecimalMark } from './numbers';
 import type { Layout } from './row-cells';
-import { RowSorter } from './row-kinds';
+import { type RowKind, RowSorter } from './row-kinds';
 import { isFigure, rowText, type SheetRow } from './sheet';
 import { clipCell } from './bad-rows';
 import type { Table } from './weight-basis';
@@ -17,6 +17,10 @@ export interface SkippedRow {
 }
 
 const SAMPLE_ROWS = 40;
+const SKIP_REASONS: Partial<Record<RowKind, string>> = {
+  total: 'Total',
+  contents: 'Inside the package above',
+};
 
 export function skip(row: SheetRow, reason: string): SkippedRow {
   return { row: row.number, reason, text: clipCell(rowText(row, ' · ')) };
@@ -41,7 +45,7 @@ function headerAt(body: SheetRow[], start: number): Header | null {
 
 /**
  * Sorts the rows under the header into pieces and skipped rows. A different header further down starts
- * a table of its own, with its own columns and units.
+ * a table of its own, with its own columns and units, and so does a row of units.
  */
 export function splitTables(
   body: SheetRow[],
@@ -83,7 +87,12 @@ export function splitTables(
       table.pieces.push(row);
     } else {
       if (kind === 'total') table.totals.push(row);
-      skipped.push(skip(row, kind === 'total' ? 'Total' : 'Note or title'));
+      const units = unitsInRow(row, table.layout.columns, weightUnit);
+      skipped.push(skip(row, units ? 'Units of the rows below' : (SKIP_REASONS[kind] ?? 'Note or title')));
+      if (units && table.pieces.length > 0) {
+        table = open(table.headings, { ...table.layout, units: { ...table.layout.units, ...units } });
+        tables.set(`row ${row.number}`, table);
+      }
     }
   }
   return { tables: [...tables.values()], skipped };

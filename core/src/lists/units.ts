@@ -2,8 +2,8 @@ import { IN_PER_FT, KG_PER_LB, LB_PER_TON, MM_PER_IN, type Units } from '../mode
 
 export const LENGTH_UNITS = ['in', 'ft', 'mm', 'cm', 'm'] as const;
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
-/** `t` is 1,000 kg, `ton` is 2,000 lb and `kip` is 1,000 lb. */
-export const WEIGHT_UNITS = ['lb', 'kg', 't', 'ton', 'kip'] as const;
+/** `t` is 1,000 kg, `ton` is 2,000 lb, `lt` is 2,240 lb and `kip` is 1,000 lb. */
+export const WEIGHT_UNITS = ['lb', 'kg', 't', 'ton', 'lt', 'kip'] as const;
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 export type Unit = LengthUnit | WeightUnit;
 
@@ -24,6 +24,7 @@ export const UNIT_SIZE: Record<Unit, number> = {
   kg: 1 / KG_PER_LB,
   t: 1000 / KG_PER_LB,
   ton: LB_PER_TON,
+  lt: 2240,
   kip: 1000,
 };
 
@@ -47,7 +48,8 @@ const SPELLINGS: Record<UnitWord, string> = {
   lb: 'lb|lbs|#|pound|pounds|libras|livres|磅',
   kg: 'kg|kgs|kilo|kilos|kilogram|kilograms|kilogramm|kilogramme|kilogrammes|kilogramos|кг|公斤|千克',
   t: 't|te|mt|mts|tonne|tonnes|tonnen|tonelada|toneladas|tonnellate|metric ton|metric tons|metric tonnes|т|吨',
-  ton: 'short ton|short tons|us ton|us tons',
+  ton: 'short ton|short tons|us ton|us tons|net ton|net tons',
+  lt: 'lt|long ton|long tons',
   kip: 'kip|kips|klb|klbs',
   tons: 'ton|tons|tn',
 };

@@ -1,11 +1,11 @@
+import { isNear } from './column-figures';
 import { weightRank } from './column-ranks';
 import { type Heading, says, unitIn } from './heading';
 import type { DecimalMark } from './numbers';
-import { parseFigure } from './piece-fields';
+import { parseFigure, SIDES } from './piece-fields';
 import { type Layout, measuresIn, roughFigure, roughQty, type WeightBasis } from './row-cells';
-import { isNear } from './row-kinds';
-import type { SheetRow } from './sheet';
-import type { Unit } from './units';
+import { cellAt, type SheetRow } from './sheet';
+import { type Unit, UNIT_SIZE } from './units';
 
 export interface Table {
   headings: Heading[];
@@ -15,6 +15,9 @@ export interface Table {
 }
 
 const SAMPLE_ROWS = 30;
+const VOLUME = /vol|cbm|cft|cub|cu\.? ?(ft|m)|(m|ft)[3³]|meas|[体體][积積]|объ/i;
+/** Volumes are rounded more coarsely than weights. */
+const VOLUME_TOLERANCE = 0.05;
 
 function statedBasis(heading: Heading | undefined): WeightBasis | null {
   if (!heading) return null;
@@ -25,7 +28,7 @@ function statedBasis(heading: Heading | undefined): WeightBasis | null {
   return isPerPiece ? 'each' : null;
 }
 
-function multiplesIn(pieces: SheetRow[], layout: Layout): SheetRow[] {
+export function multiplesIn(pieces: SheetRow[], layout: Layout): SheetRow[] {
   return pieces.filter((row) => roughQty(row, layout) > 1).slice(0, SAMPLE_ROWS);
 }
 
@@ -41,6 +44,23 @@ function hasLineColumn({ headings, layout, pieces }: Table, mark: DecimalMark): 
       ),
     );
   });
+}
+
+/** The heading of a column that holds each row's volume times its quantity, in cubic metres or feet. */
+function lineVolumeHeading({ headings, layout, pieces }: Table, mark: DecimalMark): Heading | undefined {
+  const multiples = multiplesIn(pieces, layout);
+  const volumes = multiples.map((row) =>
+    SIDES.reduce((volume, side) => volume * roughFigure(row, side, layout, mark), roughQty(row, layout)),
+  );
+  const holdsVolumes = (column: number, unit: Unit): boolean =>
+    multiples.every((row, i) => {
+      const stated = parseFigure('length', cellAt(row, column), 'in', mark);
+      return 'value' in stated && isNear(stated.value * UNIT_SIZE[unit] ** 3, volumes[i], VOLUME_TOLERANCE);
+    });
+  return headings.find(
+    ({ text }, column) =>
+      VOLUME.test(text) && multiples.length > 0 && (holdsVolumes(column, 'm') || holdsVolumes(column, 'ft')),
+  );
 }
 
 /** Beside "Unit net weight", a plain "Gross weight" that grows with the quantity is the line's. */
@@ -65,14 +85,25 @@ function basisBySibling({ headings, layout, pieces }: Table, mark: DecimalMark):
   return multiples.length > 0 && lineRows.length === multiples.length ? 'line' : 'each';
 }
 
-/** Whether the list's total counts each row's weight once, whatever its quantity. */
-function totalsPlainly({ layout, pieces, totals }: Table, mark: DecimalMark): boolean {
-  if (totals.length === 0) return false;
+/** 'line' where the list's total counts each row's weight once, and 'each' where it counts it for every piece. */
+function basisOfTotal({ layout, pieces, totals }: Table, mark: DecimalMark): WeightBasis | null {
+  if (totals.length === 0) return null;
   const weights = pieces.map((row) => roughFigure(row, 'weight', layout, mark));
   const plain = weights.reduce((sum, weight) => sum + weight, 0);
   const extended = weights.reduce((sum, weight, i) => sum + weight * roughQty(pieces[i], layout), 0);
   const stated = totals.map((row) => roughFigure(row, 'weight', layout, mark));
-  return stated.some((total) => total > 0 && isNear(total, plain) && !isNear(total, extended));
+  if (stated.some((total) => total > 0 && isNear(total, plain) && !isNear(total, extended))) return 'line';
+  return stated.some((total) => total > 0 && isNear(total, extended)) ? 'each' : null;
+}
+
+/** Whether the list itself multiplies a row's size or weight by its quantity, or gives the weight for each. */
+export function showsWholePieces(table: Table, mark: DecimalMark): boolean {
+  return (
+    statedBasis(table.headings[table.layout.columns.weight ?? -1]) === 'each' ||
+    hasLineColumn(table, mark) ||
+    lineVolumeHeading(table, mark) !== undefined ||
+    basisOfTotal(table, mark) === 'each'
+  );
 }
 
 /**
@@ -87,8 +118,13 @@ export function findWeightBasis(
   const stated = statedBasis(heading);
   if (stated) return { basis: stated, isInferred: false };
   const shown = hasLineColumn(table, mark) ? 'each' : basisBySibling(table, mark);
-  if (shown || !totalsPlainly(table, mark)) return { basis: shown ?? 'each', isInferred: true };
-  return { basis: heading && says(heading, 'gross') ? 'line' : null, isInferred: true };
+  if (shown) return { basis: shown, isInferred: true };
+  const totalled = basisOfTotal(table, mark);
+  if (totalled === 'line')
+    return { basis: heading && says(heading, 'gross') ? 'line' : null, isInferred: true };
+  // Where a plain "CBM" is the line's, a plain "Weight" may be too.
+  const volume = totalled ? undefined : lineVolumeHeading(table, mark);
+  return { basis: volume && !says(volume, 'total') ? null : 'each', isInferred: true };
 }
 
 /** The weight on the list's own grand total, in pounds. Subtotals, and a sum of weights each, are not that. */

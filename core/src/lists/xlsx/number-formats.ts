@@ -1,7 +1,6 @@
 import { readsTwoWays } from '../numbers';
 import type { Cell } from '../sheet';
 import { UNIT_WORDS } from '../units';
-import { attributesOf, elementsAt, parseXml, type XmlNode } from './xml';
 
 /** Turns a stored number into the cell that the user sees, where the two differ in meaning. */
 export type NumberFormat = (value: number) => Cell;
@@ -15,11 +14,13 @@ const LITERAL = /"[^"]*"|\\./g;
 const asDate: NumberFormat = (days) =>
   days >= 0 && days <= LAST_DAY ? new Date(DAY_ZERO + days * MS_PER_DAY).toISOString().slice(0, 10) : '#DATE';
 
-function isBuiltInDate(id: number): boolean {
-  return (id >= 14 && id <= 22) || (id >= 27 && id <= 36) || (id >= 45 && id <= 47) || (id >= 50 && id <= 58);
+export function builtInFormat(id: number): NumberFormat | undefined {
+  const isDate =
+    (id >= 14 && id <= 22) || (id >= 27 && id <= 36) || (id >= 45 && id <= 47) || (id >= 50 && id <= 58);
+  return isDate ? asDate : undefined;
 }
 
-function formatOf(fullCode: string): NumberFormat | undefined {
+export function formatOf(fullCode: string): NumberFormat | undefined {
   const code = fullCode.split(';')[0];
   const pattern = code
     .replace(LITERAL, '')
@@ -38,25 +39,4 @@ function formatOf(fullCode: string): NumberFormat | undefined {
     return (value) =>
       Number.isInteger(value) && value >= 0 ? String(value).padStart(code.length, '0') : value;
   return undefined;
-}
-
-/** Styles can run to megabytes, of which two lists matter. */
-function listIn(stylesXml: string, list: string, item: string): XmlNode[] {
-  const start = stylesXml.search(new RegExp(`<(\\w+:)?${list}\\b`));
-  const end = new RegExp(`</(\\w+:)?${list}>`).exec(stylesXml);
-  return end ? elementsAt(parseXml(stylesXml.slice(start, end.index + end[0].length)), list, item) : [];
-}
-
-/** By a cell's style index. */
-export function readNumberFormats(stylesXml: string): (NumberFormat | undefined)[] {
-  const custom = new Map(
-    listIn(stylesXml, 'numFmts', 'numFmt')
-      .map(attributesOf)
-      .map(({ numFmtId, formatCode = '' }) => [numFmtId, formatOf(formatCode)]),
-  );
-  return listIn(stylesXml, 'cellXfs', 'xf').map((style) => {
-    const { numFmtId } = attributesOf(style);
-    if (custom.has(numFmtId)) return custom.get(numFmtId);
-    return isBuiltInDate(Number(numFmtId)) ? asDate : undefined;
-  });
 }

@@ -1,6 +1,6 @@
 import { ListError, MAX_ROWS, type Sheet, type SheetRow, unreadable } from '../sheet';
-import { readNumberFormats } from './number-formats';
 import { Package, type Relation } from './package';
+import { readStyles } from './styles';
 import { filledRows, readRowCells, type RowXml, type WorkbookTables } from './worksheet';
 import { attributesOf, childrenOf, elementsAt, parseXml, richText } from './xml';
 
@@ -14,7 +14,7 @@ async function readTables(zip: Package, relations: Relation[]): Promise<Workbook
   const items = elementsAt(parseXml(await partOf('sharedStrings')), 'sst', 'si');
   return {
     strings: items.map((item) => richText(childrenOf(item, 'si'))),
-    formats: readNumberFormats(await partOf('styles')),
+    styles: readStyles(await partOf('styles')),
   };
 }
 

@@ -1,10 +1,10 @@
-import { type Cell, MAX_COLUMNS, type SheetRow, tooManyRows } from '../sheet';
-import type { NumberFormat } from './number-formats';
+import { type Cell, columnOf, MAX_COLUMNS, type SheetRow, tooManyRows } from '../sheet';
+import type { CellStyle } from './styles';
 import { attributesOf, childrenOf, parseXml, richText, textOf, unescapeText, type XmlNode } from './xml';
 
 export interface WorkbookTables {
   strings: string[];
-  formats: (NumberFormat | undefined)[];
+  styles: (CellStyle | undefined)[];
 }
 
 export interface RowXml {
@@ -33,12 +33,6 @@ export function filledRows(sheetXml: string, most: number): RowXml[] {
   return rows;
 }
 
-function columnOf(reference: string): number {
-  let column = 0;
-  for (let i = 0; reference.charCodeAt(i) >= 65; i++) column = column * 26 + (reference.charCodeAt(i) & 31);
-  return column - 1;
-}
-
 function readCell(node: XmlNode, tables: WorkbookTables): Cell {
   const { t: type, s: style = 0 } = attributesOf(node);
   let stored = '';
@@ -55,23 +49,30 @@ function readCell(node: XmlNode, tables: WorkbookTables): Cell {
   const exact = Number(stored);
   if ((type && type !== 'n') || !Number.isFinite(exact)) return unescapeText(stored);
   const value = stored.length > EXCEL_DIGITS ? Number(exact.toPrecision(EXCEL_DIGITS)) : exact;
-  return tables.formats[Number(style)]?.(value) ?? value;
+  return tables.styles[Number(style)]?.format?.(value) ?? value;
 }
 
 export function readRowCells(rows: RowXml[], tables: WorkbookTables): SheetRow[] {
   return parseXml(rows.map((row) => row.xml).join('')).map((row, i) => {
     const cells: Cell[] = [];
     let column = -1;
+    let struckLead = 0;
     for (const node of childrenOf(row, 'row')) {
       if (!('c' in node)) continue;
-      const reference = attributesOf(node).r;
+      const { r: reference, s: style = 0 } = attributesOf(node);
       column = reference ? columnOf(reference) : column + 1;
       const cell = column >= 0 && column < MAX_COLUMNS ? readCell(node, tables) : '';
       if (cell === '') continue;
       while (cells.length < column) cells.push('');
       cells[column] = cell;
+      struckLead += tables.styles[Number(style)]?.isStruckOut ? 1 : -1;
     }
     const { hidden } = attributesOf(row);
-    return { number: rows[i].number, cells, hidden: hidden === '1' || hidden === 'true' };
+    return {
+      number: rows[i].number,
+      cells,
+      hidden: hidden === '1' || hidden === 'true',
+      struckOut: struckLead > 0,
+    };
   });
 }

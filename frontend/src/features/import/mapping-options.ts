@@ -27,6 +27,7 @@ const UNIT_NAMES: Record<ColumnUnit, string> = {
   kg: 'Kilograms',
   t: 'Tonnes (1,000 kg)',
   ton: 'Short tons (2,000 lb)',
+  lt: 'Long tons (2,240 lb)',
   kip: 'Kips (1,000 lb)',
 };
 
@@ -47,6 +48,13 @@ export const BASIS_OPTIONS = [
   { value: 'each', label: 'One piece' },
   { value: 'line', label: 'The whole line' },
 ] as const;
+
+export function countOptions(column: number): Option<string>[] {
+  return [
+    { value: NONE, label: 'One piece' },
+    { value: String(column), label: `As many as in ${columnLetter(column)}` },
+  ];
+}
 
 export function toOption(place: number | null): string {
   return place === null ? NONE : String(place);

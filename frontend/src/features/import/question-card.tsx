@@ -1,10 +1,10 @@
 import { describeQuestions, type Question, rowText } from '@truckload/core/lists';
 import type { ReactElement } from 'react';
 
-import { Card, Dropdown, Text } from '@/ui';
+import { Card, Dropdown, Field, Segmented, Text } from '@/ui';
 
 import { DecimalMarkField, type MappingProps, WeightBasisField } from './mapping-fields';
-import { LENGTH_OPTIONS, WEIGHT_OPTIONS } from './mapping-options';
+import { countOptions, fromOption, LENGTH_OPTIONS, WEIGHT_OPTIONS } from './mapping-options';
 
 const ROWS_SHOWN = 3;
 
@@ -16,6 +16,7 @@ export function QuestionCard({
 }: MappingProps & { questions: Question[] }): ReactElement {
   const { mapping, choices, onChange } = props;
   const unitless = questions.flatMap((question) => (question.kind === 'unit' ? question.field : []));
+  const count = questions.find((question) => question.kind === 'count');
   const firstRows = sheet.rows.filter((row) => row.number >= (mapping.headerRow ?? 0)).slice(0, ROWS_SHOWN);
   return (
     <Card tone="warning">
@@ -42,6 +43,18 @@ export function QuestionCard({
           value={null}
           onChange={(weightUnit) => onChange({ ...choices, weightUnit })}
         />
+      )}
+      {count && (
+        <Field label="Each row loads as">
+          <Segmented
+            label="Each row loads as"
+            options={countOptions(count.column)}
+            value={null}
+            onChange={(value) =>
+              onChange({ ...choices, columns: { ...choices.columns, qty: fromOption(value) } })
+            }
+          />
+        </Field>
       )}
       {questions.some(({ kind }) => kind === 'decimalMark') && <DecimalMarkField {...props} />}
       {questions.some(({ kind }) => kind === 'weightBasis') && <WeightBasisField {...props} />}

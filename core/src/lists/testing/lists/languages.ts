@@ -103,4 +103,20 @@ Lp.;Nazwa;Ilość;Długość [m];Szerokość [m];Wysokość [m];Masa [t]
 1;Rama;2;8,4;2,5;1,2;6,3`,
     ['1 8.4x2.5x1.2 6.3 q2'],
   ),
+  list(
+    'a Japanese list',
+    'cm kg',
+    `
+ケース番号,品名,個数,長さ(cm),幅(cm),高さ(cm),正味重量(kg),総重量(kg)
+1,架台,2,300,100,100,500,600`,
+    ['1 300x100x100 600 q2'],
+  ),
+  list(
+    'a Czech list',
+    'mm kg',
+    `
+Poz.;Název;Počet ks;Délka (mm);Šířka (mm);Výška (mm);Hmotnost celkem (kg)
+1;Rám;4;5100;2000;2100;8000`,
+    ['1 5100x2000x2100 2000 q4'],
+  ),
 ];

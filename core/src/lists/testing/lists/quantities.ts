@@ -36,4 +36,47 @@ Item,Cartons,Pcs/Ctn,Total Qty,L cm,W cm,H cm,G.W./CTN (kg),Total G.W. (kg)
 1,4,20,80,100,100,100,55,220`,
     ['1 100x100x100 55 q4'],
   ),
+  list(
+    'a count that only the weights give away',
+    'ft lb',
+    `
+Mark,No.,L ft,W ft,H ft,Weight each (lb),Total weight (lb)
+G1,1,80,2,5,20000,20000
+G2,2,60,2,5,15000,30000`,
+    ['G1 80x2x5 20000', 'G2 60x2x5 15000 q2'],
+  ),
+  list(
+    'quantities ordered and shipped',
+    'in lb',
+    `
+Part,Qty Ordered,Qty Shipped,L in,W in,H in,lb
+A,10,4,100,50,50,900`,
+    ['A 100x50x50 900 q4'],
+  ),
+  list(
+    "one machine's quantity beside the job's",
+    'm t',
+    `
+Component,Qty/Unit,Total Q-ty,L (m),W (m),H (m),Weight (t)
+Blade,3,12,60,4,3,14`,
+    ['Blade 60x4x3 14 q12'],
+  ),
+  list(
+    'a run of cases with its count',
+    'cm kg',
+    `
+Case No.,Qty,L cm,W cm,H cm,Gross kg
+1-4,4,200,100,100,500
+5,1,200,100,100,700`,
+    ['1-4 200x100x100 500 q4', '5 200x100x100 700'],
+  ),
+  list(
+    'numbers that count nothing',
+    'cm kg',
+    `
+No.,Load,Rev,L cm,W cm,H cm,kg
+1,2,3,200,100,100,500
+2,1,3,200,100,100,700`,
+    ['1 200x100x100 500', '2 200x100x100 700'],
+  ),
 ];

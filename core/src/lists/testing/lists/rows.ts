@@ -93,4 +93,35 @@ Max,8,2,3,5000`,
     ['1 6x2x2 4000', '2 8x2x3 5000'],
     { skipped: [4, 5] },
   ),
+  list(
+    'cases with their contents listed below them',
+    'cm kg',
+    `
+Kolli;Inhalt;Menge;L cm;B cm;H cm;Netto kg;Brutto kg
+1;Getriebe;1;300;200;200;4000;4600
+;Schrauben;200;;;;50;
+2;Motor;1;250;150;150;2400;2600`,
+    ['1 300x200x200 4600', '2 250x150x150 2600'],
+    { skipped: [3] },
+  ),
+  list(
+    'a row filled in only in the other system of units',
+    'in lb',
+    `
+Tag,L (in),L (mm),W (in),W (mm),H (in),H (mm),Wt (lb),Wt (kg)
+A,100,2540,50,1270,50,1270,1000,454
+B,,2540,,1270,,1270,,454`,
+    ['A 100x50x50 1000'],
+    { red: [3] },
+  ),
+  list(
+    'a piece with no size yet and "total" in its name',
+    'm kg',
+    `
+Tag,Description,L (m),W (m),H (m),Weight (kg)
+A,Skid,6,2,2,4000
+B,Total flow meter,TBA,TBA,TBA,900`,
+    ['A 6x2x2 4000'],
+    { red: [3] },
+  ),
 ];

@@ -75,4 +75,55 @@ Tag,Equipment dimensions (mm),,,Packing dimensions (mm),,,Weight (kg),
 A,5000,2000,2000,5200,2200,2300,4000,4400`,
     ['A 5.2x2.2x2.3 4400'],
   ),
+  list(
+    'a vessel with and without its saddles',
+    'm t',
+    `
+Tag,Length (m),Width (m),Height (m),Height w/ saddles (m),Weight (t),Weight incl. saddles (t)
+V1,20,3.5,3.5,3.9,50,53`,
+    ['V1 20x3.5x3.9 53'],
+  ),
+  list(
+    "a skid's own height",
+    'm kg',
+    `
+Tag,Length (m),Width (m),Height (m),Skid height (m),Weight (kg)
+A,6,2,3,0.2,9000`,
+    ['A 6x2x3 9000'],
+  ),
+  list(
+    'tower sections with two diameters',
+    'm t',
+    `
+Section,Length (m),Top diameter (m),Bottom diameter (m),Weight (t)
+T1,22,3.2,4.3,60`,
+    ['T1 22x4.3x4.3 60'],
+  ),
+  list(
+    'coils, whose thickness is no height',
+    'mm kg',
+    `
+Coil,Thickness (mm),Width (mm),OD (mm),Weight (kg)
+C1,2,1500,1800,21000`,
+    ['C1 1800x1500x1800 21000'],
+  ),
+  list(
+    'French initials with the height first',
+    'mm kg',
+    `
+Repère;H x L x P (mm);Poids (kg)
+A1;2200 x 3000 x 800;900
+A2;W800 x D600 x H2200;400`,
+    ['A1 3000x800x2200 900', 'A2 600x800x2200 400'],
+  ),
+  list(
+    'the order of the sides in a note',
+    'in lb',
+    `
+Dimensions are H x W x L in inches
+Tag,Dimensions,Weight (lb)
+A,90 x 36 x 200,2000`,
+    ['A 200x36x90 2000'],
+    { skipped: [1] },
+  ),
 ];

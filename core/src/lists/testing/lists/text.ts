@@ -74,4 +74,16 @@ Thanks`,
     ['T1 6.1x2.4x2.6 4000'],
     { skipped: [2] },
   ),
+  list(
+    'ditto marks',
+    'in lb',
+    `
+Mark,Description,L (in),W (in),H (in),Weight (lb)
+A,Skid,100,50,50,900
+B,",110,50,50,950
+C,",120,50,50,990
+D,",",50,50,990`,
+    ['A 100x50x50 900', 'B 110x50x50 950', 'C 120x50x50 990'],
+    { red: [5] },
+  ),
 ];

@@ -135,4 +135,32 @@ Mark,Length mm (in),Width mm (in),Height mm (in),Weight kg (lb)
 A,2540 (100),1270 (50),1270 (50),454 (1000)`,
     ['A 2540x1270x1270 454'],
   ),
+  list(
+    'long tons',
+    'ft lb',
+    `
+Tag,L (ft),W (ft),H (ft),Weight (long tons)
+A,40,8,8,10`,
+    ['A 40x8x8 22400'],
+  ),
+  list(
+    'metric tons beside feet',
+    'ft t',
+    `
+Tag,L (ft),W (ft),H (ft),Weight tons (metric)
+A,40,8,8,10`,
+    ['A 40x8x8 10'],
+  ),
+  list(
+    'a second row of units further down',
+    'in lb',
+    `
+Tag,Length,Width,Height,Weight
+,in,in,in,lb
+A,100,50,50,1000
+,(cm),(cm),(cm),(kg)
+B,254,127,127,453.59237`,
+    ['A 100x50x50 1000', 'B 100x50x50 1000'],
+    { skipped: [4] },
+  ),
 ];

@@ -75,4 +75,36 @@ Total,6,,,,850,2800`,
     ['1 200x100x100 550 q4', '2 200x100x100 300 q2'],
     { skipped: [4] },
   ),
+  list(
+    "the packing's own weight beside the total",
+    'm kg',
+    `
+Tag;L (m);W (m);H (m);Equipment weight (kg);Packing weight (kg);Total weight (kg)
+A;6,5;2;2;4.000;500;4.500`,
+    ['A 6.5x2x2 4500'],
+  ),
+  list(
+    "a packed crate's weight beside its line's",
+    'in lb',
+    `
+Tag,Qty,L in,W in,H in,Net lb,Crate weight lb,Total weight lb
+A,3,100,50,50,900,1000,3000`,
+    ['A 100x50x50 1000 q3'],
+  ),
+  list(
+    '"N. Weight" before "G. Weight"',
+    'm kg',
+    `
+Tag,L (m),W (m),H (m),N. Weight (kg),G. Weight (kg)
+A,6,2,2,4000,4500`,
+    ['A 6x2x2 4500'],
+  ),
+  list(
+    'estimated and actual weights',
+    'm kg',
+    `
+Tag,L (m),W (m),H (m),Est. weight (kg),Actual weight (kg)
+A,6,2,2,4000,4650`,
+    ['A 6x2x2 4650'],
+  ),
 ];
