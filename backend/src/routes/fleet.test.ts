@@ -75,6 +75,14 @@ describe.each(FLEET_HOSTS)('the fleet contract on %s', (host) => {
     expect(await remote.pull(since)).toEqual({ equipment: [], barges: [], since });
   });
 
+  test('only a stamp that was never given out is answered as a restore', async () => {
+    passTime(1000);
+    await push(...newTrailerOps(1));
+    const stamps = [null, start, daysFromNow(0), new Date(Date.now() - 1).toISOString(), daysFromNow(1)];
+    const replies = await Promise.all(stamps.map((since) => remote.pull(since)));
+    expect(replies.map(({ restored }) => restored)).toEqual([undefined, undefined, undefined, true, true]);
+  });
+
   test('the last updatedAt wins, for deletes too, whatever the order of arrival', async () => {
     const version = (days: number, op?: SyncOp['op']) =>
       opFor(trailer({ id: 'a', tareLb: 30_000 + days, updatedAt: daysFromNow(days) }), op);

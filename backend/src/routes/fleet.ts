@@ -23,7 +23,7 @@ export const fleetRoutes: Routes = async (api, { db }) => {
     async ({ query: { since }, caller }, reply) =>
       (reply as FastifyReply)
         .type('application/json')
-        .send(await pullFleet(db, caller.company.id, since ? Date.parse(since) : 0)),
+        .send(await pullFleet(db, caller.company.id, since ? Date.parse(since) : null)),
   );
 
   api.post(

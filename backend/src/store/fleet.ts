@@ -19,28 +19,41 @@ async function readStamp(db: Database, companyId: string): Promise<number> {
   return company?.fleetStamp ?? 0;
 }
 
+async function isPastStamp(db: Database, companyId: string, stamp: number): Promise<boolean> {
+  const row = await db
+    .selectFrom('pastStamps')
+    .select('stamp')
+    .where('companyId', '=', companyId)
+    .where('stamp', '=', stamp)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /** A `PullReply` as JSON. Rows were checked as they were written, and parsing them would slow every pull. */
-export async function pullFleet(db: Database, companyId: string, since: number): Promise<string> {
+export async function pullFleet(db: Database, companyId: string, since: number | null): Promise<string> {
   // The stamp is read first. A push that lands between the two reads is then sent twice, never skipped.
   const stamp = await readStamp(db, companyId);
   const rows =
-    stamp > since
+    stamp !== since
       ? await db
           .selectFrom('fleetRows')
           .select(['entity', 'payload'])
           .where('companyId', '=', companyId)
-          .where('stamp', '>', since)
+          .where('stamp', '>', since ?? 0)
           .execute()
       : [];
+  const isRestored = since !== null && since !== stamp && !(await isPastStamp(db, companyId, since));
   const listOf = (entity: FleetEntry['entity']): string =>
     `[${rows.flatMap((row) => (row.entity === entity ? row.payload : [])).join(',')}]`;
-  return `{"equipment":${listOf('equipment')},"barges":${listOf('barge')},"since":${JSON.stringify(new Date(stamp))}}`;
+  return `{"equipment":${listOf('equipment')},"barges":${listOf('barge')},"since":${JSON.stringify(new Date(stamp))}${isRestored ? ',"restored":true' : ''}}`;
 }
 
 /** The company must be locked, or new. */
 export async function writeEntries(tx: Database, companyId: string, entries: FleetEntry[]): Promise<void> {
   if (entries.length === 0) return;
-  const stamp = nextStamp(await readStamp(tx, companyId), Date.now());
+  const lastStamp = await readStamp(tx, companyId);
+  const stamp = nextStamp(lastStamp, Date.now());
+  await tx.insertInto('pastStamps').values({ companyId, stamp: lastStamp }).execute();
   await tx.updateTable('companies').set({ fleetStamp: stamp }).where('id', '=', companyId).execute();
   await tx
     .insertInto('fleetRows')

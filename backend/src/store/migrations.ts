@@ -74,9 +74,19 @@ function firstSchema(binary: 'blob' | 'bytea'): Migration {
   };
 }
 
+const pastStamps: Migration = {
+  up: ({ schema }) =>
+    schema
+      .createTable('pastStamps')
+      .addColumn('companyId', 'text', ofCompany)
+      .addColumn('stamp', 'bigint', required)
+      .addPrimaryKeyConstraint('pastStampsKey', ['companyId', 'stamp'])
+      .execute(),
+};
+
 /** Brings the schema up to date. A released migration is never edited: add another after it. */
 export async function migrate(db: Database, binary: 'blob' | 'bytea'): Promise<void> {
-  const migrations = { '0001-first-schema': firstSchema(binary) };
+  const migrations = { '0001-first-schema': firstSchema(binary), '0002-past-stamps': pastStamps };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;

@@ -31,6 +31,8 @@ export interface Tables {
     entity: 'equipment' | 'barge';
     payload: string;
   };
+  /** Each stamp that a fleet had before its latest. A device with any other has outlived a restore. */
+  pastStamps: { companyId: string; stamp: number };
   syncAnswers: { companyId: string; key: string; result: string };
 }
 

@@ -1,10 +1,11 @@
-import type { FleetRemote, FleetRows, SyncOp } from './fleet-wire';
+import type { FleetRemote, FleetRows, PullReply, SyncOp } from './fleet-wire';
 import { inTurn } from './in-turn';
 import {
   EMPTY_REPLICA,
   liveFleet,
   mergeRound,
   queueEdit,
+  queueLostRows,
   replicaSchema,
   type FleetEdit,
   type Replica,
@@ -128,13 +129,26 @@ export class FleetSync {
     const results = batch.length > 0 ? (await remote.push(batch)).results : [];
     if (batch.some((op, i) => results[i]?.id !== op.id)) throw new Error('The server left edits unanswered.');
     if (this.stopped) return;
-    const pulled = await remote.pull(since);
+    const pulled = await this.pull(since);
     if (this.stopped || (batch.length === 0 && pulled.since === since)) return;
     // If another browser tab pulled meanwhile, this reply may be the older one.
     const merged = await this.update((replica) =>
       replica.since === since ? mergeRound(replica, results, pulled) : replica,
     );
     if (merged.queue.length > 0 || merged.since !== pulled.since) this.needsRound = true;
+  }
+
+  /** A server that was restored from a backup is given back the later edits that this device holds. */
+  private async pull(since: string | null): Promise<PullReply> {
+    const { remote, newId } = this.options;
+    const changes = await remote.pull(since);
+    if (!changes.restored || this.stopped) return changes;
+    const everything = await remote.pull(null);
+    if (this.stopped) return everything;
+    await this.update((replica) =>
+      replica.since === since ? queueLostRows(replica, everything, newId) : replica,
+    );
+    return everything;
   }
 
   /** One change at a time, each made to what the storage holds now, since browser tabs share it. */

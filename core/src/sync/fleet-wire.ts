@@ -69,6 +69,8 @@ export const pullReplySchema = z.object({
   barges: z.array(fleetBargeSchema),
   /** The server's stamp, to send with the next pull. */
   since: timeSchema,
+  /** The server never gave out the stamp that was sent, so it has been restored from an earlier backup. */
+  restored: z.literal(true).optional(),
 });
 export type PullReply = z.infer<typeof pullReplySchema>;
 export type FleetRows = Pick<PullReply, 'equipment' | 'barges'>;

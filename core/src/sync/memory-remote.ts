@@ -21,6 +21,7 @@ export class MemoryRemote implements FleetRemote {
 
   private readonly rows = new Map<string, FleetEntry & { stamp: number }>();
   private readonly answers = new Map<string, OpResult>();
+  private readonly stamps = new Set<number>();
   private stamp = 0;
 
   constructor(
@@ -39,6 +40,7 @@ export class MemoryRemote implements FleetRemote {
       equipment: rowsOf('equipment'),
       barges: rowsOf('barge'),
       since: new Date(this.stamp).toISOString(),
+      ...(since !== null && !this.stamps.has(Date.parse(since)) && { restored: true }),
     });
     await this.beforeReply?.('pull');
     return reply;
@@ -57,6 +59,7 @@ export class MemoryRemote implements FleetRemote {
   private store(entries: readonly FleetEntry[]): void {
     if (entries.length === 0) return;
     this.stamp = nextStamp(this.stamp, this.now());
+    this.stamps.add(this.stamp);
     for (const entry of entries) this.rows.set(rowKey(entry), { ...entry, stamp: this.stamp });
   }
 }

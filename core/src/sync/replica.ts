@@ -11,6 +11,7 @@ import {
   type PullReply,
   type SyncOp,
 } from './fleet-wire';
+import { rowKey, type FleetEntry } from './settle-ops';
 
 /** An edit that the server did not take. It keeps the whole row, so nothing typed is lost. */
 const syncNoticeSchema = z.object({
@@ -21,7 +22,7 @@ const syncNoticeSchema = z.object({
 export type SyncNotice = z.infer<typeof syncNoticeSchema>;
 
 /** A device's copy of the fleet: the rows as last pulled, and its own edits waiting on top of them. */
-export const replicaSchema = pullReplySchema.extend({
+export const replicaSchema = pullReplySchema.omit({ restored: true }).extend({
   since: pullReplySchema.shape.since.nullable(),
   queue: z.array(syncOpSchema),
   notices: z.array(syncNoticeSchema),
@@ -36,11 +37,15 @@ export type FleetEdit = { op: SyncOp['op'] } & (
 
 type Row = SyncOp['payload'];
 
+function isOlder(row: Row, other: Row): boolean {
+  return Date.parse(row.updatedAt) < Date.parse(other.updatedAt);
+}
+
 function latestLiveRows<T extends Row>(pulled: readonly T[], edited: readonly T[]): T[] {
   const rows = indexById(pulled);
   for (const row of edited) {
     const current = rows.get(row.id);
-    if (!current || Date.parse(row.updatedAt) >= Date.parse(current.updatedAt)) rows.set(row.id, row);
+    if (!current || !isOlder(row, current)) rows.set(row.id, row);
   }
   return [...rows.values()].filter((row) => !row.deleted);
 }
@@ -88,6 +93,30 @@ export function queueEdit(
     queue: [...replica.queue, queued],
     notices: replica.notices.filter((notice) => !isSameRow(notice.op)),
   };
+}
+
+function entriesOf({ equipment, barges }: FleetRows): FleetEntry[] {
+  return [
+    ...equipment.map((payload) => ({ entity: 'equipment' as const, payload })),
+    ...barges.map((payload) => ({ entity: 'barge' as const, payload })),
+  ];
+}
+
+/** Queues the rows that a restored server has lost. They keep their times, so a later edit still wins. */
+export function queueLostRows(replica: Replica, onServer: FleetRows, newId: () => string): Replica {
+  const kept = new Map(entriesOf(onServer).map((entry) => [rowKey(entry), entry.payload]));
+  const waiting = new Set(replica.queue.map(rowKey));
+  const lost = entriesOf(replica).filter((entry) => {
+    const row = kept.get(rowKey(entry));
+    return !waiting.has(rowKey(entry)) && (!row || isOlder(row, entry.payload));
+  });
+  const ops = lost.map((entry): SyncOp => ({
+    ...entry,
+    id: newId(),
+    op: entry.payload.deleted ? 'delete' : 'upsert',
+    createdAt: entry.payload.updatedAt,
+  }));
+  return { ...replica, queue: [...replica.queue, ...ops] };
 }
 
 /**
