@@ -119,6 +119,37 @@ test("an edit that lost to a colleague's is kept in a notice, until the row is e
   expect([late.own(), late.state.notices]).toEqual([['Again'], []]);
 });
 
+test.each([
+  [['Mine 1', 'Theirs', 'Mine 2'], 'Mine 2', []],
+  [['Mine 1', 'Mine 2', 'Theirs'], 'Theirs', ['Mine 2']],
+])('of the edits %j, only a last one that lost is reported', async (edits, winner, reported) => {
+  const [mine, theirs] = [device(), device()];
+  for (const name of edits) {
+    remote.beforeCall = name === 'Theirs' ? undefined : fail;
+    await (name === 'Theirs' ? theirs : mine).fleet.edit(saveTrailer(name));
+    await vi.advanceTimersByTimeAsync(10);
+  }
+  remote.beforeCall = undefined;
+  await mine.fleet.sync();
+  expect(mine.own()).toEqual([winner]);
+  expect(mine.state.notices).toMatchObject(
+    reported.map((description) => ({ op: { payload: { description } } })),
+  );
+});
+
+test("a save that changes nothing does not undo a colleague's edit that has yet to be pulled", async () => {
+  const [phone, desk] = [device(), device()];
+  for (const [{ fleet }, name] of [
+    [phone, 'Unit 7'],
+    [desk, 'Unit 7, weighed'],
+    [phone, 'Unit 7'],
+  ] as const) {
+    await fleet.edit(saveTrailer(name));
+    await vi.advanceTimersByTimeAsync(10);
+  }
+  expect([phone.own(), phone.state.notices]).toEqual([['Unit 7, weighed'], []]);
+});
+
 test('a rejected edit is kept until dismissed, and does not block the next', async () => {
   const phone = device();
   await phone.fleet.edit({ entity: 'barge', op: 'upsert', row: { ...BUILTIN_BARGES[0], source: 'company' } });

@@ -69,18 +69,23 @@ export function liveFleet({ equipment, barges, queue }: Replica): FleetRows {
   };
 }
 
-/** Queues an edit, stamped after every version of the row seen here, so a slow clock cannot lose it. */
+/** The schemas have put the keys of every row in one order. */
+function contentOf({ updatedAt, ...content }: Row): string {
+  return JSON.stringify(content);
+}
+
+/**
+ * Queues an edit, stamped after every version of the row seen here, so a slow clock cannot lose it. A save that
+ * changes nothing is not queued, since it would undo what a colleague has changed since the last pull.
+ */
 export function queueEdit(
   replica: Replica,
   { entity, op, row }: FleetEdit,
   { opId, companyId, now }: { opId: string; companyId: string; now: number },
 ): Replica {
-  const isSameRow = (other: SyncOp): boolean => other.entity === entity && other.payload.id === row.id;
-  const pulled: Row[] = entity === 'equipment' ? replica.equipment : replica.barges;
-  const editedAt = pulled
-    .filter(({ id }) => id === row.id)
-    .concat(replica.queue.filter(isSameRow).map(({ payload }) => payload))
-    .reduce((time, seen) => Math.max(time, Date.parse(seen.updatedAt) + 1), now);
+  const isSameRow = (other: FleetEntry): boolean => other.entity === entity && other.payload.id === row.id;
+  const seen = [...entriesOf(replica), ...replica.queue].filter(isSameRow).map(({ payload }) => payload);
+  const editedAt = seen.reduce((time, { updatedAt }) => Math.max(time, Date.parse(updatedAt) + 1), now);
   const queued = syncOpSchema.parse({
     id: opId,
     entity,
@@ -88,9 +93,10 @@ export function queueEdit(
     payload: { ...row, companyId, updatedAt: new Date(editedAt).toISOString(), deleted: op === 'delete' },
     createdAt: new Date(now).toISOString(),
   });
+  const isUnchanged = latestLiveRows([], seen).some((live) => contentOf(live) === contentOf(queued.payload));
   return {
     ...replica,
-    queue: [...replica.queue, queued],
+    queue: isUnchanged ? replica.queue : [...replica.queue, queued],
     notices: replica.notices.filter((notice) => !isSameRow(notice.op)),
   };
 }
@@ -125,7 +131,9 @@ export function queueLostRows(replica: Replica, onServer: FleetRows, newId: () =
  */
 export function mergeRound(replica: Replica, results: readonly OpResult[], pulled: PullReply): Replica {
   const answers = new Map(results.map((result) => [result.id, result]));
-  const notices = replica.queue.flatMap((op) => {
+  // The last edit of a row includes those before it, so its outcome is the only one to report.
+  const lastEdits = new Map(replica.queue.map((op) => [rowKey(op), op]));
+  const notices = [...lastEdits.values()].flatMap((op) => {
     const { status = 'applied', message = '' } = answers.get(op.id) ?? {};
     return status === 'applied' ? [] : [{ op, status, message }];
   });
