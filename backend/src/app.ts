@@ -8,6 +8,7 @@ import { guardRoutes } from './http/access';
 import { replyWithError } from './http/errors';
 import { describeApi } from './http/openapi';
 import { serveWebApp, wantsPage } from './http/web-app';
+import { Refusal } from './refusal';
 import { authRoutes } from './routes/auth';
 import { companyRoutes } from './routes/company';
 import { fleetRoutes } from './routes/fleet';
@@ -28,11 +29,14 @@ export interface AppOptions {
   logTo?: { write(line: string): void };
 }
 
-/** Many clients declare JSON on every call, and a logout must not fail for having no body. */
-function allowEmptyJson(app: FastifyInstance): void {
+/** Many clients declare JSON or a form on every POST, and a logout must not fail for having no body. */
+function allowEmptyBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, body, done) =>
+    done(body === '' ? null : new Refusal(415, 'Send JSON, with "Content-Type: application/json".')),
   );
 }
 
@@ -63,7 +67,7 @@ export async function buildApp(db: Database, options: AppOptions): Promise<Fasti
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('x-content-type-options', 'nosniff');
   });
-  allowEmptyJson(app);
+  allowEmptyBodies(app);
   logWritesAndRefusals(app);
 
   // Any origin may call: the token is a header, so a browser never sends it by itself.

@@ -68,15 +68,15 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect((await post('/auth/login', { email, password: 'remorque e\u0301' })).status).toBe(200);
   });
 
-  test('logout revokes that token alone, also when it declares an empty JSON body', async () => {
-    const phone = await server.guest.signUp();
-    const desk = await server.guest.logIn(phone.email);
-    await new Client(phone.url, phone.token, { 'content-type': 'application/json' }).ok(
-      'POST',
-      '/auth/logout',
-    );
-    expect([await phone.isSignedIn(), await desk.isSignedIn()]).toEqual([false, true]);
-  });
+  test.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'logout revokes that token alone, also with an empty %s body',
+    async (type) => {
+      const phone = await server.guest.signUp();
+      const desk = await server.guest.logIn(phone.email);
+      await new Client(phone.url, phone.token, { 'content-type': type }).ok('POST', '/auth/logout');
+      expect([await phone.isSignedIn(), await desk.isSignedIn()]).toEqual([false, true]);
+    },
+  );
 
   test('a token lasts a year from its last use', async () => {
     const used = await server.guest.signUp();
