@@ -10,7 +10,7 @@ import { Client, MemberClient } from './testing/client';
 import { createDatabase, ENGINES } from './testing/databases';
 import { newTrailerOps } from './testing/ops';
 import { environmentFor, MAIN_ARGS, spawnServer } from './testing/server-process';
-import { serverForSuite } from './testing/test-server';
+import { serverForSuite, serverForTest } from './testing/test-server';
 
 describe.each(ENGINES)('the backend process on %s', (engine) => {
   const server = serverForSuite(engine);
@@ -67,6 +67,11 @@ describe.each(ENGINES)('the backend process on %s', (engine) => {
       code: 1,
       stderr: 'No account has the e-mail nobody@example.com.\n',
     });
+  });
+
+  test('says what to do about a port that is in use', async () => {
+    const port = Number(new URL(server.guest.url).port);
+    await expect(serverForTest({ ...server.location, port })).rejects.toThrow(`Port ${port} is in use.`);
   });
 
   test('makes no database for a reset in the wrong place', async () => {

@@ -41,7 +41,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     };
   } catch (error) {
     await db.destroy();
-    throw error;
+    const isPortTaken = (error as NodeJS.ErrnoException).code === 'EADDRINUSE';
+    throw isPortTaken
+      ? new Error(`Port ${port} is in use. Stop what uses it, or set PORT to another.`)
+      : error;
   }
 }
 

@@ -1,11 +1,11 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { FRONTEND } from './paths';
+import { startNode } from './start-node';
 
 /** Runs the Expo command line in the app's folder. */
 export async function runExpo(args: string[], env: Record<string, string>): Promise<void> {
-  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+  const expo = startNode([require.resolve('expo/bin/cli'), ...args], {
     cwd: FRONTEND,
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
     // Standard output is left to the caller: `npm pack` prints the tarball's name there.
