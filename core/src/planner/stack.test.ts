@@ -170,6 +170,9 @@ describe('the choice of rig', () => {
 });
 
 describe('balance', () => {
+  const warningsOf = (input: PlanInput, options = {}) =>
+    stack(input, options).loads.map((load) => inspectLoad(input, load, 'imperial').warnings);
+
   it('moves a heavy piece to the middle and mirrors lopsided rows', () => {
     const input = job(
       [
@@ -180,8 +183,31 @@ describe('balance', () => {
       ],
       flatbed,
     );
-    const { loads } = stack(input);
-    expect(loads.map((load) => inspectLoad(input, load, 'imperial').warnings)).toEqual([[]]);
+    expect(warningsOf(input)).toEqual([[]]);
+  });
+
+  it('puts beams on both sides of wide, light cargo', () => {
+    const input = job(
+      [
+        [190, 68, 90, 1500, { qty: 3 }],
+        [520, 17, 20, 12_000],
+        [480, 16, 20, 11_000],
+      ],
+      flatbed,
+    );
+    expect(warningsOf(input)).toEqual([[]]);
+  });
+
+  it('deals beams out between trucks that first fit leaves leaning', () => {
+    const input = job(
+      [
+        [280, 70, 40, 4000, { qty: 24, stackable }],
+        [500, 30, 18, 5000, { qty: 12, stackable }],
+      ],
+      flatbed,
+    );
+    expect(warningsOf(input, { searches: false }).join()).toContain('of the centre line');
+    expect(warningsOf(input)).toEqual(Array(6).fill([]));
   });
 
   it('shifts a heavy load off mid-deck to keep both tandems legal', () => {
@@ -291,6 +317,6 @@ it('gives the samples their pinned counts of barges and trucks', () => {
     ['transformer', 0, 4, 0],
     ['structural-steel', 0, 14, 0],
     ['machine-shop', 0, 6, 0],
-    ['process-plant', 1, 26, 0],
+    ['process-plant', 1, 25, 0],
   ]);
 });

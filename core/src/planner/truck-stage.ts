@@ -13,11 +13,10 @@ import { rebook, rigsFor, type Yard } from './yard';
 
 /** How the work is divided; what a step does not use passes to the next. */
 const SHARE_FOR_STRANDED = 0.5;
-const SHARE_FOR_PERMITS = 0.05;
-/** A small job's count of loads settles early, so its permits can have more. */
+const LARGE_JOB_SHARES = { permits: 0.05, balance: 0.2 };
+/** A small job's count of loads settles early and it has few to balance, so its permits can have more. */
+const SMALL_JOB_SHARES = { permits: 0.15, balance: 0.15 };
 const SMALL_JOB = 100;
-const SHARE_FOR_SMALL_JOB_PERMITS = 0.15;
-const SHARE_FOR_BALANCE = 0.15;
 /** One layer on one kind of deck leaves little to choose. */
 const SHARE_FOR_PLAIN_BALANCE = 0.04;
 
@@ -87,17 +86,10 @@ export function* truckStage(
   const shared = first.filter((load) => !isLone(yard, load));
   const goal = goalFor(yard, shared);
   yield;
-  const balanceStart = shareOf(
-    effort,
-    until,
-    1 - (yard.isMixed ? SHARE_FOR_BALANCE : SHARE_FOR_PLAIN_BALANCE),
-  );
+  const shares = items.length > SMALL_JOB ? LARGE_JOB_SHARES : SMALL_JOB_SHARES;
+  const balanceStart = shareOf(effort, until, 1 - (yard.isMixed ? shares.balance : SHARE_FOR_PLAIN_BALANCE));
   const mayMergePermits = shared.filter((load) => load.rig.governor).length > 1;
-  const permitsShare = !mayMergePermits
-    ? 0
-    : items.length > SMALL_JOB
-      ? SHARE_FOR_PERMITS
-      : SHARE_FOR_SMALL_JOB_PERMITS;
+  const permitsShare = mayMergePermits ? shares.permits : 0;
   yield* fewerLoads(yard, shared, goal, shareOf(effort, balanceStart, 1 - permitsShare), () =>
     onCount(lone.length + shared.length),
   );

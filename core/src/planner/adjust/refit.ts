@@ -8,8 +8,8 @@ import {
   type Permit,
   type Vehicle,
 } from '../../rules';
-import { demeritsOf } from '../balance/arrange';
 import { balanced, bestOnRig } from '../balance/best-layout';
+import { demeritsOf } from '../balance/demerits';
 import { layoutOf, placementsOf } from '../balance/layout';
 import { startEffort } from '../effort';
 import type { Item } from '../packing/item';

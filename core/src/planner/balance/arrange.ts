@@ -76,18 +76,3 @@ export function arrange(layout: Layout, limits: Limits): Layout {
   }
   return layout;
 }
-
-/** A centre-of-gravity warning counts for this many tandem warnings, which are only estimates. */
-export const CG_DEMERITS = 3;
-
-/** The layout's balance warnings as one figure; 0 for none. A worse warning counts a little more, to show the way. */
-export function demeritsOf(layout: Layout, limits: Limits): number {
-  const { lengthwise, sideways, drives, trailer } = imbalanceOf(
-    layout.rig.supply.vehicle,
-    gravityOfLayout(layout),
-    limits,
-  );
-  const counted = (excess: number): number => (excess > 0 ? 1 + Math.sqrt(excess) : 0);
-  // Lengthwise counts twice, since it also overloads axles.
-  return CG_DEMERITS * (2 * counted(lengthwise) + counted(sideways)) + counted(drives) + counted(trailer);
-}

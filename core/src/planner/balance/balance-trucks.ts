@@ -3,8 +3,9 @@ import type { Item } from '../packing/item';
 import type { Stowage } from '../packing/stowage';
 import { repackWith } from '../search/pack-all';
 import { rebook, type Yard } from '../yard';
-import { CG_DEMERITS } from './arrange';
 import { balanced, bestLayout, type Balanced } from './best-layout';
+import { CG_DEMERITS } from './demerits';
+import { tradePiles } from './trade-piles';
 
 const SWAPS_PER_LOAD = 1500;
 
@@ -76,7 +77,8 @@ export function* balanceTrucks(yard: Yard, stowages: readonly Stowage[], until: 
   const all = loads.map((_, at) => at);
   yield* chooseRigs(all, shareOf(effort, until, 0.5));
   const before = [...loads];
-  const swapsEnd = shareOf(effort, until, 0.85);
+  const swapsEnd = shareOf(effort, until, 0.9);
+  yield* tradePiles(yard, loads, swapsEnd);
   yield* swapWhileOver(yard, loads, CG_DEMERITS, shareOf(effort, swapsEnd, 0.8));
   yield* swapWhileOver(yard, loads, 1, swapsEnd);
   yield* chooseRigs(

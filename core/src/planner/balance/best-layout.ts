@@ -6,8 +6,9 @@ import type { Rig } from '../packing/rig';
 import { itemsAboard, type Stowage } from '../packing/stowage';
 import { packAll } from '../search/pack-all';
 import { mayChangeRig, rigsForAll, type Yard } from '../yard';
-import { arrange, CG_DEMERITS, demeritsOf } from './arrange';
-import { layoutOf, type Layout } from './layout';
+import { arrange } from './arrange';
+import { CG_DEMERITS, demeritsOf } from './demerits';
+import { cargoOf, layoutOf, type Layout } from './layout';
 
 /** A load with its balanced layout. */
 export interface Balanced {
@@ -17,13 +18,19 @@ export interface Balanced {
 }
 
 const TRIES_PER_RIG = 4;
-const TRIES_TO_CURE = 5;
+const TRIES_TO_CURE = 3;
 
 export function balanced(yard: Yard, stowage: Stowage): Balanced {
   const { limits } = yard.input;
   const layout = arrange(layoutOf(stowage), limits);
-  yard.effort.work += 40 + stowage.count * (28 + stowage.count * 0.3);
+  yard.effort.work += 15 + stowage.count * (10 + stowage.count * 0.2);
   return { cargo: stowage, layout, demerits: demeritsOf(layout, limits) };
+}
+
+export function rebalanced(yard: Yard, layout: Layout): Balanced {
+  const stowage = cargoOf(layout, yard.minSide);
+  yard.effort.work += 3 + 2 * stowage.count;
+  return balanced(yard, stowage);
 }
 
 function heightOn(rig: Rig, items: readonly Item[]): number {

@@ -1,12 +1,13 @@
 import type { Placement } from '../../model';
 import type { Gravity } from '../../rules';
 import { keyOf, type Item } from '../packing/item';
-import type { Rig } from '../packing/rig';
-import { spotsOf, type Cargo, type Spot } from '../packing/stowage';
+import type { Floor, Rig } from '../packing/rig';
+import { emptyStowage, occupy, spotsOf, surfaceOf } from '../packing/stowage';
+import type { Cargo, Spot, Stowage, Surface } from '../packing/stowage';
 
 /** 0 runs along the deck and 1 across it. */
 export type Axis = 0 | 1;
-type Pair = [along: number, across: number];
+export type Pair = [along: number, across: number];
 
 /** A piece and all that rests on it, which move as one. */
 export interface Pile {
@@ -58,6 +59,28 @@ export function layoutOf(cargo: Cargo): Layout {
   }
   [...piles.values()].reverse().forEach(weigh);
   return { rig, floors };
+}
+
+/** The layout as the packer sees it, ready to take more. */
+export function cargoOf({ rig, floors }: Layout, minSide: number): Stowage {
+  const stowage = emptyStowage(rig, minSide);
+  const add = (piles: Pile[], surface: Surface): void => {
+    for (const { item, at, turned, above } of piles) {
+      occupy(stowage, item, surface, at[0], at[1], turned);
+      if (above.length) add(above, stowage.tops as Surface);
+    }
+  };
+  floors.forEach((piles, i) => add(piles, surfaceOf(stowage, rig.floors[i])));
+  return stowage;
+}
+
+/** A pile that can be pushed about without moving the original. They share what rests on them. */
+export function copyOf({ item, turned, at, size, weight, centre, above }: Pile): Pile {
+  return { item, turned, at: [at[0], at[1]], size, weight, centre, above };
+}
+
+export function withFloor({ rig, floors }: Layout, floor: Floor, piles: Pile[]): Layout {
+  return { rig, floors: floors.map((others, i) => (rig.floors[i] === floor ? piles : others)) };
 }
 
 export function gravityOfLayout({ rig, floors }: Layout): Gravity {

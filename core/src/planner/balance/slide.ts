@@ -67,3 +67,34 @@ export function slide(travels: readonly Travel[], axis: Axis, target: number): v
   const share = short <= 0 ? 0 : short >= reach ? 1 : short / reach;
   for (const { pile, from, to } of travels) pile.at[axis] = from + share * (to - from);
 }
+
+/** Moves the piles as little as will part them along the axis, in their order; false if they need more than `room`. */
+export function pushApart(piles: Pile[], axis: Axis, room: number): boolean {
+  const other = 1 - axis;
+  const meet = (a: Pile, b: Pile): boolean =>
+    a.at[other] + TOUCHING < b.at[other] + b.size[other] &&
+    b.at[other] + TOUCHING < a.at[other] + a.size[other];
+  piles.sort((a, b) => a.at[axis] - b.at[axis]);
+  for (let i = 0; i < piles.length; i++) {
+    let start = Math.max(0, piles[i].at[axis]);
+    for (let j = 0; j < i; j++) {
+      const end = piles[j].at[axis] + piles[j].size[axis];
+      if (end > start && meet(piles[i], piles[j])) start = end;
+    }
+    piles[i].at[axis] = start;
+  }
+  for (let i = piles.length - 1; i >= 0; i--) {
+    const pile = piles[i];
+    let end = Math.min(room, pile.at[axis] + pile.size[axis]);
+    for (let j = i + 1; j < piles.length; j++) {
+      if (piles[j].at[axis] < end && meet(pile, piles[j])) end = piles[j].at[axis];
+    }
+    pile.at[axis] = end - pile.size[axis];
+    if (pile.at[axis] > -1e-8) continue;
+    // Only a pile that overhangs may pass the edge, and then nothing lies beside it.
+    if (pile.size[axis] <= room || piles.some((beside) => beside !== pile && meet(pile, beside)))
+      return false;
+    pile.at[axis] /= 2;
+  }
+  return true;
+}
