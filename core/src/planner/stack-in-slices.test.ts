@@ -4,7 +4,7 @@ import { countTrucks, type Plan } from '../model';
 import { inspectLoad } from '../rules';
 import { stack, stackInSlices } from './stack';
 import { audit } from './testing/audit';
-import { job, type Row } from './testing/jobs';
+import { barges, job, type Row } from './testing/jobs';
 
 const input = job(
   Array.from({ length: 26 }, (_, i): Row => [
@@ -38,6 +38,20 @@ it('gives the plan of `stack`, and reports the count falling', async () => {
     countTrucks(plan),
   ]);
   expect(seen[0]).toBeGreaterThan(countTrucks(plan));
+});
+
+it('gives a count of trucks before it searches the barges', async () => {
+  const byBarge = { ...input, barges: barges('Standard hopper') };
+  let pauses = 0;
+  let pausesBeforeCount = Infinity;
+  let time = 0;
+  const plan = await stackInSlices(byBarge, {
+    now: () => (time += 21),
+    pause: async () => void ((time = 0), (pauses += 1)),
+    onProgress: () => (pausesBeforeCount = Math.min(pausesBeforeCount, pauses)),
+  });
+  expect(pausesBeforeCount).toBeLessThan(pauses / 10);
+  expect(plan.loads).toEqual(stack(byBarge).loads);
 });
 
 it('keeps a sound plan when it is stopped at once', async () => {

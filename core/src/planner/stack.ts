@@ -1,6 +1,6 @@
 import { countPieces, countTrucks, type Load, type Plan, type PlanInput } from '../model';
-import { runToEnd, skipTo, startEffort } from './effort';
-import { defaultWork, planLoads } from './planning';
+import { runToEnd, skipTo, startEffort, type Steps } from './effort';
+import { defaultWork, planLoads, type Planning } from './planning';
 
 export interface StackOptions {
   /** Loads to keep as they are, with their numbers. They must pass the check against `input`. */
@@ -42,6 +42,12 @@ const LONGER_SEARCH_MS = 29_000;
 /** Until this share of its time has passed, a run may be behind without harm: a screen may have been opening. */
 const KEEPS_PACE_FROM = 0.5;
 
+/** Barges are stowed before any truck is loaded, so with barges a plan without search gives the first count. */
+function* countFirst(planning: Planning): Steps<Plan> {
+  if (planning.input.barges.length) yield* planLoads({ ...planning, effort: startEffort(), until: 0 });
+  return yield* planLoads(planning);
+}
+
 /** One run of the planner, in slices. If it falls behind it skips work, so that each step still has its turn. */
 async function runInSlices(
   input: PlanInput,
@@ -54,7 +60,7 @@ async function runInSlices(
   const effort = startEffort(round + 1);
   const until = defaultWork(input) * 3 ** round;
   let trucks: number | undefined;
-  const steps = planLoads({ input, locked, effort, until, onCount: (count) => (trucks = count) });
+  const steps = countFirst({ input, locked, effort, until, onCount: (count) => (trucks = count) });
   const startedAt = now();
   let sliceStartedAt = startedAt;
   for (;;) {
