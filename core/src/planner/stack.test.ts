@@ -23,6 +23,12 @@ describe('jobs with a worked answer', () => {
       { broker: 1, permits: 0 },
     ],
     [
+      'a hair over goes by broker when the own trucks are full',
+      [[400, 96, 98.009, 30_000, { qty: 2 }]],
+      { equipment: [own('Step deck 53'), broker('Flatbed 48')] },
+      { own: 1, broker: 1, permits: 0, unassigned: 0 },
+    ],
+    [
       '6 long, 3 across and 3 high is 54',
       [[95, 33, 29, 300, { qty: 54, stackable }]],
       flatbed,

@@ -99,6 +99,8 @@ export function* truckStage(
   const loads = yield* balanceTrucks(yard, stowages, until);
   // A load that moved to a lighter rig may have freed the own truck that a waiting piece needs.
   const late: Stowage[] = [];
+  // Rigs allow a hair less than the rules do. As a governor, a piece gets exactly its proper seats.
+  for (const item of waiting) item.needsPermit = true;
   const stranded = yield* firstFit(yard, waiting, late);
   loads.push(...late.map((load) => balanced(yard, load)));
   return {
