@@ -2,7 +2,16 @@ import { loadingRows, loadTitle, positionsNote, vehicleLine, type LoadingRow } f
 import type { Job, Load, Stacked, UnitRef } from '@truckload/core/model';
 import { inspectLoad } from '@truckload/core/rules';
 import type { Href } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Card, listContent, Screen, SectionHead, spacing, Text, useIsShort } from '@/ui';
@@ -12,7 +21,7 @@ import { LoadAlerts } from './load-alerts';
 import { LockButton, NeighbourButtons } from './load-buttons';
 import { LoadFigures } from './load-figures';
 import { PieceRow } from './piece-row';
-import { selectPiece, useSelectedKey } from './route-params';
+import { selectPiece } from './route-params';
 import { SelectionBar } from './selection-bar';
 import { WeightsCard } from './weights-card';
 
@@ -29,29 +38,26 @@ interface Props extends Slots {
   job: Job;
   stacked: Stacked;
   load: Load;
+  selectedKey: string | null;
   planHref: Href;
 }
 
-export function LoadDetail(props: Props): ReactElement {
-  const { job, stacked, load, onMove } = props;
-  const selectedKey = useSelectedKey();
+export const LoadDetail = memo(function LoadDetail(props: Props): ReactElement {
+  const { job, stacked, load, selectedKey, onMove } = props;
   const { units } = job;
   const report = useMemo(() => inspectLoad(stacked.input, load, units), [stacked.input, load, units]);
   const rows = useMemo(() => loadingRows(report, units), [report, units]);
   const selected = rows.find((row) => row.box.key === selectedKey);
   const move = useCallback(
-    ({ box: { key, placement } }: LoadingRow) => {
-      selectPiece(key);
-      onMove({ pieceId: placement.pieceId, unitNo: placement.unitNo });
-    },
+    ({ box: { placement } }: LoadingRow) => onMove({ pieceId: placement.pieceId, unitNo: placement.unitNo }),
     [onMove],
   );
 
   const list = useRef<FlatList<LoadingRow>>(null);
   const [hasColumns, setHasColumns] = useState(false);
-  const [drawingFrame, setDrawingFrame] = useState({ y: 0, height: 0 });
+  const drawingFrame = useRef({ y: 0, height: 0 });
   const [isDrawingAway, setIsDrawingAway] = useState(false);
-  const showDrawing = (): void => list.current?.scrollToOffset({ offset: drawingFrame.y });
+  const showDrawing = (): void => list.current?.scrollToOffset({ offset: drawingFrame.current.y });
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [load.index]);
 
   // A phone on its side has room for the figures or the drawing, and was turned for the drawing.
@@ -62,7 +68,7 @@ export function LoadDetail(props: Props): ReactElement {
       {props.banner}
       <LoadAlerts job={job} report={report} />
       {!isShort && figures}
-      <View onLayout={({ nativeEvent }) => setDrawingFrame(nativeEvent.layout)}>
+      <View onLayout={({ nativeEvent }) => (drawingFrame.current = nativeEvent.layout)}>
         <Card style={styles.drawing}>
           <DeckView
             key={`${load.index} ${load.equipmentId}`}
@@ -127,13 +133,14 @@ export function LoadDetail(props: Props): ReactElement {
         }
         contentContainerStyle={listContent}
         onLayout={({ nativeEvent }) => setHasColumns(nativeEvent.layout.width >= COLUMNS_FROM)}
-        onScroll={({ nativeEvent }) =>
-          setIsDrawingAway(nativeEvent.contentOffset.y > drawingFrame.y + drawingFrame.height / 3)
-        }
+        onScroll={({ nativeEvent }) => {
+          const { y, height } = drawingFrame.current;
+          setIsDrawingAway(nativeEvent.contentOffset.y > y + height / 3);
+        }}
       />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.sm },

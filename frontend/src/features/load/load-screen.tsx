@@ -5,14 +5,14 @@ import type { ReactElement } from 'react';
 import { Button, EmptyState, Screen } from '@/ui';
 
 import { LoadDetail, type Slots } from './load-detail';
-import { useShownLoad } from './route-params';
+import { useSelectedKey, useShownLoad } from './route-params';
 
 export function LoadScreen({ job, ...slots }: Slots & { job: Job }): ReactElement {
-  const planHref: Href = { pathname: '/job/[id]/plan', params: { id: job.id } };
+  const planHref: Href = `/job/${job.id}/plan`;
   const { stacked } = job;
   const load = useShownLoad(stacked?.plan.loads ?? []);
-  if (stacked && load)
-    return <LoadDetail {...slots} job={job} stacked={stacked} load={load} planHref={planHref} />;
+  const selectedKey = useSelectedKey();
+  if (stacked && load) return <LoadDetail {...slots} {...{ job, stacked, load, selectedKey, planHref }} />;
   return (
     <Screen title="Load" subtitle={job.name} back={planHref} actions={slots.undoButton}>
       <EmptyState

@@ -1,22 +1,20 @@
-import { loadCarrying, type Load } from '@truckload/core/model';
+import { loadCarrying, unitKey, type Load } from '@truckload/core/model';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 
 // The load and its lit piece live in the address, so that a search result or a reload opens both.
-
-export function useLoadIndex(): number {
-  return Number(useLocalSearchParams<{ index: string }>().index);
-}
 
 export function useSelectedKey(): string | null {
   return useLocalSearchParams<{ unit?: string }>().unit ?? null;
 }
 
-/** The load in the address. If a move or an Undo has emptied it, the screen follows the lit piece. */
+/** The load in the address. If a move or an Undo has emptied it, the screen follows its cargo. */
 export function useShownLoad(loads: Load[]): Load | undefined {
-  const index = useLoadIndex();
-  const key = useSelectedKey();
+  const index = Number(useLocalSearchParams<{ index: string }>().index);
+  const [lastShown, setLastShown] = useState<Load>();
+  const key = useSelectedKey() ?? (lastShown ? unitKey(lastShown.placements[0]) : null);
   const load = loads.find((entry) => entry.index === index) ?? loadCarrying(loads, key);
+  if (load && load !== lastShown) setLastShown(load);
   const shownIndex = load?.index;
   useFocusEffect(
     useCallback(() => {

@@ -1,7 +1,7 @@
 import { describeLoads } from '@truckload/core/jobs';
 import type { Stacked } from '@truckload/core/model';
-import { router } from 'expo-router';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from 'react-native';
 
 import type { ReadyJob } from '@/stores/jobs';
@@ -16,18 +16,14 @@ const DRAWING_HEIGHT = 106;
 const WORDS_HEIGHT = 60;
 const WHOLE_CARDS = { itemVisiblePercentThreshold: 90 };
 
-interface Props {
-  view: ReadyJob;
-  selectedIndex: number;
-}
-
 /** Changes the load in place, so that the pane keeps its scroll and Back still leads to the Plan. */
 function showLoad(index: number, unit?: string): void {
   router.setParams({ index, unit });
 }
 
 /** The plan's cards, as the list pane beside Load detail. */
-export function PlanPane({ view, selectedIndex }: Props): ReactElement | null {
+export function PlanPane({ view }: { view: ReadyJob }): ReactElement | null {
+  const selectedIndex = Number(useLocalSearchParams<{ index: string }>().index);
   const { id, name, stacked } = view.job;
   if (!stacked) return null;
   return (
@@ -44,7 +40,13 @@ export function PlanPane({ view, selectedIndex }: Props): ReactElement | null {
   );
 }
 
-function PaneCards({ view, stacked, selectedIndex }: Props & { stacked: Stacked }): ReactElement {
+interface CardsProps {
+  view: ReadyJob;
+  stacked: Stacked;
+  selectedIndex: number;
+}
+
+const PaneCards = memo(function PaneCards({ view, stacked, selectedIndex }: CardsProps): ReactElement {
   const { units, lowestBridgeFt } = view.job;
   const reports = useMemo(() => reportsOf(stacked, units), [stacked, units]);
   // One known height lets the list open at the 150th card without laying out those above it.
@@ -89,7 +91,7 @@ function PaneCards({ view, stacked, selectedIndex }: Props & { stacked: Stacked 
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   slot: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },

@@ -1,24 +1,19 @@
 import type { Drawing, Shape } from '@truckload/core/drawing';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 
 import { fontFamily } from '../theme';
 import { SCREEN_PALETTE } from './palette';
 
+/** Lighting a piece or moving one leaves most paths as they were. */
+const InkedPath = memo(function InkedPath({ role, d }: { role: Shape['role']; d: string }): ReactElement {
+  const { fill = 'none', stroke, strokeWidth, dash } = SCREEN_PALETTE[role];
+  return <Path d={d} fill={fill} stroke={stroke} strokeWidth={strokeWidth} strokeDasharray={dash} />;
+});
+
 function renderShape(shape: Shape, key: string, fontSize: number): ReactElement {
-  const { fill = 'none', stroke, strokeWidth, dash, bold } = SCREEN_PALETTE[shape.role];
-  if (shape.kind === 'path') {
-    return (
-      <Path
-        key={key}
-        d={shape.d}
-        fill={fill}
-        stroke={stroke}
-        strokeWidth={strokeWidth}
-        strokeDasharray={dash}
-      />
-    );
-  }
+  if (shape.kind === 'path') return <InkedPath key={key} role={shape.role} d={shape.d} />;
+  const { fill, bold } = SCREEN_PALETTE[shape.role];
   return (
     <Text
       key={key}

@@ -40,8 +40,9 @@ export function Sheet({
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [heights, setHeights] = useState({ head: 0, body: window.height / 2, foot: 0 });
-  const measured = (part: keyof typeof heights, height: number): void =>
-    setHeights((known) => (known[part] === height ? known : { ...known, [part]: height }));
+  const measured = (part: keyof typeof heights, height: number): void => {
+    if (scroll) setHeights((known) => (known[part] === height ? known : { ...known, [part]: height }));
+  };
 
   const tallest = window.height - insets.top - spacing.lg;
   const needed = Math.ceil(GRIP_HEIGHT + heights.head + heights.body + heights.foot);
@@ -81,7 +82,12 @@ export function Sheet({
       handleComponent={Grip}
       style={[styles.sheet, { marginHorizontal: Math.max(0, (window.width - sizes.sheet) / 2) }]}
     >
-      <View accessibilityViewIsModal onAccessibilityEscape={requestClose} style={styles.fill}>
+      {/* The sheet gets its height some frames late, and a list with no bound would draw every row. */}
+      <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={requestClose}
+        style={[styles.fill, { maxHeight: height - GRIP_HEIGHT }]}
+      >
         <View style={styles.head} onLayout={(event) => measured('head', event.nativeEvent.layout.height)}>
           <View style={styles.fill}>
             <Heading variant="figure" numberOfLines={2}>

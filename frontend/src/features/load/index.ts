@@ -1,2 +1,0 @@
-export { LoadScreen } from './load-screen';
-export { useLoadIndex } from './route-params';
