@@ -50,6 +50,7 @@ export function bargeOutline(hull: Hull): Outline {
     slab('hold', 0, lengthIn, 0, widthIn),
   ];
   return {
+    axleGroupsIn: [],
     fromIn: bowIn,
     toIn: sternIn,
     top: { parts: top, lowIn: centreIn - halfBeamIn, highIn: centreIn + halfBeamIn },

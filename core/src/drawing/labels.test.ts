@@ -7,6 +7,7 @@ import { stack } from '../planner';
 import { inspectLoad, type LoadReport } from '../rules';
 import { drawForPaper, drawSideView, drawTopView, spanShowing, wholeSpan, zoomSpan, type Drawing } from '.';
 import { overlaps } from './rects';
+import { reportOf } from './testing/reports';
 import { textsOf, wordsOf } from './testing/shapes';
 
 function reportsOf(input: PlanInput) {
@@ -69,7 +70,10 @@ it('never lets text meet or leave the picture, and always numbers the selected p
       const span = spanShowing(report, zoomSpan(report, wholeSpan(report), zoom), box);
       const options = { ...rest, span, selectedKey: box.key, tier: oneTier ? box.tier : null };
       const top = drawTopView(report, options);
-      expect([...faultsOf(top), ...faultsOf(drawSideView(report, options))]).toEqual([]);
+      expect([
+        ...faultsOf(top),
+        ...faultsOf(drawSideView(report, { ...options, withAxleWeights: true })),
+      ]).toEqual([]);
       expect(numbersIn(top)).toContain(at + 1);
     }),
     { seed: 20, numRuns: 600 },
@@ -81,4 +85,15 @@ it('prints the number of every piece of every sample', () => {
     const numbers = new Set(drawForPaper(report, { units: 'imperial', width: 720 }).flatMap(numbersIn));
     expect(report.boxes.filter((_, i) => !numbers.has(i + 1)).map(({ label }) => label)).toEqual([]);
   }
+});
+
+it('keeps the end of a mark that is too long for its piece, or none of it', () => {
+  const report = reportOf('starter-flatbed-48', [
+    { mark: '4500123-KILN-DRIVE-0017', size: [120, 96, 80], at: [0, 3] },
+    { mark: '', size: [60, 96, 80], at: [400, 3] },
+  ]);
+  const marksAt = (width: number) => wordsOf(drawTopView(report, { units: 'imperial', width }), 'mark');
+  expect(marksAt(1600)).toEqual(['4500123-KILN-DRIVE-0017']);
+  expect(marksAt(800)).toEqual([expect.stringMatching(/^….*DRIVE-0017$/)]);
+  expect(marksAt(340)).toEqual([]);
 });

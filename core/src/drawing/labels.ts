@@ -5,7 +5,11 @@ import type { Rect } from './shapes';
 import type { Sheet } from './sheet';
 
 const PADDING = 1;
+const TWO_LINES = 2.2;
 const MARK_GAP = 5;
+const MARK_MARGIN = 4;
+/** Less of a mark than this is too easily taken for another. */
+const SHORTEST_TAIL = 9;
 
 /** A piece whose number found no room on the piece itself. */
 export interface Unlabelled {
@@ -21,6 +25,18 @@ function stackText(stack: Sighting[]): string {
   return numbers.length > 3 ? `${numbers[0]}/…/${numbers[numbers.length - 1]}` : numbers.join('/');
 }
 
+/** The end of a mark, since long marks begin with an order number that they share. Null if too little fits. */
+function tailOf(sheet: Sheet, mark: string, width: number): string | null {
+  const letters = Array.from(mark);
+  let tail: string | null = null;
+  for (let count = SHORTEST_TAIL; count < letters.length; count++) {
+    const longer = `…${letters.slice(-count).join('')}`;
+    if (sheet.textWidth(longer) + MARK_MARGIN > width) break;
+    tail = longer;
+  }
+  return tail;
+}
+
 /** Writes the number, with the mark where there is room for it, in the largest part that holds most. */
 function writeLabel(sheet: Sheet, piece: Sighting, number: string, parts: Rect[]): void {
   const isSelected = piece.role === 'selectedPiece';
@@ -34,15 +50,19 @@ function writeLabel(sheet: Sheet, piece: Sighting, number: string, parts: Rect[]
   const bySize = parts.sort((a, b) => widthOf(b) * heightOf(b) - widthOf(a) * heightOf(a));
   const roomFor = (width: number, lines: number): Rect | undefined =>
     mark
-      ? bySize.find((part) => widthOf(part) >= width + 4 && heightOf(part) >= lines * lineHeight)
+      ? bySize.find((room) => widthOf(room) >= width + MARK_MARGIN && heightOf(room) >= lines * lineHeight)
       : undefined;
 
-  const twoLines = roomFor(markWidth, 2.2);
+  const twoLines = roomFor(markWidth, TWO_LINES);
   const oneLine = twoLines ? undefined : roomFor(lineWidth, 1);
-  const { x, y } = centreOf(twoLines ?? oneLine ?? bySize[0]);
-  if (twoLines) {
+  const part = twoLines ?? oneLine ?? bySize[0];
+  const { x, y } = centreOf(part);
+  const isCut =
+    !twoLines && !oneLine && mark.length > SHORTEST_TAIL && heightOf(part) >= TWO_LINES * lineHeight;
+  const secondLine = twoLines ? mark : isCut && tailOf(sheet, mark, widthOf(part));
+  if (secondLine) {
     sheet.text(numberRole, number, x, y - lineHeight / 2);
-    sheet.text(markRole, mark, x, y + lineHeight / 2);
+    sheet.text(markRole, secondLine, x, y + lineHeight / 2);
   } else if (oneLine) {
     const split = x - lineWidth / 2 + numberWidth;
     sheet.text(numberRole, number, split, y, 'end');

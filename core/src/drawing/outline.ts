@@ -15,6 +15,8 @@ export interface Profile {
 export interface Outline extends Span {
   top: Profile;
   side: Profile;
+  /** The middles of the steer axle, the drives and the trailer's axles; none on a barge. */
+  axleGroupsIn: number[];
 }
 
 export function slab(role: Role, fromIn: number, toIn: number, lowIn: number, highIn: number): Part {

@@ -28,6 +28,7 @@ export interface Elevation extends Profile {
 export interface Scene {
   whole: Span;
   tailIn: number;
+  axleGroupsIn: Outline['axleGroupsIn'];
   top: Elevation;
   side: Elevation;
 }
@@ -74,7 +75,7 @@ function buildScene({ vehicle, boxes }: LoadReport): Scene {
   );
   const fromIn = (outline.fromIn + outline.toIn - lengthIn) / 2;
   const whole = { fromIn: fromIn - lengthIn * FRONT_MARGIN, toIn: fromIn + lengthIn * (1 + REAR_MARGIN) };
-  return { whole, tailIn: outline.toIn, top, side };
+  return { whole, tailIn: outline.toIn, axleGroupsIn: outline.axleGroupsIn, top, side };
 }
 
 /** Remembered, since zooming and panning draw the same report many times a second. */

@@ -105,6 +105,8 @@ export interface ViewOptions {
   tier?: number | null;
   selectedKey?: string | null;
   lowestBridgeFt?: number | null;
+  /** Writes a truck's estimated axle weights under its wheels. */
+  withAxleWeights?: boolean;
   fontSize?: number;
 }
 

@@ -1,5 +1,6 @@
 import { formatFeet, formatLength, IN_PER_FT, isOver } from '../model';
 import type { LoadReport } from '../rules';
+import { drawAxleWeights } from './axle-weights';
 import { labelPieces } from './labels';
 import { drawCgMark, drawDimension, drawHeading, drawRuler } from './marks';
 import { drawParts, drawPiece, Projection, ruleAt, sight, type Sighting } from './projection';
@@ -120,6 +121,7 @@ export function drawSideView(report: LoadReport, options: ViewOptions): Drawing 
     if (projection.x(0) >= 0) sheet.text('note', 'Bow', 2, keelY + 1 + sheet.rowHeight / 2, 'start');
   }
   const unnumbered = labelPieces(sheet, solids, obstacles, 'the side').flatMap(({ keys }) => keys);
-  const height = drawRuler(sheet, projection, report, units, foot);
+  const rulerTop = options.withAxleWeights ? drawAxleWeights(sheet, projection, report, units, foot) : foot;
+  const height = drawRuler(sheet, projection, report, units, rulerTop);
   return sheet.finish(height, describeView('Side view', report), unnumbered);
 }

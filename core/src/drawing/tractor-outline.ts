@@ -2,13 +2,14 @@ import { slab, symmetric, type Part } from './outline';
 
 export const TRACTOR_AHEAD_OF_KINGPIN_IN = 186;
 export const TRACTOR_BEHIND_KINGPIN_IN = 50;
+export const STEER_AHEAD_OF_KINGPIN_IN = 154;
 export const TRACTOR_HEIGHT_IN = 122;
 export const TRACTOR_WIDTH_IN = 96;
 export const FIFTH_WHEEL_HEIGHT_IN = 48;
 export const TYRE_RADIUS_IN = 20;
 
 // A typical day cab, measured from its kingpin.
-const AXLES_IN = [-154, -25, 25];
+const AXLES_IN = [-STEER_AHEAD_OF_KINGPIN_IN, -25, 25];
 // prettier-ignore
 const CAB = [
   -186, 20, -186, 34, -183, 34, -182, 62, -176, 68, -134, 74, -122, 108, -114, 113,

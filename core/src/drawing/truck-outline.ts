@@ -3,6 +3,7 @@ import { KINGPIN_FROM_NOSE_IN, TRAILER_AXLES_FROM_TAIL_IN, type Segment, type Tr
 import { slab, symmetric, type Outline, type Part } from './outline';
 import {
   FIFTH_WHEEL_HEIGHT_IN,
+  STEER_AHEAD_OF_KINGPIN_IN,
   TRACTOR_AHEAD_OF_KINGPIN_IN,
   TRACTOR_BEHIND_KINGPIN_IN,
   TRACTOR_HEIGHT_IN,
@@ -132,5 +133,10 @@ export function truckOutline(truck: Truck): Outline {
     toIn: tailIn + 2 * WALL_IN,
     top: { parts: top, lowIn: centreIn - halfWidthIn, highIn: centreIn + halfWidthIn },
     side: { parts: side, lowIn: 0, highIn: Math.max(TRACTOR_HEIGHT_IN, roofIn) },
+    axleGroupsIn: [
+      kingpinIn - STEER_AHEAD_OF_KINGPIN_IN,
+      kingpinIn,
+      (axlesIn[0] + axlesIn[axlesIn.length - 1]) / 2,
+    ],
   };
 }

@@ -55,7 +55,7 @@ function SizedDeckView(props: Props & { width: number }): ReactElement {
   const base = { units, lowestBridgeFt, width, fontSize, selectedKey };
   const viewport = useViewport(report, base);
   const { span, tier, moveTo } = viewport;
-  const options = { ...base, span, tier };
+  const options = { ...base, span, tier, withAxleWeights: true };
   const top = drawTopView(report, options);
   const side = drawSideView(report, options);
   const isZoomed = spanLength(span) < spanLength(wholeSpan(report));

@@ -1,0 +1,46 @@
+import type { Units } from '../model';
+import type { LoadReport } from '../rules';
+import { axleFigures } from './figures';
+import type { Projection } from './projection';
+import { sceneOf } from './scene';
+import type { Sheet } from './sheet';
+
+const NOTES = ['axle estimates', 'estimated'];
+const GAP = 4;
+
+/**
+ * Each axle group's weight under its wheels, and a note in the widest gap to say that these are estimates.
+ * Without room for all of that, the row stays empty. Returns its foot.
+ */
+export function drawAxleWeights(
+  sheet: Sheet,
+  projection: Projection,
+  report: LoadReport,
+  units: Units,
+  top: number,
+): number {
+  const figures = axleFigures(report, units);
+  if (figures.length === 0) return top;
+  const { axleGroupsIn } = sceneOf(report);
+  const gaps: { left: number; width: number }[] = [];
+  let taken = 0;
+  const labels = figures.flatMap(({ value, isOver }, i) => {
+    const axleX = projection.x(axleGroupsIn[i]);
+    if (axleX < 0 || axleX > sheet.width) return [];
+    const width = sheet.textWidth(value) + GAP;
+    const left = Math.max(taken, Math.min(axleX - width / 2, sheet.width - width));
+    gaps.push({ left: taken, width: left - taken });
+    taken = left + width;
+    return { value, isOver, x: left + width / 2 };
+  });
+  gaps.push({ left: taken, width: sheet.width - taken });
+  const [widest] = gaps.sort((a, b) => b.width - a.width);
+  const note = NOTES.find((text) => sheet.textWidth(text) <= widest.width);
+
+  if (note && labels.length > 0 && taken <= sheet.width) {
+    const y = top + sheet.rowHeight / 2;
+    for (const { value, isOver, x } of labels) sheet.text(isOver ? 'limitNote' : 'figure', value, x, y);
+    sheet.text('note', note, widest.left + widest.width / 2, y);
+  }
+  return top + sheet.rowHeight;
+}
