@@ -36,6 +36,7 @@ test('cards carry their permit flags, and a piece that nothing carries says why'
   await expect(shown(page, 'The fewest possible trucks for the pieces placed.')).toBeVisible();
   await expect(button(page, 'Search longer')).toBeHidden();
   await expect(loadCards(page).filter({ hasText: 'No permit' })).toContainText('62,000 lb');
+  await expect(shown(page, '2 × Flatbed 48')).toBeVisible();
   await page.getByRole('radio', { name: 'Permits 1' }).click();
   await expect(loadCards(page)).toHaveText([/12' 0".*Permit: width/]);
 
@@ -48,12 +49,15 @@ test('cards carry their permit flags, and a piece that nothing carries says why'
   await expectAccessible(page);
 });
 
-test('the move picker names the permit that a move would bring', async ({ page }) => {
+test('the move picker offers the lightest rig first, and names the permit that a move would bring', async ({
+  page,
+}) => {
   await addJob(page, 'Mill', [piece('Tank', { widthIn: 144, lengthIn: 240 })]);
   await stackJob(page);
 
   await loadCards(page).click();
   await button(page, 'Move Tank').click();
+  await expect(page.getByRole('button', { name: /^New / }).first()).toContainText('Flatbed 48');
   await expect(page.getByRole('button', { name: /^New Flatbed 53/ })).toContainText('Permit: width');
 });
 

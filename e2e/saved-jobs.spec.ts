@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { download } from './support/files';
 import { expect, expectAccessible, signIn, test } from './support/fixtures';
 import { addJob, button, chooseJobFile, goToJobs, jobRow, piece, stackJob, storedJobs } from './support/jobs';
+import { loadCards, shown } from './support/plan';
 
 // Two trucks: each press fills one, and the toolbox rides with either.
 const MILL = [
@@ -14,8 +15,6 @@ const MILL = [
 ];
 
 const include = (page: Page, mark: string) => page.getByRole('checkbox', { name: `Include ${mark}` });
-const loadCards = (page: Page) => page.getByRole('button', { name: /^(Load|Truck|Barge) \d+/ });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const goBack = (page: Page) => button(page, 'Back').click();
 
 async function openLoadOf(page: Page, mark: string) {
@@ -176,6 +175,11 @@ test('a move is refused in figures, or made and undone', async ({ page }) => {
 
   await page.goto(planUrl);
   await moveToolboxToANewLoad(page);
+  await button(page, 'Show').click();
+  await expect(page.getByRole('heading', { name: 'Load 3', level: 1 })).toBeVisible();
+  await expect(page.getByRole('region', { name: 'Selected piece' })).toContainText('Toolbox');
+  await goBack(page);
+  await expect(page).toHaveURL(/load\/[12]/);
   await goBack(page);
   await button(page, 'Clear search').click();
   await expect(loadCards(page)).toHaveCount(3);
@@ -208,7 +212,9 @@ test('Re-stack asks before it discards a move, and plans around a lock until its
   await page.getByRole('button', { name: /^Edit Toolbox/ }).click();
   await page.getByRole('textbox', { name: 'Weight' }).fill('600');
   await button(page, 'Save piece').click();
-  await button(page, 'Stack').click();
+  await page.getByRole('button', { name: /^View plan/ }).click();
+  await expect(shown(page, 'Load 3 will be unlocked: Toolbox changed.')).toBeVisible();
+  await button(page, 'Re-stack').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Re-stack' }).click();
   await expect(shown(page, 'Load 3 was unlocked: Toolbox changed.')).toBeVisible();
   await expect(loadCards(page)).toHaveCount(1);

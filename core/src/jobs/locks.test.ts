@@ -17,9 +17,9 @@ it.each([
   ['another load changes', review(withPiece(job, piece('B', { weightLb: 100 })))],
   ['its piece is reworded or more are added', review(withPiece(job, piece('A', { mark: 'A1', qty: 2 })))],
   ['its trailer is renamed', review(job, fleetWith({ description: 'Unit 12', unitCount: 1 }))],
-])('keeps a lock when %s', (_, { kept, notices }) => {
+])('keeps a lock when %s', (_, { kept, broken }) => {
   expect(kept.map(({ index }) => index)).toEqual([numberOf('A')]);
-  expect(notices).toEqual([]);
+  expect(broken).toEqual([]);
 });
 
 it.each([
@@ -29,16 +29,16 @@ it.each([
   ['its trailer changed', review(job, fleetWith({ deckHeightsIn: [58] }))],
   ['its trailer is no longer in this job', review({ ...job, equipmentSwitches: { 'own-flatbed': false } })],
   ['the fleet now has too few of its trailer', review(job, fleetWith({ unitCount: 0 }))],
-])('unlocks with the notice "%s"', (reason, { kept, notices, stacked }) => {
+])('unlocks with the reason "%s"', (reason, { kept, broken, stacked }) => {
   expect(kept).toEqual([]);
-  expect(notices).toEqual([`Load ${numberOf('A')} was unlocked: ${reason}.`]);
+  expect(broken).toEqual([{ index: numberOf('A'), reason }]);
   expect(stacked.plan.loads.some((load) => load.locked)).toBe(false);
 });
 
 it("unlocks a load that breaks today's rules", () => {
-  const { kept, notices } = review(job, FLEET, { ...DEFAULT_LIMITS, heightIn: 100 });
+  const { kept, broken } = review(job, FLEET, { ...DEFAULT_LIMITS, heightIn: 100 });
   expect(kept).toEqual([]);
-  expect(notices).toHaveLength(1);
+  expect(broken).toHaveLength(1);
 });
 
 it('keeps only as many locks as there are trailers', () => {

@@ -49,15 +49,15 @@ export interface LockReview {
   /** The same plan, with the locks that no longer hold taken off. */
   stacked: Stacked;
   kept: Load[];
-  /** A sentence for each lock taken off. */
-  notices: string[];
+  /** Each lock taken off, with why as a clause. */
+  broken: { index: number; reason: string }[];
 }
 
 /** A lock holds while the load's own pieces and trailer are unchanged and it still meets today's rules. */
 export function reviewLocks(stacked: Stacked, today: PlanInput, units: Units): LockReview {
   const before = indexById(stacked.input.pieces);
   const now = indexById(today.pieces);
-  const review: LockReview = { stacked, kept: [], notices: [] };
+  const review: LockReview = { stacked, kept: [], broken: [] };
 
   const cargoChange = (load: Load): string | undefined =>
     load.placements.flatMap((placement) => {
@@ -75,7 +75,7 @@ export function reviewLocks(stacked: Stacked, today: PlanInput, units: Units): L
       review.kept.push(load);
     } else {
       review.stacked = withLock(review.stacked, load.index, false);
-      review.notices.push(`Load ${load.index} was unlocked: ${reason.replace(/\.$/, '')}.`);
+      review.broken.push({ index: load.index, reason: reason.replace(/\.$/, '') });
     }
   }
   return review;

@@ -4,6 +4,10 @@ export function countBarges(plan: Plan): number {
   return plan.loads.length - countTrucks(plan);
 }
 
+export function countPermits(plan: Plan): number {
+  return plan.loads.filter((load) => load.needsPermit).length;
+}
+
 /** "1 barge and 12 trucks". */
 export function describeLoads(plan: Plan): string {
   const [barges, trucks] = [countBarges(plan), countTrucks(plan)];
@@ -16,7 +20,7 @@ const COUNTS: [noun: string, count: (plan: Plan) => number][] = [
   ['barge', countBarges],
   ['truck', countTrucks],
   ['broker load', (plan) => plan.loads.filter((load) => load.carrier === 'broker').length],
-  ['permit', (plan) => plan.loads.filter((load) => load.needsPermit).length],
+  ['permit', countPermits],
 ];
 
 /** The first count that a longer search brought down, as in "2 trucks fewer: 31, down from 33". */

@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -9,12 +10,15 @@ import { NavItems } from './nav-items';
 
 const OPEN_WIDTH = 220;
 const COLLAPSED_WIDTH = 64;
-/** Under this, an open sidebar and a list pane leave a drawing too little room. */
+/** Under these, an open sidebar and a list pane leave a table, or a load's drawing, too little room. */
 const OPEN_FROM = 1200;
+const OPEN_BESIDE_DRAWING_FROM = 1500;
 
 export function Sidebar(): ReactElement {
   const company = useSession((state) => state.session?.company.name);
-  const hasRoom = useWindowDimensions().width >= OPEN_FROM;
+  const segments: string[] = useSegments();
+  const hasRoom =
+    useWindowDimensions().width >= (segments.includes('load') ? OPEN_BESIDE_DRAWING_FROM : OPEN_FROM);
   const [chosen, setChosen] = useState<boolean | null>(null);
   const isOpen = chosen ?? hasRoom;
   return (

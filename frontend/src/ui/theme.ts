@@ -39,6 +39,8 @@ export const radii = { row: 12, card: 16, sheet: 24, round: 999 } as const;
 export const sizes = {
   target: 44,
   wideFrom: 900,
+  /** The smallest phones. */
+  narrowBelow: 360,
   /** A phone on its side. */
   shortBelow: 480,
   listPane: 380,

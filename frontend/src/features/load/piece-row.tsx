@@ -12,9 +12,8 @@ const POSITIONS = [
   ['restsOn', 'On top of'],
 ] as const;
 
-/** Each measure is kept on one line with its name. */
-export function describePosition(row: LoadingRow): string {
-  return POSITIONS.map(([field, name]) => `${name} ${row[field]}`.replace(/ /g, '\u00a0')).join(' · ');
+export function describePosition(row: LoadingRow): string[] {
+  return POSITIONS.map(([field, name]) => `${name} ${row[field]}`);
 }
 
 interface Props {
@@ -44,7 +43,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
   return (
     <View style={[styles.row, lit && styles.lit]}>
       <Touchable
-        aria-label={`No. ${row.number}, ${label}, ${facts} · ${describePosition(row)}`}
+        aria-label={`No. ${row.number}, ${label}, ${facts} · ${describePosition(row).join(' · ')}`}
         aria-pressed={lit}
         accessibilityState={{ selected: lit }}
         onPress={() => props.onSelect(lit ? null : key)}

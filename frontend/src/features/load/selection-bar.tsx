@@ -31,12 +31,16 @@ export function SelectionBar({ report, row, onShowDrawing, onMove, onClose }: Pr
       <View style={styles.line}>
         <NumberBadge number={row.number} lit />
         <View style={styles.text}>
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={2}>
             {label} · {row.weight}
           </Text>
-          <Text variant="secondary" numberOfLines={3}>
-            {describePosition(row)}
-          </Text>
+          <View style={styles.position}>
+            {describePosition(row).map((measure) => (
+              <Text key={measure} variant="secondary" numberOfLines={1}>
+                {measure}
+              </Text>
+            ))}
+          </View>
         </View>
         <Button
           label={report.load.locked ? 'Locked' : 'Move'}
@@ -61,4 +65,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   text: { flex: 1 },
+  position: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

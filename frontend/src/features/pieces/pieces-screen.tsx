@@ -2,11 +2,12 @@ import { countPieces, formatCount, formatNumber, formatWeight } from '@truckload
 import type { Job, Piece } from '@truckload/core/model';
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useFleet } from '@/stores/fleet';
 import { FLEET_MISSING, isFleetMissing, type ReadyJob } from '@/stores/jobs';
 import { runFillBarges, runStack } from '@/stores/stacking';
-import { Banner, Button, confirm, Screen } from '@/ui';
+import { Banner, Button, confirm, Screen, useIsShort } from '@/ui';
 
 import { ClearanceSheet } from './clearance-sheet';
 import { JobSetup, type SetupPanel } from './job-setup';
@@ -15,6 +16,8 @@ import { PieceSheet } from './piece-sheet';
 import { PlanLink } from './plan-link';
 import { TowSheet } from './tow-sheet';
 import { TrucksSheet } from './trucks-sheet';
+
+const HEADER_BUTTONS_FROM = 560;
 
 function describePieces({ pieces, units }: Job): string {
   const included = pieces.filter((piece) => piece.included);
@@ -41,25 +44,31 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
     showPlan();
   };
 
+  // A phone on its side has no height to spare for a footer.
+  const { width } = useWindowDimensions();
+  const isInHeader = useIsShort() && width >= HEADER_BUTTONS_FROM;
+  const buttons = (
+    <>
+      <Button
+        grow={!isInHeader}
+        label="Fill barges"
+        icon="boat-outline"
+        variant="secondary"
+        disabled={!canPlan || today.barges.length === 0}
+        onPress={fillBarges}
+      />
+      <Button grow={!isInHeader} label="Stack" icon="layers" disabled={!canPlan} onPress={stack} />
+    </>
+  );
+
   return (
     <Screen
       title={job.name}
       subtitle={describePieces(job)}
       back="/"
       scroll={false}
-      footer={
-        <>
-          <Button
-            grow
-            label="Fill barges"
-            icon="boat-outline"
-            variant="secondary"
-            disabled={!canPlan || today.barges.length === 0}
-            onPress={fillBarges}
-          />
-          <Button grow label="Stack" icon="layers" disabled={!canPlan} onPress={stack} />
-        </>
-      }
+      actions={isInHeader && buttons}
+      footer={!isInHeader && buttons}
     >
       <PieceList job={job} onEdit={setSheet} onAdd={addPiece}>
         {job.stacked && <PlanLink plan={job.stacked.plan} state={state} onPress={showPlan} />}

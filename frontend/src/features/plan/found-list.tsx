@@ -22,7 +22,8 @@ export function FoundList({ job, stacked, query, onOpen, onMove }: Props): React
   function renderRow({ key, label, piece, unit, place }: FoundPiece): ReactElement {
     const words = {
       title: label,
-      subtitle: [piece.description, formatWeight(piece.weightLb, job.units)].filter(Boolean).join(' · '),
+      subtitle: [formatWeight(piece.weightLb, job.units), piece.description].filter(Boolean).join(' · '),
+      subtitleLines: 2,
     };
     if (typeof place === 'string') {
       const isMovable = place === 'Unassigned' || place === 'Not planned yet';

@@ -73,7 +73,7 @@ function Figures({ figures, hitsBridge }: { figures: LoadFigure[]; hitsBridge: b
   return (
     <View style={[styles.figures, isOneLine && styles.spread]}>
       {shown.map(({ id, label, value, isOver }) => (
-        <View key={id} style={isOneLine ? styles.quarter : styles.third}>
+        <View key={id} style={!isOneLine && styles.third}>
           <Text variant="caption">{label}</Text>
           <Text
             variant="strong"
@@ -103,8 +103,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   count: { alignItems: 'flex-end' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  spread: { justifyContent: 'space-between', columnGap: spacing.sm },
-  quarter: { minWidth: '18%' },
+  spread: { justifyContent: 'space-between', columnGap: spacing.xs },
   third: { width: '33%' },
   oneLine: { flexWrap: 'nowrap', overflow: 'hidden' },
 });

@@ -13,6 +13,7 @@ import {
 import type { MoveOption, MoveTarget } from '@truckload/core/planner';
 import { vehicleOf, type Box } from '@truckload/core/rules';
 
+import { CARRIERS } from './plan-items';
 import { reportsOf } from './reports';
 
 export interface MoveChoice {
@@ -24,11 +25,21 @@ export interface MoveChoice {
   /** The permit that the load would need after the move. */
   permit: string | null;
   refusal: string | null;
+  tareLb: number;
 }
 
 export interface MoveSection {
   title: string;
   data: MoveChoice[];
+}
+
+/** As Stack would choose: own before broker, and then the lightest rig. */
+function byPreference(a: MoveChoice, b: MoveChoice): number {
+  return CARRIERS.indexOf(a.carrier) - CARRIERS.indexOf(b.carrier) || a.tareLb - b.tareLb;
+}
+
+function formatCargo(carrier: Carrier, pounds: number, units: Units): string {
+  return (carrier === 'barge' ? formatTons : formatWeight)(pounds, units);
 }
 
 function choicesFor(stacked: Stacked, options: MoveOption[], units: Units): MoveChoice[] {
@@ -38,17 +49,18 @@ function choicesFor(stacked: Stacked, options: MoveOption[], units: Units): Move
     const outcome = { target, refusal, permit: permitFlag(option) };
     if (target.kind === 'new') {
       const { carrier, equipmentId } = target;
-      const { name } = vehicleOf(stacked.input, equipmentId, carrier === 'barge');
+      const { name, tareLb, payloadLb } = vehicleOf(stacked.input, equipmentId, carrier === 'barge');
       const key = `${carrier} ${equipmentId}`;
-      return { ...outcome, key, carrier, title: `New ${name}`, subtitle: CARRIER_NAMES[carrier] };
+      const subtitle = `${CARRIER_NAMES[carrier]} · carries ${formatCargo(carrier, payloadLb, units)}`;
+      return { ...outcome, key, carrier, tareLb, title: `New ${name}`, subtitle };
     }
     const report = reports.find(({ load }) => load.index === target.index);
     if (!report) return [];
     const { carrier } = report.load;
-    const cargo = (carrier === 'barge' ? formatTons : formatWeight)(report.cargoLb, units);
+    const cargo = formatCargo(carrier, report.cargoLb, units);
     const title = loadTitle(report.load);
     const subtitle = `${vehicleLine(report)} · ${formatCount(report.boxes.length, 'piece')}, ${cargo}`;
-    return { ...outcome, key: title, carrier, title, subtitle };
+    return { ...outcome, key: title, carrier, tareLb: report.vehicle.tareLb, title, subtitle };
   });
 }
 
@@ -58,7 +70,7 @@ export function moveSections(stacked: Stacked, options: MoveOption[], units: Uni
   const open = choices.filter(({ refusal }) => refusal === null);
   return [
     { title: 'Can take it', data: open.filter(({ target }) => target.kind === 'load') },
-    { title: 'On a new load', data: open.filter(({ target }) => target.kind === 'new') },
+    { title: 'On a new load', data: open.filter(({ target }) => target.kind === 'new').sort(byPreference) },
     { title: 'Cannot take it', data: choices.filter(({ refusal }) => refusal !== null) },
   ].filter(({ data }) => data.length > 0);
 }

@@ -1,5 +1,5 @@
 import { loadTitle } from '@truckload/core/drawing';
-import { formatSize, formatWeight, unitLabel, type UnitRef } from '@truckload/core/model';
+import { formatSize, formatWeight, unitKey, unitLabel, type UnitRef } from '@truckload/core/model';
 import type { MoveTarget } from '@truckload/core/planner';
 import { rulesOf } from '@truckload/core/rules';
 import type { ReactElement } from 'react';
@@ -8,6 +8,7 @@ import { movePiece, type ReadyJob } from '@/stores/jobs';
 import { inform, Sheet, toast } from '@/ui';
 
 import { MoveChoices } from './move-choices';
+import { openLoad } from './open-load';
 
 interface Props {
   view: ReadyJob;
@@ -28,7 +29,10 @@ export function MovePicker({ view, unit, onClose }: Props): ReactElement | null 
       void inform({ title: `${label} was not moved`, message: `${result.refusal}.` });
       return;
     }
-    toast(`Moved ${label} to ${loadTitle({ index: result.loadIndex })}.`);
+    toast(`Moved ${label} to ${loadTitle({ index: result.loadIndex })}.`, {
+      label: 'Show',
+      onPress: () => openLoad(id, result.loadIndex, unitKey(unit)),
+    });
     onClose();
   };
 

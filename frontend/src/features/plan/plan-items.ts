@@ -8,6 +8,7 @@ import {
 } from '@truckload/core/model';
 import { explainUnassigned, rulesOf, unplannedUnits, type LoadReport } from '@truckload/core/rules';
 
+import { tallyVehicles } from './plan-wording';
 import { clearsBridge, reportsOf, type Reading } from './reports';
 
 /** Units of one list row that are on no load. They are alike, so they share a line. */
@@ -25,7 +26,7 @@ export interface PlanContents {
 }
 
 export type PlanItem = { key: string } & (
-  | { kind: 'heading'; title: string }
+  | { kind: 'heading'; title: string; tally: string[] }
   | { kind: 'cards'; reports: LoadReport[] }
   | { kind: 'loose'; loose: LoosePiece }
 );
@@ -35,7 +36,7 @@ const CARRIER_GROUPS: Record<Carrier, string> = {
   own: 'Own trucks',
   broker: 'Broker trucks',
 };
-const CARRIERS = Object.keys(CARRIER_GROUPS) as Carrier[];
+export const CARRIERS = Object.keys(CARRIER_GROUPS) as Carrier[];
 
 export const GROUP_NAMES = {
   ...CARRIER_GROUPS,
@@ -82,8 +83,8 @@ export function countGroup(contents: PlanContents, group: Group, reading: Readin
     : contents.reports.filter((report) => belongsTo(group, report, reading)).length;
 }
 
-function heading(group: Group, count: number): PlanItem {
-  return { kind: 'heading', key: group, title: `${GROUP_NAMES[group]} · ${formatNumber(count)}` };
+function heading(group: Group, count: number, tally: string[] = []): PlanItem {
+  return { kind: 'heading', key: group, title: `${GROUP_NAMES[group]} · ${formatNumber(count)}`, tally };
 }
 
 /** The list's lines: barges, own trucks and broker trucks, `columns` cards to a line; then the pieces on no load. */
@@ -97,7 +98,8 @@ export function planItems(
   const shown = contents.reports.filter((report) => belongsTo(filter, report, reading));
   for (const carrier of CARRIERS) {
     const reports = shown.filter(({ load }) => load.carrier === carrier);
-    if (reports.length > 0) items.push(heading(carrier, reports.length));
+    const tally = reports.length > 1 ? tallyVehicles(reports) : [];
+    if (reports.length > 0) items.push(heading(carrier, reports.length, tally));
     for (let i = 0; i < reports.length; i += columns) {
       items.push({
         kind: 'cards',

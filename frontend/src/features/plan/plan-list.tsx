@@ -3,7 +3,7 @@ import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ReadyJob } from '@/stores/jobs';
-import { FilterPills, Heading, listContent, sizes, spacing, type Option } from '@/ui';
+import { FilterPills, Heading, listContent, sizes, spacing, Text, type Option } from '@/ui';
 
 import { LoadCard } from './load-card';
 import { LooseRow } from './loose-row';
@@ -59,7 +59,7 @@ export function PlanList({ view, stacked, onOpen, onMove }: Props): ReactElement
 
   const renderItem = useCallback(
     ({ item }: { item: PlanItem }): ReactElement => {
-      if (item.kind === 'heading') return <Heading style={styles.heading}>{item.title}</Heading>;
+      if (item.kind === 'heading') return <GroupHead title={item.title} tally={item.tally} />;
       if (item.kind === 'loose') return <LooseRow loose={item.loose} units={reading.units} onMove={onMove} />;
       return (
         <View style={styles.cards}>
@@ -109,9 +109,23 @@ export function PlanList({ view, stacked, onOpen, onMove }: Props): ReactElement
   );
 }
 
+function GroupHead({ title, tally }: { title: string; tally: string[] }): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Heading>{title}</Heading>
+      <View style={styles.tally}>
+        {tally.map((line) => (
+          <Text key={line}>{line}</Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   head: { gap: spacing.sm },
-  heading: { marginTop: spacing.xs },
+  heading: { gap: 2, marginTop: spacing.xs },
+  tally: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   cards: { flexDirection: 'row', gap: spacing.sm },
   cell: { flex: 1 },
 });

@@ -26,11 +26,14 @@ export function PlanPane({ view }: { view: ReadyJob }): ReactElement | null {
   const selectedIndex = Number(useLocalSearchParams<{ index: string }>().index);
   const { id, name, stacked } = view.job;
   if (!stacked) return null;
+  const unassigned = stacked.plan.unassigned.length;
   return (
     <Screen
       scroll={false}
       title="Plan"
-      subtitle={`${name} · ${describeLoads(stacked.plan)}`}
+      subtitle={[describeLoads(stacked.plan), unassigned > 0 && `${unassigned} unassigned`, name]
+        .filter(Boolean)
+        .join(' · ')}
       actions={<ShareButton jobId={id} />}
     >
       <PlanBrowser view={view} stacked={stacked} onOpen={showLoad}>

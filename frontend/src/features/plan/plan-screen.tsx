@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 
 import type { ReadyJob } from '@/stores/jobs';
 import { Screen } from '@/ui';
 
 import { NoPlan } from './no-plan';
+import { openLoad } from './open-load';
 import { PlanBrowser } from './plan-browser';
 import { PlanList } from './plan-list';
 import { ShareButton } from './share-button';
@@ -12,11 +12,7 @@ import { UndoButton } from './undo-button';
 
 export function PlanScreen({ view }: { view: ReadyJob }): ReactElement {
   const { id, name, stacked } = view.job;
-  const openLoad = useCallback(
-    (index: number, unit?: string) =>
-      router.navigate({ pathname: '/job/[id]/load/[index]', params: { id, index, ...(unit && { unit }) } }),
-    [id],
-  );
+  const open = useCallback((index: number, unit?: string) => openLoad(id, index, unit), [id]);
   return (
     <Screen
       fullWidth
@@ -34,8 +30,8 @@ export function PlanScreen({ view }: { view: ReadyJob }): ReactElement {
       }
     >
       {stacked ? (
-        <PlanBrowser view={view} stacked={stacked} onOpen={openLoad}>
-          {(onMove) => <PlanList view={view} stacked={stacked} onOpen={openLoad} onMove={onMove} />}
+        <PlanBrowser view={view} stacked={stacked} onOpen={open}>
+          {(onMove) => <PlanList view={view} stacked={stacked} onOpen={open} onMove={onMove} />}
         </PlanBrowser>
       ) : (
         <NoPlan view={view} />

@@ -7,16 +7,17 @@ import type { ReadyJob } from '@/stores/jobs';
 import { runStack, searchLonger, useStackRun } from '@/stores/stacking';
 import { Button, Card, confirm, Inline, radii, spacing, Text, tones, type Tone } from '@/ui';
 
-import { countGroup, GROUP_NAMES, type Group, type PlanContents } from './plan-items';
+import { countGroup, type Group, type PlanContents } from './plan-items';
 import { describeBound, describeLastBarge, isFewestPossible, mayImprove } from './plan-wording';
 import { FillBargesButton } from './stale-banner';
 
-const COUNTS: [Group, Tone][] = [
-  ['barge', 'info'],
-  ['own', 'accent'],
-  ['broker', 'neutral'],
-  ['permit', 'warning'],
-  ['unassigned', 'danger'],
+/** The names are short enough for all five to share one line of a phone. */
+const COUNTS: [Group, string, Tone][] = [
+  ['barge', 'Barges', 'info'],
+  ['own', 'Own', 'accent'],
+  ['broker', 'Broker', 'neutral'],
+  ['permit', 'Permits', 'warning'],
+  ['unassigned', 'Unassigned', 'danger'],
 ];
 
 interface Props {
@@ -45,7 +46,7 @@ export function PlanSummary({ view, plan, contents }: Props): ReactElement {
         {isCurrent && <SummaryActions view={view} plan={plan} />}
       </View>
       <Inline style={styles.counts}>
-        {COUNTS.map(([group, groupTone]) => {
+        {COUNTS.map(([group, name, groupTone]) => {
           const count = countGroup(contents, group, job);
           const tone = count > 0 ? groupTone : 'neutral';
           return (
@@ -53,7 +54,7 @@ export function PlanSummary({ view, plan, contents }: Props): ReactElement {
               <Text variant="figure" tone={tone}>
                 {formatNumber(count)}
               </Text>
-              <Text variant="secondary">{GROUP_NAMES[group]}</Text>
+              <Text variant="secondary">{name}</Text>
             </View>
           );
         })}
@@ -88,14 +89,14 @@ function SummaryActions({ view, plan }: Pick<Props, 'view' | 'plan'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: spacing.md },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: spacing.xs },
-  counts: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  counts: { flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: spacing.xs },
   count: {
     alignSelf: 'stretch',
     flexGrow: 1,
-    flexBasis: '30%',
-    paddingHorizontal: 10,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
     paddingVertical: 6,
     borderRadius: radii.row,
   },

@@ -1,4 +1,4 @@
-import { explainStale } from '@truckload/core/jobs';
+import { explainStale, reviewLocks } from '@truckload/core/jobs';
 import type { ReactElement } from 'react';
 
 import type { ReadyJob } from '@/stores/jobs';
@@ -25,8 +25,15 @@ export function StaleBanner({ view }: { view: ReadyJob }): ReactElement | null {
   const run = useStackRun(job.id);
   if (run) return <ProgressCard run={run} />;
   if (state !== 'stale' || !job.stacked) return null;
+  const lostLocks = reviewLocks(job.stacked, today, job.units).broken.map(
+    ({ index, reason }) => `Load ${index} will be unlocked: ${reason}.`,
+  );
   return (
-    <Banner tone="warning" title="This plan is out of date" message={explainStale(job.stacked, today)}>
+    <Banner
+      tone="warning"
+      title="This plan is out of date"
+      message={[explainStale(job.stacked, today), ...lostLocks].join('\n')}
+    >
       <Button icon="refresh" label="Re-stack" onPress={() => runStack(job.id, confirm)} />
       <FillBargesButton view={view} />
     </Banner>

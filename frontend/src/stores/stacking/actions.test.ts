@@ -138,6 +138,24 @@ it('fills barges with new pieces, and with truck pieces only when asked to', asy
   expect((await opened(id)).state).toBe('stacked');
 });
 
+it('leaves a current plan alone when Fill barges has nothing to add', async () => {
+  const id = await stacked([piece('A')]);
+  await perform(() => updateJob(id, (job) => withBargeCount(job, 1)));
+  await perform(() => runStack(id, yes));
+  await perform(() => runFillBarges(id, yes));
+  expect(noticesOf(id)).toEqual(['No piece was added to the barges.']);
+  expect((await planOf(id)).lastBargeSavesTrucks).toBe(1);
+});
+
+it('counts the permits that moving pieces aboard saves', async () => {
+  const id = await stacked([piece('Tank', { widthIn: 144 })]);
+  await perform(() => updateJob(id, (job) => withBargeCount(job, 1)));
+  await perform(() => runFillBarges(id, no));
+  expect(no).toHaveBeenCalledWith(
+    expect.objectContaining({ message: expect.stringContaining('That saves 1 truck and 1 permit.') }),
+  );
+});
+
 it.each([
   ['not reached this device', () => useFleet.setState({ equipment: [], hasPulled: false })],
   ["legal limits can't be read", () => useSettings.setState({ unreadable: true })],

@@ -1,4 +1,11 @@
-import { describeSaving, reviewLocks, unlockedAdjustedLoads, type LockReview } from '@truckload/core/jobs';
+import {
+  countPermits,
+  describeSaving,
+  outlineState,
+  reviewLocks,
+  unlockedAdjustedLoads,
+  type LockReview,
+} from '@truckload/core/jobs';
 import { countTrucks, formatCount, formatNumber, MAX_EQUIPMENT, parsePlanInput } from '@truckload/core/model';
 import type { Job, Load, Plan, PlanInput, Stacked } from '@truckload/core/model';
 import { fillBarges, stackInSlices } from '@truckload/core/planner';
@@ -34,7 +41,10 @@ async function startOf(id: string): Promise<Start> {
 }
 
 function unlockNotices(locks: LockReview | null): StackNotice[] {
-  return (locks?.notices ?? []).map((text) => ({ tone: 'warning', text }));
+  return (locks?.broken ?? []).map(({ index, reason }) => ({
+    tone: 'warning',
+    text: `Load ${index} was unlocked: ${reason}.`,
+  }));
 }
 
 async function mayDiscardMoves(stacked: Stacked | undefined, action: string, ask: Ask): Promise<boolean> {
@@ -103,9 +113,22 @@ export async function searchLonger(id: string, ask: Ask): Promise<void> {
   });
 }
 
+function describeGain(trucks: number, permits: number): string {
+  const saved = [
+    trucks > 0 && formatCount(trucks, 'truck'),
+    permits > 0 && formatCount(permits, 'permit'),
+  ].filter(Boolean);
+  const lines = [
+    saved.length > 0 && `That saves ${saved.join(' and ')}.`,
+    trucks === 0 && 'It empties no truck, but Search longer can then repack them.',
+  ];
+  return lines.filter(Boolean).join(' ');
+}
+
 /** Adds the pieces that have no place, then asks whether to move aboard the truck pieces that also fit. */
 export async function runFillBarges(id: string, ask: Ask): Promise<void> {
   const { job, input, locks } = await startOf(id);
+  const state = outlineState(requireOpen(id).outline, useFleet.getState(), input.limits);
   await startRun(id, 'Fill barges', job.stacked, async () => {
     requirePlannable(input);
     const { stacked, added, offer } = fillBarges(input, locks?.stacked ?? null);
@@ -113,7 +136,7 @@ export async function runFillBarges(id: string, ask: Ask): Promise<void> {
       offer !== null &&
       (await ask({
         title: 'Move truck pieces aboard?',
-        message: `The barges also have room for ${formatCount(offer.moved, 'piece')} now on trucks. That saves ${formatCount(offer.trucksSaved, 'truck')}.`,
+        message: `The barges also have room for ${formatCount(offer.moved, 'piece')} now on trucks. ${describeGain(offer.trucksSaved, countPermits(stacked.plan) - countPermits(offer.stacked.plan))}`,
         confirmLabel: 'Move aboard',
         cancelLabel: 'Leave on trucks',
       }));
@@ -122,8 +145,10 @@ export async function runFillBarges(id: string, ask: Ask): Promise<void> {
       isTaken && `Moved ${formatCount(offer.moved, 'piece')} aboard from trucks.`,
     ];
     const text = lines.filter(Boolean).join(' ') || 'No piece was added to the barges.';
+    // A current plan that gains nothing stays, with what Stack found that its last barge saves.
+    const isUnchanged = state === 'stacked' && added === 0;
     return {
-      stacked: isTaken ? offer.stacked : stacked,
+      stacked: isTaken ? offer.stacked : isUnchanged ? null : stacked,
       notices: [{ tone: 'info', text }, ...unlockNotices(locks)],
     };
   });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../layout/window';
 import { radii, spacing, tones, type Tone } from '../theme';
 import { Text } from './text';
 
@@ -22,10 +23,19 @@ export function FigureTile({
   tone = 'neutral',
   compact,
 }: FigureProps & { caption?: string; compact?: boolean }): ReactElement {
+  const isTight = useIsNarrow() && compact;
   return (
-    <View accessible style={[styles.tile, compact && styles.compact, { backgroundColor: tones[tone].fill }]}>
+    <View
+      accessible
+      style={[
+        styles.tile,
+        compact && styles.compact,
+        isTight && styles.tight,
+        { backgroundColor: tones[tone].fill },
+      ]}
+    >
       <Text variant="label">{label}</Text>
-      <Text variant="figure" tone={tone === 'neutral' ? undefined : tone}>
+      <Text variant={isTight ? 'rowTitle' : 'figure'} tone={tone === 'neutral' ? undefined : tone}>
         {value}
       </Text>
       {caption ? <Text variant="secondary">{caption}</Text> : null}
@@ -50,6 +60,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, flexBasis: 140, gap: spacing.xs, padding: spacing.md, borderRadius: radii.row },
   compact: { flexBasis: 100, gap: 0, paddingHorizontal: 10, paddingVertical: spacing.sm },
+  tight: { flexBasis: 80, paddingHorizontal: 5 },
   line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: spacing.lg },
   label: { maxWidth: '60%' },
   value: { flex: 1, textAlign: 'right' },

@@ -10,6 +10,7 @@ import { Text } from './text';
 interface Props {
   title: string;
   subtitle?: string;
+  subtitleLines?: number;
   icon?: IconName;
   tone?: Tone;
   /** Chips and a date, under the subtitle. */
@@ -33,7 +34,11 @@ export function ListRow(props: Props): ReactElement {
         <Text variant="rowTitle" numberOfLines={2}>
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={props.subtitleLines}>
+            {subtitle}
+          </Text>
+        ) : null}
         {meta ? <Inline style={styles.meta}>{meta}</Inline> : null}
       </View>
       {figure ? (

@@ -40,11 +40,11 @@ export function Field({
   );
 }
 
-/** Short fields, side by side. */
-export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+/** Short fields, side by side: equally wide, or in these `shares`. */
+export function FieldRow({ shares, children }: { shares?: number[]; children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, (child, i) => child && <View style={{ flex: shares?.[i] ?? 1 }}>{child}</View>)}
     </View>
   );
 }
@@ -62,5 +62,4 @@ export const inputBox: ViewStyle = {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   row: { flexDirection: 'row', gap: spacing.md },
-  cell: { flex: 1 },
 });

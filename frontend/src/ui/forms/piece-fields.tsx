@@ -55,7 +55,7 @@ export function PieceFields(props: Props): ReactElement {
   const { value: stackable, onChange: setStackable } = useController({ control, name: 'stackable' }).field;
   return (
     <Fragment>
-      <FieldRow>
+      <FieldRow shares={[2, 1]}>
         <TextField
           control={control}
           name="mark"

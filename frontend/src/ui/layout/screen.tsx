@@ -10,7 +10,7 @@ import { goBack } from './go-back';
 import { Inline } from './inline';
 import { PageTitle } from './page-title';
 import { InListPane } from './split-pane';
-import { useIsShort } from './window';
+import { useIsNarrow, useIsShort } from './window';
 
 interface Props {
   title: string;
@@ -32,6 +32,7 @@ export function Screen(props: Props): ReactElement {
   const { title, subtitle, back, actions, footer, scroll = true, fullWidth, children } = props;
   const isListPane = use(InListPane);
   const isShort = useIsShort();
+  const detailTitle = useIsNarrow() ? 'figure' : 'hero';
   const width = !fullWidth && column;
   return (
     <SafeAreaView style={styles.fill}>
@@ -41,7 +42,7 @@ export function Screen(props: Props): ReactElement {
         <View style={styles.fill}>
           <Heading
             level={isListPane ? 2 : 1}
-            variant={isShort ? 'figure' : back ? 'hero' : 'pageTitle'}
+            variant={isShort ? 'figure' : back ? detailTitle : 'pageTitle'}
             numberOfLines={isShort ? 1 : 2}
           >
             {title}

@@ -9,3 +9,7 @@ export function useIsWide(): boolean {
 export function useIsShort(): boolean {
   return useWindowDimensions().height < sizes.shortBelow;
 }
+
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < sizes.narrowBelow;
+}

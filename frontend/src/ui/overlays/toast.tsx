@@ -2,15 +2,21 @@ import { useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
+import { Button } from '../controls/button';
 import { Text } from '../display/text';
 import { useIsShort } from '../layout/window';
 import { colors, radii, spacing, tones } from '../theme';
 
 const SHOWN_MS = 4000;
 
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface Toasts {
   /** An object, so that the same words again start the clock again. */
-  latest: { message: string } | null;
+  latest: { message: string; action?: ToastAction } | null;
   /** A browser's sheet covers the page, so it brings a host of its own. The last one shows the toast. */
   hosts: string[];
 }
@@ -18,9 +24,13 @@ interface Toasts {
 const useToasts = create<Toasts>(() => ({ latest: null, hosts: [] }));
 
 /** A passing note that something was done. What must be read goes in a Banner or a dialog. */
-export function toast(message: string): void {
-  useToasts.setState({ latest: { message } });
+export function toast(message: string, action?: ToastAction): void {
+  useToasts.setState({ latest: { message, action } });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+function dismiss(): void {
+  useToasts.setState({ latest: null });
 }
 
 export function ToastHost(): ReactElement {
@@ -33,15 +43,29 @@ export function ToastHost(): ReactElement {
   }, [id]);
   useEffect(() => {
     if (!shown) return;
-    const timer = setTimeout(() => useToasts.setState({ latest: null }), SHOWN_MS);
+    const timer = setTimeout(dismiss, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [shown]);
 
+  const action = shown?.action;
   return (
     <View role="status" style={[styles.layer, isShort && styles.low]}>
       {shown && (
         <View style={styles.toast}>
-          <Text>{shown.message}</Text>
+          <View style={styles.message}>
+            <Text>{shown.message}</Text>
+          </View>
+          {action && (
+            <Button
+              variant="plain"
+              label={action.label}
+              style={styles.action}
+              onPress={() => {
+                dismiss();
+                action.onPress();
+              }}
+            />
+          )}
         </View>
       )}
     </View>
@@ -56,13 +80,21 @@ const styles = StyleSheet.create({
     right: spacing.lg,
     bottom: 176,
     alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     pointerEvents: 'none',
   },
+  action: { marginLeft: -spacing.lg },
   low: { bottom: 124 },
   toast: {
     maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
     backgroundColor: colors.raised,
     borderColor: tones.accent.border,
     borderRadius: radii.card,
