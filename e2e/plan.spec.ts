@@ -82,6 +82,22 @@ test('Fill barges on a draft flags a low bridge, and what it leaves can be place
   await expect(button(page, 'Move Pad')).toBeVisible();
 });
 
+test('a load that Fill barges leaves over its payload is flagged, in figures', async ({ page }) => {
+  await addJob(page, 'Mill', [piece('Press')]);
+  await stackJob(page);
+  await button(page, 'Back').click();
+  await page.getByRole('button', { name: /^Edit Press/ }).click();
+  await page.getByRole('textbox', { name: 'Weight' }).fill('48,900');
+  await button(page, 'Save piece').click();
+  await button(page, 'More barges').click();
+  await button(page, 'Fill barges').click();
+  await button(page, 'Leave on trucks').click();
+
+  await expect(shown(page, 'Load 1 now breaks a rule.')).toBeVisible();
+  await loadCards(page).filter({ hasText: 'Breaks a rule' }).click();
+  await expect(page.getByRole('alert')).toContainText('48,900 lb is over the 48,000 lb payload.');
+});
+
 test('a longer search shows its count, and Stop keeps the best plan so far', async ({ page }) => {
   await addJob(page, 'Crates', mixedCrates(400));
   await stackJob(page);

@@ -6,6 +6,6 @@ export { outlineOf, outlineState, type JobOutline } from './outline';
 export { withoutPiece, withPiece, withPiecesSorted, type PieceOrder, type SortField } from './piece-edits';
 export { readRecord, readRecordOutline, writeRecord, type RecordProblem } from './record';
 export { countBarges, countPermits, describeLoads, describeSaving } from './plan-counts';
-export { explainStale } from './staleness';
+export { explainStale, keepsTheRules } from './staleness';
 export { isSwitchedOn, planInputOf, planSettingOf, type Fleet } from './today';
 export { withBargeCount, withBargeInSlot } from './tow';

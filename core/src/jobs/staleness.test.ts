@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { DEFAULT_BARGE_ID } from '../catalog';
 import { DEFAULT_LIMITS, parsePlanInput, type Job } from '../model';
+import { fillBarges } from '../planner';
 import { outlineOf, outlineState } from './outline';
 import { withoutPiece, withPiece, withPiecesSorted } from './piece-edits';
 import { explainStale } from './staleness';
@@ -77,6 +78,14 @@ it('names what changed', () => {
   expect(explainStale(job.stacked, today(edited))).toBe(
     'Changed since this plan was made: the pieces, the barges.',
   );
+});
+
+it.each([
+  [/^1 piece is not planned yet\.$/, today(withPiece(job, piece('C')))],
+  [/^Load \d now breaks a rule\.$/, today(withPiece(job, piece('A', { weightLb: 49_000 })))],
+  [/^It uses more trucks/, today(job, fleetWith({ unitCount: 1 }))],
+])('says what Fill barges left undone: %s', (words, input) => {
+  expect(explainStale(fillBarges(input, job.stacked).stacked, input)).toMatch(words);
 });
 
 describe('the tow', () => {

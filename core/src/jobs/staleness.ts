@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
-import type { Job, Load, PlanInput, Stacked } from '../model';
-import { checkAllotment, checkLoad, memoised } from '../rules';
+import { formatCount, type Job, type Load, type PlanInput, type Stacked } from '../model';
+import { checkAllotment, checkLoad, memoised, unplannedUnits } from '../rules';
 import { sameRows } from './rows';
 import type { PlanSetting } from './today';
 
@@ -19,7 +19,7 @@ export function isSameSetting(snapshot: PlanSetting, today: PlanSetting): boolea
 }
 
 /** Remembered for each load, so that a move in a long plan checks only the two that it changed. */
-const keepsTheRules = memoised((input: PlanInput) =>
+export const keepsTheRules = memoised((input: PlanInput) =>
   memoised((load: Load) => checkLoad(input, load, 'imperial').length === 0),
 );
 const isComplete = memoised(({ input, plan }: Stacked) => checkAllotment(input, plan).length === 0);
@@ -30,10 +30,22 @@ export function coversPieces(stacked: Stacked, pieces: Job['pieces']): boolean {
   return sameRows(input.pieces, pieces) && isComplete(stacked) && plan.loads.every(keepsTheRules(input));
 }
 
+/** What Fill barges can leave undone, since it takes today's inputs but plans no truck again. */
+function explainUnfinished({ input, plan }: Stacked): string {
+  const broken = plan.loads.filter((load) => !keepsTheRules(input)(load)).map(({ index }) => index);
+  const unplanned = unplannedUnits(input, plan).length;
+  const sentences = [
+    broken.length === 1 && `Load ${broken[0]} now breaks a rule.`,
+    broken.length > 1 && `Loads ${broken.join(', ')} now break a rule.`,
+    unplanned > 0 && `${formatCount(unplanned, 'piece is', 'pieces are')} not planned yet.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || 'It uses more trucks or barges than there are.';
+}
+
 /** Why a stale plan is stale, as a sentence for its banner. */
 export function explainStale(stacked: Stacked, today: PlanInput): string {
   const changed = changedSettings(stacked.input, today);
   if (!sameRows(stacked.input.pieces, today.pieces)) changed.unshift('the pieces');
-  if (changed.length === 0) return 'Some pieces are not planned yet, or a load no longer meets the rules.';
+  if (changed.length === 0) return explainUnfinished(stacked);
   return `Changed since this plan was made: ${changed.join(', ')}.`;
 }

@@ -1,16 +1,33 @@
 import { bridgeWarning, permitFlag } from '@truckload/core/drawing';
-import type { Job } from '@truckload/core/model';
-import type { LoadReport } from '@truckload/core/rules';
+import { keepsTheRules } from '@truckload/core/jobs';
+import type { Job, PlanInput } from '@truckload/core/model';
+import { checkLoad, type LoadReport } from '@truckload/core/rules';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/ui';
 
+const MOST_FAULTS = 3;
+
+interface Props {
+  job: Job;
+  input: PlanInput;
+  report: LoadReport;
+}
+
 /** What must be known before this load moves. */
-export function LoadAlerts({ job, report }: { job: Job; report: LoadReport }): ReactElement {
+export function LoadAlerts({ job, input, report }: Props): ReactElement {
+  const faults = keepsTheRules(input)(report.load) ? [] : checkLoad(input, report.load, job.units);
   const flag = permitFlag(report);
   const bridge = bridgeWarning(report.load, job.lowestBridgeFt, job.units);
   return (
     <>
+      {faults.length > 0 && (
+        <Banner
+          tone="danger"
+          title="This load breaks a rule"
+          message={`${faults.slice(0, MOST_FAULTS).join('.\n')}.`}
+        />
+      )}
       {bridge && <Banner tone="danger" title="Too high for the lowest bridge" message={bridge} />}
       {flag && (
         <Banner

@@ -66,7 +66,7 @@ export const LoadDetail = memo(function LoadDetail(props: Props): ReactElement {
   const head = (
     <View style={styles.stack}>
       {props.banner}
-      <LoadAlerts job={job} report={report} />
+      <LoadAlerts job={job} input={stacked.input} report={report} />
       {!isShort && figures}
       <View onLayout={({ nativeEvent }) => (drawingFrame.current = nativeEvent.layout)}>
         <Card style={styles.drawing}>

@@ -1,6 +1,5 @@
 import { loadFigures, loadTitle, vehicleLine, type LoadFigure } from '@truckload/core/drawing';
 import { formatCount } from '@truckload/core/model';
-import type { LoadReport } from '@truckload/core/rules';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,10 +7,10 @@ import { carrierTones, Chip, colors, IconBadge, Inline, radii, spacing, Text, to
 import { DeckThumbnail } from '@/ui/drawing';
 
 import { loadFlags } from './load-flags';
-import { CARRIER_ICONS, clearsBridge, type Reading } from './reports';
+import { CARRIER_ICONS, clearsBridge, type CheckedReport, type Reading } from './reports';
 
 interface Props extends Reading {
-  report: LoadReport;
+  report: CheckedReport;
   /** In the list pane, where Load detail gives the figures and every card has one height. */
   compact?: boolean;
   selected?: boolean;

@@ -1,9 +1,8 @@
 import { permitFlag } from '@truckload/core/drawing';
-import type { LoadReport } from '@truckload/core/rules';
 
 import type { IconName, Tone } from '@/ui';
 
-import { clearsBridge, type Reading } from './reports';
+import { clearsBridge, type CheckedReport, type Reading } from './reports';
 
 export interface LoadFlag {
   label: string;
@@ -12,10 +11,11 @@ export interface LoadFlag {
 }
 
 /** What must be seen about a load before it is opened, gravest first. */
-export function loadFlags(report: LoadReport, reading: Reading): LoadFlag[] {
-  const { load, permit, warnings } = report;
+export function loadFlags(report: CheckedReport, reading: Reading): LoadFlag[] {
+  const { load, permit, warnings, breaksRule } = report;
   const permitLabel = permitFlag(report);
   const flags: (LoadFlag | false | undefined)[] = [
+    breaksRule && { label: 'Breaks a rule', tone: 'danger', icon: 'ban' },
     !clearsBridge(load, reading) && {
       label: 'Too high for the bridge',
       tone: 'danger',
@@ -27,6 +27,7 @@ export function loadFlags(report: LoadReport, reading: Reading): LoadFlag[] {
       icon: 'warning',
     },
     permitLabel === null &&
+      !breaksRule &&
       load.carrier !== 'barge' && { label: 'No permit', tone: 'accent', icon: 'checkmark' },
     warnings.length > 0 && { label: 'Check balance', tone: 'warning', icon: 'scale-outline' },
     load.locked && { label: 'Locked', tone: 'info', icon: 'lock-closed' },

@@ -6,10 +6,10 @@ import {
   type Stacked,
   type UnitRef,
 } from '@truckload/core/model';
-import { explainUnassigned, rulesOf, unplannedUnits, type LoadReport } from '@truckload/core/rules';
+import { explainUnassigned, rulesOf, unplannedUnits } from '@truckload/core/rules';
 
 import { tallyVehicles } from './plan-wording';
-import { clearsBridge, reportsOf, type Reading } from './reports';
+import { clearsBridge, reportsOf, type CheckedReport, type Reading } from './reports';
 
 /** Units of one list row that are on no load. They are alike, so they share a line. */
 export interface LoosePiece {
@@ -20,14 +20,14 @@ export interface LoosePiece {
 }
 
 export interface PlanContents {
-  reports: LoadReport[];
+  reports: CheckedReport[];
   unassigned: LoosePiece[];
   unplanned: LoosePiece[];
 }
 
 export type PlanItem = { key: string } & (
   | { kind: 'heading'; title: string; tally: string[] }
-  | { kind: 'cards'; reports: LoadReport[] }
+  | { kind: 'cards'; reports: CheckedReport[] }
   | { kind: 'loose'; loose: LoosePiece }
 );
 
@@ -69,9 +69,10 @@ export function contentsOf(stacked: Stacked, { units }: Reading): PlanContents {
   };
 }
 
-function belongsTo(filter: Filter, { load, permit, warnings }: LoadReport, reading: Reading): boolean {
+function belongsTo(filter: Filter, report: CheckedReport, reading: Reading): boolean {
+  const { load, permit, warnings, breaksRule } = report;
   if (filter === 'permit') return permit !== null;
-  if (filter === 'warning') return warnings.length > 0 || !clearsBridge(load, reading);
+  if (filter === 'warning') return breaksRule || warnings.length > 0 || !clearsBridge(load, reading);
   if (filter === 'locked') return load.locked === true;
   return filter === 'all' || filter === load.carrier;
 }

@@ -1,4 +1,5 @@
 import { bridgeWarning } from '@truckload/core/drawing';
+import { keepsTheRules } from '@truckload/core/jobs';
 import type { Carrier, Load, PlanInput, Stacked, Units } from '@truckload/core/model';
 import { inspectLoad, memoised, type LoadReport } from '@truckload/core/rules';
 
@@ -10,13 +11,22 @@ export const CARRIER_ICONS: Record<Carrier, IconName> = {
   broker: 'truck-outline',
 };
 
+export interface CheckedReport extends LoadReport {
+  /** Fill barges keeps a load as it lies, even if its pieces or its vehicle have changed. */
+  breaksRule: boolean;
+}
+
+function inspect(input: PlanInput, load: Load, units: Units): CheckedReport {
+  return { ...inspectLoad(input, load, units), breaksRule: !keepsTheRules(input)(load) };
+}
+
 const inspectorOf = memoised((input: PlanInput) => ({
-  imperial: memoised((load: Load) => inspectLoad(input, load, 'imperial')),
-  metric: memoised((load: Load) => inspectLoad(input, load, 'metric')),
+  imperial: memoised((load: Load) => inspect(input, load, 'imperial')),
+  metric: memoised((load: Load) => inspect(input, load, 'metric')),
 }));
 
 /** A load that a move leaves alone keeps the same report, so its card is not drawn again. */
-export function reportsOf({ input, plan }: Stacked, units: Units): LoadReport[] {
+export function reportsOf({ input, plan }: Stacked, units: Units): CheckedReport[] {
   return plan.loads.map(inspectorOf(input)[units]);
 }
 
