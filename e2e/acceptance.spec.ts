@@ -7,7 +7,7 @@ import project from '../package.json';
 import { addMember, fill, openSection } from './support/company';
 import { download, pickFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { addOwnTruck, fleetRow, openBrokerTab } from './support/fleet';
+import { addOwnTruck, bargeRows, fleetRow, openBrokerTab } from './support/fleet';
 import { button, goToJobs, jobRow, stackJob } from './support/jobs';
 import { printedPdf } from './support/paper';
 import { loadCards, shown } from './support/plan';
@@ -210,7 +210,7 @@ test("10. another company's fleet shows none of this company's trailers", async 
 test('11. each barge is one line, and a tap shows draft, tons and a spec sheet link', async ({ page }) => {
   await openBrokerTab(page);
   await page.getByRole('radio', { name: 'Barges' }).click();
-  const rows = page.getByRole('group', { name: 'Built-in barges' }).getByRole('button');
+  const rows = bargeRows(page);
   await expect(rows).toHaveCount(8);
   for (const row of await rows.all()) {
     const name = await row.getByText(/^[A-Z]/).boundingBox();

@@ -1,6 +1,6 @@
 import { dialogButton, fill } from './support/company';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { fleetRow, openBrokerTab, saveForm } from './support/fleet';
+import { bargeRows, fleetRow, openBrokerTab, saveForm } from './support/fleet';
 import { button } from './support/jobs';
 import { printedHtml } from './support/paper';
 
@@ -10,7 +10,7 @@ test('each barge is one line, and a tap shows draft, tons and a spec sheet that 
   await openBrokerTab(page);
   await page.context().setOffline(true);
   await page.getByRole('radio', { name: 'Barges' }).click();
-  const rows = page.getByRole('group', { name: 'Built-in barges' }).getByRole('button');
+  const rows = bargeRows(page);
   await expect(rows).toHaveCount(8);
   for (const row of await rows.all()) {
     const [name, size] = await Promise.all(

@@ -88,6 +88,38 @@ test('each of the seven types can be added', async ({ page, server, company }) =
   );
 });
 
+test('a large fleet is listed by name, a screen at a time, and is searched by name or type', async ({
+  page,
+  server,
+  company,
+}) => {
+  const [flatbed, van] = await Promise.all(
+    ['Flatbed 48', 'Van 53'].map((name) => serverTruck(server, company, name)),
+  );
+  const body = Array.from({ length: 300 }, (_, i) => {
+    const id = `Unit ${i + 1}`;
+    const payload = {
+      ...(i === 250 ? van : flatbed),
+      id,
+      description: id,
+      ownership: 'own',
+      unitCount: 1,
+      tareLb: 35_000 - i,
+    };
+    return { id, entity: 'equipment', op: 'upsert', payload, createdAt: payload.updatedAt };
+  });
+  await server.call('POST', '/sync', { token: company.token, body });
+  await openSection(page, 'Fleet');
+  await expect(page.getByText('300 own trucks · synced')).toBeVisible();
+  const names = page.getByText(/^Unit \d+$/);
+  expect((await names.allInnerTexts()).slice(0, 3)).toEqual(['Unit 1', 'Unit 2', 'Unit 3']);
+  expect(await names.count()).toBeLessThan(100);
+  await page.getByRole('searchbox').fill('unit 299');
+  await expect(names).toHaveText(['Unit 299']);
+  await page.getByRole('searchbox').fill('van');
+  await expect(names).toHaveText(['Unit 251']);
+});
+
 test('an empty weight under 20,000 lb is queried, not refused', async ({ page, server, company }) => {
   await openBrokerTab(page);
   await fleetRow(page, 'Flatbed 48').click();

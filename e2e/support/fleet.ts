@@ -7,6 +7,8 @@ import type { Company, TestServer } from './server';
 /** The lists share one kind of row. */
 export const fleetRow = jobRow;
 
+export const bargeRows = (page: Page) => page.getByRole('button', { name: / × \d+ ft/ });
+
 export async function openBrokerTab(page: Page) {
   await openSection(page, 'Fleet');
   await page.getByRole('tab', { name: 'Broker & barges' }).click();

@@ -1,7 +1,7 @@
 import { equipmentName, formatCount, isEnclosed, type Barge, type Units } from '@truckload/core/model';
 import type { FleetEquipment } from '@truckload/core/sync';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useFleet } from '@/stores/fleet';
 import { carrierTones, Chip, ListRow } from '@/ui';
@@ -12,7 +12,13 @@ function useIsWaiting(id: string): boolean {
   return useFleet(({ waiting }) => waiting.some((op) => op.payload.id === id));
 }
 
-export function EquipmentListRow({ row, units }: { row: FleetEquipment; units: Units }): ReactElement {
+export const EquipmentListRow = memo(function EquipmentListRow({
+  row,
+  units,
+}: {
+  row: FleetEquipment;
+  units: Units;
+}): ReactElement {
   const isWaiting = useIsWaiting(row.id);
   const chips = [
     row.ownership === 'own' && <Chip key="units" tone="accent" label={formatCount(row.unitCount, 'unit')} />,
@@ -29,9 +35,15 @@ export function EquipmentListRow({ row, units }: { row: FleetEquipment; units: U
       onPress={() => router.push({ pathname: '/equipment/[id]', params: { id: row.id } })}
     />
   );
-}
+});
 
-export function BargeListRow({ barge, units }: { barge: Barge; units: Units }): ReactElement {
+export const BargeListRow = memo(function BargeListRow({
+  barge,
+  units,
+}: {
+  barge: Barge;
+  units: Units;
+}): ReactElement {
   return (
     <ListRow
       icon={useIsWaiting(barge.id) ? 'cloud-upload-outline' : 'boat-outline'}
@@ -41,4 +53,4 @@ export function BargeListRow({ barge, units }: { barge: Barge; units: Units }): 
       onPress={() => router.push({ pathname: '/barge/[id]', params: { id: barge.id } })}
     />
   );
-}
+});

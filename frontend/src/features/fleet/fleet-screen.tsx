@@ -1,16 +1,17 @@
-import { BUILTIN_BARGES_LABEL } from '@truckload/core/catalog';
-import { formatCount, type Barge, type Equipment } from '@truckload/core/model';
+import { formatCount, type Units } from '@truckload/core/model';
 import { router, useFocusEffect } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { syncFleet, useFleet } from '@/stores/fleet';
+import { syncFleet, useFleet, type Fleet } from '@/stores/fleet';
 import { useSettings } from '@/stores/settings';
 import {
   Button,
   choose,
   EmptyState,
   FilterPills,
+  listContent,
+  LoadingState,
   Screen,
   SearchField,
   SectionHead,
@@ -20,10 +21,10 @@ import {
 } from '@/ui';
 
 import { FleetGate } from './fleet-gate';
+import { groupsOn, itemsOf, type FleetFilter, type FleetItem } from './fleet-items';
 import { BargeListRow, EquipmentListRow } from './fleet-rows';
 import { NEW_ID, TAB_ROUTES, type FleetTab } from './fleet-tabs';
 import { SyncStatus, syncSummary } from './sync-status';
-import { rowName } from './wording';
 
 const TABS = [
   { value: 'own', label: 'Own trucks' },
@@ -59,47 +60,49 @@ function pullColleaguesEdits(): void {
   void syncFleet();
 }
 
-function Group({ title, note, rows }: { title?: string; note?: string; rows: ReactElement[] }): ReactNode {
-  if (rows.length === 0) return null;
-  return (
-    <View role="group" aria-label={title} style={styles.group}>
-      {title && <SectionHead title={title} />}
-      {note && <Text variant="secondary">{note}</Text>}
-      {rows}
-    </View>
+function Item({ item, units }: { item: FleetItem; units: Units }): ReactElement {
+  if ('head' in item) {
+    return (
+      <View style={styles.head}>
+        <SectionHead title={item.head.title} />
+        {item.head.note && <Text variant="secondary">{item.head.note}</Text>}
+      </View>
+    );
+  }
+  const { row } = item;
+  return 'kind' in row ? (
+    <BargeListRow barge={row} units={units} />
+  ) : (
+    <EquipmentListRow row={row} units={units} />
   );
 }
 
+function countOn(tab: FleetTab, { equipment, barges }: Fleet): string {
+  const trucks = equipment.filter(({ ownership }) => ownership === tab);
+  if (tab === 'broker')
+    return `${formatCount(trucks.length, 'broker truck')} · ${formatCount(barges.length, 'barge')}`;
+  const unitTotal = trucks.reduce((sum, { unitCount }) => sum + unitCount, 0);
+  return formatCount(unitTotal, 'own truck');
+}
+
 function FleetList({ tab }: { tab: FleetTab }): ReactElement {
-  const fleet = useFleet();
+  const equipment = useFleet((fleet) => fleet.equipment);
+  const barges = useFleet((fleet) => fleet.barges);
+  const subtitle = useFleet((fleet) => `${countOn(tab, fleet)} · ${syncSummary(fleet)}`);
   const units = useSettings((settings) => settings.units);
   const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]['value']>('all');
+  const [filter, setFilter] = useState<FleetFilter>('all');
   useFocusEffect(pullColleaguesEdits);
 
   const isOwn = tab === 'own';
-  const trucks = fleet.equipment.filter(({ ownership }) => ownership === tab);
-  const barges = isOwn ? [] : fleet.barges;
-  const count = isOwn
-    ? formatCount(
-        trucks.reduce((sum, { unitCount }) => sum + unitCount, 0),
-        'own truck',
-      )
-    : `${formatCount(trucks.length, 'broker truck')} · ${formatCount(barges.length, 'barge')}`;
-
-  const matches = (row: Equipment | Barge): boolean =>
-    rowName(row).toLowerCase().includes(search.trim().toLowerCase());
-  const shownTrucks = filter === 'barges' ? [] : trucks.filter(matches);
-  const shownBarges = filter === 'trucks' ? [] : barges.filter(matches);
-  const bargeRows = (source: Barge['source']): ReactElement[] =>
-    shownBarges
-      .filter((barge) => barge.source === source)
-      .map((barge) => <BargeListRow key={barge.id} barge={barge} units={units} />);
+  const groups = useMemo(() => groupsOn(tab, equipment, barges), [tab, equipment, barges]);
+  const isLong = groups.flatMap(({ rows }) => rows).length >= SEARCH_FROM;
 
   return (
     <Screen
       title="Fleet"
-      subtitle={`${count} · ${syncSummary(fleet)}`}
+      subtitle={subtitle}
+      scroll={false}
       actions={
         <Button
           icon="add"
@@ -108,35 +111,38 @@ function FleetList({ tab }: { tab: FleetTab }): ReactElement {
         />
       }
     >
-      <Segmented
-        tabs
-        label="Fleet"
-        options={TABS}
-        value={tab}
-        onChange={(next) => router.replace(TAB_ROUTES[next])}
+      <FlatList
+        data={itemsOf(groups, filter, search)}
+        renderItem={({ item }) => <Item item={item} units={units} />}
+        initialNumToRender={8}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={listContent}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <Segmented
+              tabs
+              label="Fleet"
+              options={TABS}
+              value={tab}
+              onChange={(next) => router.replace(TAB_ROUTES[next])}
+            />
+            <SyncStatus />
+            {(isLong || search !== '') && (
+              <SearchField label="Search the fleet" value={search} onChange={setSearch} />
+            )}
+            {!isOwn && <FilterPills label="Show" options={FILTERS} value={filter} onChange={setFilter} />}
+          </View>
+        }
+        ListEmptyComponent={<NothingShown tab={tab} isSearching={search !== ''} />}
       />
-      <SyncStatus />
-      {(trucks.length + barges.length >= SEARCH_FROM || search !== '') && (
-        <SearchField label="Search the fleet" value={search} onChange={setSearch} />
-      )}
-      {!isOwn && <FilterPills label="Show" options={FILTERS} value={filter} onChange={setFilter} />}
-      <Group
-        title={isOwn ? undefined : 'Broker trucks'}
-        note={isOwn ? undefined : 'A broker supplies as many of each as a job needs.'}
-        rows={shownTrucks.map((row) => (
-          <EquipmentListRow key={row.id} row={row} units={units} />
-        ))}
-      />
-      <Group title="Company barges" rows={bargeRows('company')} />
-      <Group title="Built-in barges" note={`${BUILTIN_BARGES_LABEL}.`} rows={bargeRows('builtin')} />
-      {shownTrucks.length + shownBarges.length === 0 && (
-        <NothingShown tab={tab} isSearching={search !== ''} />
-      )}
     </Screen>
   );
 }
 
 function NothingShown({ tab, isSearching }: { tab: FleetTab; isSearching: boolean }): ReactElement {
+  const isOnItsWay = useFleet(({ hasPulled, failure }) => !hasPulled && failure === null);
+  if (isOnItsWay) return <LoadingState label="Fetching the company's fleet" />;
   if (isSearching) return <EmptyState icon="search" title="Nothing matches" message="Try fewer letters." />;
   const message =
     tab === 'own'
@@ -158,5 +164,6 @@ export function FleetScreen({ tab }: { tab: FleetTab }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm },
+  header: { gap: spacing.sm },
+  head: { gap: spacing.xs, paddingTop: spacing.xs },
 });
