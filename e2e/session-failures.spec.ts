@@ -70,6 +70,15 @@ test('a removed member is sent to Sign in, even from a half-filled form, and can
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Kiln shell');
 });
 
+test('Setup follows the loss and the return of the signal while it is open', async ({ page }) => {
+  await openSection(page, 'Setup');
+  await expect(page.getByText('Admin · you')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+});
+
 test('a 401 loses neither jobs nor unsent edits', async ({ page, server, company }) => {
   await addJob(page, 'Kiln shell', [piece('K1')]);
   await goToJobs(page);
