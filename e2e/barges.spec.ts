@@ -62,7 +62,11 @@ test("a company's barge takes only an https link, which is opened without the to
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText(/must start with https/);
   await expectAccessible(page);
-  await fill(page, { 'Link to its spec sheet': link });
+  await fill(page, { 'Link to its spec sheet': link, 'Tons per inch': '165' });
+  await button(page, 'Save').click();
+  await expect(page.getByText('one inch for about 14.6 tons, not 165 tons')).toBeVisible();
+  await dialogButton(page, 'Keep editing').click();
+  await fill(page, { 'Tons per inch': '13.8' });
   await saveForm(page);
   await expect(page.getByText('9 barges · synced')).toBeVisible();
 

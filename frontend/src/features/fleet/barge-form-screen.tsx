@@ -18,6 +18,8 @@ import {
   toBargeValues,
   type BargeValues,
 } from './barge-values';
+import { confirmDoubts } from './confirm-doubts';
+import { bargeDoubts } from './doubts';
 import { FleetFormScreen, useFormExit } from './fleet-form-screen';
 import { FleetGate, MissingRow } from './fleet-gate';
 import { NEW_ID, TAB_ROUTES } from './fleet-tabs';
@@ -55,6 +57,8 @@ function BargeForm({ id, units, start, saved }: BargeDraft): ReactElement {
   async function save(values: BargeValues): Promise<void> {
     const edited = toBarge(id, values, units);
     const opened = saved && toBarge(id, toBargeValues(saved, units), units);
+    if (!(await confirmDoubts(bargeDoubts(edited, opened, units)))) return;
+
     const row = latest && opened ? withEdits({ latest, opened, edited }, BARGE_FIELD_GROUPS) : edited;
     await editFleet({ entity: 'barge', op: 'upsert', row });
     exit(`${row.name} saved`);

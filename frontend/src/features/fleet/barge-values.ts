@@ -67,7 +67,7 @@ export const NEW_BARGE_VALUES: Partial<BargeValues> = {
   specSheetUrl: '',
 };
 
-function stepsPerInch(units: Units): number {
+export function stepsPerInch(units: Units): number {
   return units === 'metric' ? MM_PER_IN / 10 : 1;
 }
 

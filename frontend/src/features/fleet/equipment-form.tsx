@@ -12,11 +12,12 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { editFleet, useFleet } from '@/stores/fleet';
 import { useSettings } from '@/stores/settings';
-import { confirm, Dropdown, useSubmit } from '@/ui';
+import { Dropdown, useSubmit } from '@/ui';
 
+import { confirmDoubts } from './confirm-doubts';
+import { truckDoubts } from './doubts';
 import { EquipmentFields } from './equipment-fields';
 import {
-  doubtsAbout,
   EQUIPMENT_FIELD_GROUPS,
   equipmentFormSchema,
   switchPreset,
@@ -60,9 +61,7 @@ export function EquipmentForm({ start, saved, isNew }: EquipmentDraft): ReactEle
     }
     const edited = toEquipmentRow(start.id, values);
     const opened = toEquipmentRow(start.id, toEquipmentValues(saved ?? start));
-    const doubts = doubtsAbout(edited, opened, units);
-    const question = { title: 'Is this right?', confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' };
-    if (doubts.length > 0 && !(await confirm({ ...question, message: doubts.join('\n\n') }))) return;
+    if (!(await confirmDoubts(truckDoubts(edited, opened, units)))) return;
 
     const row = latest ? withEdits<EquipmentRow>({ latest, opened, edited }, EQUIPMENT_FIELD_GROUPS) : edited;
     await editFleet({ entity: 'equipment', op: 'upsert', row });

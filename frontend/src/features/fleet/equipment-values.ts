@@ -1,13 +1,4 @@
-import {
-  aboveZero,
-  equipmentSchema,
-  formatLength,
-  formatWeight,
-  isEnclosed,
-  isOver,
-  type Equipment,
-  type Units,
-} from '@truckload/core/model';
+import { aboveZero, equipmentSchema, isEnclosed, isOver, type Equipment } from '@truckload/core/model';
 import { dequal } from 'dequal';
 import { z } from 'zod';
 
@@ -40,22 +31,26 @@ export const equipmentFormSchema = z
     roofHeightIn: doorFigure,
     segments: z.array(z.object({ lengthFt: aboveZero, heightIn: aboveZero })),
   })
-  .superRefine((values, context) => {
-    const refuse = (field: string, message: string): void =>
-      context.addIssue({ code: 'custom', path: [field], message });
-    if (values.ownership === 'own' && !UNIT_COUNT.test(values.unitCount)) {
-      refuse('unitCount', 'must be a whole number from 0 to 9999');
-    }
-    if (!isEnclosed(values)) return;
-    const inside = aboveZero.safeParse(values.insideHeightIn);
-    const roof = aboveZero.safeParse(values.roofHeightIn);
-    if (!inside.success) refuse('insideHeightIn', inside.error.issues[0].message);
-    if (!roof.success) refuse('roofHeightIn', roof.error.issues[0].message);
-    if (!inside.success || !roof.success) return;
-    if (values.segments.some(({ heightIn }) => isOver(heightIn + inside.data, roof.data))) {
-      refuse('roofHeightIn', 'must be at least the deck height plus the door height');
-    }
-  });
+  .superRefine(
+    (values, context) => {
+      const refuse = (field: string, message: string): void =>
+        context.addIssue({ code: 'custom', path: [field], message });
+      if (values.ownership === 'own' && !UNIT_COUNT.test(values.unitCount)) {
+        refuse('unitCount', 'must be a whole number from 0 to 9999');
+      }
+      if (!isEnclosed(values)) return;
+      const inside = aboveZero.safeParse(values.insideHeightIn);
+      const roof = aboveZero.safeParse(values.roofHeightIn);
+      if (!inside.success) refuse('insideHeightIn', inside.error.issues[0].message);
+      if (!roof.success) refuse('roofHeightIn', roof.error.issues[0].message);
+      if (!inside.success || !roof.success) return;
+      if (values.segments.some(({ heightIn }) => isOver(heightIn + inside.data, roof.data))) {
+        refuse('roofHeightIn', 'must be at least the deck height plus the door height');
+      }
+    },
+    // So that one Save shows every fault, where zod would stop at a figure that is not a number.
+    { when: () => true },
+  );
 export type EquipmentValues = z.infer<typeof equipmentFormSchema>;
 
 export function toEquipmentValues(row: EquipmentRow): EquipmentValues {
@@ -94,23 +89,4 @@ export function switchPreset(values: EquipmentValues, from: Equipment, to: Equip
     ([key, value]) => !dequal(value, before[key as keyof EquipmentValues]),
   );
   return { ...after, ...Object.fromEntries(typed) };
-}
-
-const LEAST_LIKELY = { tareLb: 20_000, deckHeightIn: 8, widthIn: 48 };
-
-/** Figures that are allowed, but more often a slip. Only those changed since `opened` are queried. */
-export function doubtsAbout(row: EquipmentRow, opened: EquipmentRow, units: Units): string[] {
-  const lowestDeckIn = Math.min(
-    ...row.deckHeightsIn.filter((height) => !opened.deckHeightsIn.includes(height)),
-  );
-  return [
-    row.tareLb !== opened.tareLb &&
-      isOver(LEAST_LIKELY.tareLb, row.tareLb) &&
-      `${formatWeight(row.tareLb, units)} is light for a whole rig. Does it include the tractor? Without it, plans understate the gross weight.`,
-    lowestDeckIn < LEAST_LIKELY.deckHeightIn &&
-      `A deck ${formatLength(lowestDeckIn, units)} above the road is very low. If that is wrong, plans understate the overall height.`,
-    row.usableWidthIn !== opened.usableWidthIn &&
-      row.usableWidthIn < LEAST_LIKELY.widthIn &&
-      `A width of ${formatLength(row.usableWidthIn, units)} is very narrow.`,
-  ].filter((doubt) => doubt !== false);
 }

@@ -43,12 +43,14 @@ export function SegmentFields({ control, units }: Props): ReactElement {
               </FieldRow>
             </View>
             {!isOneDeck && (
-              <IconButton
-                icon="trash-outline"
-                variant="plain"
-                label={`Remove segment ${i + 1}`}
-                onPress={() => remove(i)}
-              />
+              <View style={styles.remove}>
+                <IconButton
+                  icon="trash-outline"
+                  variant="plain"
+                  label={`Remove segment ${i + 1}`}
+                  onPress={() => remove(i)}
+                />
+              </View>
             )}
           </View>
         );
@@ -66,6 +68,8 @@ export function SegmentFields({ control, units }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  segment: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  segment: { flexDirection: 'row', gap: spacing.xs },
+  // Level with the boxes, whatever error shows under them.
+  remove: { marginTop: spacing.xl },
   figures: { flex: 1 },
 });

@@ -78,7 +78,7 @@ export function SyncStatus(): ReactElement {
         <Banner
           icon="cloud-offline"
           title={`${formatCount(waiting.length, 'edit')} saved here, not yet sent`}
-          message={`${messageOf(failure)} Plans on this device already use your edits, and the app keeps trying.`}
+          message={`Plans on this device already use your edits, and the app sends them as soon as it can. ${messageOf(failure)}`}
         >
           {retry}
         </Banner>
