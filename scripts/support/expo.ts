@@ -20,5 +20,7 @@ export function exportApp(platform: 'web' | 'ios' | 'android', folder: string): 
   // On Linux, Hermes ships its compiler for x64 only.
   const noCompiler = process.platform === 'linux' && process.arch !== 'x64';
   const args = ['--platform', platform, '--output-dir', folder, ...(noCompiler ? ['--no-bytecode'] : [])];
-  return runExpo(['export', ...args], { EXPO_OFFLINE: '1' });
+  // An .env file holds the phones' live server, which neither `npm start` nor the browser tests should call.
+  const EXPO_NO_DOTENV = platform === 'web' ? '1' : '0';
+  return runExpo(['export', ...args], { EXPO_OFFLINE: '1', EXPO_NO_DOTENV });
 }
