@@ -64,7 +64,13 @@ test('a removed member is sent to Sign in, even from a half-filled form, and can
   await expect(page.getByText(`You were signed out of ${company.companyName}`)).toBeVisible();
   await expect(field(page, 'E-mail')).toHaveValue(member.email);
   await expectAccessible(page);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(field(page, 'Password')).toBeInViewport({ ratio: 1 });
 
+  // Starting a company of their own first does not strand the jobs.
+  await signIn(page, await server.signUp({ email: member.email, companyName: 'Other Haulage' }));
+  await expect(page.getByText('No jobs yet')).toBeVisible();
+  await signOut(page);
   const download = page.waitForEvent('download');
   await button(page, 'Export 1 job').click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Kiln shell');

@@ -13,7 +13,7 @@ export type EndedSession = z.infer<typeof endedSessionSchema>;
 const sessionRecordSchema = z.object({
   version: z.literal(1),
   session: sessionSchema.nullable(),
-  /** The session that a 401 ended, until the next sign-in. */
+  /** The session that a 401 ended, for as long as Sign in offers to export its jobs. */
   ended: endedSessionSchema.nullable(),
   /** Signed out here, but not yet at the backend. */
   tokensToRevoke: z.array(z.string()),

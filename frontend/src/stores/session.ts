@@ -92,8 +92,12 @@ async function endRejectedSession(token: string): Promise<void> {
   await changeRecord((record) => (record.session?.token === token ? end : null)).catch(() => publish(end));
 }
 
+/** A removed member who starts afresh in another company can still sign out and export the old one's jobs. */
 function begin(session: Session): Promise<void> {
-  return changeRecord(() => ({ session, ended: null }));
+  return changeRecord(({ ended }) => {
+    const hasMoved = ended?.email === session.member.email && ended.companyId !== session.company.id;
+    return { session, ended: hasMoved ? ended : null };
+  });
 }
 
 export async function signIn(request: LoginRequest): Promise<void> {

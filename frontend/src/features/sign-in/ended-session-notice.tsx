@@ -11,7 +11,7 @@ export function EndedSessionNotice({ ended }: { ended: EndedSession }): ReactEle
     <Banner
       tone="warning"
       title={`You were signed out of ${ended.companyName}`}
-      message="Your password was changed, your session ran out, or the admin removed you. Your jobs and unsent edits are still on this device, and come back when you sign in."
+      message="Your password changed, your session ran out, or you were removed. Your jobs and unsent edits are still on this device."
     >
       {jobsExport && <ExportJobsButton {...jobsExport} />}
     </Banner>

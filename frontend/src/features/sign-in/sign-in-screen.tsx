@@ -70,17 +70,30 @@ export function SignInScreen(): ReactElement {
               </View>
             </View>
           )}
-          {ended && <EndedSessionNotice ended={ended} />}
-          <View style={styles.intro}>
-            <Heading level={1} variant="hero">
-              {mode.title}
-            </Heading>
-            {!isShort && <Text variant="secondary">{mode.help}</Text>}
+          <View style={styles.sideBySide}>
+            {ended && (
+              <View style={styles.notice}>
+                <EndedSessionNotice ended={ended} />
+              </View>
+            )}
+            <View style={[styles.fields, styles.form]}>
+              <View style={styles.intro}>
+                <Heading level={1} variant="hero">
+                  {mode.title}
+                </Heading>
+                {!isShort && <Text variant="secondary">{mode.help}</Text>}
+              </View>
+              <SignInFields form={form} mode={modeName} onSubmit={submission.submit} />
+              {modeName === 'sign-in' && (
+                <Button
+                  variant="plain"
+                  label="Forgot password?"
+                  onPress={explainReset}
+                  style={styles.forgot}
+                />
+              )}
+            </View>
           </View>
-          <SignInFields form={form} mode={modeName} onSubmit={submission.submit} />
-          {modeName === 'sign-in' && (
-            <Button variant="plain" label="Forgot password?" onPress={explainReset} style={styles.forgot} />
-          )}
         </ScrollView>
         <SubmitBar label={mode.action} submission={submission} />
       </Card>
@@ -100,6 +113,10 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1, width: '100%', maxWidth: CARD_WIDTH },
   wideCard: { maxWidth: 2 * CARD_WIDTH },
   fields: { gap: spacing.md },
+  // Only the wide card has room for the notice beside the form.
+  sideBySide: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  notice: { flexBasis: 260, flexGrow: 1, flexShrink: 1 },
+  form: { flexBasis: 460, flexGrow: 1, flexShrink: 1 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: spacing.sm },
   brandWords: { flex: 1 },
   intro: { gap: spacing.xs },
