@@ -57,6 +57,11 @@ describe('asks, and never guesses,', () => {
       'Name,Number,L m,W m,H m,kg\nSlab,8,2,2,1,900\nCab,1,3,1,2,900',
       ['count'],
     ],
+    [
+      'where a sum of gross weights ignores quantities',
+      'No,Qty,L m,W m,H m,Gross kg\n1,4,2,1,1,2200\n2,1,2,1,1,760\nTotal,5,,,,2960',
+      ['weightBasis'],
+    ],
     ['for a missing column', 'Mark,L m,W m,Weight kg\nA,5,2,1000', ['column height']],
     ['about 1.250 kg, where both are likely', 'Mark,L cm,W cm,H cm,kg\nA,60,60,60,1.250', ['decimalMark']],
     [
@@ -99,6 +104,14 @@ it('follows the user over its own proposals', () => {
     weightBasis: 'line',
   } as const;
   expect(summarize(text, 'in lb', choices).pieces).toEqual(['A 120x5x4 0.5 q3']);
+});
+
+it("keeps the user's choice of each or line below a second row of units", () => {
+  const text = 'Mark,L ft,W ft,H ft,Weight lb,Qty\nA,10,5,5,900,3\n,in,in,in,lb\nB,120,60,60,800,2';
+  expect(summarize(text, 'ft lb', { weightBasis: 'line' }).pieces).toEqual([
+    'A 10x5x5 300 q3',
+    'B 10x5x5 400 q2',
+  ]);
 });
 
 it('takes the columns of a list without a header in the usual order, and says so', () => {

@@ -91,14 +91,15 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
   const found = findWeightBasis(main, mark);
   const weightBasis = choices.weightBasis ?? found.basis;
   const rows = tables.flatMap((table) => {
-    const basis = table === main ? weightBasis : findWeightBasis(table, mark).basis;
+    const isUnderMainHeader = table.headings === main.headings;
+    const basis = isUnderMainHeader ? weightBasis : findWeightBasis(table, mark).basis;
     const rules = {
       layout: table.layout,
       decimalMark: mark,
       isMarkChosen: !!choices.decimalMark,
       weightBasis: basis ?? 'each',
       totalRow: table.totals.length === 1 ? table.totals[0].number : null,
-      checkShape: raggedRowCheck(sheet, table === main ? headerRows : [], table.pieces),
+      checkShape: raggedRowCheck(sheet, isUnderMainHeader ? headerRows : [], table.pieces),
     };
 
     return table.pieces.map((row) => readRow(row, rules));

@@ -107,8 +107,8 @@ export function showsWholePieces(table: Table, mark: DecimalMark): boolean {
 }
 
 /**
- * Each, unless the list shows otherwise: that errs on the heavy side. A plain total is the custom for gross
- * weights by the line, but under any other heading it may be a careless sum, so the basis is null: unknown.
+ * Each, unless the list shows otherwise: that errs on the heavy side. A total that ignores quantities may be
+ * a careless sum, and a volume for the line may stand beside a weight each, so either alone gives null: unknown.
  */
 export function findWeightBasis(
   table: Table,
@@ -120,11 +120,12 @@ export function findWeightBasis(
   const shown = hasLineColumn(table, mark) ? 'each' : basisBySibling(table, mark);
   if (shown) return { basis: shown, isInferred: true };
   const totalled = basisOfTotal(table, mark);
-  if (totalled === 'line')
-    return { basis: heading && says(heading, 'gross') ? 'line' : null, isInferred: true };
-  // Where a plain "CBM" is the line's, a plain "Weight" may be too.
-  const volume = totalled ? undefined : lineVolumeHeading(table, mark);
-  return { basis: volume && !says(volume, 'total') ? null : 'each', isInferred: true };
+  const volume = totalled === 'each' ? undefined : lineVolumeHeading(table, mark);
+  const signsOfLine = [totalled === 'line', !!volume && !says(volume, 'total')];
+  return {
+    basis: signsOfLine.every(Boolean) ? 'line' : signsOfLine.some(Boolean) ? null : 'each',
+    isInferred: true,
+  };
 }
 
 /** The weight on the list's own grand total, in pounds. Subtotals, and a sum of weights each, are not that. */

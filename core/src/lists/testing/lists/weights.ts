@@ -19,13 +19,13 @@ Item,Qty,L cm,W cm,H cm,Unit net weight kg,Gross weight kg
     ['1 200x100x100 550 q4', '2 200x100x100 760'],
   ),
   list(
-    'line weights that only the total gives away',
+    'line weights that the total and the volumes give away',
     'cm kg',
     `
-Item,Qty,L cm,W cm,H cm,Gross weight kg
-1,4,200,100,100,2200
-2,1,200,100,100,760
-Total,5,,,,2960`,
+Item,Qty,L cm,W cm,H cm,Gross weight kg,CBM
+1,4,200,100,100,2200,8
+2,1,200,100,100,760,2
+Total,5,,,,2960,10`,
     ['1 200x100x100 550 q4', '2 200x100x100 760'],
     { skipped: [4] },
   ),
