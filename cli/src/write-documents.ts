@@ -21,6 +21,17 @@ function jobOfList(name: string, { input }: Stacked): Paperwork['job'] {
   return { id, name, units: 'imperial', shipping: EMPTY_SHIPPING, lowestBridgeFt: null };
 }
 
+async function save(path: string, content: string | Uint8Array): Promise<void> {
+  try {
+    await writeFile(path, content);
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    throw new Error(`Can't write ${path}. ${code === 'ENOENT' ? 'There is no such folder.' : message}`, {
+      cause: error,
+    });
+  }
+}
+
 export async function writeDocuments({
   name,
   stacked,
@@ -37,6 +48,6 @@ export async function writeDocuments({
     logoDataUri: null,
     printedAt: new Date(),
   };
-  if (xlsxPath) await writeFile(xlsxPath, await planWorkbook(paperwork));
-  if (billsPath) await writeFile(billsPath, billsHtml(paperwork));
+  if (xlsxPath) await save(xlsxPath, await planWorkbook(paperwork));
+  if (billsPath) await save(billsPath, billsHtml(paperwork));
 }

@@ -54,6 +54,20 @@ it('plans a list for a person to read, names the row that it left out, and write
   expect(readFileSync(join(folder, 'out.xlsx'), 'latin1')).toMatch(/^PK/);
 });
 
+it('never writes over the list, and prints no plan when a document cannot be written', () => {
+  const list = saved('kept.csv', LIST);
+  expect(run('stack', list, '--xlsx', `./${list}`)).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('overwrite'),
+  });
+  expect(readFileSync(join(folder, list), 'utf8')).toBe(LIST);
+  expect(run('stack', list, '--bills', 'absent/bills.html')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining('no such folder'),
+  });
+});
+
 it('refuses a list with no units until it is told them', () => {
   const list = saved('bare.csv', 'Mark,Length,Width,Height,Weight\nA,2.54,1.27,1.27,500\n');
   expect(run('stack', '--pieces', list)).toMatchObject({

@@ -28,7 +28,7 @@ export async function stackCommand(args: string[], engine: Engine = planOnNode):
   const sources: JobToPlan[] = [];
   for (const file of files) sources.push(await namingFile(file, () => readJob(file, options.list)));
   const plans = await engine(sources.map(({ input }) => input));
-  plans.forEach((plan, i) => console.log(json ? JSON.stringify(plan) : planText(sources[i], plan)));
   const [{ name, input, job }] = sources;
   await writeDocuments({ name, job, stacked: { input, plan: plans[0] }, xlsxPath, billsPath });
+  plans.forEach((plan, i) => console.log(json ? JSON.stringify(plan) : planText(sources[i], plan)));
 }

@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { columnOf, LENGTH_UNITS, WEIGHT_UNITS } from '@truckload/core/lists';
@@ -72,6 +73,13 @@ export function parseStackOptions(args: string[]): StackOptions {
   if (!help && !files.length) throw new Error(USAGE);
   if ((xlsxPath || billsPath) && (pieces || files.length > 1)) {
     throw new Error('--xlsx and --bills write one plan: give one file, without --pieces.');
+  }
+  // In lower case, since on macOS and Windows List.xlsx is list.xlsx.
+  const paths = [files[0], xlsxPath, billsPath].flatMap((path) => (path ? resolve(path).toLowerCase() : []));
+  if (new Set(paths).size < paths.length) {
+    throw new Error(
+      '--xlsx and --bills would overwrite the input or each other: give each a file of its own.',
+    );
   }
   const decimalMark = oneOf('decimal-mark', values['decimal-mark'], ['point', 'comma']);
   const list: ListOptions = {

@@ -30,6 +30,7 @@ function loadLines({ input }: JobToPlan, load: Load, units: Units): string[] {
     row.fromFront,
     row.fromLeft,
     row.restsOn,
+    row.box.piece.description,
   ]);
   const details = [
     loadFigures(report, units)
@@ -37,7 +38,10 @@ function loadLines({ input }: JobToPlan, load: Load, units: Units): string[] {
       .join(' · '),
     ...report.permitReasons.map((reason) => `PERMIT  ${reason}`),
     ...report.warnings.map((warning) => `Warning: ${warning}`),
-    ...tableLines([['No.', 'Mark', 'Size', 'Weight', 'From front', 'From left', 'Rests on'], ...rows]),
+    ...tableLines([
+      ['No.', 'Mark', 'Size', 'Weight', 'From front', 'From left', 'Rests on', 'Description'],
+      ...rows,
+    ]),
   ];
   return ['', `${loadTitle(load)}: ${vehicleLine(report)}`, ...details.map((line) => `  ${line}`)];
 }
