@@ -36,7 +36,7 @@ figure { margin-top: 6pt; break-inside: avoid; }
 svg { display: block; width: auto; height: auto; max-width: 100%; max-height: 670pt; margin: auto; }
 table { width: 100%; border-collapse: collapse; font-size: 8.5pt; }
 tr { break-inside: avoid; }
-th, td { padding: 2.5pt 4pt; text-align: left; vertical-align: top; border-bottom: .5pt solid #aaa; }
+th, td { padding: 1.5pt 4pt; text-align: left; vertical-align: top; border-bottom: .5pt solid #aaa; }
 th { vertical-align: bottom; border-bottom: 1pt solid #000; overflow-wrap: normal; }
 figcaption { font-size: 8.5pt; font-weight: 700; }
 .caption th { padding: 8pt 0 0; border: 0; font-size: 8.5pt; color: #000; }
@@ -44,5 +44,6 @@ figcaption { font-size: 8.5pt; font-weight: 700; }
 .figure + :not(.figure) { padding-left: 9pt; }
 .name { min-width: 48pt; }
 .total td { font-weight: 700; border-top: 1pt solid #000; border-bottom: 0; }
+.total, .receipt, .note { break-before: avoid; }
 .receipt { margin-top: 10pt; break-inside: avoid; }
 `;

@@ -51,14 +51,16 @@ export function note(text: string): Markup {
   return html`<p class="note">${text}</p>`;
 }
 
+const KIND_CLASSES = { figure: trusted(' class="figure"'), name: trusted(' class="name"'), plain: null };
+
 /** The caption is part of the head, so that a page that continues the table says whose it is. */
 // prettier-ignore
 export function ruledTable<Row>(caption: string, columns: readonly Column<Row>[], rows: readonly Row[]): Markup {
   const line = (text: (column: Column<Row>) => string | number): Markup[] =>
-    columns.map((column) => html`<td class="${column.kind ?? ''}">${text(column)}</td>`);
+    columns.map((column) => html`<td${KIND_CLASSES[column.kind ?? 'plain']}>${text(column)}</td>`);
   return html`<table>
 <thead><tr class="caption"><th colspan="${columns.length}">${caption}</th></tr>
-<tr>${columns.map(({ head, kind }) => html`<th class="${kind ?? ''}">${head}</th>`)}</tr></thead>
+<tr>${columns.map(({ head, kind }) => html`<th${KIND_CLASSES[kind ?? 'plain']}>${head}</th>`)}</tr></thead>
 <tbody>${rows.map((row) => html`<tr>${line(({ cell }) => cell(row))}</tr>`)}
 ${columns.some(({ total }) => total) && html`<tr class="total">${line(({ total }) => total ?? '')}</tr>`}
 </tbody></table>`;

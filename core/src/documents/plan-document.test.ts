@@ -14,7 +14,16 @@ describe('the plan', () => {
     expect(summary).toContain('Pieces loaded 4 Cargo weight 244,000 lb Pieces with no load 1');
     expect(summary).toContain(`Legal width 8' 6" Legal height 13' 6"`);
     expect(summary).toContain(`Cribbing on trucks 4" Air on trucks 0" Cribbing on barges 1' 0"`);
-    expect(summary).toContain(`2 Own truck · Unit 12 2 52,000 lb 9' 0" Legal`);
+    expect(summary).toContain(`2 Own truck · Unit 12 2 52,000 lb 9' 0" 8' 0" Legal`);
+  });
+
+  it('counts the trucks to book, once any two are alike', () => {
+    const { input, plan } = paperworkWith().stacked;
+    const { equipmentId, carrier } = plan.loads[2];
+    const loads = plan.loads.map((load) => (load.index === 2 ? { ...load, equipmentId, carrier } : load));
+    const [alike] = sheetTexts(planHtml(paperworkWith({ stacked: { input, plan: { ...plan, loads } } })));
+    expect(alike).toMatch(/Loads With a permit Barge · .* 1 0 Broker truck · Flatbed 48 2 1 Limits/);
+    expect(summary).not.toContain('With a permit');
   });
 
   it('draws each load from the top and the side', () => {

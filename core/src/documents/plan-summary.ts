@@ -39,6 +39,29 @@ function totals(reports: LoadReport[], strandedCount: number, { job, loadIndexes
   return loadIndexes ? fields : [...fields, ['Pieces with no load', formatNumber(strandedCount)]];
 }
 
+/** How many of each truck and barge the plan takes, which is what the planner has to book. */
+function equipmentToOrder(reports: LoadReport[]): Content {
+  const byLine = new Map<string, { line: string; loads: number; permits: number }>();
+  for (const report of reports) {
+    const line = vehicleLine(report);
+    const { loads = 0, permits = 0 } = byLine.get(line) ?? {};
+    byLine.set(line, { line, loads: loads + 1, permits: permits + Number(report.permit !== null) });
+  }
+  // With no two loads alike, the list of loads says the same.
+  return (
+    byLine.size < reports.length &&
+    ruledTable(
+      'Equipment',
+      [
+        { head: 'Carried by', cell: ({ line }) => line },
+        { head: 'Loads', kind: 'figure', cell: ({ loads }) => formatNumber(loads) },
+        { head: 'With a permit', kind: 'figure', cell: ({ permits }) => formatNumber(permits) },
+      ],
+      [...byLine.values()],
+    )
+  );
+}
+
 function settings({ stacked, job: { units, lowestBridgeFt } }: Paperwork): Field[] {
   const { limits, clearance } = stacked.input;
   const fields: Field[] = [
@@ -70,6 +93,7 @@ export function planSummary(loads: DescribedLoad[], strandedCount: number, paper
   const reports = loads.map(({ report }) => report);
   return [
     fieldGrid(totals(reports, strandedCount, paperwork), 'quarters'),
+    equipmentToOrder(reports),
     html`<h2>Limits and clearances used</h2>`,
     fieldGrid(settings(paperwork), 'quarters'),
     loads.length > 0 &&
@@ -81,6 +105,7 @@ export function planSummary(loads: DescribedLoad[], strandedCount: number, paper
           { head: 'Pieces', kind: 'figure', cell: (load) => figureOf(load, 'pieces') },
           { head: 'Gross', kind: 'figure', cell: (load) => figureOf(load, 'gross') },
           { head: 'Height', kind: 'figure', cell: (load) => figureOf(load, 'height') },
+          { head: 'Width', kind: 'figure', cell: (load) => figureOf(load, 'width') },
           { head: 'Remarks', cell: remarks },
         ],
         loads,

@@ -17,14 +17,16 @@ const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const NARROWEST = 9;
 const WIDEST = 60;
 
-function rowXml(cells: Cell[], rowNo: number, textStyle: number, strings: SharedStrings): string {
+function rowXml(cells: Cell[], rowNo: number, textStyles: number[], strings: SharedStrings): string {
   let xml = `<row r="${rowNo}">`;
   for (let i = 0; i < cells.length; i++) {
     const cell = cells[i];
     if (cell === null || cell === '') continue;
     xml += '<c r="' + COLUMN_LETTERS[i] + rowNo;
     xml +=
-      typeof cell === 'number' ? '"><v>' + cell : '" s="' + textStyle + '" t="s"><v>' + strings.indexOf(cell);
+      typeof cell === 'number'
+        ? '"><v>' + cell
+        : '" s="' + textStyles[i] + '" t="s"><v>' + strings.indexOf(cell);
     xml += '</v></c>';
   }
   return xml + '</row>';
@@ -36,15 +38,19 @@ function columnWidth({ heads, rows }: Worksheet, column: number): number {
     const cell = row[column];
     if (typeof cell === 'string' && cell.length > width) width = cell.length;
   }
-  return Math.min(WIDEST, width) + 2;
+  return Math.min(WIDEST, width) + 3;
 }
 
 export function worksheetXml(sheet: Worksheet, strings: SharedStrings): string {
   const headRow = sheet.notice ? 2 : 1;
+  const headStyles = sheet.heads.map((_, column) =>
+    sheet.rows.some((row) => typeof row[column] === 'number') ? STYLE.figureHead : STYLE.head,
+  );
+  const textStyles = sheet.heads.map(() => STYLE.text);
   const sheetData = [
-    sheet.notice ? rowXml([sheet.notice], 1, STYLE.notice, strings) : '',
-    rowXml(sheet.heads, headRow, STYLE.head, strings),
-    ...sheet.rows.map((row, i) => rowXml(row, headRow + 1 + i, STYLE.text, strings)),
+    sheet.notice ? rowXml([sheet.notice], 1, [STYLE.notice], strings) : '',
+    rowXml(sheet.heads, headRow, headStyles, strings),
+    ...sheet.rows.map((row, i) => rowXml(row, headRow + 1 + i, textStyles, strings)),
   ].join('');
   const pane = {
     $ySplit: headRow,
