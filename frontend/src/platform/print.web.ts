@@ -2,8 +2,11 @@ import type { PaperDocument } from './share-types';
 
 export const CAN_SHARE_PDF: boolean = false;
 
-/** Spares laying out a long document for a frame that nobody sees. The first sheet still loads the logo. */
-const ONE_SHEET_ON_SCREEN = '<style>@media screen { section ~ section { display: none; } }</style>';
+/** Spares laying out a long document for a frame that nobody sees. The first head still loads the logo. */
+const ONE_HEAD_ON_SCREEN =
+  '<style>@media screen { section ~ section, header ~ * { display: none; } }</style>';
+
+const SHEET_END = '</section>';
 
 /** Kept until the next document, because some browsers return from `print` before they have read it. */
 let frame: HTMLIFrameElement | null = null;
@@ -15,12 +18,18 @@ export async function printDocument({ name, html }: PaperDocument): Promise<void
   page.title = name;
   page.setAttribute('sandbox', 'allow-same-origin allow-modals');
   page.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
-  page.srcdoc = html.replace('</head>', `${ONE_SHEET_ON_SCREEN}</head>`);
+  // A long `srcdoc` is slow to load, so the sheets after the first are added to the loaded page.
+  const [firstSheet] = html.split(SHEET_END, 1);
+  page.srcdoc = firstSheet.replace('</head>', `${ONE_HEAD_ON_SCREEN}</head>`);
   await new Promise((resolve) => {
     page.onload = resolve;
     document.body.append(page);
   });
   if (!page.contentWindow) throw new Error('The browser did not open the document.');
+  page.contentWindow.document.body.insertAdjacentHTML(
+    'beforeend',
+    html.slice(firstSheet.length + SHEET_END.length),
+  );
 
   // Chromium names a saved PDF after the outer page.
   const appTitle = document.title;
