@@ -37,13 +37,12 @@ function spreadSize(first: number, headings: Heading[], body: SheetRow[]): numbe
 }
 
 /** Of "Top diameter" and "Bottom diameter", or "Min width" and "Max width", the larger has to fit. */
-function hasLargerPeer(column: number, rank: Rank, headings: Heading[], body: SheetRow[]): boolean {
-  if (headings[column].unknownWords === 0 || body.length === 0) return false;
+function largestPeer(column: number, rank: Rank, headings: Heading[], body: SheetRow[]): number {
+  if (headings[column].unknownWords === 0 || body.length === 0) return column;
   const largestIn = (each: number): number => Math.max(...columnFigures('length', each, headings, body));
-  return headings.some(
-    (heading, peer) =>
-      rank(heading) === rank(headings[column]) && largestIn(peer) > largestIn(column) * CLEARLY_LARGER,
-  );
+  return headings
+    .flatMap((heading, peer) => (rank(heading) === rank(headings[column]) ? peer : []))
+    .reduce((best, peer) => (largestIn(peer) > largestIn(best) * CLEARLY_LARGER ? peer : best), column);
 }
 
 /** Proposes a column for each field, from the headings and a sample of the rows below them. */
@@ -64,9 +63,10 @@ export function findColumns(headings: Heading[], body: SheetRow[]): Columns {
   };
   const holdsFigures = (column: number): boolean =>
     body.length === 0 || isEmpty(column) || body.some((row) => isFigure(cellAt(row, column)));
-  const takeSide = (rank: Rank): number | null =>
-    take(rank, (column) => holdsFigures(column) && !hasLargerPeer(column, rank, headings, body)) ??
-    take(rank);
+  const takeSide = (rank: Rank): number | null => {
+    const column = take(rank, holdsFigures) ?? take(rank);
+    return column === null ? null : largestPeer(column, rank, headings, body);
+  };
 
   const columns = { ...NO_COLUMNS };
   columns.weight = take(weightRank, holdsFigures) ?? take(weightRank);
