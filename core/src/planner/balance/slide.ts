@@ -38,20 +38,25 @@ export function travelOf(
       size: pile.size[axis],
       low: pile.at[other] + TOUCHING,
       high: pile.at[other] + pile.size[other],
+      // How far this and all earlier piles of a pass reach, which ends the look back on a crowded floor.
+      furthest: 0,
     }))
     .sort((a, b) => a.pile.at[axis] - b.pile.at[axis]);
   for (let i = 0; i < row.length; i++) {
-    const early = row[i];
-    const late = row[row.length - 1 - i];
-    for (let j = 0; j < i; j++) {
-      const before = row[j];
-      if (before.low < early.high && early.low < before.high && before.from + before.size > early.from) {
-        early.from = before.from + before.size;
-      }
-      const after = row[row.length - 1 - j];
-      if (after.low < late.high && late.low < after.high && after.to - late.size < late.to)
-        late.to = after.to - late.size;
+    const one = row[i];
+    for (let j = i - 1; j >= 0 && row[j].furthest > one.from; j--) {
+      const { low, high, from, size } = row[j];
+      if (low < one.high && one.low < high && from + size > one.from) one.from = from + size;
     }
+    one.furthest = Math.max(one.from + one.size, i > 0 ? row[i - 1].furthest : start);
+  }
+  for (let last = row.length - 1, i = last; i >= 0; i--) {
+    const one = row[i];
+    for (let j = i + 1; j <= last && row[j].furthest - one.size < one.to; j++) {
+      const { low, high, to } = row[j];
+      if (low < one.high && one.low < high && to - one.size < one.to) one.to = to - one.size;
+    }
+    one.furthest = Math.min(one.to, i < last ? row[i + 1].furthest : end);
   }
   return row.map(withinReason);
 }
