@@ -96,7 +96,8 @@ export function* planLoads(planning: Planning): Steps<Plan> {
       yard,
       road.loads,
       yard.items.filter((item) => !isAshore(item)),
-      until,
+      // This figure changes no load, so it does not get all the work that an easy plan leaves over.
+      Math.min(until, effort.work + 2 * SHARE_FOR_LAST_BARGE * until),
     );
     plan.lastBargeSavesTrucks = cost.trucks;
     plan.lastBargeOnlyPieces = cost.stranded;
