@@ -11,7 +11,7 @@ import {
 import { balanced, bestOnRig } from '../balance/best-layout';
 import { demeritsOf } from '../balance/demerits';
 import { layoutOf, placementsOf } from '../balance/layout';
-import { startEffort } from '../effort';
+import { runToEnd, startEffort } from '../effort';
 import type { Item } from '../packing/item';
 import { place, placeOn, PLAIN_STYLE } from '../packing/place';
 import { itemsByKey, stowageOf } from '../packing/restow';
@@ -96,8 +96,8 @@ export function settledPlacements({ yard, stowage, inPlace }: Refit): Placement[
   const demerits = demeritsOf(asItLies, yard.input.limits);
   if (inPlace && !demerits) return placementsOf(asItLies);
   const slid = balanced(yard, stowage);
-  const best =
-    bestOnRig(yard, stowage.rig, itemsAboard(stowage), slid, yard.effort.work + WORK_TO_BALANCE) ?? slid;
+  const until = yard.effort.work + WORK_TO_BALANCE;
+  const best = runToEnd(bestOnRig(yard, stowage.rig, itemsAboard(stowage), slid, until)) ?? slid;
   const placements = placementsOf(best.layout);
   // The rig's governing piece may be another than the one that governs the load as it lies.
   const isAllowed = !checkPlacements(yard.input, stowage.rig.supply.vehicle, placements, 'imperial').length;

@@ -64,7 +64,7 @@ export function* balanceTrucks(yard: Yard, stowages: readonly Stowage[], until: 
   function* chooseRigs(indexes: number[], limit: number): Steps {
     for (const [done, at] of indexes.entries()) {
       // Most loads need little, so each may use several times its even share.
-      const best = bestLayout(
+      const best = yield* bestLayout(
         yard,
         loads[at],
         shareOf(effort, limit, Math.min(1, 4 / (indexes.length - done))),

@@ -1,6 +1,6 @@
 import { isOver } from '../../model';
 import { overallHeightIn } from '../../rules';
-import { isSpent } from '../effort';
+import { isPauseDue, isSpent, type Steps } from '../effort';
 import type { Item } from '../packing/item';
 import type { Rig } from '../packing/rig';
 import { itemsAboard, type Stowage } from '../packing/stowage';
@@ -58,13 +58,13 @@ function inOrderOfChoice(yard: Yard, rigs: readonly Rig[], items: readonly Item[
 }
 
 /** The best balanced of a few packings on one rig, starting from `best`; null if the items never all fitted. */
-export function bestOnRig(
+export function* bestOnRig(
   yard: Yard,
   rig: Rig,
   items: readonly Item[],
   best: Balanced | null,
   until: number,
-): Balanced | null {
+): Steps<Balanced | null> {
   for (let tries = 0; !isSpent(yard.effort, until); tries++) {
     const allowed = !best
       ? TRIES_PER_RIG
@@ -75,12 +75,13 @@ export function bestOnRig(
     const stowage = packAll(yard, rig, items);
     const next = stowage && balanced(yard, stowage);
     if (next && (!best || next.demerits < best.demerits)) best = next;
+    if (isPauseDue(yard.effort)) yield;
   }
   return best;
 }
 
 /** The load on the rig and in the packing that Stack's aims prefer: own, then balanced, then light. */
-export function bestLayout(yard: Yard, current: Balanced, until: number): Balanced {
+export function* bestLayout(yard: Yard, current: Balanced, until: number): Steps<Balanced> {
   if (isSpent(yard.effort, until)) return current;
   const from = current.cargo.rig;
   const items = itemsAboard(current.cargo);
@@ -88,7 +89,7 @@ export function bestLayout(yard: Yard, current: Balanced, until: number): Balanc
   let best: Balanced | null = null;
   for (const rig of inOrderOfChoice(yard, [from, ...others], items)) {
     if (best && (!best.demerits || rig.isBroker !== best.cargo.rig.isBroker)) break;
-    const next = bestOnRig(yard, rig, items, rig === from ? current : null, until);
+    const next = yield* bestOnRig(yard, rig, items, rig === from ? current : null, until);
     // A later rig is a worse choice, so it must spare a whole warning.
     if (next && (!best || next.demerits < best.demerits - 0.8)) best = next;
   }
