@@ -13,6 +13,7 @@ import {
   type Supply,
 } from './packing/rig';
 import type { Cargo } from './packing/stowage';
+import { MIXED_HABITS, PLAIN_HABITS, type Habits } from './search/habits';
 
 /** Units to be loaded and the vehicles that they may go on: trucks, or barges, never both. */
 export interface Yard {
@@ -20,8 +21,9 @@ export interface Yard {
   effort: Effort;
   items: Item[];
   minSide: number;
-  /** With stacks or several kinds of deck, sums say little of what fits, so more is left to trial. */
+  /** Whether there are stacks, or several kinds of deck. */
   isMixed: boolean;
+  habits: Habits;
   supplies: Supply[];
   /** Every rig that needs no permit. */
   allRigs: Rig[];
@@ -52,12 +54,14 @@ export function yardOf(
   }
   appraise(items, rigs, minSide);
   effort.work += items.length * 12;
+  const isMixed = rigs.length > 1 || items.some((item) => item.stackable);
   return {
     input,
     effort,
     items,
     minSide,
-    isMixed: rigs.length > 1 || items.some((item) => item.stackable),
+    isMixed,
+    habits: isMixed ? MIXED_HABITS : PLAIN_HABITS,
     supplies,
     allRigs,
     rigs,

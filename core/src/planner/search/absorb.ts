@@ -37,13 +37,13 @@ function sweepFrom(search: Search, from: number, until: number): number {
 /** Works the pool into the loads. What stays in the pool gains value each sweep, until it outbids something aboard. */
 export function* absorb(search: Search, items: readonly Item[], until: number): Steps<boolean> {
   const { loads, pool } = search;
-  const { effort } = search.yard;
+  const { effort, habits } = search.yard;
   const gain = gainFor(search);
   let forgetAt = effort.work + WORK_PER_FORGETTING;
   let sweeps = 0;
   let index = 0;
   for (const item of items) {
-    item.value = item.worth;
+    item.value = item.worth + habits.keepsValue * (item.value - item.worth);
     item.waitingSince = item.lastWaited = -1;
   }
   while (pool.length && loads.length && !isSpent(effort, until)) {

@@ -9,11 +9,6 @@ import { chooseLeavers, type Leaving } from './leavers';
 import { SLOT_MASK, type Search } from './search';
 import { CROWDED, packTrial, type Leeway } from './trial';
 
-/** How often a move tries another rig, brings a second item, and lets the packing choose what leaves. */
-const CHANGES_RIG = 0.4;
-const BRINGS_PARTNER = 0.6;
-const LEAVES_TO_PACKING = 0.15;
-const LEAVES_TO_PACKING_IF_MIXED = 0.5;
 /** A set of items is given up after failing this often. */
 const PATIENCE = 2;
 
@@ -92,7 +87,7 @@ function accept(search: Search, index: number, packed: Stowage, entrant: Item, p
 /** Tries to get one or two waiting items onto a load, in exchange for items of no more value. */
 export function exchange(search: Search, index: number): void {
   const { yard, pool, failures } = search;
-  const { effort } = yard;
+  const { effort, habits } = yard;
   const { draws } = effort;
   const load = search.loads[index];
   const at = drawPoint(effort);
@@ -107,14 +102,14 @@ export function exchange(search: Search, index: number): void {
   }
 
   let governor = rig.governor === null ? null : governorOf(load);
-  if ((yard.isMixed && draws[at + 1] < CHANGES_RIG) || !admits(rig, entrant)) {
+  if (draws[at + 1] < habits.changesRig || !admits(rig, entrant)) {
     governor = chooseGovernor(load, entrant, draws[at + 2]);
     if (governor !== null && rig.governor === null && !search.mayAddPermits) return;
     rig = chooseRig(yard, load, entrant, governor, draws[at + 3]);
     if (rig === null) return;
   }
 
-  const hasPartner = pool.length > 1 && draws[at + 4] < BRINGS_PARTNER;
+  const hasPartner = pool.length > 1 && draws[at + 4] < habits.bringsPartner;
   const partner = hasPartner
     ? pool[(pick + 1 + ((draws[at + 5] * (pool.length - 1)) | 0)) % pool.length]
     : null;
@@ -142,8 +137,7 @@ export function exchange(search: Search, index: number): void {
     effort.work += 0.5 + load.count * load.count * 0.03;
     // An entrant of twice the size of those aboard may need more than two to leave, which only the packing can choose.
     if (leaving.first === null && entrant.share * load.count < 2 * load.cargoShare) return;
-    if (draws[at + 8] < (yard.isMixed ? LEAVES_TO_PACKING_IF_MIXED : LEAVES_TO_PACKING))
-      leaving.first = leaving.second = null;
+    if (draws[at + 8] < habits.leavesToPacking) leaving.first = leaving.second = null;
   }
   const packed = repack(search, load, rig, governor, entrant, partner, spare);
   if (packed !== null) accept(search, index, packed, entrant, partner);

@@ -2,9 +2,10 @@ import { DRAW_MASK } from '../effort';
 import type { Item } from '../packing/item';
 import { occupy, surfaceOf, type Stowage } from '../packing/stowage';
 
-/** Relinks the items, largest first by one of four measures, with noise that keeps identical pieces together. */
-export function shuffled(items: Item | null, draws: number[], at: number): Item | null {
+/** Relinks the items, largest first by one of five measures, with noise that keeps identical pieces together. */
+export function shuffled(items: Item | null, draws: number[], at: number, widestFirst: number): Item | null {
   const measure = draws[at];
+  const byWidth = (measure * 100) % 1 < widestFirst;
   const noise = draws[at + 1] * 0.5;
   const stride = (draws[at + 2] * 512) | 1;
   const mask = DRAW_MASK;
@@ -13,7 +14,8 @@ export function shuffled(items: Item | null, draws: number[], at: number): Item 
     const item: Item = items;
     items = item.next;
     let size = item.area;
-    if (measure < 0.3) size = item.value;
+    if (byWidth) size *= item.shortSide;
+    else if (measure < 0.3) size = item.value;
     else if (measure < 0.5) size = item.longSide * item.longSide;
     else if (measure < 0.7) size *= item.weight;
     const priority = size * (1 + noise * draws[(at + stride * item.kind) & mask]);

@@ -7,7 +7,7 @@ import { startStowage, type Stowage } from '../packing/stowage';
 import type { Yard } from '../yard';
 import { keepOneEnd, shuffled } from './queue';
 
-/** A load of more pieces than this is crowded: it is packed space by space, and often only in part. */
+/** A load of more pieces than this is crowded, and is often repacked only in part. */
 export const CROWDED = 10;
 
 /** What a trial may leave behind, and what it did. */
@@ -33,7 +33,7 @@ export function packTrial(
   leeway: Leeway,
   parent: Stowage | null,
 ): Stowage | null {
-  const { effort } = yard;
+  const { effort, habits } = yard;
   const { draws } = effort;
   const at = drawPoint(effort);
   const forSpace = draws[at];
@@ -50,8 +50,8 @@ export function packTrial(
   const isCrowded = parent !== null && parent.count > CROWDED;
   if (isCrowded && governor === null && draws[at + 4] < 0.7)
     items = keepOneEnd(stowage, parent, items, 2 * draws[at + 5] - 1);
-  let queue = shuffled(items, draws, at + 7);
-  if (rig.overhang === 0 && draws[at + 6] < (isCrowded ? 0.9 : 0.3)) {
+  let queue = shuffled(items, draws, at + 7, habits.widestFirst);
+  if (rig.overhang === 0 && draws[at + 6] < (isCrowded ? habits.fillsCrowdedFromFront : 0.3)) {
     const turns = 1 << ((at >> 2) & 15);
     for (let floor = stowage.floors; floor !== null; floor = floor.nextSurface)
       queue = fillFromFront(stowage, floor, queue, style, turns);
