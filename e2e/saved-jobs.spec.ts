@@ -30,6 +30,14 @@ async function moveToolboxToANewLoad(page: Page) {
   await expect(shown(page, /^Moved Toolbox/)).toBeVisible();
 }
 
+test('the browser is asked to keep the store once it holds a job', async ({ page }) => {
+  let asked = 0;
+  await page.exposeFunction('countAsking', () => ++asked);
+  await page.evaluate('void (navigator.storage.persist = countAsking)');
+  await addJob(page, 'Mill', MILL);
+  await expect.poll(() => asked).toBe(1);
+});
+
 test('a reload straight after an edit loses nothing', async ({ page }) => {
   await addJob(page, 'Mill', MILL);
   await stackJob(page);

@@ -3,6 +3,7 @@ import { checkEdit, newJob, unusedName, type JobSeed } from '@truckload/core/job
 import type { Job } from '@truckload/core/model';
 
 import { newId } from '@/platform/ids';
+import { askToKeepStorage } from '@/platform/keep-storage';
 
 import { useFleet } from '../fleet';
 import { useSettings } from '../settings';
@@ -30,6 +31,7 @@ export function addJob(source: Job): string {
   const job = { ...source, id: newId(), name: unusedName(source.name, takenNames()), updatedAt: now() };
   checkEdit(job);
   saveEntry(keyOf(job.id), openEntry(job));
+  askToKeepStorage();
   return job.id;
 }
 

@@ -1,0 +1,2 @@
+/** A phone keeps an app's store until the app is removed. */
+export function askToKeepStorage(): void {}
