@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Modal, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { SheetSurfaceProps } from './sheet-surface';
-import { ToastHost } from './toast';
 
 /** Modal gives a browser what the sheet lacks there: the dialog role, a focus trap and Escape. */
 export function SheetSurface({ label, onRequestClose, ...sheet }: SheetSurfaceProps): ReactElement {
@@ -12,7 +11,6 @@ export function SheetSurface({ label, onRequestClose, ...sheet }: SheetSurfacePr
       <View style={styles.window}>
         <BottomSheet {...sheet} detached accessibilityLabel={null} />
       </View>
-      <ToastHost />
     </Modal>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { Inline } from '../layout/inline';
 import { colors, radii, sizes, spacing } from '../theme';
 import { confirmDiscard } from './dialogs';
 import { SheetSurface } from './sheet-surface';
+import { dismissToast } from './toast';
 
 const GRIP_HEIGHT = 20;
 const SLIDE = { duration: 180 };
@@ -56,6 +57,8 @@ export function Sheet({
   }, [dirty, onClose]);
   useHistoryGuard(true, requestClose);
   useUnloadWarning(dirty === true);
+  // A toast about the last action would cover the sheet.
+  useEffect(() => dismissToast(), []);
   const Scrim = useCallback(
     () => <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.scrim} />,
     [requestClose],

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -17,11 +17,9 @@ interface ToastAction {
 interface Toasts {
   /** An object, so that the same words again start the clock again. */
   latest: { message: string; action?: ToastAction } | null;
-  /** A browser's sheet covers the page, so it brings a host of its own. The last one shows the toast. */
-  hosts: string[];
 }
 
-const useToasts = create<Toasts>(() => ({ latest: null, hosts: [] }));
+const useToasts = create<Toasts>(() => ({ latest: null }));
 
 /** A passing note that something was done. What must be read goes in a Banner or a dialog. */
 export function toast(message: string, action?: ToastAction): void {
@@ -29,21 +27,16 @@ export function toast(message: string, action?: ToastAction): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function dismiss(): void {
+export function dismissToast(): void {
   useToasts.setState({ latest: null });
 }
 
 export function ToastHost(): ReactElement {
-  const id = useId();
   const isShort = useIsShort();
-  const shown = useToasts(({ latest, hosts }) => (hosts[hosts.length - 1] === id ? latest : null));
-  useEffect(() => {
-    useToasts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () => useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-  }, [id]);
+  const shown = useToasts(({ latest }) => latest);
   useEffect(() => {
     if (!shown) return;
-    const timer = setTimeout(dismiss, SHOWN_MS);
+    const timer = setTimeout(dismissToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [shown]);
 
@@ -61,7 +54,7 @@ export function ToastHost(): ReactElement {
               label={action.label}
               style={styles.action}
               onPress={() => {
-                dismiss();
+                dismissToast();
                 action.onPress();
               }}
             />
