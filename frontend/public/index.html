@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* A field that gets the focus brings its label and its error into view. */
+      input,
+      textarea {
+        scroll-margin-block: 28px 44px;
+      }
     </style>
     <script src="/keep-offline.js" defer></script>
   </head>

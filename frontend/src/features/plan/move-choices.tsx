@@ -57,7 +57,7 @@ export function MoveChoices({ stacked, unit, units, onChoose }: Props): ReactEle
       <SectionList
         tabIndex={0}
         sections={sections.filter(({ title }) => only === ALL || title === only)}
-        initialNumToRender={8}
+        initialNumToRender={11}
         windowSize={3}
         stickySectionHeadersEnabled={false}
         ListEmptyComponent={options ? null : <LoadingState label="Trying each load" />}
