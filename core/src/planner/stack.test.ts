@@ -223,6 +223,13 @@ describe('balance', () => {
     expect(report.warnings).toEqual([]);
   });
 
+  it('finds the lightest rig for hundreds of cartons on one load', () => {
+    const input = job([[18, 14, 12, 40, { qty: 600, stackable }]]);
+    const plan = stack(input);
+    expect(plan.loads.map((load) => load.equipmentId)).toEqual([broker('Flatbed 48').id]);
+    expect(audit(input, plan)).toEqual([]);
+  });
+
   it('levels a barge', () => {
     const input = job(
       [

@@ -4,7 +4,7 @@ import { isPauseDue, isSpent, type Steps } from '../effort';
 import type { Item } from '../packing/item';
 import type { Rig } from '../packing/rig';
 import { itemsAboard, type Stowage } from '../packing/stowage';
-import { packAll } from '../search/pack-all';
+import { packAll, packInOrder } from '../search/pack-all';
 import { mayChangeRig, rigsForAll, type Yard } from '../yard';
 import { arrange } from './arrange';
 import { CG_DEMERITS, demeritsOf } from './demerits';
@@ -19,6 +19,7 @@ export interface Balanced {
 
 const TRIES_PER_RIG = 4;
 const TRIES_TO_CURE = 3;
+const MOST_IN_A_TRIAL = 400;
 
 export function balanced(yard: Yard, stowage: Stowage): Balanced {
   const { limits } = yard.input;
@@ -71,8 +72,9 @@ export function* bestOnRig(
       : best.demerits >= CG_DEMERITS
         ? TRIES_TO_CURE
         : Math.floor(best.demerits);
-    if (tries >= allowed) break;
-    const stowage = packAll(yard, rig, items);
+    const isHuge = items.length > MOST_IN_A_TRIAL;
+    if (tries >= allowed || (isHuge && tries > 0)) break;
+    const stowage = isHuge ? yield* packInOrder(yard, rig, items) : packAll(yard, rig, items);
     const next = stowage && balanced(yard, stowage);
     if (next && (!best || next.demerits < best.demerits)) best = next;
     if (isPauseDue(yard.effort)) yield;

@@ -1,6 +1,8 @@
+import { isPauseDue, type Steps } from '../effort';
 import type { Item } from '../packing/item';
+import { place, PLAIN_STYLE } from '../packing/place';
 import type { Rig } from '../packing/rig';
-import type { Stowage } from '../packing/stowage';
+import { startStowage, type Stowage } from '../packing/stowage';
 import type { Yard } from '../yard';
 import { cannotFit } from './cannot-fit';
 import { packTrial, type Leeway } from './trial';
@@ -32,6 +34,19 @@ export function packAll(yard: Yard, rig: Rig, items: readonly Item[]): Stowage |
     linked = item;
   }
   return packEvery(yard, rig, linked, null);
+}
+
+/** Packs the items in the order given, with pauses, for loads so crowded that one trial would hold up the screen. */
+export function* packInOrder(yard: Yard, rig: Rig, items: readonly Item[]): Steps<Stowage | null> {
+  const governor = items.find((item) => item.kind === rig.governor?.kind) ?? null;
+  const stowage = startStowage(rig, governor, yard.minSide);
+  for (const item of items) {
+    const { looks } = stowage;
+    if (item !== governor && !place(stowage, item, PLAIN_STYLE, 1)) return null;
+    yard.effort.work += 10 + (stowage.looks - looks) * 0.33;
+    if (isPauseDue(yard.effort)) yield;
+  }
+  return stowage;
 }
 
 /** One try at packing the load with an item taken off, or one put on, or both. */
