@@ -6,6 +6,7 @@ import { rebook, type Yard } from '../yard';
 import { balanced, bestLayout, type Balanced } from './best-layout';
 import { CG_DEMERITS } from './demerits';
 import { tradePiles } from './trade-piles';
+import { visitUnbalanced } from './visit-unbalanced';
 
 const SWAPS_PER_LOAD = 1500;
 
@@ -44,16 +45,11 @@ function trySwap(yard: Yard, loads: Balanced[], at: number): void {
 function* swapWhileOver(yard: Yard, loads: Balanced[], demerits: number, until: number): Steps {
   const { effort } = yard;
   for (let round = 0; round < SWAPS_PER_LOAD && loads.length > 1 && !isSpent(effort, until); round++) {
-    effort.work += loads.length * 0.1;
-    for (let at = 0; at < loads.length; at++) {
-      if (loads[at].demerits < demerits || isSpent(effort, until)) continue;
-      trySwap(yard, loads, at);
-      if (isPauseDue(effort)) yield;
-    }
+    yield* visitUnbalanced(effort, loads, demerits, until, (at) => trySwap(yard, loads, at));
   }
 }
 
-/** Gives each load its best rig and layout, then swaps pieces to cure the loads that still lean. */
+/** Gives each load its best rig and layout, then trades piles and pieces to cure the loads that still lean. */
 export function* balanceTrucks(yard: Yard, stowages: readonly Stowage[], until: number): Steps<Balanced[]> {
   const { effort } = yard;
   const loads: Balanced[] = [];

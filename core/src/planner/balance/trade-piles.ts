@@ -1,9 +1,10 @@
-import { isPauseDue, isSpent, shareOf, type Steps } from '../effort';
+import { isSpent, shareOf, type Steps } from '../effort';
 import type { Yard } from '../yard';
 import { rebalanced, type Balanced } from './best-layout';
 import { CG_DEMERITS } from './demerits';
 import { changeLanes } from './lanes';
 import { trade, traderOf, type Trader } from './trade';
+import { visitUnbalanced } from './visit-unbalanced';
 
 /** The rest is kept for tandem warnings. */
 const SHARE_FOR_CG = 0.95;
@@ -42,12 +43,9 @@ export function* tradePiles(yard: Yard, loads: Balanced[], until: number): Steps
 
   function* meetWhileOver(demerits: number, limit: number): Steps {
     for (let step = 1, lastStep = loads.length; step <= lastStep && !isSpent(effort, limit); step++) {
-      effort.work += loads.length * 0.1;
-      for (let at = 0; at < loads.length; at++) {
-        if (loads[at].demerits < demerits || isSpent(effort, limit)) continue;
+      yield* visitUnbalanced(effort, loads, demerits, limit, (at) => {
         if (meet(at, (at + step) % loads.length)) lastStep = step + loads.length;
-        if (isPauseDue(effort)) yield;
-      }
+      });
     }
   }
   yield* meetWhileOver(CG_DEMERITS, shareOf(effort, until, SHARE_FOR_CG));
