@@ -56,11 +56,12 @@ async function runInSlices(
   endsAt: number,
   report: (trucks: number, worked: number) => void,
 ): Promise<Plan> {
-  const { locked = [], now, pause, shouldStop } = options;
+  const { locked = [], now, pause, shouldStop, longerThan } = options;
   const effort = startEffort(round + 1);
   const until = defaultWork(input) * 3 ** round;
-  let trucks: number | undefined;
-  const steps = countFirst({ input, locked, effort, until, onCount: (count) => (trucks = count) });
+  let trucks = longerThan && countTrucks(longerThan);
+  const planning: Planning = { input, locked, effort, until, onCount: (count) => (trucks = count) };
+  const steps = trucks === undefined ? countFirst(planning) : planLoads(planning);
   const startedAt = now();
   let sliceStartedAt = startedAt;
   for (;;) {
