@@ -1,14 +1,12 @@
 import { IN_PER_FT } from '../model';
-import type { Hull } from '../rules';
+import { boxImmersion, type Hull } from '../rules';
 import { slab, symmetric, type Outline, type Part } from './outline';
 
-/** Square feet of waterplane that one ton sinks by an inch, in fresh water. */
-const SQ_FT_PER_TON_INCH = 385;
 const COAMING_THICKNESS_IN = 10;
 
 /** A barge's figures do not name its ends, but a rake costs a few per cent of a box's tons per inch. */
 function isRaked({ barge }: Hull): boolean {
-  return barge.tonsPerInchImmersion < (0.98 * barge.lengthFt * barge.widthFt) / SQ_FT_PER_TON_INCH;
+  return barge.tonsPerInchImmersion < 0.98 * boxImmersion(barge);
 }
 
 export function bargeOutline(hull: Hull): Outline {

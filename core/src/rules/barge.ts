@@ -2,6 +2,14 @@ import { IN_PER_FT, LB_PER_TON, type Barge } from '../model';
 
 export const AIR_CLEARANCE_NOTE = 'Air clearance assumes level trim and leaves out the towboat.';
 
+/** Square feet of waterplane that one ton sinks by an inch, in fresh water. */
+const SQ_FT_PER_TON_INCH = 385;
+
+/** The tons per inch of a plain box of the barge's length and width. */
+export function boxImmersion({ lengthFt, widthFt }: Barge): number {
+  return (lengthFt * widthFt) / SQ_FT_PER_TON_INCH;
+}
+
 export function bargeDraftFt(barge: Barge, cargoLb: number): number {
   return barge.lightDraftFt + cargoLb / LB_PER_TON / barge.tonsPerInchImmersion / IN_PER_FT;
 }

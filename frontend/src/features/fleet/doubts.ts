@@ -9,6 +9,7 @@ import {
   type Equipment,
   type Units,
 } from '@truckload/core/model';
+import { boxImmersion } from '@truckload/core/rules';
 
 import { stepsPerInch } from './barge-values';
 
@@ -45,14 +46,8 @@ export function truckDoubts(row: Equipment, opened: Equipment, units: Units): st
   ];
 }
 
-/** In fresh water, a ton sinks this much hull by an inch. */
-const SQ_FT_PER_TON_INCH = 385;
 /** As a share of a plain box's figure. Raked ends lower it, and salt water raises it a little. */
 const USUAL_IMMERSION = { least: 0.75, most: 1.1 };
-
-function boxImmersion({ lengthFt, widthFt }: Barge): number {
-  return (lengthFt * widthFt) / SQ_FT_PER_TON_INCH;
-}
 
 /** Owners' sheets often give tons per foot, which would make every draft read far too shallow. */
 export function bargeDoubts(barge: Barge, opened: Barge | undefined, units: Units): string[] {
