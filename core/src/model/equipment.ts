@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { aboveZero, idText, MAX_NAME_LENGTH, textUpTo, zeroOrMore } from './fields';
+import { axleEntriesSchema, impossibleAxles } from './axles';
+import { aboveZero, idText, MAX_NAME_LENGTH, textUpTo, yesOrNo, zeroOrMore } from './fields';
 
 const OPEN_TYPES = ['flatbed', 'stepDeck', 'doubleDrop'] as const;
 const ENCLOSED_TYPES = ['van', 'container20', 'container40', 'container40HC'] as const;
@@ -46,6 +47,12 @@ export const equipmentSchema = z
     insideHeightIn: aboveZero.nullish(),
     roofHeightIn: aboveZero.nullish(),
     maxPayloadLb: aboveZero,
+    /** What is absent is typical. */
+    axles: axleEntriesSchema.nullish(),
+    /** How far a long piece may pass the tail of an open deck. */
+    maxOverhangIn: zeroOrMore.nullish(),
+    /** Whether it carries stands that bring its lower decks level with the first. */
+    levellers: yesOrNo.nullish(),
   })
   .superRefine((equipment, context) => {
     const refuse = (field: string, message: string): void =>
@@ -53,12 +60,20 @@ export const equipmentSchema = z
     if (equipment.deckHeightsIn.length !== equipment.deckLengthsFt.length) {
       refuse('deckHeightsIn', 'must have one height for each of deckLengthsFt');
     }
+    for (const [field, message] of impossibleAxles(equipment)) {
+      context.addIssue({ code: 'custom', path: ['axles', field], message });
+    }
     if (!isEnclosed(equipment)) return;
     const { insideHeightIn, roofHeightIn } = equipment;
     if (!insideHeightIn) refuse('insideHeightIn', 'is required for a van or container');
     if (!roofHeightIn) refuse('roofHeightIn', 'is required for a van or container');
   });
 export type Equipment = z.infer<typeof equipmentSchema>;
+
+/** The overhang allowed where a truck's entry gives none. */
+export function typicalOverhangIn(type: EquipmentType): number {
+  return type === 'doubleDrop' ? 144 : 84;
+}
 
 export function equipmentName(equipment: Equipment): string {
   return equipment.description || EQUIPMENT_TYPE_NAMES[equipment.type];

@@ -1,32 +1,11 @@
 import { z } from 'zod';
 
 import { idText, aboveZero, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, textUpTo } from './fields';
+import { badRowSchema, MAX_KEPT_BAD_ROWS } from './list-fields';
 import { unitsSchema } from './measures';
 import { pieceListSchema } from './piece';
 import { planSchema } from './plan';
 import { clearanceSchema, MAX_BARGES, planInputSchema } from './plan-input';
-
-export const MAX_KEPT_BAD_ROWS = 500;
-
-export const LIST_FIELDS = [
-  'mark',
-  'description',
-  'length',
-  'width',
-  'height',
-  'weight',
-  'qty',
-  'stackable',
-] as const;
-export type ListField = (typeof LIST_FIELDS)[number];
-
-/** An imported row that failed. Its cells carry their units, so it can be fixed without the file. */
-const badRowSchema = z.object({
-  row: z.int(),
-  reason: z.string(),
-  cells: z.record(z.enum(LIST_FIELDS), z.string()),
-});
-export type BadRow = z.infer<typeof badRowSchema>;
 
 const shippingLine = textUpTo(MAX_DESCRIPTION_LENGTH);
 

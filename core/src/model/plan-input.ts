@@ -2,15 +2,30 @@ import { z } from 'zod';
 
 import { bargeSchema } from './barge';
 import { equipmentSchema } from './equipment';
-import { aboveZero, describeIssues, zeroOrMore } from './fields';
+import { aboveZero, describeIssues, yesOrNo, zeroOrMore } from './fields';
 import { pieceListSchema } from './piece';
 
-export const limitsSchema = z.object(
+/** The four limits past which a truck needs a permit. */
+export const legalLimitsSchema = z.object(
   { widthIn: aboveZero, heightIn: aboveZero, lengthIn: aboveZero, grossLb: aboveZero },
   'must hold widthIn, heightIn, lengthIn and grossLb',
 );
+export type LegalLimits = z.infer<typeof legalLimitsSchema>;
+
+const BARGE_STACK_IN = 240;
+
+export const limitsSchema = legalLimitsSchema.extend({
+  /** How high a stack may stand above a barge's cargo floor. */
+  bargeStackIn: aboveZero.default(BARGE_STACK_IN),
+});
 export type Limits = z.infer<typeof limitsSchema>;
-export const DEFAULT_LIMITS: Limits = { widthIn: 102, heightIn: 162, lengthIn: 636, grossLb: 80_000 };
+export const DEFAULT_LIMITS: Limits = {
+  widthIn: 102,
+  heightIn: 162,
+  lengthIn: 636,
+  grossLb: 80_000,
+  bargeStackIn: BARGE_STACK_IN,
+};
 
 export const clearanceSchema = z.object(
   { truckCribIn: zeroOrMore, truckAirIn: zeroOrMore, bargeCribIn: zeroOrMore, bargeAirIn: zeroOrMore },
@@ -52,6 +67,12 @@ export const planInputSchema = z.object(
       .superRefine(refuseRepeatedIds)
       .default([]),
     pieces: pieceListSchema.superRefine(refuseRepeatedIds),
+    /** Asks for the fewest loads even where some then have a balance or axle warning. */
+    acceptWarnings: yesOrNo.nullish(),
+    /** From the water. No barge's air clearance passes it. */
+    lowestBridgeFt: aboveZero.nullish(),
+    /** Low water: lowers the draft that a barge may have. */
+    deepestDraftFt: aboveZero.nullish(),
   },
   'must be an object with equipment and pieces',
 );

@@ -12,10 +12,20 @@ const placementSchema = z.object({
   /** Its underside above its deck segment, cribbing included. */
   zIn: z.number(),
   rotated: z.boolean(),
+  /** True where it rides end for end: front end aft, or to the right when it is turned. */
+  reversed: z.boolean().optional(),
   /** The `unitKey` of the piece below. */
   onTopOf: z.string().nullable(),
 });
 export type Placement = z.infer<typeof placementSchema>;
+
+/** A lever estimate, not a scale ticket. */
+const axleWeightsSchema = z.object({ steerLb: z.number(), driveLb: z.number(), trailerLb: z.number() });
+export type AxleWeights = z.infer<typeof axleWeightsSchema>;
+
+/** A box-hull screen, not a survey. List is to the right, and trim by the stern. */
+const stabilitySchema = z.object({ gmFt: z.number(), listDeg: z.number(), trimFt: z.number() });
+export type Stability = z.infer<typeof stabilitySchema>;
 
 const loadSchema = z.object({
   carrier: z.enum(['barge', 'own', 'broker']),
@@ -31,6 +41,10 @@ const loadSchema = z.object({
   needsPermit: z.boolean(),
   draftFt: z.number().nullable(),
   airDraftFt: z.number().nullable(),
+  /** Trucks only; null where there is no estimate. */
+  axles: axleWeightsSchema.nullish(),
+  /** Barges only. */
+  stability: stabilitySchema.optional(),
   placements: z.array(placementSchema),
   /** Re-stack plans around a locked load. */
   locked: z.boolean().optional(),
@@ -56,6 +70,8 @@ export const planSchema = z.object({
   lastBargeSavesTrucks: z.int().optional(),
   /** The pieces on the last barge that no truck could take instead. */
   lastBargeOnlyPieces: z.int().optional(),
+  /** The highest number given to a load that a move has since emptied, so that no number is used twice. */
+  lastLoadIndex: z.int().optional(),
   elapsedMs: z.number(),
 });
 export type Plan = z.infer<typeof planSchema>;

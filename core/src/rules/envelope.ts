@@ -15,7 +15,7 @@ export function formatFigure(name: LimitName, value: number, units: Units, limit
   return (name === 'grossLb' ? formatWeight : formatLength)(value, units, limit);
 }
 
-export function brokenLimits(envelope: Envelope, limits: Limits): LimitName[] {
+export function brokenLimits(envelope: Envelope, limits: Envelope): LimitName[] {
   return LIMIT_NAMES.filter((name) => isOver(envelope[name], limits[name]));
 }
 

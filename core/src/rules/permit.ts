@@ -4,7 +4,7 @@ import { rulesOf } from './job-rules';
 import type { Box, Envelope, LimitName, Permit, Vehicle } from './report';
 import { segmentUnder } from './vehicle';
 
-const SUPERLOAD: Limits = { widthIn: 192, heightIn: 192, lengthIn: Infinity, grossLb: 160_000 };
+const SUPERLOAD: Envelope = { widthIn: 192, heightIn: 192, lengthIn: Infinity, grossLb: 160_000 };
 
 const OVER_WORDS: Record<LimitName, string> = {
   widthIn: 'Over-width',

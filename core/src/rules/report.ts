@@ -1,4 +1,4 @@
-import type { Barge, Equipment, Limits, Load, Piece, Placement } from '../model';
+import type { Barge, Equipment, LegalLimits, Limits, Load, Piece, Placement } from '../model';
 
 export interface Segment {
   startIn: number;
@@ -47,9 +47,9 @@ export interface Box {
   base: Box | null;
 }
 
-export type LimitName = keyof Limits;
+export type LimitName = keyof LegalLimits;
 /** A load's width, height, length and gross. Width and length include the air. */
-export type Envelope = Limits;
+export type Envelope = LegalLimits;
 
 export interface Permit {
   broken: LimitName[];
