@@ -1,0 +1,3 @@
+export * from './reader';
+export * from './release-1/fleet';
+export * from './spread-axles';
