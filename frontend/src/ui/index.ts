@@ -18,6 +18,7 @@ export { Heading, Text } from './display/text';
 export { ClearanceFields } from './forms/clearance-fields';
 export { Dropdown } from './forms/dropdown';
 export { Field, FieldRow } from './forms/field';
+export { Folded } from './forms/folded';
 export { Input, SearchField } from './forms/input';
 export { MeasureField } from './forms/measure-field';
 export { PasswordField } from './forms/password-field';

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '../display/text';
 import { colors, radii, sizes, spacing } from '../theme';
+import { useUnfoldOnError } from './fold-errors';
 
 export interface FieldProps {
   label: string;
@@ -25,6 +26,7 @@ export function Field({
   hideLabel,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useUnfoldOnError(!!error);
   return (
     <View style={styles.field}>
       {!hideLabel && <Text variant="label">{label}</Text>}
