@@ -1,12 +1,15 @@
-export { badRowToForm } from './bad-rows';
-export { chooseSheet } from './choose-sheet';
-export { type ColumnUnit, FEET_AND_INCHES } from './column-units';
-export type { ColumnField } from './columns';
-export { decodeText } from './decode-text';
-export type { Choices } from './layout';
-export { type Measure, parseLength, parseWeight } from './measures';
-export { openListFile, openPastedList } from './open-list';
-export { FIELD_NAMES, MEASURE_FIELDS, type MeasureField, type NewPiece, parseFigure } from './piece-fields';
+export { type ColumnUnit, FEET_AND_INCHES } from './columns/column-units';
+export type { ColumnField } from './columns/columns';
+export type { Choices } from './columns/layout';
+export { type Measure, parseLength, parseWeight } from './figures/measures';
+export {
+  FIELD_NAMES,
+  MEASURE_FIELDS,
+  type MeasureField,
+  type NewPiece,
+  parseFigure,
+} from './figures/piece-fields';
+export { LENGTH_UNITS, TYPED_UNITS, WEIGHT_UNITS } from './figures/units';
 export {
   EMPTY_PIECE_FORM,
   type FormUnits,
@@ -14,11 +17,17 @@ export {
   type PieceForm,
   pieceFormSchema,
   pieceToForm,
-} from './piece-form';
-export { describeQuestions, type Question } from './questions';
+} from './form/piece-form';
+export { chooseSheet } from './open/choose-sheet';
+export { decodeText } from './open/decode-text';
+export { openListFile, openPastedList } from './open/open-list';
+export { readWorkbook } from './open/xlsx/read-workbook';
 export { type Mapping, type Reading, readList } from './read-list';
-export type { GoodRow, ReadRow } from './read-row';
-export { holdToPieceLimit, isBadRow, isGoodRow, totalsOf } from './totals';
+export { describeQuestions, type Question } from './review/questions';
+export { holdToPieceLimit, isBadRow, isGoodRow, totalsOf } from './review/totals';
+export { badRowToForm } from './rows/bad-rows';
+export type { GoodRow, ReadRow } from './rows/read-row';
+export type { SkippedRow } from './rows/tables';
 export {
   columnLetter,
   columnOf,
@@ -30,6 +39,3 @@ export {
   tooLarge,
   unreadable,
 } from './sheet';
-export type { SkippedRow } from './tables';
-export { LENGTH_UNITS, TYPED_UNITS, WEIGHT_UNITS } from './units';
-export { readWorkbook } from './xlsx/read-workbook';

@@ -1,4 +1,4 @@
-import type { MeasureField } from './piece-fields';
+import type { MeasureField } from './figures/piece-fields';
 
 export type Figures = Record<MeasureField, number>;
 

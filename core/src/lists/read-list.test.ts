@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { badRowToForm } from './bad-rows';
-import { openPastedList } from './open-list';
-import { pieceFormSchema } from './piece-form';
+import { pieceFormSchema } from './form/piece-form';
+import { openPastedList } from './open/open-list';
+import { holdToPieceLimit, isBadRow, totalsOf } from './review/totals';
+import { badRowToForm } from './rows/bad-rows';
 import { SAMPLE_LISTS } from './testing/lists';
 import { summarize } from './testing/read';
-import { holdToPieceLimit, isBadRow, totalsOf } from './totals';
 
 const INCHES = 'Mark,Length (in),Width (in),Height (in),Weight (lb),Qty,Stackable';
 const CASES = 'Case No.,Contents,Qty,L in,W in,H in,Gross lb\nC1,Bolts,240,40,40,30,860';

@@ -1,15 +1,18 @@
-import { type ColumnUnit, unitsInNotes } from './column-units';
-import type { Columns } from './columns';
-import { findDecimalMark } from './decimal-mark';
-import { findHeader, type Header, headerEndingAt, holdsNoFigures, repeatsSideways } from './header';
-import { type Choices, isMetricLayout, proposeLayout } from './layout';
-import { noticesFor } from './notices';
-import type { DecimalMark } from './numbers';
-import { byMeasure, MEASURE_FIELDS, type MeasureField } from './piece-fields';
-import { type Question, questionsFor } from './questions';
-import { raggedRowCheck } from './ragged-rows';
-import { readRow, type ReadRow } from './read-row';
-import { type WeightBasis } from './row-cells';
+import { type ColumnUnit, unitsInNotes } from './columns/column-units';
+import type { Columns } from './columns/columns';
+import { findDecimalMark } from './columns/decimal-mark';
+import { type Choices, isMetricLayout, proposeLayout } from './columns/layout';
+import type { DecimalMark } from './figures/numbers';
+import { byMeasure, MEASURE_FIELDS, type MeasureField } from './figures/piece-fields';
+import { isMetric } from './figures/units';
+import { findHeader, type Header, headerEndingAt, holdsNoFigures, repeatsSideways } from './header/header';
+import { noticesFor } from './review/notices';
+import { type Question, questionsFor } from './review/questions';
+import { raggedRowCheck } from './rows/ragged-rows';
+import { readRow, type ReadRow } from './rows/read-row';
+import { type WeightBasis } from './rows/row-cells';
+import { sampleOf, skip, type SkippedRow, splitTables } from './rows/tables';
+import { findWeightBasis, statedWeightOf } from './rows/weight-basis';
 import {
   cellAt,
   isFigure,
@@ -20,9 +23,6 @@ import {
   tooWordy,
   widthOf,
 } from './sheet';
-import { sampleOf, skip, type SkippedRow, splitTables } from './tables';
-import { isMetric } from './units';
-import { findWeightBasis, statedWeightOf } from './weight-basis';
 
 /** How a list is read: the user's choices, and proposals for the rest. */
 export interface Mapping {

@@ -1,8 +1,8 @@
-import type { Choices } from '../layout';
-import { openPastedList } from '../open-list';
+import type { Choices } from '../columns/layout';
+import { openPastedList } from '../open/open-list';
 import { readList } from '../read-list';
+import { isBadRow, isGoodRow } from '../review/totals';
 import type { Sheet } from '../sheet';
-import { isBadRow, isGoodRow } from '../totals';
 
 const PER_INCH = { in: 1, ft: 1 / 12, mm: 25.4, cm: 2.54, m: 0.0254 };
 const PER_POUND = { lb: 1, kg: 0.45359237, t: 0.00045359237 };

@@ -1,0 +1,104 @@
+import type { DecimalMark } from '../figures/numbers';
+import { byMeasure, type MeasureField, SIDES } from '../figures/piece-fields';
+import type { LengthUnit, UnitWord, WeightUnit } from '../figures/units';
+import { type Heading, says, unitIn } from '../header/heading';
+import type { Layout, WeightBasis } from '../rows/row-cells';
+import type { SheetRow } from '../sheet';
+import { respellingUnder } from './cell-spellings';
+import {
+  type ColumnUnit,
+  findUnitColumn,
+  hasMetricSizes,
+  sharedSideUnit,
+  sideUnit,
+  type StatedUnits,
+} from './column-units';
+import { type Columns, columnsByPosition, findColumns } from './columns';
+import { provenCountColumn } from './count-columns';
+import { columnPastPacking } from './packing-columns';
+import { sizeOrderIn } from './size-order';
+import { forbidsStacking } from './stackable';
+
+/** What the user has settled. Whatever is absent is proposed from the list. */
+export interface Choices {
+  /** The number of the header's last row; null for a list without a header. */
+  headerRow?: number | null;
+  columns?: Partial<Columns>;
+  units?: Partial<Record<MeasureField, ColumnUnit>>;
+  /** For the columns whose unit the list does not state. */
+  lengthUnit?: LengthUnit;
+  weightUnit?: WeightUnit;
+  decimalMark?: DecimalMark;
+  weightBasis?: WeightBasis;
+}
+
+/** Beside metric sizes, "tons" may be tonnes or short tons, and the user has to say. */
+function settleTons(word: UnitWord | null, isMetricList: boolean): ColumnUnit | null {
+  return word === 'tons' ? (isMetricList ? null : 'ton') : word;
+}
+
+export function isMetricLayout(layout: Pick<Layout, 'units' | 'columns'>, sample: SheetRow[]): boolean {
+  return hasMetricSizes(
+    SIDES.map((side) => layout.units[side]),
+    layout.columns,
+    sample,
+  );
+}
+
+/** By the headings, then as the figures correct them, then as the user does. */
+function settleColumns(headings: Heading[], sample: SheetRow[], chosen: Choices['columns']): Columns {
+  if (headings.length === 0) return { ...columnsByPosition(sample), ...chosen };
+  const headed = findColumns(headings, sample);
+  headed.qty ??= provenCountColumn(headed, headings, sample);
+  const measures = byMeasure((field) => columnPastPacking(field, headed, headings, sample));
+  const columns = { ...headed, ...measures, ...chosen };
+  return columns.mark === columns.qty ? { ...columns, mark: null, ...chosen } : columns;
+}
+
+/** A unit comes from the user, else the heading, a unit column, the other sides, or a note; never from a guess. */
+export function proposeLayout(
+  headings: Heading[],
+  sample: SheetRow[],
+  notes: StatedUnits,
+  choices: Choices,
+): Layout {
+  const columns = settleColumns(headings, sample, choices.columns);
+  const headingOf = (column: number | null): Heading | undefined => headings[column ?? -1];
+  const weightHeading = headingOf(columns.weight);
+  const weightWord = weightHeading ? unitIn(weightHeading, true) : null;
+  const stated = byMeasure((field) =>
+    field === 'weight' ? null : sideUnit(field, columns, headings, sample),
+  );
+  const unitColumns = byMeasure((field) => {
+    const column = columns[field];
+    const isSettled = choices.units?.[field] ?? (field === 'weight' ? weightWord : stated[field]);
+    return column === null || isSettled ? null : findUnitColumn(field, column, headings, sample);
+  });
+
+  const shared = sharedSideUnit(SIDES.map((side) => stated[side])) ?? (notes.length as LengthUnit | null);
+  const units = byMeasure((field): ColumnUnit | null => {
+    // "Length (mm / in)" is not silent but unclear, so nothing else may answer for it.
+    const isUnclear = (headingOf(columns[field])?.lengthUnits.length ?? 0) > 0;
+    const implied = isUnclear || unitColumns[field] !== null ? null : shared;
+    return choices.units?.[field] ?? stated[field] ?? implied ?? choices.lengthUnit ?? null;
+  });
+  const isMetricList = isMetricLayout({ units, columns }, sample);
+  const noted =
+    weightHeading?.weightUnits.length || unitColumns.weight !== null
+      ? null
+      : settleTons(notes.weight, isMetricList);
+
+  units.weight =
+    choices.units?.weight ?? settleTons(weightWord, isMetricList) ?? noted ?? choices.weightUnit ?? null;
+
+  const [mark, stackable] = [columns.mark, columns.stackable].map(headingOf);
+  return {
+    columns,
+    units,
+    unitColumns,
+    respell: byMeasure((field) => respellingUnder(headingOf(columns[field]), field === 'weight')),
+    sizeOrder: sizeOrderIn(headingOf(columns.length)) ?? notes.sizeOrder ?? SIDES,
+    isStackableReversed: !!stackable && forbidsStacking(stackable),
+    numbersPackages: mark?.unknownWords === 0 && (says(mark, 'package') || mark.text.includes('箱')),
+  };
+}

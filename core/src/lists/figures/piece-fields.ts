@@ -1,0 +1,89 @@
+import type { z } from 'zod';
+
+import { aboveZero, type ListField, type Piece, pieceSchema } from '../../model';
+import { type Measure, parseLength, parseWeight, plainPunctuation } from './measures';
+import { type DecimalMark, readsTwoWays } from './numbers';
+import type { LengthUnit, Unit, WeightUnit } from './units';
+
+/** A piece before it has an id. */
+export type NewPiece = Omit<Piece, 'id'>;
+
+export const FIELD_NAMES: Record<ListField, string> = {
+  mark: 'Mark',
+  description: 'Description',
+  length: 'Length',
+  width: 'Width',
+  height: 'Height',
+  weight: 'Weight',
+  qty: 'Quantity',
+  stackable: 'Stackable',
+};
+
+export const SIDES = ['length', 'width', 'height'] as const;
+export type Side = (typeof SIDES)[number];
+export const MEASURE_FIELDS = [...SIDES, 'weight'] as const;
+export type MeasureField = (typeof MEASURE_FIELDS)[number];
+
+export const PIECE_KEYS = {
+  length: 'lengthIn',
+  width: 'widthIn',
+  height: 'heightIn',
+  weight: 'weightLb',
+} as const;
+
+export function byMeasure<T>(valueOf: (field: MeasureField) => T): Record<MeasureField, T> {
+  return {
+    length: valueOf('length'),
+    width: valueOf('width'),
+    height: valueOf('height'),
+    weight: valueOf('weight'),
+  };
+}
+
+function check(schema: z.ZodType, value: unknown): { error: string } | null {
+  const result = schema.safeParse(value);
+  return result.success ? null : { error: result.error.issues[0].message };
+}
+
+/** A piece's size or weight: above 0, and without the float dust of a unit conversion. */
+export function parseFigure(
+  field: MeasureField,
+  written: string | number,
+  unit: Unit | null,
+  decimalMark?: DecimalMark,
+): Measure {
+  const measure =
+    field === 'weight'
+      ? parseWeight(written, { unit: unit as WeightUnit | null, decimalMark })
+      : parseLength(written, { unit: unit as LengthUnit | null, decimalMark });
+  if ('error' in measure) return measure;
+  const rounded = Math.round(measure.value * 1e6) / 1e6;
+  const value = Math.abs(rounded - measure.value) < 1e-9 ? rounded : measure.value;
+  return check(aboveZero, value) ?? { value };
+}
+
+const QTY =
+  /^(?:x ?)?(\d[\d.,]*(?:e[+-]?\d+)?) ?(?:x|ea|each|pcs?|pces?|pieces?|nos?|off|units?|sets?|pkgs?|crates?|cases?|stk|st|stück|pz|pzas?|un|uds?|шт|件|台|套)?\.?$/;
+
+function countIn(text: string): number {
+  const digits = /^\d+$/.test(text) ? text : (QTY.exec(plainPunctuation(text))?.[1] ?? '');
+  // "1.000" may be one or a thousand.
+  return readsTwoWays(digits) && !digits.includes('e') ? 0 : Number(digits.replace(',', '.')) || 0;
+}
+
+/** A blank quantity is 1. */
+export function parseQty(written: string | number): Measure {
+  if (written === '') return { value: 1 };
+  const value = typeof written === 'number' ? written : countIn(written);
+  return check(pieceSchema.shape.qty, value) ?? { value };
+}
+
+/** A quantity for comparing figures, where a bad one counts as 1. */
+export function roughCount(written: string | number): number {
+  const qty = parseQty(written);
+  return 'value' in qty ? qty.value : 1;
+}
+
+export function checkText(field: 'mark' | 'description', text: string): { error: string } | null {
+  return check(pieceSchema.shape[field], text);
+}

@@ -1,0 +1,55 @@
+import { textDecode } from '@borewit/text-codec';
+
+import { MAX_FILE_BYTES, noRows, type Sheet, tooLarge, trimCell, unreadable } from '../sheet';
+import { decodeText } from './decode-text';
+import { readText } from './read-text';
+import { readWorkbook } from './xlsx/read-workbook';
+
+const ZIP = 'PK\x03\x04';
+/** Holds both an old .xls and an .xlsx with a password. */
+const COMPOUND_FILE = '\xd0\xcf\x11\xe0';
+const ENCRYPTION_STREAM = 'EncryptionInfo'.split('').join('\0');
+const SAVE_AS = 'Save it as .xlsx or .csv.';
+const HEAD_LENGTH = 2000;
+
+function trimmed(sheet: Sheet): Sheet {
+  const rows = sheet.rows
+    .map((row) => ({
+      ...row,
+      cells: row.cells.map((cell) => (typeof cell === 'string' ? trimCell(cell) : cell)),
+    }))
+    .filter((row) => row.cells.some((cell) => cell !== ''));
+  return { ...sheet, rows };
+}
+
+function filled(sheets: Sheet[]): Sheet[] {
+  const withRows = sheets.filter((sheet) => sheet.rows.length > 0);
+  if (withRows.length === 0) throw noRows();
+  return withRows;
+}
+
+export function openPastedList(text: string): Sheet[] {
+  return filled([readText(text)]);
+}
+
+/** The sheets that hold anything. The content decides how a file is read, not its name. Throws `ListError`. */
+export async function openListFile(bytes: Uint8Array, pause?: () => Promise<void>): Promise<Sheet[]> {
+  if (bytes.length > MAX_FILE_BYTES) throw tooLarge(MAX_FILE_BYTES);
+  const signature = textDecode(bytes.subarray(0, 4), 'latin1');
+  if (signature === ZIP) return filled((await readWorkbook(bytes, pause)).map(trimmed));
+  if (signature === COMPOUND_FILE) {
+    const isLocked = textDecode(bytes, 'latin1').includes(ENCRYPTION_STREAM);
+    throw unreadable(
+      isLocked ? 'It has a password. Save a copy without one.' : `It is an old .xls workbook. ${SAVE_AS}`,
+    );
+  }
+  if (signature === '%PDF')
+    throw unreadable('It is a PDF. Copy its table and use Paste, or ask for the spreadsheet.');
+
+  const text = decodeText(bytes);
+  const head = text.slice(0, HEAD_LENGTH);
+  if (head.includes('\0'))
+    throw unreadable(`It is not a workbook, nor text that the app can read. ${SAVE_AS}`);
+  if (/^\s*<(\?xml|!doctype|html|table)/i.test(head)) throw unreadable(`It is a web page or XML. ${SAVE_AS}`);
+  return openPastedList(text);
+}

@@ -1,0 +1,68 @@
+import type { Respell } from '../columns/cell-spellings';
+import { type ColumnUnit, FEET_AND_INCHES, unitInCell } from '../columns/column-units';
+import type { Columns } from '../columns/columns';
+import type { DecimalMark } from '../figures/numbers';
+import { byMeasure, type MeasureField, parseFigure, roughCount, type Side } from '../figures/piece-fields';
+import { splitSize } from '../figures/size-cell';
+import type { Unit } from '../figures/units';
+import { type Cell, cellAt, type SheetRow } from '../sheet';
+
+/** Whether a row's weight is that of one piece, or of its whole quantity. */
+export type WeightBasis = 'each' | 'line';
+
+/** Where a table keeps each field, and in what unit. */
+export interface Layout {
+  columns: Columns;
+  /** What a bare number means; null where the list does not say. */
+  units: Record<MeasureField, ColumnUnit | null>;
+  /** The column that gives each row's unit, where one does. `units` then serves its blanks. */
+  unitColumns: Record<MeasureField, number | null>;
+  respell: Record<MeasureField, Respell | null>;
+  sizeOrder: readonly Side[];
+  /** The stackable column is headed "Do not stack" or the like. */
+  isStackableReversed: boolean;
+  /** The mark column is headed "Case no." or the like, so other cells may be about a case's contents. */
+  numbersPackages: boolean;
+}
+
+export interface Written {
+  cell: Cell;
+  unit: Unit | null;
+}
+
+export function isSizeInOneCell({ length, width, height }: Columns): boolean {
+  return length !== null && length === width && length === height;
+}
+
+function joinFeetAndInches(feet: Cell, inches: Cell): Written {
+  if (inches === '' || inches === '-') return { cell: feet, unit: 'ft' };
+  return { cell: `${String(feet).replace(/'$/, '') || 0}' ${String(inches).replace(/"$/, '')}"`, unit: 'ft' };
+}
+
+/** The four measures of a row as they are written. A size that does not split in three is kept whole in each. */
+export function measuresIn(row: SheetRow, layout: Layout): Record<MeasureField, Written> {
+  const { columns, units, unitColumns } = layout;
+  const size = isSizeInOneCell(columns) ? splitSize(cellAt(row, columns.length), layout.sizeOrder) : null;
+  return byMeasure((field) => {
+    const column = columns[field];
+    const raw = size && field !== 'weight' ? size[field] : cellAt(row, column);
+    const cell = layout.respell[field]?.(raw) ?? raw;
+    const unit = units[field];
+    if (unit === FEET_AND_INCHES)
+      return joinFeetAndInches(cell, cellAt(row, column === null ? null : column + 1));
+    if (unitColumns[field] === null) return { cell, unit };
+    const rowUnit = unitInCell(cellAt(row, unitColumns[field]));
+    return { cell, unit: rowUnit && rowUnit !== 'tons' ? rowUnit : unit };
+  });
+}
+
+/** A row's figure for comparing with those of other rows, in whatever unit; 0 where it has none. */
+export function roughFigure(row: SheetRow, field: MeasureField, layout: Layout, mark: DecimalMark): number {
+  const { cell, unit } = measuresIn(row, layout)[field];
+  const measure = parseFigure(field, cell, unit ?? (field === 'weight' ? 'lb' : 'in'), mark);
+  return 'value' in measure ? measure.value : 0;
+}
+
+export function roughQty(row: SheetRow, layout: Layout): number {
+  return roughCount(cellAt(row, layout.columns.qty));
+}
