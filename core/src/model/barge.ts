@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { aboveZero, idText, MAX_NAME_LENGTH, textUpTo, zeroOrMore } from './fields';
+import { MM_PER_IN, type Units } from './measures';
 
 export const bargeSchema = z
   .object({
@@ -29,3 +30,16 @@ export const bargeSchema = z
 export type Barge = z.infer<typeof bargeSchema>;
 
 export const BARGE_KIND_NAMES: Record<Barge['kind'], string> = { hopper: 'Hopper barge', deck: 'Deck barge' };
+
+/** In fresh water. */
+const SQ_FT_PER_TON_INCH = 385;
+
+/** The tons that sink a plain box of this hull's size by an inch. */
+export function boxImmersion({ lengthFt, widthFt }: Pick<Barge, 'lengthFt' | 'widthFt'>): number {
+  return (lengthFt * widthFt) / SQ_FT_PER_TON_INCH;
+}
+
+/** Immersion is given by the inch, or by the centimetre in metric: how many such steps make an inch. */
+export function immersionSteps(units: Units): number {
+  return units === 'metric' ? MM_PER_IN / 10 : 1;
+}

@@ -1,5 +1,6 @@
 export * from './axles';
 export * from './barge';
+export * from './doubts';
 export * from './equipment';
 export * from './fields';
 export * from './format';
@@ -9,4 +10,5 @@ export * from './measures';
 export * from './piece';
 export * from './plan';
 export * from './plan-input';
+export * from './ranges';
 export * from './rows';

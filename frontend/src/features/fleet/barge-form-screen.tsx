@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Barge, Units } from '@truckload/core/model';
+import { bargeDoubts, type Barge, type Units } from '@truckload/core/model';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { newId } from '@/platform/ids';
 import { editFleet, useFleet } from '@/stores/fleet';
 import { useSettings } from '@/stores/settings';
-import { useSubmit } from '@/ui';
+import { confirmDoubts, useSubmit } from '@/ui';
 
 import { BargeFields } from './barge-fields';
 import {
@@ -18,8 +18,6 @@ import {
   toBargeValues,
   type BargeValues,
 } from './barge-values';
-import { confirmDoubts } from './confirm-doubts';
-import { bargeDoubts } from './doubts';
 import { FleetFormScreen, useFormExit } from './fleet-form-screen';
 import { FleetGate, MissingRow } from './fleet-gate';
 import { NEW_ID, TAB_ROUTES } from './fleet-tabs';
@@ -57,7 +55,7 @@ function BargeForm({ id, units, start, saved }: BargeDraft): ReactElement {
   async function save(values: BargeValues): Promise<void> {
     const edited = toBarge(id, values, units);
     const opened = saved && toBarge(id, toBargeValues(saved, units), units);
-    if (!(await confirmDoubts(bargeDoubts(edited, opened, units)))) return;
+    if (!(await confirmDoubts(bargeDoubts(edited, units), opened && bargeDoubts(opened, units)))) return;
 
     const row = latest && opened ? withEdits({ latest, opened, edited }, BARGE_FIELD_GROUPS) : edited;
     await editFleet({ entity: 'barge', op: 'upsert', row });

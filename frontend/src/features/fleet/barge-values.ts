@@ -1,4 +1,11 @@
-import { aboveZero, bargeSchema, MM_PER_IN, zeroOrMore, type Barge, type Units } from '@truckload/core/model';
+import {
+  aboveZero,
+  bargeSchema,
+  immersionSteps,
+  zeroOrMore,
+  type Barge,
+  type Units,
+} from '@truckload/core/model';
 import { isHttpsLink } from '@truckload/core/sync';
 import { z } from 'zod';
 
@@ -67,13 +74,13 @@ export const NEW_BARGE_VALUES: Partial<BargeValues> = {
   specSheetUrl: '',
 };
 
-export function stepsPerInch(units: Units): number {
-  return units === 'metric' ? MM_PER_IN / 10 : 1;
-}
-
 export function toBargeValues(barge: Barge, units: Units): BargeValues {
   const { id, source, tonsPerInchImmersion, specSheetUrl, ...same } = bargeSchema.parse(barge);
-  return { ...same, immersion: tonsPerInchImmersion / stepsPerInch(units), specSheetUrl: specSheetUrl ?? '' };
+  return {
+    ...same,
+    immersion: tonsPerInchImmersion / immersionSteps(units),
+    specSheetUrl: specSheetUrl ?? '',
+  };
 }
 
 export function toBarge(id: string, { immersion, specSheetUrl, ...same }: BargeValues, units: Units): Barge {
@@ -82,7 +89,7 @@ export function toBarge(id: string, { immersion, specSheetUrl, ...same }: BargeV
     ...(same.kind === 'deck' && { hopperDepthFt: null, coamingFt: null }),
     id,
     source: 'company',
-    tonsPerInchImmersion: immersion * stepsPerInch(units),
+    tonsPerInchImmersion: immersion * immersionSteps(units),
     specSheetUrl: specSheetUrl || null,
   };
 }

@@ -6,16 +6,15 @@ import {
   equipmentName,
   formatNumber,
   MAX_EQUIPMENT,
+  truckDoubts,
 } from '@truckload/core/model';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { editFleet, useFleet } from '@/stores/fleet';
 import { useSettings } from '@/stores/settings';
-import { Dropdown, useSubmit } from '@/ui';
+import { confirmDoubts, Dropdown, useSubmit } from '@/ui';
 
-import { confirmDoubts } from './confirm-doubts';
-import { truckDoubts } from './doubts';
 import { EquipmentFields } from './equipment-fields';
 import {
   EQUIPMENT_FIELD_GROUPS,
@@ -61,7 +60,7 @@ export function EquipmentForm({ start, saved, isNew }: EquipmentDraft): ReactEle
     }
     const edited = toEquipmentRow(start.id, values);
     const opened = toEquipmentRow(start.id, toEquipmentValues(saved ?? start));
-    if (!(await confirmDoubts(truckDoubts(edited, opened, units)))) return;
+    if (!(await confirmDoubts(truckDoubts(edited, units), truckDoubts(opened, units)))) return;
 
     const row = latest ? withEdits<EquipmentRow>({ latest, opened, edited }, EQUIPMENT_FIELD_GROUPS) : edited;
     await editFleet({ entity: 'equipment', op: 'upsert', row });

@@ -58,8 +58,9 @@ export function PlanningCards({ onEditClearance, onEditLimits }: Props): ReactEl
       <Card title="Legal limits" action={editButton('legal limits', onEditLimits)}>
         <LabelValue label="Width" value={length(limits.widthIn)} />
         <LabelValue label="Overall height" value={length(limits.heightIn)} />
-        <LabelValue label="Cargo length" value={length(limits.lengthIn)} />
+        <LabelValue label="Length" value={length(limits.lengthIn)} />
         <LabelValue label="Gross weight" value={formatWeight(limits.grossLb, units)} />
+        <LabelValue label="Barge stack height" value={length(limits.bargeStackIn)} />
       </Card>
     </>
   );

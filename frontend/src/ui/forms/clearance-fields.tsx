@@ -18,7 +18,7 @@ interface Props {
 
 /** Serves both a job's clearance and the defaults for new jobs. */
 export function ClearanceFields({ control, units }: Props): ReactElement {
-  const field = { control, units, kind: 'gap' } as const;
+  const field = { control, units, kind: 'inches' } as const;
   return (
     <Fragment>
       {CARRIERS.map(({ name, crib, air }) => (

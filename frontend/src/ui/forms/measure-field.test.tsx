@@ -37,7 +37,7 @@ test('a figure that is edited and typed back is saved exactly', async () => {
 test.each([
   ['inches', 'imperial', `40'-6"`, 486],
   ['inches', 'metric', '2.54', 100],
-  ['gap', 'metric', '254', 10],
+  ['inchesAsFeet', 'imperial', '13.5', 162],
   ['feet', 'imperial', '48', 48],
   ['feet', 'metric', '3.048', 10],
   ['pounds', 'imperial', '32,000', 32000],
