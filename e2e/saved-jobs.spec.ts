@@ -102,7 +102,7 @@ test('a damaged record and a newer one are listed, and left as they are', async 
   const [[key, text]] = await storedJobs(page);
   const odd = [
     [`${key}-cut`, text.slice(0, -40)],
-    [`${key}-newer`, text.replace('"version":1', '"version":2')],
+    [`${key}-newer`, text.replace('"version":2', '"version":3')],
   ];
   await page.evaluate((records) => records.forEach(([at, value]) => localStorage.setItem(at, value)), odd);
 

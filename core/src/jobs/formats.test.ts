@@ -91,7 +91,7 @@ describe('a stored record', () => {
   });
 
   it('tells a newer version from damage', () => {
-    expect(readRecord('{"version":2,"anything":"else"}')).toEqual({ problem: 'newer' });
+    expect(readRecord('{"version":3,"anything":"else"}')).toEqual({ problem: 'newer' });
   });
 });
 
@@ -113,7 +113,7 @@ describe('a job file', () => {
 
   it.each([
     ['not a job file', 'Mark,Length\nA,12'],
-    ['newer version', fileOf().replace('"version":1', '"version":2')],
+    ['newer version', fileOf().replace('"version":2', '"version":3')],
     ['pieces[1].weightLb must be greater than 0', fileOf().replace('"weightLb":30000', '"weightLb":0')],
     ['a piece or a truck that it lacks', fileOf().replace('"pieceId":"B"', '"pieceId":"Z"')],
     ['an empty load', fileOf().replace(/"placements":\[.*?\]/, '"placements":[]')],

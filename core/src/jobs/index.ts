@@ -1,11 +1,11 @@
 export { checkEdit } from './check-edit';
-export { MAX_JOB_FILE_BYTES, planInputOfFile, readJobFile, writeJobFile } from './job-file';
+export { jobsInFile, MAX_JOB_FILE_BYTES, planInputOfFile, readJobFile, writeJobFile } from './job-file';
 export { reviewLocks, unlockedAdjustedLoads, withLock, type LockReview } from './locks';
 export { newJob, unusedName, type JobSeed } from './new-job';
-export { outlineOf, outlineState, type JobOutline } from './outline';
+export { needsCheck, outlineOf, outlineState, type JobOutline } from './outline';
 export { withoutPiece, withPiece, withPiecesSorted, type PieceOrder, type SortField } from './piece-edits';
 export { readRecord, readRecordOutline, writeRecord, type RecordProblem } from './record';
 export { countBarges, countPermits, describeLoads, describeSaving } from './plan-counts';
 export { explainStale, keepsTheRules } from './staleness';
 export { isSwitchedOn, planInputOf, planSettingOf, type Fleet } from './today';
-export { withBargeCount, withBargeInSlot } from './tow';
+export { isBargeSize, repeatsHull, withBargeCount, withBargeInSlot } from './tow';

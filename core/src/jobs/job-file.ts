@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { describeIssues, InvalidJobError, jobSchema, parsePlanInput } from '../model';
+import { JOB_UPGRADES, readFormat, versionOf } from '../formats';
+import { InvalidJobError, jobSchema, parsePlanInput } from '../model';
 import type { Job, PlanInput } from '../model';
 import { checkEdit } from './check-edit';
 import { planSettingSchema } from './outline';
 import { isDrawable } from './drawable';
-import { FORMAT_VERSION, isNewerVersion } from './version';
+import { choicesOf } from './today';
 
 const FORMAT = 'truckload-jobs';
 export const MAX_JOB_FILE_BYTES = 50 * 1024 * 1024;
@@ -18,23 +19,26 @@ const filedJobSchema = z.object({
 export type FiledJob = z.infer<typeof filedJobSchema>;
 
 const markSchema = z.object({ format: z.literal(FORMAT) });
-const jobFileSchema = markSchema.extend({
-  version: z.literal(FORMAT_VERSION, `must be ${FORMAT_VERSION}`),
-  jobs: z.array(filedJobSchema, 'must be a list'),
-});
+const JOB_FILE = {
+  upgrades: JOB_UPGRADES.file,
+  schema: z.object({ jobs: z.array(filedJobSchema, 'must be a list') }),
+};
 
 /** `unreadable` takes stored records that this version cannot read, word for word, so a backup omits nothing. */
 export function writeJobFile(jobs: FiledJob[], unreadable: string[] = []): string {
-  return JSON.stringify({ format: FORMAT, version: FORMAT_VERSION, jobs, unreadable });
+  return JSON.stringify({ format: FORMAT, version: versionOf(JOB_FILE), jobs, unreadable });
 }
 
 function filedJobsOf(data: unknown): FiledJob[] {
-  if (isNewerVersion(data)) {
-    throw new InvalidJobError('This job file is from a newer version. Update the app to open it.');
+  const reading = readFormat(JOB_FILE, data);
+  if (!('value' in reading)) {
+    throw new InvalidJobError(
+      reading.problem === 'newer'
+        ? 'This job file is from a newer version. Update the app to open it.'
+        : `This job file is damaged: ${reading.cause}`,
+    );
   }
-  const parsed = jobFileSchema.safeParse(data);
-  if (!parsed.success) throw new InvalidJobError(`This job file is damaged: ${describeIssues(parsed.error)}`);
-  for (const { job } of parsed.data.jobs) {
+  for (const { job } of reading.value.jobs) {
     checkEdit(job);
     if (job.stacked && !isDrawable(job.stacked)) {
       throw new InvalidJobError(
@@ -42,7 +46,7 @@ function filedJobsOf(data: unknown): FiledJob[] {
       );
     }
   }
-  return parsed.data.jobs;
+  return reading.value.jobs;
 }
 
 function parseJson(text: string): unknown {
@@ -53,13 +57,17 @@ function parseJson(text: string): unknown {
   }
 }
 
+/** Null when the text is not a job file. Throws `InvalidJobError`, fit to show, for one that cannot be read. */
+export function jobsInFile(text: string): Job[] | null {
+  const data = parseJson(text);
+  return markSchema.safeParse(data).success ? filedJobsOf(data).map(({ job }) => job) : null;
+}
+
 /** Throws `InvalidJobError` with a message fit to show. */
 export function readJobFile(text: string): Job[] {
-  const data = parseJson(text);
-  if (!markSchema.safeParse(data).success) {
-    throw new InvalidJobError('This is not a job file. To bring in a packing list, use New job.');
-  }
-  return filedJobsOf(data).map(({ job }) => job);
+  const jobs = jobsInFile(text);
+  if (!jobs) throw new InvalidJobError('This is not a job file. To bring in a packing list, use New job.');
+  return jobs;
 }
 
 /** Null when the data is not a job file; throws `InvalidJobError` when it is one that cannot be planned. */
@@ -72,5 +80,5 @@ export function planInputOfFile(data: unknown): PlanInput | null {
     );
   }
   const { job, setting } = filed[0];
-  return parsePlanInput({ ...setting, clearance: job.clearance, pieces: job.pieces });
+  return parsePlanInput({ ...setting, ...choicesOf(job, setting.limits), pieces: job.pieces });
 }

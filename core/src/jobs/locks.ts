@@ -1,8 +1,10 @@
 import { dequal } from 'dequal';
 
 import { indexById, unitLabel } from '../model';
-import type { Load, Piece, Placement, PlanInput, Stacked, Units } from '../model';
+import type { Load, Piece, Placement, PlanInput, Row, Stacked, Units } from '../model';
 import { checkLoad } from '../rules';
+import { isSameCargo } from './piece-fields';
+import { isSameTruck } from './setting-changes';
 
 export function withLock(stacked: Stacked, index: number, locked: boolean): Stacked {
   const loads = stacked.plan.loads.map((load) => (load.index === index ? { ...load, locked } : load));
@@ -14,28 +16,29 @@ export function unlockedAdjustedLoads({ plan }: Stacked): Load[] {
   return plan.loads.filter((load) => load.adjusted && !load.locked);
 }
 
-/** New wording or another quantity leaves a unit as it rides. */
-const CARGO_FIELDS = ['lengthIn', 'widthIn', 'heightIn', 'weightLb', 'stackable'] as const;
-
 function pieceChange({ unitNo }: Placement, before: Piece, now: Piece | undefined): string | null {
   const label = unitLabel(before, unitNo);
   if (!now || unitNo > now.qty) return `${label} is no longer in the list`;
   if (!now.included) return `${label} is left out`;
-  return CARGO_FIELDS.some((field) => before[field] !== now[field]) ? `${label} changed` : null;
+  return isSameCargo(before, now) ? null : `${label} changed`;
 }
 
 /** A trailer's or barge's figures, without its name and count. */
-function figuresOf(input: PlanInput, { carrier, equipmentId }: Load): object | undefined {
-  const rows: { id: string }[] = carrier === 'barge' ? input.barges : input.equipment;
-  const row = rows.find(({ id }) => id === equipmentId);
+function figuresOf<Vehicle extends Row>(rows: readonly Vehicle[], load: Load): Vehicle | undefined {
+  const row = rows.find(({ id }) => id === load.equipmentId);
   return row && { ...row, description: '', name: '', specSheetUrl: '', unitCount: 0 };
 }
 
-function vehicleChange(load: Load, snapshot: PlanInput, today: PlanInput): string | null {
-  const noun = load.carrier === 'barge' ? 'barge' : 'trailer';
-  const now = figuresOf(today, load);
-  if (!now) return `its ${noun} is no longer in this job`;
-  return dequal(figuresOf(snapshot, load), now) ? null : `its ${noun} changed`;
+function bargeChange(load: Load, snapshot: PlanInput, today: PlanInput): string | null {
+  const now = figuresOf(today.barges, load);
+  if (!now) return 'its barge is no longer in this job';
+  return dequal(figuresOf(snapshot.barges, load), now) ? null : 'its barge changed';
+}
+
+function trailerChange(load: Load, snapshot: PlanInput, today: PlanInput): string | null {
+  const [before, now] = [figuresOf(snapshot.equipment, load), figuresOf(today.equipment, load)];
+  if (!now) return 'its trailer is no longer in this job';
+  return before && isSameTruck(before, now, today.limits.grossLb) ? null : 'its trailer changed';
 }
 
 function shortage(load: Load, kept: readonly Load[], today: PlanInput): string | null {
@@ -68,7 +71,7 @@ export function reviewLocks(stacked: Stacked, today: PlanInput, units: Units): L
   for (const load of stacked.plan.loads.filter(({ locked }) => locked)) {
     const reason: string | undefined =
       cargoChange(load) ??
-      vehicleChange(load, stacked.input, today) ??
+      (load.carrier === 'barge' ? bargeChange : trailerChange)(load, stacked.input, today) ??
       shortage(load, review.kept, today) ??
       checkLoad(today, load, units)[0];
     if (reason === undefined) {

@@ -2,7 +2,8 @@ import { EMPTY_SHIPPING, MAX_KEPT_BAD_ROWS, MAX_NAME_LENGTH } from '../model';
 import type { Clearance, Job, Units } from '../model';
 
 export type JobSeed = Pick<Job, 'name' | 'pieces'> &
-  Partial<Pick<Job, 'badRows' | 'badRowCount' | 'units' | 'bargeIds' | 'equipmentSwitches'>>;
+  Partial<Pick<Job, 'badRows' | 'badRowCount' | 'units' | 'bargeIds' | 'equipmentSwitches'>> &
+  Partial<Pick<Job, 'lowestBridgeFt' | 'deepestDraftFt'>>;
 
 export interface JobDefaults {
   id: string;
@@ -22,7 +23,10 @@ export function newJob(seed: JobSeed, { id, now, units, clearance }: JobDefaults
     clearance,
     bargeIds: seed.bargeIds ?? [],
     equipmentSwitches: seed.equipmentSwitches ?? {},
-    lowestBridgeFt: null,
+    limits: null,
+    acceptWarnings: false,
+    lowestBridgeFt: seed.lowestBridgeFt ?? null,
+    deepestDraftFt: seed.deepestDraftFt ?? null,
     shipping: EMPTY_SHIPPING,
     pieces: seed.pieces,
     badRows: badRows.slice(0, MAX_KEPT_BAD_ROWS),

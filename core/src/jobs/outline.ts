@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { countPieces, jobSchema, planInputSchema, type Job, type JobState, type Limits } from '../model';
-import { coversPieces, isSameSetting } from './staleness';
+import { changedSettings } from './setting-changes';
+import { coversPieces } from './staleness';
 import { planSettingOf, type Fleet, type PlanSetting } from './today';
 
 export const planSettingSchema = planInputSchema.omit({ pieces: true });
@@ -22,7 +23,8 @@ export const outlineSchema = z.object({
     .object({
       loadCount: z.int(),
       unassignedCount: z.int(),
-      coversPieces: z.boolean(),
+      /** Null in a record from an earlier release, until its plan is checked by today's rules. */
+      coversPieces: z.boolean().nullable(),
       setting: comparableSetting,
     })
     .nullable(),
@@ -37,8 +39,12 @@ export function outlineOf({ pieces, badRows: _badRows, stacked, ...job }: Job): 
   return { job, pieceCount, plan: { ...counts, coversPieces: coversPieces(stacked, pieces), setting } };
 }
 
+export function needsCheck({ plan }: JobOutline): boolean {
+  return plan?.coversPieces === null;
+}
+
 export function outlineState({ job, plan }: JobOutline, fleet: Fleet, limits: Limits): JobState {
   if (!plan) return 'draft';
-  const isCurrent = plan.coversPieces && isSameSetting(plan.setting, planSettingOf(job, fleet, limits));
-  return isCurrent ? 'stacked' : 'stale';
+  if (!plan.coversPieces) return 'stale';
+  return changedSettings(plan.setting, planSettingOf(job, fleet, limits)).length ? 'stale' : 'stacked';
 }

@@ -1,7 +1,8 @@
-import type { Job, Piece } from '../model';
+import { withoutPlainHandling, type Job, type Piece } from '../model';
 
 /** Replaces the piece with this id, or adds it at the end. */
-export function withPiece(job: Job, piece: Piece): Job {
+export function withPiece(job: Job, edited: Piece): Job {
+  const piece = withoutPlainHandling(edited);
   const isNew = !job.pieces.some(({ id }) => id === piece.id);
   const pieces = isNew
     ? [...job.pieces, piece]

@@ -1,17 +1,16 @@
 import { z } from 'zod';
 
+import { JOB_UPGRADES, readFormat, versionOf, type Format } from '../formats';
 import type { Job } from '../model';
-import { outlineOf, outlineSchema, planSettingSchema, type JobOutline } from './outline';
-import { packLists, unpackLists } from './packed-lists';
 import { isDrawable } from './drawable';
-import { FORMAT_VERSION, isNewerVersion } from './version';
+import { outlineOf, outlineSchema, planSettingSchema, type JobOutline } from './outline';
+import { packedListsSchema, packLists, unpackLists } from './packed-lists';
+
+const OUTLINE = { upgrades: JOB_UPGRADES.outline, schema: outlineSchema };
+const LISTS = { upgrades: JOB_UPGRADES.lists, schema: packedListsSchema };
 
 /** The lists are JSON inside a string, so that Jobs reads a hundred outlines without building their pieces. */
-const recordSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
-  outline: outlineSchema,
-  lists: z.string(),
-});
+const recordSchema = z.object({ version: z.number(), outline: z.unknown(), lists: z.string() });
 type JobRecord = z.infer<typeof recordSchema>;
 
 export type RecordProblem = 'damaged' | 'newer';
@@ -30,25 +29,35 @@ function listsJson(job: Job): string {
 }
 
 export function writeRecord(job: Job): string {
-  return `{"version":${FORMAT_VERSION},"outline":${JSON.stringify(outlineOf(job))},"lists":${listsJson(job)}}`;
+  const outline = JSON.stringify(outlineOf(job));
+  return `{"version":${versionOf(OUTLINE)},"outline":${outline},"lists":${listsJson(job)}}`;
 }
 
-function read<T>(text: string, take: (record: JobRecord) => T): RecordReading<T> {
+function readPart<Part>(format: Format<Part>, data: unknown, version: number): Part {
+  const reading = readFormat(format, data, version);
+  if ('value' in reading) return reading.value;
+  throw new TypeError(`A part of the record is ${reading.problem}`);
+}
+
+function read<T>(text: string, take: (record: JobRecord, outline: JobOutline) => T): RecordReading<T> {
   try {
-    const data: unknown = JSON.parse(text);
-    return isNewerVersion(data) ? { problem: 'newer' } : { value: take(recordSchema.parse(data)) };
+    const data = JSON.parse(text);
+    const outline = readFormat(OUTLINE, data.outline, data.version ?? null);
+    return 'value' in outline
+      ? { value: take(recordSchema.parse(data), outline.value) }
+      : { problem: outline.problem };
   } catch {
     return { problem: 'damaged' };
   }
 }
 
 export function readRecordOutline(text: string): RecordReading<JobOutline> {
-  return read(text, (record) => record.outline);
+  return read(text, (_record, outline) => outline);
 }
 
 export function readRecord(text: string): RecordReading<Job> {
-  return read(text, ({ outline, lists }) => {
-    const { pieces, badRows, snapshot, plan } = unpackLists(lists);
+  return read(text, ({ version, lists }, outline) => {
+    const { pieces, badRows, snapshot, plan } = unpackLists(readPart(LISTS, JSON.parse(lists), version));
     const input = outline.plan && { ...planSettingSchema.parse(outline.plan.setting), pieces: snapshot };
     const stacked = plan && input && { input, plan };
     if (stacked && !isDrawable(stacked)) throw new RangeError('The plan cannot be drawn');

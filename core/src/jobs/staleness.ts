@@ -1,22 +1,8 @@
-import { dequal } from 'dequal';
-
 import { formatCount, type Job, type Load, type PlanInput, type Stacked } from '../model';
 import { checkAllotment, checkLoad, memoised, unplannedUnits } from '../rules';
+import { isSamePiece } from './piece-fields';
 import { sameRows } from './rows';
-import type { PlanSetting } from './today';
-
-function changedSettings(snapshot: PlanSetting, today: PlanSetting): string[] {
-  const changed: string[] = [];
-  if (!dequal(snapshot.clearance, today.clearance)) changed.push('the clearance');
-  if (!sameRows(snapshot.equipment, today.equipment)) changed.push('the trucks');
-  if (!sameRows(snapshot.barges, today.barges)) changed.push('the barges');
-  if (!dequal(snapshot.limits, today.limits)) changed.push('the legal limits');
-  return changed;
-}
-
-export function isSameSetting(snapshot: PlanSetting, today: PlanSetting): boolean {
-  return changedSettings(snapshot, today).length === 0;
-}
+import { changedSettings } from './setting-changes';
 
 /** Remembered for each load, so that a move in a long plan checks only the two that it changed. */
 export const keepsTheRules = memoised((input: PlanInput) =>
@@ -27,7 +13,11 @@ const isComplete = memoised(({ input, plan }: Stacked) => checkAllotment(input, 
 /** The half of staleness that the job decides alone, whatever the fleet and the limits are today. */
 export function coversPieces(stacked: Stacked, pieces: Job['pieces']): boolean {
   const { input, plan } = stacked;
-  return sameRows(input.pieces, pieces) && isComplete(stacked) && plan.loads.every(keepsTheRules(input));
+  return (
+    sameRows(input.pieces, pieces, isSamePiece) &&
+    isComplete(stacked) &&
+    plan.loads.every(keepsTheRules(input))
+  );
 }
 
 /** What Fill barges can leave undone, since it takes today's inputs but plans no truck again. */
@@ -45,7 +35,7 @@ function explainUnfinished({ input, plan }: Stacked): string {
 /** Why a stale plan is stale, as a sentence for its banner. */
 export function explainStale(stacked: Stacked, today: PlanInput): string {
   const changed = changedSettings(stacked.input, today);
-  if (!sameRows(stacked.input.pieces, today.pieces)) changed.unshift('the pieces');
+  if (!sameRows(stacked.input.pieces, today.pieces, isSamePiece)) changed.unshift('the pieces');
   if (changed.length === 0) return explainUnfinished(stacked);
   return `Changed since this plan was made: ${changed.join(', ')}.`;
 }

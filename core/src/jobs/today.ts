@@ -2,6 +2,7 @@ import { isOnByDefault } from '../catalog';
 import { bargeSchema, equipmentSchema } from '../model';
 import type { Barge, Equipment, Job, Limits, PlanInput } from '../model';
 import { memoised } from '../rules';
+import { repeatsHull } from './tow';
 
 export interface Fleet {
   equipment: readonly Equipment[];
@@ -10,7 +11,7 @@ export interface Fleet {
 
 /** Everything that decides a plan, apart from its pieces. */
 export type PlanSetting = Omit<PlanInput, 'pieces'>;
-export type JobChoices = Pick<Job, 'clearance' | 'bargeIds' | 'equipmentSwitches'>;
+export type JobChoices = Omit<Job, 'pieces' | 'badRows' | 'stacked'>;
 
 export function isSwitchedOn(job: Pick<Job, 'equipmentSwitches'>, equipment: Equipment): boolean {
   const choice: unknown = job.equipmentSwitches[equipment.id];
@@ -25,14 +26,22 @@ const bareEquipment = memoised((row: Equipment): Equipment => ({
   roofHeightIn: row.roofHeightIn ?? null,
 }));
 
-/** A slot whose barge has left the fleet is skipped. The others are named for their place in the tow. */
+/** The inputs that are the job's to choose. `limits` are those in Setup. */
+export function choicesOf(job: JobChoices, limits: Limits): Required<Omit<PlanSetting, keyof Fleet>> {
+  const { clearance, acceptWarnings, lowestBridgeFt, deepestDraftFt } = job;
+  return { limits: { ...limits, ...job.limits }, clearance, acceptWarnings, lowestBridgeFt, deepestDraftFt };
+}
+
+/**
+ * A slot is skipped if its barge has left the fleet, or is a hull that the tow already has. The others are
+ * named for their place in the tow.
+ */
 export function planSettingOf(job: JobChoices, fleet: Fleet, limits: Limits): PlanSetting {
   return {
-    limits,
-    clearance: job.clearance,
+    ...choicesOf(job, limits),
     equipment: fleet.equipment.filter((row) => isSwitchedOn(job, row)).map(bareEquipment),
     barges: job.bargeIds.flatMap((bargeId, slot) => {
-      const barge = fleet.barges.find(({ id }) => id === bargeId);
+      const barge = !repeatsHull(job.bargeIds, slot) && fleet.barges.find(({ id }) => id === bargeId);
       return barge ? [{ ...bareBarge(barge), id: `barge-${slot + 1}` }] : [];
     }),
   };

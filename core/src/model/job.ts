@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { idText, aboveZero, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, textUpTo } from './fields';
+import { idText, aboveZero, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, textUpTo, yesOrNo } from './fields';
 import { badRowSchema, MAX_KEPT_BAD_ROWS } from './list-fields';
 import { unitsSchema } from './measures';
 import { pieceListSchema } from './piece';
 import { planSchema } from './plan';
-import { clearanceSchema, MAX_BARGES, planInputSchema } from './plan-input';
+import { clearanceSchema, legalLimitsSchema, MAX_BARGES, planInputSchema } from './plan-input';
 
 const shippingLine = textUpTo(MAX_DESCRIPTION_LENGTH);
 
@@ -44,7 +44,11 @@ export const jobSchema = z.object({
   bargeIds: z.array(idText).max(MAX_BARGES),
   /** By equipment id. An entry that is absent follows the default for its kind. */
   equipmentSwitches: z.record(z.string(), z.boolean()),
+  /** Its own, for a job in another state or country; null for those in Setup. */
+  limits: legalLimitsSchema.nullable(),
+  acceptWarnings: yesOrNo,
   lowestBridgeFt: aboveZero.nullable(),
+  deepestDraftFt: aboveZero.nullable(),
   shipping: shippingSchema,
   pieces: pieceListSchema,
   badRows: z.array(badRowSchema).max(MAX_KEPT_BAD_ROWS),

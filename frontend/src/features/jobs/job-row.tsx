@@ -33,7 +33,7 @@ export const JobRow = memo(function JobRow({ job, selected, onOpen, onMenu, onDe
         selected={selected}
         meta={
           <>
-            <JobStateChip state={job.state} />
+            {job.state === 'checking' ? <Chip label="Checking" /> : <JobStateChip state={job.state} />}
             {job.unassignedCount > 0 && (
               <Chip label={`${formatNumber(job.unassignedCount)} unassigned`} tone="danger" />
             )}

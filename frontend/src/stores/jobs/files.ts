@@ -1,5 +1,4 @@
-import { MAX_JOB_FILE_BYTES, readJobFile, readRecord, writeJobFile } from '@truckload/core/jobs';
-import { decodeText } from '@truckload/core/lists';
+import { jobsInFile, MAX_JOB_FILE_BYTES, readJobFile, readRecord, writeJobFile } from '@truckload/core/jobs';
 import type { Job } from '@truckload/core/model';
 
 import { pickFile } from '@/platform/pick-file';
@@ -54,8 +53,13 @@ export async function exportCompanyJobs(companyId: string): Promise<void> {
   await shareJson('All jobs', writeJobFile(filed, unreadable));
 }
 
+/** Adds the jobs and gives their ids, or null where the file is no job file. */
+export function addJobsFromFile(bytes: Uint8Array): string[] | null {
+  return jobsInFile(new TextDecoder().decode(bytes))?.map(addJob) ?? null;
+}
+
 /** Asks for a job file and adds its jobs. Resolves with their ids, or with null if the user cancels. */
 export async function openJobFile(): Promise<string[] | null> {
   const file = await pickFile(['job'], MAX_JOB_FILE_BYTES);
-  return file && readJobFile(decodeText(file.bytes)).map(addJob);
+  return file && readJobFile(new TextDecoder().decode(file.bytes)).map(addJob);
 }

@@ -1,4 +1,4 @@
-import { outlineState, planInputOf, type JobOutline } from '@truckload/core/jobs';
+import { needsCheck, outlineState, planInputOf, type JobOutline } from '@truckload/core/jobs';
 import type { Job, JobState, PlanInput } from '@truckload/core/model';
 import { memoised } from '@truckload/core/rules';
 import { useEffect, useMemo } from 'react';
@@ -63,7 +63,8 @@ export interface ListedJob {
   loadCount: number;
   unassignedCount: number;
   hasBarges: boolean;
-  state: JobState;
+  /** A plan from an earlier release is "checking" until today's rules have judged it. */
+  state: JobState | 'checking';
   isUnsaved: boolean;
 }
 
@@ -89,7 +90,7 @@ function describerFor(today: Today): (outline: JobOutline) => ListedJob {
     loadCount: outline.plan?.loadCount ?? 0,
     unassignedCount: outline.plan?.unassignedCount ?? 0,
     hasBarges: outline.job.bargeIds.length > 0,
-    state: outlineState(outline, today.fleet, today.limits),
+    state: needsCheck(outline) ? 'checking' : outlineState(outline, today.fleet, today.limits),
     isUnsaved: false,
   }));
 }

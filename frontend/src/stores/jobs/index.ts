@@ -1,5 +1,12 @@
 export { createJob, createJobFromSample, deleteJob, duplicateJob, renameJob, updateJob } from './edits';
-export { countCompanyJobs, exportCompanyJobs, exportJobs, exportUnreadable, openJobFile } from './files';
+export {
+  addJobsFromFile,
+  countCompanyJobs,
+  exportCompanyJobs,
+  exportJobs,
+  exportUnreadable,
+  openJobFile,
+} from './files';
 export { dismissSplitCopies, useHasJobs, useJob, useJobList, useSaveTroubles, useUndoAction } from './hooks';
 export type { ListedJob, ReadyJob, UnreadableJob } from './hooks';
 export { listJobs } from './listing';

@@ -1,9 +1,26 @@
+import { needsCheck } from '@truckload/core/jobs';
+import { compareText } from '@truckload/core/model';
+
+import { afterPaint } from '@/platform/frames';
 import { keysStartingWith } from '@/platform/storage';
 import { onWriteFromAnotherTab } from '@/platform/storage-changes';
 
 import { followSession } from '../session';
-import { isUnsaved, readEntry, refreshRecord, retrySaves } from './records';
-import { jobsPrefix, useShelf } from './shelf';
+import { checkRecord, isUnsaved, readEntry, refreshRecord, retrySaves } from './records';
+import { entriesOf, jobsPrefix, useShelf } from './shelf';
+
+/** Behind the list, a job at a time and from the top down, since a long plan takes a while to check. */
+async function checkEarlierPlans(companyId: string): Promise<void> {
+  const waiting = entriesOf(useShelf.getState().entries, companyId).flatMap(([key, entry]) =>
+    entry.kind === 'listed' && needsCheck(entry.outline)
+      ? { key, updatedAt: entry.outline.job.updatedAt }
+      : [],
+  );
+  for (const { key } of waiting.sort((a, b) => compareText(b.updatedAt, a.updatedAt))) {
+    await afterPaint();
+    await checkRecord(key);
+  }
+}
 
 /** Reads the outline of each of the company's jobs. */
 export async function listJobs(): Promise<void> {
@@ -21,6 +38,7 @@ export async function listJobs(): Promise<void> {
       status: 'ready',
       entries: { ...Object.fromEntries(listed), ...entries },
     }));
+    void checkEarlierPlans(companyId);
   } catch {
     if (isCurrent()) useShelf.setState({ status: 'failed' });
   }
@@ -40,5 +58,6 @@ followSession(({ company }) => {
 
 onWriteFromAnotherTab((key) => {
   const { companyId } = useShelf.getState();
-  if (companyId !== null && key.startsWith(jobsPrefix(companyId))) void refreshRecord(key);
+  if (companyId !== null && key.startsWith(jobsPrefix(companyId)))
+    void refreshRecord(key).then(() => checkRecord(key));
 });

@@ -1,4 +1,11 @@
-import { readRecord, readRecordOutline, unusedName, writeRecord } from '@truckload/core/jobs';
+import {
+  needsCheck,
+  outlineOf,
+  readRecord,
+  readRecordOutline,
+  unusedName,
+  writeRecord,
+} from '@truckload/core/jobs';
 import { inTurn } from '@truckload/core/sync';
 
 import { afterPaint } from '@/platform/frames';
@@ -52,6 +59,26 @@ export function openRecord(key: string): Promise<void> {
   return takeTurn(async () => {
     if (!openEntryAt(key)) setEntry(key, await readEntry(key, 'whole'));
   });
+}
+
+/**
+ * Checks a plan from an earlier release by today's rules, and stores the job in today's format so that this
+ * is done once. Where the store refuses, the old record stays, and reads as well next time.
+ */
+export function checkRecord(key: string): Promise<void> {
+  const isWaiting = (): boolean => {
+    const entry = useShelf.getState().entries[key];
+    return entry?.kind === 'listed' && needsCheck(entry.outline);
+  };
+  return takeTurn(async () => {
+    const text = isWaiting() ? await readText(key) : null;
+    if (text === null || !isWaiting()) return;
+    const reading = readRecord(text);
+    if (!('value' in reading)) return setEntry(key, { kind: 'unreadable', ...reading });
+    const job = { ...reading.value, id: idOf(key) };
+    setEntry(key, { kind: 'listed', outline: outlineOf(job) });
+    await writeText(key, writeRecord(job));
+  }).catch(() => undefined);
 }
 
 /** Takes up another tab's write. Unsaved edits stay, and their own write then finds the conflict. */

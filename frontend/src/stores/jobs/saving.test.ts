@@ -105,7 +105,7 @@ describe('when a write fails', () => {
 
 it.each([
   ['{"version":1,"outl', 'damaged'],
-  ['{"version":2}', 'newer version'],
+  ['{"version":3}', 'newer version'],
 ])('lists %s as unreadable, and leaves it as it is', async (text, reason) => {
   await AsyncStorage.setItem(keyOf('odd'), text);
   await create();
