@@ -4,6 +4,7 @@ export * from './doubts';
 export * from './equipment';
 export * from './fields';
 export * from './format';
+export * from './handling-words';
 export * from './job';
 export * from './list-fields';
 export * from './measures';
