@@ -1,3 +1,3 @@
-export * from './builtin-barges';
+export * from './barges';
 export * from './starter-equipment';
 export * from './samples';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { BUILTIN_BARGES, BUILTIN_BARGES_LABEL } from '../catalog';
+import { BUILTIN_BARGES, originOf } from '../catalog';
 import { bargeSpecSheetHtml, tonsByDraft } from './spec-sheet';
 import { sheetTexts } from './testing/read-html';
 
@@ -29,7 +29,26 @@ it('converts to round metric drafts', () => {
   expect(sheet).toMatch(/0\.60 m .* 0\.80 m .* 1\.00 m/);
 });
 
-it('labels only the built-in barges as typical', () => {
-  expect(sheetTexts(bargeSpecSheetHtml(rake, 'imperial'))[0]).toContain(BUILTIN_BARGES_LABEL);
+it('labels only the typical sizes as typical', () => {
+  expect(sheetTexts(bargeSpecSheetHtml(rake, 'imperial'))[0]).toMatch(
+    /^(?!.*McDonough).*Typical inland sizes/s,
+  );
   expect(bargeSpecSheetHtml({ ...rake, source: 'company' }, 'imperial')).not.toContain('Typical');
 });
+
+it.each(BUILTIN_BARGES.filter((barge) => originOf(barge) === 'line'))(
+  "credits the source on $name's sheet, and marks what is not from it",
+  (barge) => {
+    const [sheet] = sheetTexts(bargeSpecSheetHtml(barge, 'imperial'));
+    expect(sheet).toMatch(/Corps of Engineers.*2023.*has not endorsed.*confirm every figure with the line/);
+    const hopper = barge.kind === 'hopper' ? ['Hopper depth', 'Coaming'] : [];
+    expect(sheet.match(/[A-Z][a-z ]+(?= \(estimated\))/g)).toEqual([
+      'Hull depth',
+      'Tons per inch',
+      'Cargo space',
+      ...hopper,
+      'Cargo by draft',
+    ]);
+    expect(sheet).not.toContain('Typical');
+  },
+);

@@ -1,4 +1,4 @@
-import { BUILTIN_BARGES_LABEL } from '../catalog';
+import { provenanceOf } from '../catalog';
 import {
   BARGE_KIND_NAMES,
   formatFeet,
@@ -50,23 +50,33 @@ export function draftTable(barge: Barge, units: Units): string[][] {
   ];
 }
 
+/** Marks the label of a figure that is, or follows from, an estimate. */
+export function markEstimate(barge: Barge, field: keyof Barge, label: string): string {
+  return provenanceOf(barge).estimated.includes(field) ? `${label} (estimated)` : label;
+}
+
+export function draftTableTitle(barge: Barge): string {
+  return markEstimate(barge, 'tonsPerInchImmersion', 'Cargo by draft');
+}
+
 /** A barge's figures as labels and values, for the screen and for paper. */
 export function bargeParticulars(barge: Barge, units: Units): [label: string, value: string][] {
   const feet = (...figures: number[]): string => figures.map((ft) => formatFeet(ft, units)).join(' × ');
   const tonnesPerCm = (barge.tonsPerInchImmersion * LB_PER_TON * KG_PER_LB) / 100 / MM_PER_IN;
-  const particulars: [string, string][] = [
-    ['Hull', feet(barge.lengthFt, barge.widthFt, barge.hullDepthFt)],
-    ['Cargo space', feet(barge.cargoLengthFt, barge.cargoWidthFt)],
-    ['Light draft', feet(barge.lightDraftFt)],
-    ['Greatest draft', feet(barge.maxDraftFt)],
-    ['Rated cargo', formatTons(barge.maxTons * LB_PER_TON, units)],
+  const particulars: [keyof Barge, string, string][] = [
+    ['lengthFt', 'Hull', feet(barge.lengthFt, barge.widthFt)],
+    ['hullDepthFt', 'Hull depth', feet(barge.hullDepthFt)],
+    ['lightDraftFt', 'Light draft', feet(barge.lightDraftFt)],
+    ['maxDraftFt', 'Greatest draft', feet(barge.maxDraftFt)],
+    ['maxTons', 'Rated cargo', formatTons(barge.maxTons * LB_PER_TON, units)],
     units === 'metric'
-      ? ['Tonnes per cm', formatNumber(tonnesPerCm, 2)]
-      : ['Tons per inch', formatNumber(barge.tonsPerInchImmersion, 1)],
+      ? ['tonsPerInchImmersion', 'Tonnes per cm', formatNumber(tonnesPerCm, 2)]
+      : ['tonsPerInchImmersion', 'Tons per inch', formatNumber(barge.tonsPerInchImmersion, 1)],
+    ['cargoLengthFt', 'Cargo space', feet(barge.cargoLengthFt, barge.cargoWidthFt)],
   ];
-  if (barge.hopperDepthFt) particulars.push(['Hopper depth', feet(barge.hopperDepthFt)]);
-  if (barge.coamingFt) particulars.push(['Coaming', feet(barge.coamingFt)]);
-  return particulars;
+  if (barge.hopperDepthFt) particulars.push(['hopperDepthFt', 'Hopper depth', feet(barge.hopperDepthFt)]);
+  if (barge.coamingFt) particulars.push(['coamingFt', 'Coaming', feet(barge.coamingFt)]);
+  return particulars.map(([field, label, value]) => [markEstimate(barge, field, label), value]);
 }
 
 export function bargeSpecSheetHtml(barge: Barge, units: Units): string {
@@ -77,12 +87,12 @@ export function bargeSpecSheetHtml(barge: Barge, units: Units): string {
     sheet({ issuer: barge.name, title: 'Spec sheet', subtitle }, [
       fieldGrid(bargeParticulars(barge, units), 'halves'),
       ruledTable<string[]>(
-        'Cargo by draft',
+        draftTableTitle(barge),
         heads.map((head, i) => ({ head, kind: i ? 'figure' : undefined, cell: (row) => row[i] })),
         rows,
       ),
       note('Drafts are worked out from the immersion figure, at level trim.'),
-      barge.source === 'builtin' && note(`${BUILTIN_BARGES_LABEL}.`),
+      provenanceOf(barge).notes.map(note),
     ]),
   );
 }

@@ -22,7 +22,8 @@ describe('a slipped unit is queried', () => {
     [{ tareLb: 16_000 }, '16,000 lb is light for a whole rig'],
     [{ tareLb: 3_200_000 }, 'An empty weight of 3,200,000 lb is very large'],
     [{ maxOverhangIn: 4 }, 'An overhang of 4" is very small'],
-    [{ axles: { trailerAxlesIn: 43 } }, `An axle position of 3' 7" is very small`],
+    [{ axles: { trailerAxlesIn: 43 } }, `An axle centre of 3' 7" is very small`],
+    [{ axles: { trailerAxlesIn: 516 }, deckLengthsFt: [28] }, `does not suit a deck of 28' 0"`],
     [{ axles: { driveLimitLb: 34 } }, 'A drive axle limit of 34 lb is very small'],
   ])('on a truck with %j', (change, doubt) => {
     expect(truckDoubts({ ...van, ...change }, 'imperial')).toEqual(one(doubt));

@@ -1,9 +1,9 @@
 import { boxImmersion, immersionSteps, type Barge } from './barge';
 import type { Equipment } from './equipment';
 import { formatLength, formatSize, formatTons, formatWeight } from './format';
-import { isOver, LB_PER_TON, type Units } from './measures';
+import { IN_PER_FT, isOver, LB_PER_TON, type Units } from './measures';
 import type { Piece } from './piece';
-import { IMMERSION_RANGE, PIECE_RANGES, rangeDoubts, RANGES } from './ranges';
+import { AXLE_POSITION_RANGE, IMMERSION_RANGE, PIECE_RANGES, rangeDoubts, RANGES } from './ranges';
 
 /** Inches and pounds. */
 export type PieceFigures = Record<'length' | 'width' | 'height' | 'weight', number>;
@@ -41,6 +41,17 @@ export function pieceDoubts(piece: MeasuredPiece, units: Units): string[] {
   return doubts;
 }
 
+function axleDoubts({ type, axles, deckLengthsFt }: Omit<Equipment, 'tareLb'>, units: Units): string[] {
+  const doubts = rangeDoubts('axles', axles ?? {}, units);
+  // A lowboy's entry may list only its well, far ahead of its axles.
+  if (doubts.length > 0 || type === 'doubleDrop' || !axles?.trailerAxlesIn) return doubts;
+  const deckIn = deckLengthsFt.reduce((total, feet) => total + feet * IN_PER_FT, 0);
+  const share = axles.trailerAxlesIn / deckIn;
+  if (share >= AXLE_POSITION_RANGE.least && share <= AXLE_POSITION_RANGE.most) return [];
+  const [position, deck] = [axles.trailerAxlesIn, deckIn].map((inches) => formatLength(inches, units));
+  return [`An axle centre at ${position} does not suit a deck of ${deck}. Check it under Axles.`];
+}
+
 export function truckDoubts({ tareLb, ...truck }: Equipment, units: Units): string[] {
   // A light figure is more often the trailer alone than another unit.
   const tareDoubts = isOver(RANGES.truck.tareLb.least, tareLb)
@@ -48,11 +59,7 @@ export function truckDoubts({ tareLb, ...truck }: Equipment, units: Units): stri
         `${formatWeight(tareLb, units)} is light for a whole rig. Does it include the tractor? Without it, plans understate the gross weight.`,
       ]
     : rangeDoubts('truck', { tareLb }, units);
-  return [
-    ...tareDoubts,
-    ...rangeDoubts('truck', truck, units),
-    ...rangeDoubts('axles', truck.axles ?? {}, units),
-  ];
+  return [...tareDoubts, ...rangeDoubts('truck', truck, units), ...axleDoubts(truck, units)];
 }
 
 /** Owners' sheets often give tons per foot, which would make every draft read far too shallow. */

@@ -34,7 +34,7 @@ export const RANGES = {
   },
   axles: {
     kingpinIn: inches('A kingpin position', -600, 180),
-    trailerAxlesIn: inches('An axle position', 120, 2_400),
+    trailerAxlesIn: inches('An axle centre', 120, 2_400),
     emptySteerLb: pounds('An empty steer weight', 4_000, 30_000),
     emptyTrailerLb: pounds('An empty trailer axle weight', 2_000, 200_000),
     steerLimitLb: pounds('A steer axle limit', 8_000, 30_000),
@@ -81,6 +81,9 @@ export const PIECE_RANGES = {
   /** A CG or a bearing length as a share of the piece's length. Feet read as inches give a twelfth at most. */
   shareOfLength: { least: 0.1 },
 };
+
+/** A trailer's axles as a share of its deck's length, which shows a position left over from another deck. */
+export const AXLE_POSITION_RANGE = { least: 0.6, most: 1.1 };
 
 /** Tons per inch as a share of a plain box's. Raked ends lower it, and salt water raises it a little. */
 export const IMMERSION_RANGE = { least: 0.75, most: 1.1 };

@@ -23,7 +23,7 @@ export { Folded } from './forms/folded';
 export { Input, SearchField } from './forms/input';
 export { LegalLimitFields } from './forms/legal-limit-fields';
 export { MeasureField } from './forms/measure-field';
-export { measureRules, type MeasureKind } from './forms/measure-kinds';
+export { bareFigure, measureRules, type MeasureKind } from './forms/measure-kinds';
 export { PasswordField } from './forms/password-field';
 export { PieceFields } from './forms/piece-fields';
 export { SubmitBar } from './forms/submit-bar';

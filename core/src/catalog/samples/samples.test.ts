@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { planInputOf, newJob } from '../../jobs';
 import { countPieces, DEFAULT_CLEARANCE, DEFAULT_LIMITS, parsePlanInput } from '../../model';
 import { stack } from '../../planner';
-import { BUILTIN_BARGES } from '../builtin-barges';
+import { BUILTIN_BARGES } from '../barges';
 import { STARTER_EQUIPMENT } from '../starter-equipment';
 import { SAMPLES } from '.';
 

@@ -1,1 +1,1 @@
-export { EquipmentScreen as default } from '@/features/fleet/equipment-screen';
+export { EquipmentScreen as default } from '@/features/fleet/truck/equipment-screen';

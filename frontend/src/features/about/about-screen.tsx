@@ -1,4 +1,4 @@
-import { BUILTIN_BARGES_LABEL } from '@truckload/core/catalog';
+import { BARGE_LINE_CREDIT } from '@truckload/core/catalog';
 import type { ReactElement } from 'react';
 
 import { APP_VERSION } from '@/platform/app-version';
@@ -25,7 +25,7 @@ export function AboutScreen(): ReactElement {
           A plan is as good as its figures. Check it against scale tickets, the route and each state&apos;s
           permit rules. Axle weights are estimates, and tie-downs are not planned.
         </Text>
-        <Text>Built-in barges: {BUILTIN_BARGES_LABEL}.</Text>
+        <Text>Barges: {BARGE_LINE_CREDIT} The other built-in barges are typical sizes.</Text>
       </Card>
     </Screen>
   );

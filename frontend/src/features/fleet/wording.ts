@@ -1,10 +1,12 @@
 import {
+  axleGroupOf,
   EQUIPMENT_TYPE_NAMES,
   equipmentName,
   formatLength,
   formatWeight,
   IN_PER_FT,
   MM_PER_IN,
+  type AxleGroup,
   type Barge,
   type Equipment,
   type Units,
@@ -25,13 +27,27 @@ export function bargeSize(barge: Pick<Barge, 'lengthFt' | 'widthFt'>, units: Uni
   return nominalSize([barge.lengthFt, barge.widthFt], ' × ', units);
 }
 
+export const AXLE_GROUP_NAMES: Record<AxleGroup, string> = {
+  tandem: 'Closed tandem',
+  spread: 'Spread axles',
+  tridem: 'Tridem',
+};
+
+export function deckSummary({ deckLengthsFt, deckHeightsIn }: Equipment, units: Units): string {
+  const heights = deckHeightsIn.map((inches) => formatLength(inches, units));
+  return `a deck of ${nominalSize(deckLengthsFt, ' + ', units)}, ${heights.join(' and ')} from the road`;
+}
+
 export function equipmentSummary(equipment: Equipment, units: Units): string {
+  const group = axleGroupOf(equipment);
   const parts = [
     EQUIPMENT_TYPE_NAMES[equipment.type],
     nominalSize(equipment.deckLengthsFt, ' + ', units),
     `deck ${formatLength(Math.min(...equipment.deckHeightsIn), units)}`,
     `empty ${formatWeight(equipment.tareLb, units)}`,
     `payload ${formatWeight(equipment.maxPayloadLb, units)}`,
+    ...(group === 'tandem' ? [] : [AXLE_GROUP_NAMES[group].toLowerCase()]),
+    ...(equipment.levellers ? ['levellers'] : []),
   ];
   // A line may break between the parts, but not inside a figure.
   return parts.map((part) => part.replaceAll(' ', '\u00a0')).join(' · ');

@@ -79,3 +79,9 @@ export function measureRules(kind: MeasureKind, units: Units): MeasureRules {
       };
   }
 }
+
+/** For a placeholder, beside which the box already shows the unit. */
+export function bareFigure(value: number, kind: MeasureKind, units: Units): string {
+  const { show, bareUnit } = measureRules(kind, units);
+  return show(value).replace(` ${bareUnit}`, '');
+}

@@ -1,1 +1,1 @@
-export { BargeFormScreen as default } from '@/features/fleet/barge-form-screen';
+export { BargeFormScreen as default } from '@/features/fleet/barge/barge-form-screen';

@@ -1,1 +1,1 @@
-export { BargeScreen as default } from '@/features/fleet/barge-screen';
+export { BargeScreen as default } from '@/features/fleet/barge/barge-screen';

@@ -1,1 +1,1 @@
-export { SpecSheetScreen as default } from '@/features/fleet/spec-sheet-screen';
+export { SpecSheetScreen as default } from '@/features/fleet/barge/spec-sheet-screen';

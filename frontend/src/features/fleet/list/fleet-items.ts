@@ -1,9 +1,9 @@
-import { BUILTIN_BARGES_LABEL } from '@truckload/core/catalog';
-import { BARGE_KIND_NAMES, EQUIPMENT_TYPE_NAMES, type Barge } from '@truckload/core/model';
+import { groupBarges } from '@truckload/core/catalog';
+import { BARGE_KIND_NAMES, EQUIPMENT_TYPE_NAMES, type Barge, type Units } from '@truckload/core/model';
 import type { FleetEquipment } from '@truckload/core/sync';
 
-import type { FleetTab } from './fleet-tabs';
-import { rowName } from './wording';
+import type { FleetTab } from '../fleet-tabs';
+import { bargeSize, rowName } from '../wording';
 
 type FleetRow = FleetEquipment | Barge;
 
@@ -37,32 +37,30 @@ export function groupsOn(tab: FleetTab, equipment: FleetEquipment[], barges: Bar
       holds: 'trucks',
       rows: trucks,
     },
-    {
-      head: { title: 'Company barges' },
-      holds: 'barges',
-      rows: barges.filter(({ source }) => source === 'company'),
-    },
-    {
-      head: { title: 'Built-in barges', note: `${BUILTIN_BARGES_LABEL}.` },
-      holds: 'barges',
-      rows: barges.filter(({ source }) => source === 'builtin'),
-    },
+    ...groupBarges(barges).map(({ barges: rows, ...head }): Group => ({ head, holds: 'barges', rows })),
   ];
 }
 
-function searchedText(row: FleetRow): string {
-  const kind = 'kind' in row ? BARGE_KIND_NAMES[row.kind] : EQUIPMENT_TYPE_NAMES[row.type];
-  return `${rowName(row)}\n${kind}`.toLowerCase();
+/** Spells sizes one way, so that `195x35` finds 195 × 35. */
+function searchable(text: string): string {
+  return text.toLowerCase().replace(/(\d) ?[x×] ?(?=\d|$)/g, '$1x');
 }
 
-/** A group with nothing to show loses its head too. */
-export function itemsOf(groups: Group[], filter: FleetFilter, search: string): FleetItem[] {
-  const wanted = search.trim().toLowerCase();
+function searchedText(row: FleetRow, units: Units): string {
+  const facts =
+    'kind' in row ? `${BARGE_KIND_NAMES[row.kind]} ${bargeSize(row, units)}` : EQUIPMENT_TYPE_NAMES[row.type];
+  return searchable(`${rowName(row)} ${facts}`);
+}
+
+/** A row must have every word of the search. A group with nothing to show loses its head too. */
+export function itemsOf(groups: Group[], filter: FleetFilter, search: string, units: Units): FleetItem[] {
+  const words = searchable(search).split(/\s+/);
+  const isWanted = (text: string): boolean => words.every((word) => text.includes(word));
   return groups
     .filter(({ holds }) => filter === 'all' || filter === holds)
     .flatMap(({ head, holds, rows }): FleetItem[] => {
       const items = rows
-        .filter((row) => searchedText(row).includes(wanted))
+        .filter((row) => isWanted(searchedText(row, units)))
         .map((row) => ({ key: `${holds}/${row.id}`, row }));
       return head && items.length > 0 ? [{ key: head.title, head }, ...items] : items;
     });

@@ -1,4 +1,13 @@
-import { equipmentName, formatCount, isEnclosed, type Barge, type Units } from '@truckload/core/model';
+import { originOf } from '@truckload/core/catalog';
+import {
+  equipmentName,
+  formatCount,
+  formatTons,
+  isEnclosed,
+  LB_PER_TON,
+  type Barge,
+  type Units,
+} from '@truckload/core/model';
 import type { FleetEquipment } from '@truckload/core/sync';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
@@ -6,7 +15,7 @@ import { memo, type ReactElement } from 'react';
 import { useFleet } from '@/stores/fleet';
 import { carrierTones, Chip, ListRow } from '@/ui';
 
-import { bargeSize, equipmentSummary } from './wording';
+import { bargeSize, equipmentSummary } from '../wording';
 
 function useIsWaiting(id: string): boolean {
   return useFleet(({ waiting }) => waiting.some((op) => op.payload.id === id));
@@ -37,6 +46,12 @@ export const EquipmentListRow = memo(function EquipmentListRow({
   );
 });
 
+/** The head of its group names the line, so that a size keeps to one line on a phone. */
+function bargeTitle(barge: Barge, units: Units): string {
+  if (originOf(barge) !== 'line') return barge.name;
+  return `${barge.kind === 'deck' ? 'Deck' : 'Hopper'}, ${formatTons(barge.maxTons * LB_PER_TON, units)}`;
+}
+
 export const BargeListRow = memo(function BargeListRow({
   barge,
   units,
@@ -48,7 +63,7 @@ export const BargeListRow = memo(function BargeListRow({
     <ListRow
       icon={useIsWaiting(barge.id) ? 'cloud-upload-outline' : 'boat-outline'}
       tone={carrierTones.barge}
-      title={barge.name}
+      title={bargeTitle(barge, units)}
       figure={bargeSize(barge, units)}
       onPress={() => router.push({ pathname: '/barge/[id]', params: { id: barge.id } })}
     />

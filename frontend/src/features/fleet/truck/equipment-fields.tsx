@@ -1,40 +1,31 @@
-import { EQUIPMENT_TYPE_NAMES, isEnclosed, type Units } from '@truckload/core/model';
-import type { ReactElement, ReactNode } from 'react';
+import { EQUIPMENT_TYPE_NAMES, isEnclosed, typicalOverhangIn, type Units } from '@truckload/core/model';
+import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { Banner, Button, Card, FieldRow, MeasureField, Segmented, TextField } from '@/ui';
+import { Banner, bareFigure, Button, Card, FieldRow, MeasureField, TextField, Toggle } from '@/ui';
 
-import type { EquipmentValues } from './equipment-values';
+import { AxleFields } from './axle-fields';
+import { mayHaveLevellers, type EquipmentValues } from './equipment-values';
+import { KindFields } from './kind-fields';
 import { SegmentFields } from './segment-fields';
-
-const OWNERSHIPS = [
-  { value: 'own', label: 'Own truck' },
-  { value: 'broker', label: 'Broker truck' },
-] as const;
 
 interface Props {
   form: UseFormReturn<EquipmentValues>;
   units: Units;
-  /** Chooses the preset of a new truck, or the type of a saved one. */
-  kindField: ReactNode;
+  isNew: boolean;
 }
 
-export function EquipmentFields({ form: { control, setValue }, units, kindField }: Props): ReactElement {
-  const [ownership, type, tareLb, typicalTareLb] = useWatch({
+export function EquipmentFields({ form, units, isNew }: Props): ReactElement {
+  const { control, setValue } = form;
+  const [ownership, type, tareLb, typicalTareLb, segments, levellers] = useWatch({
     control,
-    name: ['ownership', 'type', 'tareLb', 'typicalTareLb'],
+    name: ['ownership', 'type', 'tareLb', 'typicalTareLb', 'segments', 'levellers'],
   });
   const measure = { control, units };
   return (
     <>
       <Card title="Truck">
-        <Segmented
-          label="Ownership"
-          options={OWNERSHIPS}
-          value={ownership}
-          onChange={(value) => setValue('ownership', value, { shouldDirty: true })}
-        />
-        {kindField}
+        <KindFields form={form} units={units} isNew={isNew} />
         <TextField
           control={control}
           name="description"
@@ -79,6 +70,7 @@ export function EquipmentFields({ form: { control, setValue }, units, kindField 
             />
           </Banner>
         )}
+        <AxleFields form={form} units={units} />
       </Card>
 
       <SegmentFields {...measure} />
@@ -98,8 +90,26 @@ export function EquipmentFields({ form: { control, setValue }, units, kindField 
           />
         </Card>
       ) : (
-        <Card title="Width">
-          <MeasureField {...measure} kind="inches" name="usableWidthIn" label="Usable width" />
+        <Card title="Width and long pieces">
+          <FieldRow>
+            <MeasureField {...measure} kind="inches" name="usableWidthIn" label="Usable width" />
+            <MeasureField
+              {...measure}
+              kind="inches"
+              name="maxOverhangIn"
+              label="Rear overhang"
+              hint="At most. 0 allows none."
+              placeholder={bareFigure(typicalOverhangIn(type), 'inches', units)}
+            />
+          </FieldRow>
+          {mayHaveLevellers({ type, segments }) && (
+            <Toggle
+              label="Carries load levellers"
+              hint="A long piece may lie from the top deck over the lower ones."
+              value={levellers}
+              onChange={(value) => setValue('levellers', value, { shouldDirty: true })}
+            />
+          )}
         </Card>
       )}
     </>

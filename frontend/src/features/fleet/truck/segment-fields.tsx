@@ -18,7 +18,7 @@ export function SegmentFields({ control, units }: Props): ReactElement {
   return (
     <Card title="Deck segments">
       <Text variant="secondary">
-        Front to rear, with heights from the road. A piece sits within one segment.
+        Front to rear, with heights from the road. Only a piece longer than every segment reaches past one.
       </Text>
       {fields.map(({ id }, i) => {
         const name = isOneDeck ? 'Deck' : `Segment ${i + 1}`;

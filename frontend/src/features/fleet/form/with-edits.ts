@@ -8,7 +8,9 @@ export function withEdits<Row extends object>(
   { latest, opened, edited }: { latest: Row; opened: Row; edited: Row },
   groups: readonly (readonly (keyof Row)[])[],
 ): Row {
-  const changed = (Object.keys(edited) as (keyof Row)[]).filter((key) => !dequal(opened[key], edited[key]));
+  const changed = (Object.keys({ ...opened, ...edited }) as (keyof Row)[]).filter(
+    (key) => !dequal(opened[key], edited[key]),
+  );
   const rewritten = changed.flatMap((key) => groups.find((group) => group.includes(key)) ?? [key]);
   return { ...latest, ...Object.fromEntries(rewritten.map((key) => [key, edited[key]])) };
 }

@@ -9,6 +9,10 @@ import { editFleet, useFleet } from '@/stores/fleet';
 import { useSettings } from '@/stores/settings';
 import { confirmDoubts, useSubmit } from '@/ui';
 
+import { FleetGate, MissingRow } from '../fleet-gate';
+import { NEW_ID, TAB_ROUTES } from '../fleet-tabs';
+import { FleetFormScreen, useFormExit } from '../form/fleet-form-screen';
+import { withEdits } from '../form/with-edits';
 import { BargeFields } from './barge-fields';
 import {
   BARGE_FIELD_GROUPS,
@@ -18,10 +22,6 @@ import {
   toBargeValues,
   type BargeValues,
 } from './barge-values';
-import { FleetFormScreen, useFormExit } from './fleet-form-screen';
-import { FleetGate, MissingRow } from './fleet-gate';
-import { NEW_ID, TAB_ROUTES } from './fleet-tabs';
-import { withEdits } from './with-edits';
 
 /** `notice` names an edit that the backend did not take, whose figures the form then starts with. */
 type Params = { id: string; notice?: string };

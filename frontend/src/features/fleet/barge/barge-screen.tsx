@@ -1,4 +1,4 @@
-import { BUILTIN_BARGES_LABEL } from '@truckload/core/catalog';
+import { markEstimate } from '@truckload/core/documents';
 import { BARGE_KIND_NAMES, formatFeet, formatTons } from '@truckload/core/model';
 import { bargeCapacityLb } from '@truckload/core/rules';
 import { router } from 'expo-router';
@@ -20,9 +20,10 @@ import {
   type IconName,
 } from '@/ui';
 
-import { TAB_ROUTES } from './fleet-tabs';
+import { TAB_ROUTES } from '../fleet-tabs';
+import { bargeSize } from '../wording';
+import { ProvenanceNotes } from './provenance-notes';
 import { RoutedBarge, type BargeViewProps } from './routed-barge';
-import { bargeSize } from './wording';
 
 interface LinkProps {
   icon: IconName;
@@ -50,14 +51,13 @@ function SheetLink({ icon, title, detail, onPress }: LinkProps): ReactElement {
 
 function BargeDetail({ barge, units }: BargeViewProps): ReactElement {
   const { id, specSheetUrl } = barge;
-  const isBuiltIn = barge.source === 'builtin';
   return (
     <Screen
       title={barge.name}
       subtitle={`${BARGE_KIND_NAMES[barge.kind]} · ${bargeSize(barge, units)}`}
       back={TAB_ROUTES.broker}
       actions={
-        !isBuiltIn && (
+        barge.source === 'company' && (
           <Button
             variant="secondary"
             icon="create-outline"
@@ -72,7 +72,7 @@ function BargeDetail({ barge, units }: BargeViewProps): ReactElement {
         <FigureTile tone="info" label="Greatest draft" value={formatFeet(barge.maxDraftFt, units)} />
         <FigureTile tone="accent" label="Carries" value={formatTons(bargeCapacityLb(barge), units)} />
         <FigureTile
-          label="Cargo space"
+          label={markEstimate(barge, 'cargoLengthFt', 'Cargo space')}
           value={bargeSize({ lengthFt: barge.cargoLengthFt, widthFt: barge.cargoWidthFt }, units)}
         />
       </FigureTiles>
@@ -93,7 +93,7 @@ function BargeDetail({ barge, units }: BargeViewProps): ReactElement {
           />
         )}
       </Card>
-      {isBuiltIn && <Text variant="secondary">{BUILTIN_BARGES_LABEL}.</Text>}
+      <ProvenanceNotes barge={barge} />
     </Screen>
   );
 }

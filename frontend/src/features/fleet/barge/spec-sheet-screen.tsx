@@ -1,11 +1,11 @@
-import { BUILTIN_BARGES_LABEL } from '@truckload/core/catalog';
-import { bargeParticulars, bargeSpecSheetHtml, draftTable } from '@truckload/core/documents';
+import { bargeParticulars, bargeSpecSheetHtml, draftTable, draftTableTitle } from '@truckload/core/documents';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sharePdf } from '@/platform/print';
 import { attempt, Button, Card, colors, LabelValue, Screen, spacing, Text } from '@/ui';
 
+import { ProvenanceNotes } from './provenance-notes';
 import { RoutedBarge, type BargeViewProps } from './routed-barge';
 
 function TableRow({ cells, isHead }: { cells: string[]; isHead?: boolean }): ReactElement {
@@ -42,12 +42,13 @@ function SpecSheet({ barge, units }: BargeViewProps): ReactElement {
         />
       }
     >
+      <ProvenanceNotes barge={barge} />
       <Card title="Particulars">
         {bargeParticulars(barge, units).map(([label, value]) => (
           <LabelValue key={label} label={label} value={value} />
         ))}
       </Card>
-      <Card title="Cargo by draft">
+      <Card title={draftTableTitle(barge)}>
         <View role="table" aria-label="Cargo by draft">
           {draftTable(barge, units).map((cells, i) => (
             <TableRow key={i} isHead={i === 0} cells={cells} />
@@ -55,7 +56,6 @@ function SpecSheet({ barge, units }: BargeViewProps): ReactElement {
         </View>
         <Text variant="secondary">Worked out from the immersion figure, at level trim.</Text>
       </Card>
-      {barge.source === 'builtin' && <Text variant="secondary">{BUILTIN_BARGES_LABEL}.</Text>}
     </Screen>
   );
 }

@@ -5,8 +5,8 @@ import type { ComponentType, ReactElement } from 'react';
 import { useFleet } from '@/stores/fleet';
 import { useSettings } from '@/stores/settings';
 
-import { FleetGate, MissingRow } from './fleet-gate';
-import { TAB_ROUTES } from './fleet-tabs';
+import { FleetGate, MissingRow } from '../fleet-gate';
+import { TAB_ROUTES } from '../fleet-tabs';
 
 export interface BargeViewProps {
   barge: Barge;

@@ -5,17 +5,18 @@ import { useState, type ReactElement } from 'react';
 import { newId } from '@/platform/ids';
 import { useFleet } from '@/stores/fleet';
 
+import { FleetGate, MissingRow } from '../fleet-gate';
+import { NEW_ID, TAB_ROUTES } from '../fleet-tabs';
 import { EquipmentForm, type EquipmentDraft } from './equipment-form';
-import { FleetGate, MissingRow } from './fleet-gate';
-import { NEW_ID, TAB_ROUTES } from './fleet-tabs';
+import { presetRow } from './presets';
 
 /** `notice` names an edit that the backend did not take, whose figures the form then starts with. */
 type Params = { id: string; ownership?: string; notice?: string };
 
 function draftFor({ id, ownership, notice }: Params): EquipmentDraft | null {
   if (id === NEW_ID) {
-    const start = { ...STARTER_EQUIPMENT[0], id: newId(), unitCount: 1, typical: true };
-    return { start: { ...start, ownership: ownership === 'broker' ? 'broker' : 'own' }, isNew: true };
+    const start = presetRow(STARTER_EQUIPMENT[0], ownership === 'broker' ? 'broker' : 'own');
+    return { start: { ...start, id: newId() }, isNew: true };
   }
   const { equipment, notices } = useFleet.getState();
   const saved = equipment.find((row) => row.id === id);

@@ -20,11 +20,11 @@ import {
   Text,
 } from '@/ui';
 
-import { FleetGate } from './fleet-gate';
+import { FleetGate } from '../fleet-gate';
+import { NEW_ID, TAB_ROUTES, type FleetTab } from '../fleet-tabs';
+import { SyncStatus, syncSummary } from '../sync-status';
 import { groupsOn, itemsOf, type FleetFilter, type FleetItem } from './fleet-items';
 import { BargeListRow, EquipmentListRow } from './fleet-rows';
-import { NEW_ID, TAB_ROUTES, type FleetTab } from './fleet-tabs';
-import { SyncStatus, syncSummary } from './sync-status';
 
 const TABS = [
   { value: 'own', label: 'Own trucks' },
@@ -112,7 +112,7 @@ function FleetList({ tab }: { tab: FleetTab }): ReactElement {
       }
     >
       <FlatList
-        data={itemsOf(groups, filter, search)}
+        data={itemsOf(groups, filter, search, units)}
         renderItem={({ item }) => <Item item={item} units={units} />}
         initialNumToRender={8}
         windowSize={7}
