@@ -211,7 +211,7 @@ test('11. each barge is one line, and a tap shows draft, tons and a spec sheet l
   await openBrokerTab(page);
   await page.getByRole('radio', { name: 'Barges' }).click();
   const rows = bargeRows(page);
-  await expect(rows).toHaveCount(8);
+  await expect(rows).toHaveCount(26);
   for (const row of await rows.all()) {
     const name = await row.getByText(/^[A-Z]/).boundingBox();
     const { y, height } = await row.getByText(/^\d+ × \d+ ft$/).boundingBox();

@@ -11,7 +11,7 @@ test('each barge is one line, and a tap shows draft, tons and a spec sheet that 
   await page.context().setOffline(true);
   await page.getByRole('radio', { name: 'Barges' }).click();
   const rows = bargeRows(page);
-  await expect(rows).toHaveCount(8);
+  await expect(rows).toHaveCount(26);
   for (const row of await rows.all()) {
     const [name, size] = await Promise.all(
       [/^[A-Z]/, /^\d+ × \d+ ft$/].map((text) => row.getByText(text).boundingBox()),
@@ -35,6 +35,23 @@ test('each barge is one line, and a tap shows draft, tons and a spec sheet that 
   ]);
   await expectAccessible(page);
   expect(await printedHtml(page, 'PDF')).toContain('693.6 tons');
+});
+
+test("the line's barges are found by size, and their sheets say whose figures they are", async ({ page }) => {
+  await openBrokerTab(page);
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('hopper 195x35');
+  await expect(page.getByRole('heading', { name: 'McDonough Marine Service' })).toBeVisible();
+  await expect(bargeRows(page)).toHaveText([/Hopper, 1,630 tons/, /Hopper, 1,934 tons/, /Rake hopper/]);
+
+  await fleetRow(page, 'Hopper, 1,630 tons').click();
+  await expect(page.getByRole('heading', { name: 'McDonough hopper 195×35×12' })).toBeVisible();
+  await page.getByRole('link', { name: 'Spec sheet' }).click();
+  const credit = /Corps of Engineers.*2023.*has not endorsed/;
+  await expect(page.getByText(credit).last()).toBeVisible();
+  await expect(page.getByText('Coaming (estimated)')).toBeVisible();
+  await expectAccessible(page);
+  expect(await printedHtml(page, 'PDF')).toMatch(credit);
 });
 
 test("a company's barge takes only an https link, which is opened without the token", async ({
@@ -68,7 +85,7 @@ test("a company's barge takes only an https link, which is opened without the to
   await dialogButton(page, 'Keep editing').click();
   await fill(page, { 'Tons per inch': '13.8' });
   await saveForm(page);
-  await expect(page.getByText('9 barges · synced')).toBeVisible();
+  await expect(page.getByText('27 barges · synced')).toBeVisible();
 
   const other = await newDevice(company);
   await other.context().route(link, (route) => route.fulfill({ body: 'sheet' }));
@@ -82,5 +99,5 @@ test("a company's barge takes only an https link, which is opened without the to
   await button(other, 'Edit').click();
   await button(other, 'Delete from the fleet').click();
   await dialogButton(other, 'Delete').click();
-  await expect(other.getByText('8 barges · synced')).toBeVisible();
+  await expect(other.getByText('26 barges · synced')).toBeVisible();
 });

@@ -64,6 +64,84 @@ test('an own truck is added from a preset with its segments, edited and deleted'
   await expect.poll(stored).toMatchObject({ deleted: true });
 });
 
+test('an own truck is a closed tandem until its axles are entered, and impossible ones are refused', async ({
+  page,
+  server,
+  company,
+}) => {
+  const axles = page.getByRole('button', { name: 'Axles:' });
+  const stored = () => serverTruck(server, company, 'Step deck 7');
+  await openSection(page, 'Fleet');
+  await button(page, 'Add a truck').click();
+  await pick(page, 'Preset', 'Step deck 53');
+  await expect(axles).toContainText('Closed tandem, typical figures');
+  await axles.click();
+  await expect(field(page, 'Axle centre')).toHaveAttribute('placeholder', '546');
+  await page.getByRole('radio', { name: 'Spread' }).click();
+  await page.getByRole('switch', { name: 'Carries load levellers' }).click();
+  await fill(page, { Description: 'Step deck 7', Kingpin: '50 ft', 'Rear overhang': '48' });
+  await axles.click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText("Kingpin must be ahead of the trailer's axles");
+  await expectAccessible(page);
+  await fill(page, { Kingpin: '-6' });
+  await saveForm(page);
+  await expect
+    .poll(stored)
+    .toMatchObject({ axles: { kingpinIn: -6, trailerLimitLb: 40_000 }, maxOverhangIn: 48, levellers: true });
+
+  await fleetRow(page, 'Step deck 7').click();
+  await axles.click();
+  await page.getByRole('radio', { name: 'Tandem' }).click();
+  await page.getByRole('switch', { name: 'Carries load levellers' }).click();
+  await fill(page, { Kingpin: '', 'Rear overhang': '' });
+  await saveForm(page);
+  const extras = (row) => [row.axles, row.maxOverhangIn, row.levellers].filter(Boolean);
+  await expect.poll(() => stored().then(extras)).toEqual([]);
+});
+
+test("a preset or a new type brings its trailer's deck, and asks before it replaces an entered one", async ({
+  page,
+  server,
+  company,
+}) => {
+  const stored = () => serverTruck(server, company, 'No. 4');
+  await openSection(page, 'Fleet');
+  await button(page, 'Add a truck').click();
+  await fill(page, { Description: 'No. 4', 'Deck length': '26' });
+  await pick(page, 'Preset', 'Lowboy, 3 axles');
+  await dialogButton(page, 'Take the typical deck').click();
+  await expect(field(page, 'Deck height')).toHaveValue('24 in');
+  await pick(page, 'Preset', 'Flatbed 48');
+  await fill(page, { 'Empty weight': '31,260', 'Deck height': '58' });
+  await saveForm(page);
+
+  await fleetRow(page, 'No. 4').click();
+  await pick(page, 'Type', 'Step deck');
+  await dialogButton(page, 'Cancel').click();
+  await expect(page.getByRole('button', { name: 'Type: Flatbed' })).toBeVisible();
+  await pick(page, 'Type', 'Step deck');
+  await dialogButton(page, 'Take the typical deck').click();
+  await saveForm(page);
+  await expect
+    .poll(stored)
+    .toMatchObject({ type: 'stepDeck', tareLb: 31_260, deckLengthsFt: [11, 42], deckHeightsIn: [60, 40] });
+});
+
+test('a door of 9 in is queried once', async ({ page }) => {
+  await openBrokerTab(page);
+  await page.getByRole('searchbox').fill('van');
+  await fleetRow(page, 'Van 53').click();
+  await fill(page, { 'Door height': '9' });
+  await button(page, 'Save').click();
+  await expect(page.getByText('A door height of 9" is very small')).toBeVisible();
+  await dialogButton(page, 'Save anyway').click();
+  await fleetRow(page, 'Van 53').click();
+  await fill(page, { Description: 'Van 54' });
+  await saveForm(page);
+  await expect(fleetRow(page, 'Van 54')).toBeVisible();
+});
+
 test('each of the seven types can be added', async ({ page, server, company }) => {
   const presets = [
     'Flatbed 53',

@@ -15,7 +15,7 @@ it("keeps the inventory's figures, and estimates the rest", () => {
     id: 'builtin-mcdonough-hopper-195x35x12',
     source: 'builtin',
     kind: 'hopper',
-    name: 'McDonough hopper 195 × 35 × 12',
+    name: 'McDonough hopper 195×35×12',
     lengthFt: 195,
     widthFt: 35,
     lightDraftFt: 1.5,

@@ -40,7 +40,7 @@ function lineSizeOf(size: InventorySize): LineSize {
   const barge = bargeSchema.parse({
     id: `builtin-${BARGE_LINE.shortName.toLowerCase()}-${kind}-${sides.join('x').replace('.', '-')}`,
     source: 'builtin',
-    name: `${BARGE_LINE.shortName} ${kind} ${sides.join(' × ')}`,
+    name: `${BARGE_LINE.shortName} ${kind} ${sides.join('×')}`,
     kind,
     lengthFt,
     widthFt,

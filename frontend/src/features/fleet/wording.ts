@@ -23,6 +23,11 @@ function nominalSize(feet: number[], separator: string, units: Units): string {
   return `${figures.join(separator)} ${units === 'metric' ? 'm' : 'ft'}`;
 }
 
+/** A line may break between figures, but not inside one. */
+function unbroken(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function bargeSize(barge: Pick<Barge, 'lengthFt' | 'widthFt'>, units: Units): string {
   return nominalSize([barge.lengthFt, barge.widthFt], ' × ', units);
 }
@@ -34,8 +39,8 @@ export const AXLE_GROUP_NAMES: Record<AxleGroup, string> = {
 };
 
 export function deckSummary({ deckLengthsFt, deckHeightsIn }: Equipment, units: Units): string {
-  const heights = deckHeightsIn.map((inches) => formatLength(inches, units));
-  return `a deck of ${nominalSize(deckLengthsFt, ' + ', units)}, ${heights.join(' and ')} from the road`;
+  const heights = deckHeightsIn.map((inches) => unbroken(formatLength(inches, units)));
+  return `a deck of ${unbroken(nominalSize(deckLengthsFt, ' + ', units))}, at ${heights.join(' and ')} from the road`;
 }
 
 export function equipmentSummary(equipment: Equipment, units: Units): string {
@@ -49,6 +54,5 @@ export function equipmentSummary(equipment: Equipment, units: Units): string {
     ...(group === 'tandem' ? [] : [AXLE_GROUP_NAMES[group].toLowerCase()]),
     ...(equipment.levellers ? ['levellers'] : []),
   ];
-  // A line may break between the parts, but not inside a figure.
-  return parts.map((part) => part.replaceAll(' ', '\u00a0')).join(' · ');
+  return parts.map(unbroken).join(' · ');
 }

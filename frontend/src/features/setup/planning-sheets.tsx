@@ -67,7 +67,12 @@ export function LimitsSheet({ onClose }: SheetProps): ReactElement {
       <Button
         variant="plain"
         label="Use the usual US limits"
-        onPress={() => form.reset(DEFAULT_LIMITS, { keepDefaultValues: true })}
+        onPress={() =>
+          form.reset(
+            { ...DEFAULT_LIMITS, bargeStackIn: form.getValues('bargeStackIn') },
+            { keepDefaultValues: true },
+          )
+        }
       />
     </FormSheet>
   );

@@ -13,7 +13,7 @@ test.each(['hopper 200x35', '200 x 35 Hopper', ' 200 × 35  hopper '])(
   (search) => {
     expect(found(search)).toEqual([
       'McDonough Marine Service',
-      'McDonough hopper 200 × 35 × 13',
+      'McDonough hopper 200×35×13',
       'Typical sizes',
       'Box hopper',
     ]);

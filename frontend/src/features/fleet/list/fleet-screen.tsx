@@ -114,6 +114,8 @@ function FleetList({ tab }: { tab: FleetTab }): ReactElement {
       <FlatList
         data={itemsOf(groups, filter, search, units)}
         renderItem={({ item }) => <Item item={item} units={units} />}
+        // A browser tells of a row's new size but not of its new place, so a row that moves is measured afresh.
+        keyExtractor={({ key }, index) => `${index}/${key}`}
         initialNumToRender={8}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
