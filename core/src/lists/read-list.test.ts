@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { cellsToForm } from './form/kept-cells';
 import { pieceFormSchema } from './form/piece-form';
 import { openPastedList } from './open/open-list';
 import { holdToPieceLimit, isBadRow, totalsOf } from './review/totals';
-import { badRowToForm } from './rows/bad-rows';
 import { SAMPLE_LISTS } from './testing/lists';
 import { summarize } from './testing/read';
 
@@ -188,7 +188,7 @@ it('refuses two lists side by side, as one would be lost', () => {
 
 describe('a kept red row', () => {
   const mend = (text: string, changes: object) => {
-    const { form, bare } = badRowToForm(summarize(text).bad[0], 'imperial');
+    const { form, bare } = cellsToForm(summarize(text).bad[0].cells, 'imperial');
     return pieceFormSchema('imperial', undefined, bare).safeParse({ ...form, ...changes });
   };
   const METRIC = 'Mark;Qty;L (m);W (m);H (m);Total weight (kg);Stackable';

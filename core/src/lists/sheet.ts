@@ -7,6 +7,8 @@ export interface SheetRow {
   /** As a spreadsheet shows it, from 1. */
   number: number;
   cells: Cell[];
+  /** By column, a number whose format pads it, as in the mark 1.10. */
+  shown?: Record<number, string | undefined>;
   hidden?: boolean;
   /** Most of its cells have a line through them. */
   struckOut?: boolean;
@@ -29,6 +31,7 @@ export const MAX_COLUMNS = 256;
 /** Each is read as a possible heading, which costs far more than a figure. */
 export const MAX_WORDY_CELLS = 100_000;
 const MAX_CELL_LENGTH = 1000;
+const MAX_KEPT_LENGTH = 100;
 
 /** A refusal of the whole list, worded for the user. */
 export class ListError extends Error {
@@ -72,6 +75,15 @@ export function sideBySide(): ListError {
 /** Text this long is a bad cell whatever follows, and cutting it bounds the work on it. */
 export function trimCell(text: string): string {
   return text.trim().slice(0, MAX_CELL_LENGTH);
+}
+
+export function clipCell(text: string, most = MAX_KEPT_LENGTH): string {
+  return text.length > most ? `${text.slice(0, most - 1)}…` : text;
+}
+
+/** A cell that names something, as the sheet shows it. */
+export function textAt(row: SheetRow, column: number | null): string {
+  return row.shown?.[column ?? -1] ?? String(cellAt(row, column));
 }
 
 export function cellAt(row: SheetRow, column: number | null): Cell {

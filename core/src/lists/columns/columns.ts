@@ -1,5 +1,4 @@
-import { LIST_FIELDS } from '../../model';
-import { SIDES } from '../figures/piece-fields';
+import { MEASURE_FIELDS, SIDES } from '../figures/piece-fields';
 import { splitSize } from '../figures/size-cell';
 import { type Heading, says } from '../header/heading';
 import { cellAt, isFigure, mostly, type SheetRow, widthOf } from '../sheet';
@@ -13,10 +12,18 @@ import {
   sizeRank,
   weightRank,
 } from './column-ranks';
+import { HANDLING_COLUMNS, handlingTests, stackableRank } from './handling-columns';
 import { sizeOrderIn } from './size-order';
-import { stackableRank } from './stackable';
 
-const COLUMN_FIELDS = [...LIST_FIELDS, 'included'] as const;
+const COLUMN_FIELDS = [
+  'mark',
+  'description',
+  ...MEASURE_FIELDS,
+  'qty',
+  'stackable',
+  'included',
+  ...HANDLING_COLUMNS,
+] as const;
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
 /** Counted from 0. Length, width and height share one column where it holds L x W x H. */
 export type Columns = Record<ColumnField, number | null>;
@@ -69,6 +76,8 @@ export function findColumns(headings: Heading[], body: SheetRow[]): Columns {
   };
 
   const columns = { ...NO_COLUMNS };
+  const holdsHandling = handlingTests(headings, body);
+  for (const field of HANDLING_COLUMNS) columns[field] = take(() => 1, holdsHandling[field]);
   columns.weight = take(weightRank, holdsFigures) ?? take(weightRank);
   for (const side of SIDES) columns[side] = takeSide(sideRank(side));
   // The French write L for length and l for width.

@@ -1,7 +1,7 @@
+import { doubtAboutPiece } from '../../model';
 import { plainPunctuation } from '../figures/measures';
 import { type DecimalMark, parseNumber, readsTwoWays } from '../figures/numbers';
 import { byMeasure, MEASURE_FIELDS, parseFigure } from '../figures/piece-fields';
-import { doubtAbout } from '../plausible';
 import { type Layout, measuresIn } from '../rows/row-cells';
 import type { SheetRow } from '../sheet';
 
@@ -14,7 +14,7 @@ function countLikely(rows: SheetRow[], layout: Layout, mark: DecimalMark): numbe
       const measure = parseFigure(field, written[field].cell, written[field].unit, mark);
       return 'value' in measure ? measure.value : NaN;
     });
-    return !Object.values(figures).some(Number.isNaN) && doubtAbout(figures) === null;
+    return !Object.values(figures).some(Number.isNaN) && doubtAboutPiece(figures) === null;
   }).length;
 }
 

@@ -1,12 +1,13 @@
 import type { DecimalMark } from '../figures/numbers';
-import { byMeasure, type MeasureField, SIDES } from '../figures/piece-fields';
-import type { LengthUnit, UnitWord, WeightUnit } from '../figures/units';
+import { byMeasure, type MeasureField, type ReachField, SIDES } from '../figures/piece-fields';
+import type { LengthUnit, Unit, UnitWord, WeightUnit } from '../figures/units';
 import { type Heading, says, unitIn } from '../header/heading';
 import type { Layout, WeightBasis } from '../rows/row-cells';
 import type { SheetRow } from '../sheet';
 import { respellingUnder } from './cell-spellings';
 import {
   type ColumnUnit,
+  FEET_AND_INCHES,
   findUnitColumn,
   hasMetricSizes,
   sharedSideUnit,
@@ -15,9 +16,9 @@ import {
 } from './column-units';
 import { type Columns, columnsByPosition, findColumns } from './columns';
 import { provenCountColumn } from './count-columns';
+import { reversalsUnder } from './handling-columns';
 import { columnPastPacking } from './packing-columns';
 import { sizeOrderIn } from './size-order';
-import { forbidsStacking } from './stackable';
 
 /** What the user has settled. Whatever is absent is proposed from the list. */
 export interface Choices {
@@ -91,14 +92,21 @@ export function proposeLayout(
   units.weight =
     choices.units?.weight ?? settleTons(weightWord, isMetricList) ?? noted ?? choices.weightUnit ?? null;
 
-  const [mark, stackable] = [columns.mark, columns.stackable].map(headingOf);
+  const reachUnit = (field: ReachField): Unit | null => {
+    const heading = headingOf(columns[field]);
+    const own = heading && (unitIn(heading, false) as Unit | null);
+    return own ?? (units.length === FEET_AND_INCHES ? 'ft' : units.length);
+  };
+
+  const mark = headingOf(columns.mark);
   return {
     columns,
     units,
     unitColumns,
     respell: byMeasure((field) => respellingUnder(headingOf(columns[field]), field === 'weight')),
     sizeOrder: sizeOrderIn(headingOf(columns.length)) ?? notes.sizeOrder ?? SIDES,
-    isStackableReversed: !!stackable && forbidsStacking(stackable),
+    reachUnits: { cg: reachUnit('cg'), bearing: reachUnit('bearing') },
+    reversals: reversalsUnder((field) => headingOf(columns[field])),
     numbersPackages: mark?.unknownWords === 0 && (says(mark, 'package') || mark.text.includes('箱')),
   };
 }

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { aboveZero, type ListField, type Piece, pieceSchema } from '../../model';
+import { aboveZero, isOver, type ListField, type Piece, pieceSchema, zeroOrMore } from '../../model';
 import { type Measure, parseLength, parseWeight, plainPunctuation } from './measures';
 import { type DecimalMark, readsTwoWays } from './numbers';
 import type { LengthUnit, Unit, WeightUnit } from './units';
@@ -17,6 +17,13 @@ export const FIELD_NAMES: Record<ListField, string> = {
   weight: 'Weight',
   qty: 'Quantity',
   stackable: 'Stackable',
+  included: 'Included',
+  tier: 'Tier',
+  mayTurn: 'May turn',
+  cribbed: 'Cribbed',
+  cg: 'CG from front',
+  bearing: 'Bearing length',
+  group: 'Group',
 };
 
 export const SIDES = ['length', 'width', 'height'] as const;
@@ -24,11 +31,18 @@ export type Side = (typeof SIDES)[number];
 export const MEASURE_FIELDS = [...SIDES, 'weight'] as const;
 export type MeasureField = (typeof MEASURE_FIELDS)[number];
 
+/** Lengths along a piece, from its front end. */
+export const REACH_FIELDS = ['cg', 'bearing'] as const;
+export type ReachField = (typeof REACH_FIELDS)[number];
+export type FigureField = MeasureField | ReachField;
+
 export const PIECE_KEYS = {
   length: 'lengthIn',
   width: 'widthIn',
   height: 'heightIn',
   weight: 'weightLb',
+  cg: 'cgIn',
+  bearing: 'bearingIn',
 } as const;
 
 export function byMeasure<T>(valueOf: (field: MeasureField) => T): Record<MeasureField, T> {
@@ -40,14 +54,18 @@ export function byMeasure<T>(valueOf: (field: MeasureField) => T): Record<Measur
   };
 }
 
+export function byFigure<T>(valueOf: (field: FigureField) => T): Record<FigureField, T> {
+  return { ...byMeasure(valueOf), cg: valueOf('cg'), bearing: valueOf('bearing') };
+}
+
 function check(schema: z.ZodType, value: unknown): { error: string } | null {
   const result = schema.safeParse(value);
   return result.success ? null : { error: result.error.issues[0].message };
 }
 
-/** A piece's size or weight: above 0, and without the float dust of a unit conversion. */
+/** A piece's figure, without the float dust of a unit conversion. Only a CG may be 0. */
 export function parseFigure(
-  field: MeasureField,
+  field: FigureField,
   written: string | number,
   unit: Unit | null,
   decimalMark?: DecimalMark,
@@ -59,7 +77,13 @@ export function parseFigure(
   if ('error' in measure) return measure;
   const rounded = Math.round(measure.value * 1e6) / 1e6;
   const value = Math.abs(rounded - measure.value) < 1e-9 ? rounded : measure.value;
-  return check(aboveZero, value) ?? { value };
+  return check(field === 'cg' ? zeroOrMore : aboveZero, value) ?? { value };
+}
+
+/** Holds a CG or a bearing length to its piece. */
+export function withinLength(reach: Measure, lengthIn: number): Measure {
+  const isOutside = 'value' in reach && lengthIn > 0 && isOver(reach.value, lengthIn);
+  return isOutside ? { error: "must be within the piece's length" } : reach;
 }
 
 const QTY =
@@ -84,6 +108,6 @@ export function roughCount(written: string | number): number {
   return 'value' in qty ? qty.value : 1;
 }
 
-export function checkText(field: 'mark' | 'description', text: string): { error: string } | null {
+export function checkText(field: 'mark' | 'description' | 'group', text: string): { error: string } | null {
   return check(pieceSchema.shape[field], text);
 }

@@ -1,16 +1,25 @@
 import { z } from 'zod';
 
-import { formatLength, formatWeight, type ListField, type Units } from '../../model';
+import {
+  formatLength,
+  formatNumber,
+  formatWeight,
+  type ListField,
+  type Units,
+  withoutPlainHandling,
+} from '../../model';
 import type { Measure } from '../figures/measures';
 import {
-  byMeasure,
-  parseFigure,
+  byFigure,
   checkText,
   FIELD_NAMES,
-  type MeasureField,
+  type FigureField,
   type NewPiece,
+  parseFigure,
   parseQty,
   PIECE_KEYS,
+  type ReachField,
+  withinLength,
 } from '../figures/piece-fields';
 import { TYPED_UNITS, type Unit } from '../figures/units';
 
@@ -24,38 +33,56 @@ const formSchema = z.object({
   weight: typed,
   qty: typed,
   stackable: z.boolean(),
-});
+  included: z.boolean(),
+  tier: z.enum(['any', 'bottom', 'top']),
+  mayTurn: z.boolean(),
+  cribbed: z.boolean(),
+  cg: typed,
+  bearing: typed,
+  group: typed,
+} satisfies Record<ListField, z.ZodType>);
 export type PieceForm = z.infer<typeof formSchema>;
 
 export const EMPTY_PIECE_FORM: PieceForm = {
   mark: '',
   description: '',
-  length: '',
-  width: '',
-  height: '',
-  weight: '',
+  ...byFigure(() => ''),
   qty: '1',
   stackable: false,
+  included: true,
+  tier: 'any',
+  mayTurn: true,
+  cribbed: true,
+  group: '',
 };
+
+/** In the unit that a bare number means, so that 45 typed over 40' 0" is never taken for inches. */
+function showFigure(field: FigureField, figure: number | null | undefined, units: Units): string {
+  if (figure === null || figure === undefined) return '';
+  if (field === 'weight') return formatWeight(figure, units);
+  return units === 'metric' ? formatLength(figure, units) : formatNumber(figure, 2).replace(/\.?0+$/, '');
+}
 
 export function pieceToForm(piece: NewPiece, units: Units): PieceForm {
   return {
     mark: piece.mark,
     description: piece.description,
-    length: formatLength(piece.lengthIn, units),
-    width: formatLength(piece.widthIn, units),
-    height: formatLength(piece.heightIn, units),
-    weight: formatWeight(piece.weightLb, units),
+    ...byFigure((field) => showFigure(field, piece[PIECE_KEYS[field]], units)),
     qty: String(piece.qty),
     stackable: piece.stackable,
+    included: piece.included,
+    tier: piece.tier ?? 'any',
+    mayTurn: piece.mayTurn ?? true,
+    cribbed: piece.cribbed ?? true,
+    group: piece.group ?? '',
   };
 }
 
 /** What a bare number means in each field. */
-export type FormUnits = Record<MeasureField, Unit>;
+export type FormUnits = Record<FigureField, Unit>;
 
 export function formUnits(units: Units): FormUnits {
-  return byMeasure((field) => TYPED_UNITS[units][field === 'weight' ? 'weight' : 'length']);
+  return byFigure((field) => TYPED_UNITS[units][field === 'weight' ? 'weight' : 'length']);
 }
 
 /**
@@ -76,23 +103,34 @@ export function pieceFormSchema(
       }
       return 0;
     };
-    const figure = (field: MeasureField): number =>
+    const figure = (field: FigureField): Measure =>
       original && form[field] === shown?.[field]
-        ? original[PIECE_KEYS[field]]
-        : accept(field, parseFigure(field, form[field], bare[field]));
+        ? { value: original[PIECE_KEYS[field]] ?? 0 }
+        : parseFigure(field, form[field], bare[field]);
 
-    accept('mark', form.mark ? checkText('mark', form.mark) : { error: 'is missing' });
-    accept('description', checkText('description', form.description));
-    return {
-      mark: form.mark,
-      description: form.description,
-      lengthIn: figure('length'),
-      widthIn: figure('width'),
-      heightIn: figure('height'),
-      weightLb: figure('weight'),
+    const { mark, description, stackable, included, tier, mayTurn, cribbed, group } = form;
+    accept('mark', mark ? checkText('mark', mark) : { error: 'is missing' });
+    accept('description', checkText('description', description));
+    accept('group', checkText('group', group));
+    const lengthIn = accept('length', figure('length'));
+    const reach = (field: ReachField): number | null =>
+      form[field] ? accept(field, withinLength(figure(field), lengthIn)) : null;
+    return withoutPlainHandling({
+      mark,
+      description,
+      lengthIn,
+      widthIn: accept('width', figure('width')),
+      heightIn: accept('height', figure('height')),
+      weightLb: accept('weight', figure('weight')),
       qty: accept('qty', parseQty(form.qty)),
-      stackable: form.stackable,
-      included: original?.included ?? true,
-    };
+      stackable,
+      included,
+      tier: tier === 'any' ? null : tier,
+      mayTurn,
+      cribbed,
+      cgIn: reach('cg'),
+      bearingIn: reach('bearing'),
+      group,
+    });
   });
 }

@@ -44,7 +44,7 @@ const WORDS = {
   forbidden: 'prohibited forbidden verboten interdit prohibido',
   /** Figures that are about a piece but are not its size, weight or count. */
   decoy:
-    'volume vol cbm cft cuft m3 ft3 m³ m2 m² area sq cubic volumen volumetric chargeable price cost value amount usd eur preis prix precio cog cg gravity centre center capacity tare tara limit payload deck position offset density freight revenue operating operation flooded hydrotest test betriebsgewicht 体积 體積 价',
+    'volume vol cbm cft cuft m3 ft3 m³ m2 m² area sq cubic volumen volumetric chargeable price cost value amount usd eur preis prix precio cog cg lcg vcg tcg schwerpunkt bearing gravity centre center capacity tare tara limit payload deck position offset density freight revenue operating operation flooded hydrotest test betriebsgewicht 体积 體積 价',
   filler: 'x in of the and de del en du di da van approx est max',
 } as const;
 

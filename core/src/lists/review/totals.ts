@@ -1,6 +1,6 @@
 import { type BadRow, countPieces, formatNumber, MAX_PIECES } from '../../model';
 import type { NewPiece } from '../figures/piece-fields';
-import { pieceToCells } from '../rows/bad-rows';
+import { pieceToCells, withoutUnsaid } from '../form/kept-cells';
 import type { GoodRow, ReadRow } from '../rows/read-row';
 
 const PAST_LIMIT = `A job holds at most ${formatNumber(MAX_PIECES)} pieces`;
@@ -19,7 +19,7 @@ export function holdToPieceLimit(rows: ReadRow[], piecesInJob = 0): ReadRow[] {
   return rows.map((row) => {
     if (!isGoodRow(row)) return row;
     if (count + row.piece.qty > MAX_PIECES)
-      return { row: row.row, reason: PAST_LIMIT, cells: pieceToCells(row.piece) };
+      return { row: row.row, reason: PAST_LIMIT, cells: withoutUnsaid(pieceToCells(row.piece, row.units)) };
     count += row.piece.qty;
     return row;
   });

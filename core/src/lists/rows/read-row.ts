@@ -1,11 +1,12 @@
 import {
   type BadRow,
+  doubtAboutPiece,
   formatNumber,
   type ListField,
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
+  type PieceFigures,
 } from '../../model';
-import { readStackable } from '../columns/stackable';
 import type { Measure } from '../figures/measures';
 import { type DecimalMark, otherMark, readsTwoWays } from '../figures/numbers';
 import {
@@ -17,16 +18,26 @@ import {
   type NewPiece,
   parseFigure,
   parseQty,
+  PIECE_KEYS,
+  REACH_FIELDS,
   SIDES,
+  withinLength,
 } from '../figures/piece-fields';
 import { splitSize } from '../figures/size-cell';
-import { readYesNo } from '../figures/yes-no';
-import { doubtAbout, type Figures } from '../plausible';
-import { type Cell, cellAt, type SheetRow } from '../sheet';
-import { clipCell, keptMeasure } from './bad-rows';
+import { keptMeasure, keptTraits, unitOfWritten, withoutUnsaid } from '../form/kept-cells';
+import type { FormUnits } from '../form/piece-form';
+import { type Cell, cellAt, clipCell, isFigure, type SheetRow, textAt } from '../sheet';
 import type { RowCheck } from './ragged-rows';
-import { isSizeInOneCell, type Layout, measuresIn, type WeightBasis, type Written } from './row-cells';
+import {
+  isSizeInOneCell,
+  type Layout,
+  measuresIn,
+  reachIn,
+  type WeightBasis,
+  type Written,
+} from './row-cells';
 import { doubtAboutRow } from './row-doubts';
+import { handlingIn } from './row-handling';
 
 export interface RowRules {
   layout: Layout;
@@ -42,6 +53,8 @@ export interface RowRules {
 export interface GoodRow {
   row: number;
   piece: NewPiece;
+  /** Those that its figures were given in. */
+  units: FormUnits;
   /** Read, but worth a second look. */
   doubt: string | null;
 }
@@ -49,6 +62,8 @@ export interface GoodRow {
 export type ReadRow = GoodRow | BadRow;
 
 const QUOTED_LENGTH = 30;
+/** What a CG or bearing column says of a piece that is plain. */
+const NO_REACH = /^(|-|–|n\/a|none|full|all|cent(er|re|ered|red|ral)|mid(dle)?)$/i;
 
 function describe(field: ListField, cell: Cell, error: string): string {
   const quoted = cell === '' ? '' : ` “${clipCell(String(cell), QUOTED_LENGTH)}”`;
@@ -58,7 +73,7 @@ function describe(field: ListField, cell: Cell, error: string): string {
 /** An unlikely piece that the other decimal mark would make likely, as where 6.25 m stands beside 12.400 kg. */
 function findTwoWayFigure(
   written: Record<MeasureField, Written>,
-  figures: Figures,
+  figures: PieceFigures,
   mark: DecimalMark,
 ): string | null {
   for (const field of MEASURE_FIELDS) {
@@ -66,7 +81,7 @@ function findTwoWayFigure(
     if (typeof cell === 'number' || !readsTwoWays(cell)) continue;
     const [ours, other] = [mark, otherMark(mark)].map((each) => parseFigure(field, cell, unit, each));
     if ('error' in ours || 'error' in other) continue;
-    if (doubtAbout({ ...figures, [field]: (figures[field] * other.value) / ours.value }) === null) {
+    if (doubtAboutPiece({ ...figures, [field]: (figures[field] * other.value) / ours.value }) === null) {
       return describe(
         field,
         cell,
@@ -88,9 +103,8 @@ export function readRow(row: SheetRow, rules: RowRules): ReadRow {
     return NaN;
   };
 
-  const description = String(cellAt(row, columns.description));
-  const name =
-    columns.mark === null ? clipCell(description, QUOTED_LENGTH) : String(cellAt(row, columns.mark));
+  const description = textAt(row, columns.description);
+  const name = columns.mark === null ? clipCell(description, QUOTED_LENGTH) : textAt(row, columns.mark);
   const mark = name || `Row ${row.number}`;
   accept('mark', mark, checkText('mark', mark));
   accept('description', description, checkText('description', description));
@@ -114,33 +128,51 @@ export function readRow(row: SheetRow, rules: RowRules): ReadRow {
   const share = rules.weightBasis === 'line' ? qty : 1;
   figures.weight /= share;
 
-  const stackCell = cellAt(row, columns.stackable);
-  const stackable = readStackable(stackCell, layout.isStackableReversed);
-  const unlikely = reasons.length === 0 ? doubtAbout(figures) : null;
+  const { traits, unclear } = handlingIn(row, layout);
+  let unread =
+    unclear &&
+    describe(
+      unclear,
+      cellAt(row, columns[unclear]),
+      unclear === 'stackable' ? 'is taken as no' : 'is not understood',
+    );
+  if (traits.group) accept('group', traits.group, checkText('group', traits.group));
+  const { length: lengthIn, width: widthIn, height: heightIn, weight: weightLb } = figures;
+  const piece: NewPiece = { mark, description, lengthIn, widthIn, heightIn, weightLb, qty, ...traits };
+  const units = byMeasure((field) => unitOfWritten(field, written[field])) as FormUnits;
+  const reaches = { cg: '', bearing: '' };
+  for (const field of REACH_FIELDS) {
+    units[field] = layout.reachUnits[field] ?? units.length;
+    if (columns[field] === null) continue;
+    const reach = reachIn(row, field, layout);
+    if (isFigure(reach.cell)) {
+      const measure = withinLength(parseFigure(field, reach.cell, reach.unit, decimalMark), lengthIn);
+      piece[PIECE_KEYS[field]] = accept(field, reach.cell, measure);
+      reaches[field] = keptMeasure(field, reach, decimalMark);
+    } else if (!NO_REACH.test(String(reach.cell))) unread ??= describe(field, reach.cell, 'is not a figure');
+  }
+
+  const unlikely = reasons.length === 0 ? doubtAboutPiece(figures) : null;
   const twoWay = unlikely && !rules.isMarkChosen && findTwoWayFigure(written, figures, decimalMark);
   const fault = rules.checkShape(row, unlikely !== null) ?? twoWay;
   if (fault) reasons.unshift(fault);
-
-  if (reasons.length > 0) {
-    const cells = {
-      mark: clipCell(mark, MAX_NAME_LENGTH),
-      description: clipCell(description, MAX_DESCRIPTION_LENGTH),
-      ...byMeasure((field) =>
-        keptMeasure(field, written[field], decimalMark, field === 'weight' ? share || null : 1),
-      ),
-      qty: clipCell(String(qtyCell)),
-      stackable: stackable ? 'yes' : 'no',
+  if (reasons.length === 0) {
+    return {
+      row: row.number,
+      piece,
+      units,
+      doubt: unlikely ?? doubtAboutRow(row, columns, rules.totalRow) ?? unread,
     };
-    return { row: row.number, reason: reasons.join('. '), cells };
   }
-  const { length: lengthIn, width: widthIn, height: heightIn, weight: weightLb } = figures;
-  const included = readYesNo(cellAt(row, columns.included)) !== false;
-  return {
-    row: row.number,
-    piece: { mark, description, lengthIn, widthIn, heightIn, weightLb, qty, stackable, included },
-    doubt:
-      unlikely ??
-      doubtAboutRow(row, columns, rules.totalRow) ??
-      (readYesNo(stackCell) === undefined ? describe('stackable', stackCell, 'is taken as no') : null),
-  };
+  const cells = withoutUnsaid({
+    mark: clipCell(mark, MAX_NAME_LENGTH),
+    description: clipCell(description, MAX_DESCRIPTION_LENGTH),
+    ...byMeasure((field) =>
+      keptMeasure(field, written[field], decimalMark, field === 'weight' ? share || null : 1),
+    ),
+    qty: clipCell(String(qtyCell)),
+    ...keptTraits({ ...traits, group: clipCell(traits.group ?? '', MAX_NAME_LENGTH) }),
+    ...reaches,
+  });
+  return { row: row.number, reason: reasons.join('. '), cells };
 }

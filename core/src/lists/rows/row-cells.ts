@@ -1,8 +1,16 @@
 import type { Respell } from '../columns/cell-spellings';
 import { type ColumnUnit, FEET_AND_INCHES, unitInCell } from '../columns/column-units';
 import type { Columns } from '../columns/columns';
+import type { Reversals } from '../columns/handling-columns';
 import type { DecimalMark } from '../figures/numbers';
-import { byMeasure, type MeasureField, parseFigure, roughCount, type Side } from '../figures/piece-fields';
+import {
+  byMeasure,
+  type MeasureField,
+  parseFigure,
+  type ReachField,
+  roughCount,
+  type Side,
+} from '../figures/piece-fields';
 import { splitSize } from '../figures/size-cell';
 import type { Unit } from '../figures/units';
 import { type Cell, cellAt, type SheetRow } from '../sheet';
@@ -19,8 +27,8 @@ export interface Layout {
   unitColumns: Record<MeasureField, number | null>;
   respell: Record<MeasureField, Respell | null>;
   sizeOrder: readonly Side[];
-  /** The stackable column is headed "Do not stack" or the like. */
-  isStackableReversed: boolean;
+  reachUnits: Record<ReachField, Unit | null>;
+  reversals: Reversals;
   /** The mark column is headed "Case no." or the like, so other cells may be about a case's contents. */
   numbersPackages: boolean;
 }
@@ -54,6 +62,15 @@ export function measuresIn(row: SheetRow, layout: Layout): Record<MeasureField, 
     const rowUnit = unitInCell(cellAt(row, unitColumns[field]));
     return { cell, unit: rowUnit && rowUnit !== 'tons' ? rowUnit : unit };
   });
+}
+
+/** A CG or a bearing length as it is written. Of a CG given three ways, as a size is, the first is along the piece. */
+export function reachIn(row: SheetRow, field: ReachField, layout: Layout): Written {
+  const cell = cellAt(row, layout.columns[field]);
+  return {
+    cell: (cell !== '' && splitSize(cell, layout.sizeOrder)?.length) || cell,
+    unit: layout.reachUnits[field] ?? (cell === '' ? null : measuresIn(row, layout).length.unit),
+  };
 }
 
 /** A row's figure for comparing with those of other rows, in whatever unit; 0 where it has none. */

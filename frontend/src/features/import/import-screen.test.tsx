@@ -78,14 +78,46 @@ test('a Windows file with one bad weight gives one red row, and a job of two pie
   expect(router.replace).toHaveBeenCalledWith('/job/new-job');
 });
 
-test('a fix lapses when a change of unit makes the figures it started from wrong', async () => {
+test('an edit and a dropped row outlast a change of columns, which the rest of the row follows', async () => {
   await openList(LIST);
   await fixWeight('700');
-  expect(screen.queryByRole('button', { name: /^Fix row/ })).toBeNull();
+  await press(/^Edit row 4/);
+  await press('Drop this row');
   await press('Change columns');
   await act(async () => fireEvent.press(screen.getByLabelText('Length unit: Inches')));
-  await press('Centimetres', 'radio');
-  expect(screen.getByRole('button', { name: /^Fix row 3/ })).toBeTruthy();
+  await press('Feet', 'radio');
+  await press('Confirm');
+  expect(jest.mocked(createJob).mock.lastCall[0].pieces).toMatchObject([
+    { mark: 'Ø-1' },
+    { mark: 'A2', lengthIn: 720, weightLb: 700 },
+  ]);
+});
+
+test('a slipped unit is queried before the piece is saved', async () => {
+  await openList(LIST);
+  await fixWeight('700,000');
+  expect(screen.getByText(/Heavier than solid lead/)).toBeTruthy();
+  await press('Keep editing');
+  expect(screen.getByText(/^2 pieces to add/, { includeHiddenElements: true })).toBeTruthy();
+});
+
+test('an edit keeps the handling rules, and a CG that it leaves outside the piece is named', async () => {
+  await openList(
+    'Mark,L in,W in,H in,lb,CG in,Remarks\nEX,400,100,110,48000,150,"Do not turn, on own tracks"',
+  );
+  await press(/^Edit row 2/);
+  expect(
+    screen.getByRole('button', { name: `Handling: Do not turn · No cribbing · CG at 12' 6"` }),
+  ).toBeTruthy();
+  fireEvent.changeText(screen.getByLabelText('Length'), '140');
+  await press('Save piece');
+  expect(screen.getByText("CG from front must be within the piece's length")).toBeTruthy();
+  fireEvent.changeText(screen.getByLabelText('Length'), '380');
+  await press('Save piece');
+  await press('Confirm');
+  expect(jest.mocked(createJob).mock.lastCall[0].pieces).toMatchObject([
+    { lengthIn: 380, cgIn: 150, mayTurn: false, cribbed: false },
+  ]);
 });
 
 test('adding keeps the job within 1,000 pieces, and its kept red rows within 500', async () => {

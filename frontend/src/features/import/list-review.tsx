@@ -52,7 +52,14 @@ export function ListReview({
   const hasOtherLists = index === proposed.index && proposed.otherLists.length > 0;
 
   return (
-    <ReviewScreen {...step} title="Import" subtitle={name} rows={rows} reading={reading}>
+    <ReviewScreen
+      {...step}
+      title="Import"
+      subtitle={name}
+      rows={rows}
+      reading={reading}
+      sheetName={sheet.name}
+    >
       {sheets.length > 1 && (
         <Dropdown
           label="Sheet"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, spacing, Text } from '@/ui';
 
-import { COLUMN_NAMES, MappingFields, type MappingProps } from './mapping-fields';
+import { COLUMN_NAMES, MappingFields, type MappingProps, RARE_COLUMNS } from './mapping-fields';
 import { columnLabel } from './mapping-options';
 
 function readingOf(mapping: Mapping, field: ColumnField): string {
@@ -19,7 +19,7 @@ function readingOf(mapping: Mapping, field: ColumnField): string {
 function MappingSummary({ mapping }: { mapping: Mapping }): ReactElement {
   const { columns, columnNames, headerRow, decimalMark } = mapping;
   const fields = (Object.keys(COLUMN_NAMES) as ColumnField[]).filter(
-    (field) => field !== 'included' || columns.included !== null,
+    (field) => !RARE_COLUMNS.includes(field) || columns[field] !== null,
   );
   const unused = columnNames.filter((name, column) => name && !Object.values(columns).includes(column));
   const footnotes = [

@@ -8,7 +8,7 @@ import {
 } from '@truckload/core/lists';
 import { Fragment, type ReactElement } from 'react';
 
-import { Dropdown, Field, FieldRow, Segmented } from '@/ui';
+import { Dropdown, Field, FieldRow, Folded, Segmented } from '@/ui';
 
 import {
   BASIS_OPTIONS,
@@ -28,7 +28,22 @@ export interface MappingProps {
   onChange: (choices: Choices) => void;
 }
 
-export const COLUMN_NAMES: Record<ColumnField, string> = { ...FIELD_NAMES, included: 'Included' };
+export const COLUMN_NAMES: Record<ColumnField, string> = {
+  ...FIELD_NAMES,
+  topOnly: 'Top only',
+  bottomOnly: 'Bottom only',
+  remarks: 'Remarks',
+};
+
+const HANDLING_PAIRS: [ColumnField, ColumnField][] = [
+  ['group', 'tier'],
+  ['topOnly', 'bottomOnly'],
+  ['mayTurn', 'cribbed'],
+  ['cg', 'bearing'],
+  ['remarks', 'included'],
+];
+/** Most lists have none of these. */
+export const RARE_COLUMNS = HANDLING_PAIRS.flat();
 
 export function MappingFields({ sheet, mapping, choices, onChange }: MappingProps): ReactElement {
   const options = columnOptions(mapping);
@@ -80,9 +95,16 @@ export function MappingFields({ sheet, mapping, choices, onChange }: MappingProp
         {columnField('qty')}
         {columnField('stackable')}
       </FieldRow>
-      {columnField('included')}
       <WeightBasisField mapping={mapping} choices={choices} onChange={onChange} />
       <DecimalMarkField mapping={mapping} choices={choices} onChange={onChange} />
+      <Folded title="Handling columns" summary="Group, tier, turning, cribbing, CG and bearing length">
+        {HANDLING_PAIRS.map(([left, right]) => (
+          <FieldRow key={left}>
+            {columnField(left)}
+            {columnField(right)}
+          </FieldRow>
+        ))}
+      </Folded>
     </Fragment>
   );
 }

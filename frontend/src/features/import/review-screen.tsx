@@ -1,4 +1,4 @@
-import { isGoodRow, type Reading, type ReadRow, type SkippedRow } from '@truckload/core/lists';
+import { editOf, isGoodRow, type Reading, type ReadRow, type SkippedRow } from '@truckload/core/lists';
 import { countPieces, formatCount } from '@truckload/core/model';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
@@ -39,6 +39,7 @@ interface Props extends StepProps {
   rows: ReadRow[];
   /** Where the rows come from a list. While it has questions, nothing is shown or saved. */
   reading?: Reading;
+  sheetName?: string;
   /** The rows hold typed text that exists nowhere else. */
   isTyped?: boolean;
   /** Shown above the totals. */
@@ -50,7 +51,7 @@ export function ReviewScreen(props: Props): ReactElement {
   const { title, subtitle, rows, reading, isTyped, onStartOver, children } = props;
   const [destination, setDestination] = useState(props.destination);
   const units = unitsOf(destination);
-  const { drafts, isEdited, edit } = useDrafts(rows, piecesKeptBy(destination));
+  const { drafts, isEdited, change } = useDrafts(rows, piecesKeptBy(destination), props.sheetName);
   const [chosenFilter, setFilter] = useState<Filter>('all');
   const [opened, setOpened] = useState<Draft | null>(null);
   const list = useRef<FlatList<Draft | SkippedRow>>(null);
@@ -121,7 +122,7 @@ export function ReviewScreen(props: Props): ReactElement {
       <FlatList
         ref={list}
         data={isSettled ? groups[filter] : []}
-        keyExtractor={(item) => ('index' in item ? `row ${item.index}` : `skipped ${item.row}`)}
+        keyExtractor={(item) => ('key' in item ? item.key : `skipped ${item.row}`)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={listContent}
         ListHeaderComponent={
@@ -146,7 +147,7 @@ export function ReviewScreen(props: Props): ReactElement {
           </View>
         }
         renderItem={({ item }) =>
-          'index' in item ? (
+          'key' in item ? (
             <RowCard row={item.row} units={units} onPress={() => setOpened(item)} />
           ) : (
             <SkippedCard skipped={item} />
@@ -157,7 +158,8 @@ export function ReviewScreen(props: Props): ReactElement {
         <RowSheet
           row={opened.row}
           units={units}
-          onSave={(piece) => edit(opened.index, piece)}
+          onSave={(...typed) => change(opened.key, { edit: editOf(...typed, opened.edit) })}
+          onDrop={() => change(opened.key, { isDropped: true })}
           onClose={() => setOpened(null)}
         />
       )}

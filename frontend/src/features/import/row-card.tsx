@@ -1,5 +1,5 @@
 import { isGoodRow, MEASURE_FIELDS, type ReadRow, type SkippedRow } from '@truckload/core/lists';
-import { formatSize, formatWeight, type Units } from '@truckload/core/model';
+import { describeHandling, formatSize, formatWeight, type Units } from '@truckload/core/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,11 @@ export function RowCard({ row, units, onPress }: Props): ReactElement {
   if (isGoodRow(row)) {
     const { piece, doubt } = row;
     const [size, weight] = [formatSize(piece, units), formatWeight(piece.weightLb, units)];
-    const traits = [piece.stackable && 'stackable', !piece.included && 'left out'];
+    const traits = [
+      piece.stackable && 'stackable',
+      !piece.included && 'left out',
+      ...describeHandling(piece, units),
+    ];
     return (
       <ListRow
         label={`Edit row ${row.row}, ${piece.mark}: ${size}, ${weight}, quantity ${piece.qty}. ${doubt ?? ''}`.trim()}

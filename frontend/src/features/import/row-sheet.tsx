@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  badRowToForm,
+  cellsToForm,
   EMPTY_PIECE_FORM,
+  type FormUnits,
+  formUnits,
   isBadRow,
   isGoodRow,
   type NewPiece,
@@ -9,54 +11,58 @@ import {
   pieceToForm,
   type ReadRow,
 } from '@truckload/core/lists';
-import type { Units } from '@truckload/core/model';
+import { type ListField, pieceDoubts, type Units } from '@truckload/core/model';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Banner, Button, IconButton, PieceFields, Sheet } from '@/ui';
+import { Banner, Button, confirmDoubts, IconButton, PieceFields, Sheet } from '@/ui';
 
 interface Props {
   /** Left out for a new piece. */
   row?: ReadRow;
   units: Units;
-  /** With null, the row is dropped. */
-  onSave: (piece: NewPiece | null) => void;
+  onSave: (piece: NewPiece, typed: ListField[], bare: FormUnits) => void;
+  onDrop?: () => void;
   onClose: () => void;
 }
 
-export function RowSheet({ row, units, onSave, onClose }: Props): ReactElement {
+export function RowSheet({ row, units, onSave, onDrop, onClose }: Props): ReactElement {
   const piece = row && isGoodRow(row) ? row.piece : undefined;
-  const bad = row && isBadRow(row) ? { reason: row.reason, ...badRowToForm(row, units) } : undefined;
+  const bad = row && isBadRow(row) ? { reason: row.reason, ...cellsToForm(row.cells, units) } : undefined;
+  const bare = bad?.bare ?? formUnits(units);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(pieceFormSchema(units, piece, bad?.bare)),
+    resolver: zodResolver(pieceFormSchema(units, piece, bare)),
     defaultValues: bad?.form ?? (piece ? pieceToForm(piece, units) : EMPTY_PIECE_FORM),
   });
-  const finish = (result: NewPiece | null): void => {
-    onSave(result);
+  const { isDirty, dirtyFields } = formState;
+
+  const save = handleSubmit(async (typed) => {
+    if (!(await confirmDoubts(pieceDoubts(typed, units)))) return;
+    onSave(typed, Object.keys(dirtyFields) as ListField[], bare);
     onClose();
-  };
+  });
+
+  function drop(): void {
+    onDrop?.();
+    onClose();
+  }
 
   return (
     <Sheet
       title={row ? `${bad ? 'Fix' : 'Edit'} row ${row.row}` : 'Add piece'}
-      dirty={formState.isDirty}
+      dirty={isDirty}
       onClose={onClose}
       footer={
         <>
-          {row && (
-            <IconButton
-              icon="trash-outline"
-              variant="danger"
-              label="Drop this row"
-              onPress={() => finish(null)}
-            />
+          {onDrop && (
+            <IconButton icon="trash-outline" variant="danger" label="Drop this row" onPress={drop} />
           )}
-          <Button grow label="Save piece" onPress={handleSubmit(finish)} />
+          <Button grow label="Save piece" onPress={save} />
         </>
       }
     >
       {bad && <Banner tone="danger" message={bad.reason} />}
-      <PieceFields control={control} units={units} bare={bad?.bare} />
+      <PieceFields control={control} units={units} bare={bare} />
     </Sheet>
   );
 }

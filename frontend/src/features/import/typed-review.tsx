@@ -18,7 +18,9 @@ export function TypedReview(step: StepProps): ReactElement {
       {isAdding && (
         <RowSheet
           units={unitsOf(step.destination)}
-          onSave={(piece) => piece && setRows([...rows, { row: rows.length + 1, piece, doubt: null }])}
+          onSave={(piece, _, units) =>
+            setRows([...rows, { row: rows.length + 1, piece, units, doubt: null }])
+          }
           onClose={() => setAdding(false)}
         />
       )}

@@ -1,44 +1,52 @@
-import { holdToPieceLimit, type NewPiece, type ReadRow } from '@truckload/core/lists';
+import { holdToPieceLimit, type ReadRow, type RowEdit, withEdit } from '@truckload/core/lists';
 import { useMemo, useState } from 'react';
 
-/** A row on its way into the job. `index` is its place among the rows as read. */
+/** A row on its way into the job. */
 export interface Draft {
-  index: number;
+  key: string;
   row: ReadRow;
+  edit?: RowEdit;
+}
+
+interface Change {
+  edit?: RowEdit;
+  isDropped?: boolean;
 }
 
 export interface Drafts {
   drafts: Draft[];
+  dropped: Draft[];
   isEdited: boolean;
-  /** Replaces a row with a typed piece, or with null drops it. */
-  edit: (index: number, piece: NewPiece | null) => void;
+  change: (key: string, change: Change) => void;
 }
 
 /**
- * The rows with the user's edits. An edit holds only while its row reads as it did: once a unit or
- * a column is changed, the figures that the edit started from are wrong.
+ * The rows with the user's edits. An edit belongs to a row of a sheet, so it outlasts any change to the columns.
+ * Without a `sheetName`, the rows are a fixed list whose numbers may repeat.
  */
-export function useDrafts(rows: ReadRow[], piecesInJob: number): Drafts {
-  const [edits, setEdits] = useState<Record<number, { before: string; piece: NewPiece | null } | undefined>>(
-    {},
-  );
+export function useDrafts(rows: ReadRow[], piecesInJob: number, sheetName?: string): Drafts {
+  const [changes, setChanges] = useState<Record<string, Change | undefined>>({});
 
-  const drafts = useMemo(() => {
-    const edited = rows.flatMap((row, index): Draft[] => {
-      const edit = edits[index];
-      if (!edit || edit.before !== JSON.stringify(row)) return [{ index, row }];
-      return edit.piece ? [{ index, row: { row: row.row, piece: edit.piece, doubt: null } }] : [];
+  const groups = useMemo(() => {
+    const all = rows.map((row, place): Draft => {
+      const key = sheetName === undefined ? String(place) : `${sheetName}!${row.row}`;
+      const edit = changes[key]?.edit;
+      return { key, edit, row: edit ? withEdit(row, edit) : row };
     });
+    const kept = all.filter(({ key }) => !changes[key]?.isDropped);
     const held = holdToPieceLimit(
-      edited.map(({ row }) => row),
+      kept.map(({ row }) => row),
       piecesInJob,
     );
-    return edited.map(({ index }, i) => ({ index, row: held[i] }));
-  }, [rows, edits, piecesInJob]);
+    return {
+      drafts: kept.map((draft, i) => ({ ...draft, row: held[i] })),
+      dropped: all.filter(({ key }) => changes[key]?.isDropped),
+    };
+  }, [rows, changes, piecesInJob, sheetName]);
 
   return {
-    drafts,
-    isEdited: Object.keys(edits).length > 0,
-    edit: (index, piece) => setEdits({ ...edits, [index]: { before: JSON.stringify(rows[index]), piece } }),
+    ...groups,
+    isEdited: Object.keys(changes).length > 0,
+    change: (key, change) => setChanges((all) => ({ ...all, [key]: { ...all[key], ...change } })),
   };
 }

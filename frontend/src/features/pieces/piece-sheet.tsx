@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { withoutPiece, withPiece } from '@truckload/core/jobs';
 import { EMPTY_PIECE_FORM, pieceFormSchema, pieceToForm } from '@truckload/core/lists';
-import type { Job, Piece } from '@truckload/core/model';
+import { type Job, type Piece, pieceDoubts } from '@truckload/core/model';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { newId } from '@/platform/ids';
 import { updateJob } from '@/stores/jobs';
-import { Button, confirm, IconButton, PieceFields, Sheet, toast } from '@/ui';
+import { Button, confirm, confirmDoubts, IconButton, PieceFields, Sheet, toast } from '@/ui';
 
 interface Props {
   job: Job;
@@ -22,7 +22,8 @@ export function PieceSheet({ job: { id, units }, piece, onClose }: Props): React
     defaultValues: piece ? pieceToForm(piece, units) : EMPTY_PIECE_FORM,
   });
 
-  const save = handleSubmit((typed) => {
+  const save = handleSubmit(async (typed) => {
+    if (!(await confirmDoubts(pieceDoubts(typed, units), piece && pieceDoubts(piece, units)))) return;
     try {
       updateJob(id, (job) => withPiece(job, { ...typed, id: piece?.id ?? newId() }));
     } catch (error) {
