@@ -97,7 +97,7 @@ test('sorting, units and an unedited form leave a plan current; a clearance does
   await expect(starting(page, 'View plan')).toContainText('Stacked');
 
   await starting(page, 'Clearance').click();
-  await field(page, 'Truck cribbing').fill('150');
+  await field(page, 'Truck cribbing').fill('0.15');
   await button(page, 'Save clearance').click();
   await expect(starting(page, 'Clearance: Truck crib 0.15 m')).toBeVisible();
   await expect(starting(page, 'View plan')).toContainText('Out of date');
@@ -115,7 +115,7 @@ test('the tow, the bridge and the truck switches reach the plan', async ({ page 
 
   await button(page, 'Back').click();
   await button(page, 'More barges').click();
-  await starting(page, 'Tow and bridge').click();
+  await starting(page, 'Tow and river').click();
   await starting(page, 'Barge 1').click();
   await page.getByRole('radio', { name: /^Box hopper/ }).click();
   await field(page, 'Lowest bridge').fill('10');

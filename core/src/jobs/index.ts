@@ -1,9 +1,11 @@
 export { checkEdit } from './check-edit';
 export { jobsInFile, MAX_JOB_FILE_BYTES, planInputOfFile, readJobFile, writeJobFile } from './job-file';
 export { reviewLocks, unlockedAdjustedLoads, withLock, type LockReview } from './locks';
+export * from './many-pieces';
 export { newJob, unusedName, type JobSeed } from './new-job';
 export { needsCheck, outlineOf, outlineState, type JobOutline } from './outline';
 export { withoutPiece, withPiece, withPiecesSorted, type PieceOrder, type SortField } from './piece-edits';
+export * from './piece-filters';
 export { readRecord, readRecordOutline, writeRecord, type RecordProblem } from './record';
 export { countBarges, countPermits, describeLoads, describeSaving } from './plan-counts';
 export { explainStale, keepsTheRules } from './staleness';

@@ -14,16 +14,19 @@ export function withoutPiece(job: Job, pieceId: string): Job {
   return { ...job, pieces: job.pieces.filter(({ id }) => id !== pieceId) };
 }
 
-export type SortField = 'mark' | 'lengthIn' | 'widthIn' | 'heightIn' | 'weightLb' | 'qty';
+export type SortField = 'mark' | 'group' | 'lengthIn' | 'widthIn' | 'heightIn' | 'weightLb' | 'qty';
 export interface PieceOrder {
   field: SortField;
   descending: boolean;
 }
 
-/** Pads the numbers in a mark, so that B-2 comes before B-10. */
+/** Pads the numbers in a name, so that B-2 comes before B-10. */
+export function naturalKey(name: string): string {
+  return name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
+}
+
 function sortKeyOf(piece: Piece, field: SortField): string | number {
-  if (field !== 'mark') return piece[field];
-  return piece.mark.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
+  return field === 'mark' || field === 'group' ? naturalKey(piece[field] ?? '') : piece[field];
 }
 
 /** Ties keep their order. */

@@ -1,3 +1,4 @@
+import { withoutPieces, withPiecesChanged } from '@truckload/core/jobs';
 import { countPieces, formatCount, formatNumber, formatWeight } from '@truckload/core/model';
 import type { Job, Piece } from '@truckload/core/model';
 import { router } from 'expo-router';
@@ -9,13 +10,20 @@ import { FLEET_MISSING, isFleetMissing, type ReadyJob } from '@/stores/jobs';
 import { runFillBarges, runStack } from '@/stores/stacking';
 import { Banner, Button, confirm, Screen, useIsShort } from '@/ui';
 
-import { ClearanceSheet } from './clearance-sheet';
-import { JobSetup, type SetupPanel } from './job-setup';
-import { PieceList } from './piece-list';
+import { BadRowsLink } from './bad-rows-link';
+import { PieceList } from './list/piece-list';
+import { ManySheet } from './many/many-sheet';
+import { SelectionBar } from './many/selection-bar';
+import { UndoLine } from './many/undo-line';
+import { useListEdits } from './many/use-list-edits';
+import { useSelection } from './many/use-selection';
 import { PieceSheet } from './piece-sheet';
 import { PlanLink } from './plan-link';
-import { TowSheet } from './tow-sheet';
-import { TrucksSheet } from './trucks-sheet';
+import { ClearanceSheet } from './settings/clearance-sheet';
+import { JobSetup, type SetupPanel } from './settings/job-setup';
+import { LimitsSheet } from './settings/limits-sheet';
+import { TowSheet } from './settings/tow-sheet';
+import { TrucksSheet } from './settings/trucks-sheet';
 
 const HEADER_BUTTONS_FROM = 560;
 
@@ -29,9 +37,18 @@ function describePieces({ pieces, units }: Job): string {
 
 export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
   const { job, state, today } = view;
-  const [sheet, setSheet] = useState<SetupPanel | 'new-piece' | Piece | null>(null);
+  const [sheet, setSheet] = useState<SetupPanel | 'many' | 'new-piece' | Piece | null>(null);
   const sheetProps = { job, onClose: () => setSheet(null) };
   const addPiece = useCallback(() => setSheet('new-piece'), []);
+  const selection = useSelection();
+  const edits = useListEdits(job.id);
+  const selected = selection.ids && job.pieces.filter(({ id }) => selection.ids?.has(id));
+  const editSelected = (verb: string, edit: (latest: Job, ids: ReadonlySet<string>) => Job): void => {
+    const { ids } = selection;
+    if (!ids || !selected) return;
+    edits.apply(`${verb} ${formatCount(countPieces(selected), 'piece')}`, (latest) => edit(latest, ids));
+    selection.start();
+  };
   const hasNoFleet = useFleet(isFleetMissing);
   const canPlan = !hasNoFleet && job.pieces.some((piece) => piece.included);
 
@@ -47,7 +64,14 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
   // A phone on its side has no height to spare for a footer.
   const { width } = useWindowDimensions();
   const isInHeader = useIsShort() && width >= HEADER_BUTTONS_FROM;
-  const buttons = (
+  const buttons = selected ? (
+    <SelectionBar
+      selected={selected}
+      grow={!isInHeader}
+      onDelete={() => editSelected('Deleted', withoutPieces)}
+      onEdit={() => setSheet('many')}
+    />
+  ) : (
     <>
       <Button
         grow={!isInHeader}
@@ -67,30 +91,35 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
       subtitle={describePieces(job)}
       back="/"
       scroll={false}
-      actions={isInHeader && buttons}
+      actions={
+        <>
+          {isInHeader && buttons}
+          {selected && <Button label="Done" variant="secondary" onPress={selection.stop} />}
+        </>
+      }
       footer={!isInHeader && buttons}
     >
-      <PieceList job={job} onEdit={setSheet} onAdd={addPiece}>
+      <PieceList job={job} selection={selection} onEdit={setSheet} onAdd={addPiece}>
         {job.stacked && <PlanLink plan={job.stacked.plan} state={state} onPress={showPlan} />}
         {hasNoFleet && <Banner tone="warning" message={FLEET_MISSING} />}
-        {job.badRowCount > 0 && (
-          <Banner
-            tone="danger"
-            title={`${formatCount(job.badRowCount, 'row')} not imported`}
-            message="Rows with errors stay out of the job, and off every load, until they are fixed."
-          >
-            <Button
-              label="Fix rows"
-              variant="secondary"
-              onPress={() => router.navigate(`/import?jobId=${job.id}&fix=1`)}
-            />
-          </Banner>
-        )}
+        {job.badRowCount > 0 && <BadRowsLink id={job.id} badRowCount={job.badRowCount} />}
         <JobSetup view={view} onOpen={setSheet} />
       </PieceList>
+      <UndoLine edits={edits} />
       {sheet === 'tow' && <TowSheet {...sheetProps} />}
       {sheet === 'trucks' && <TrucksSheet {...sheetProps} />}
       {sheet === 'clearance' && <ClearanceSheet {...sheetProps} />}
+      {sheet === 'limits' && <LimitsSheet {...sheetProps} />}
+      {sheet === 'many' && selected && (
+        <ManySheet
+          pieces={selected}
+          units={job.units}
+          onApply={(change) =>
+            editSelected('Changed', (latest, ids) => withPiecesChanged(latest, ids, change))
+          }
+          onClose={sheetProps.onClose}
+        />
+      )}
       {sheet === 'new-piece' && <PieceSheet {...sheetProps} />}
       {typeof sheet === 'object' && sheet && <PieceSheet {...sheetProps} piece={sheet} />}
     </Screen>

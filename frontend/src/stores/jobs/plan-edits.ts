@@ -32,9 +32,16 @@ export function setLocked(id: string, loadIndex: number, locked: boolean): void 
   if (stacked) replacePlan(id, locked ? 'lock' : 'unlock', withLock(stacked, loadIndex, locked));
 }
 
-/** Brings back the previous plan with its own snapshot, so it reads as stale if the job has changed since. */
+/**
+ * Brings back the previous plan with its own snapshot, so it reads as stale if the job has changed since.
+ * Where the step began or ceased to accept warnings, the job's switch goes back with it.
+ */
 export function undo(id: string): void {
   const entry = requireOpen(id);
-  const step = entry.history[entry.history.length - 1];
-  if (step) saveEdit(entry, { ...entry.job, stacked: step.stacked }, entry.history.slice(0, -1));
+  const { job, history } = entry;
+  const step = history[history.length - 1];
+  if (!step) return;
+  const [before, after] = [step.stacked, job.stacked].map((stacked) => !!stacked?.input.acceptWarnings);
+  const acceptWarnings = before === after ? job.acceptWarnings : before;
+  saveEdit(entry, { ...job, acceptWarnings, stacked: step.stacked }, history.slice(0, -1));
 }

@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { updateJob } from '@/stores/jobs';
 import { Button, FilterPills, IconButton, SearchField, spacing, Text } from '@/ui';
 
-import { ColumnHeads } from './piece-row';
-
 const SORT_NAMES: Record<SortField, string> = {
   mark: 'Mark',
+  group: 'Group',
   weightLb: 'Weight',
   lengthIn: 'Length',
   widthIn: 'Width',
@@ -17,30 +16,33 @@ const SORT_NAMES: Record<SortField, string> = {
   qty: 'Qty',
 };
 
-/** Marks start from A and figures from the largest; choosing the same field again reverses it. */
+/** Names start from A and figures from the largest; choosing the same field again reverses it. */
 function nextOrder(field: SortField, order: PieceOrder | null): PieceOrder {
-  return { field, descending: field === order?.field ? !order.descending : field !== 'mark' };
+  const isFigure = field !== 'mark' && field !== 'group';
+  return { field, descending: field === order?.field ? !order.descending : isFigure };
 }
 
 interface Props {
   jobId: string;
   hasPieces: boolean;
-  isTable: boolean;
+  hasGroups: boolean;
   search: string;
   onSearch: (text: string) => void;
   onAdd: () => void;
+  onSelect: () => void;
 }
 
-/** Search, add and sort, above the pieces. */
+/** Search, add, sort and select, above the pieces. */
 export const ListTools = memo(function ListTools(props: Props): ReactElement {
-  const { jobId, hasPieces, isTable, search, onSearch, onAdd } = props;
+  const { jobId, hasPieces, hasGroups, search, onSearch, onAdd, onSelect } = props;
   const [order, setOrder] = useState<PieceOrder | null>(null);
   const sortBy = (field: SortField): void => {
     const next = nextOrder(field, order);
     setOrder(next);
     updateJob(jobId, (latest) => withPiecesSorted(latest, next));
   };
-  const sortOptions = (Object.keys(SORT_NAMES) as SortField[]).map((value) => ({
+  const fields = (Object.keys(SORT_NAMES) as SortField[]).filter((field) => hasGroups || field !== 'group');
+  const sortOptions = fields.map((value) => ({
     value,
     label: SORT_NAMES[value] + (value !== order?.field ? '' : order.descending ? ' ↓' : ' ↑'),
   }));
@@ -59,19 +61,17 @@ export const ListTools = memo(function ListTools(props: Props): ReactElement {
         <Button icon="add" label="Add" accessibilityLabel="Add piece" variant="secondary" onPress={onAdd} />
       </View>
       {hasPieces && (
-        <View>
-          <View style={styles.line}>
-            <Text variant="section">Sort</Text>
-            <View style={styles.fill}>
-              <FilterPills
-                label="Sort by"
-                options={sortOptions}
-                value={order?.field ?? null}
-                onChange={sortBy}
-              />
-            </View>
+        <View style={[styles.line, styles.second]}>
+          <Text variant="section">Sort</Text>
+          <View style={styles.fill}>
+            <FilterPills
+              label="Sort by"
+              options={sortOptions}
+              value={order?.field ?? null}
+              onChange={sortBy}
+            />
           </View>
-          <ColumnHeads isTable={isTable} />
+          <Button variant="plain" label="Select" accessibilityLabel="Select pieces" onPress={onSelect} />
         </View>
       )}
     </>
@@ -80,5 +80,6 @@ export const ListTools = memo(function ListTools(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  second: { marginTop: spacing.xs },
   fill: { flex: 1 },
 });
