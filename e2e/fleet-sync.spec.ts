@@ -1,3 +1,5 @@
+import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
+
 import { addMember, API_CALLS, field, fill, openSection } from './support/company';
 import { expect, expectAccessible, test } from './support/fixtures';
 import {
@@ -36,7 +38,7 @@ test('a trailer added offline reaches a second device after reconnecting, and no
   await announceNetwork(colleague);
   await expect(fleetRow(colleague, 'Yard flatbed')).toBeVisible();
   await openBrokerTab(colleague);
-  await expect(colleague.getByText('14 broker trucks')).toBeVisible();
+  await expect(colleague.getByText(`${STARTER_EQUIPMENT.length} broker trucks`)).toBeVisible();
 
   await stranger.goto('/fleet');
   await expect(stranger.getByText('0 own trucks · synced')).toBeVisible();

@@ -3,6 +3,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
+import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { resetPassword, settingsFromEnv } from './index';
@@ -47,7 +48,9 @@ describe.each(ENGINES)('the backend process on %s', (engine) => {
     expect(kept.map(({ id }) => id)).toEqual(expect.arrayContaining(rows));
     expect(kept.length % 10).toBe(0);
     for (const account of accounts) {
-      expect((await new MemberClient(running.url, account.session).pull(null)).equipment).toHaveLength(14);
+      expect((await new MemberClient(running.url, account.session).pull(null)).equipment).toHaveLength(
+        STARTER_EQUIPMENT.length,
+      );
     }
     expect(await running.kill('SIGTERM')).toBe(0);
     expect(readdirSync(location.dataDir)).toEqual(engine === 'SQLite' ? ['truckload.sqlite'] : []);

@@ -15,7 +15,7 @@ function device(server: () => FleetRemote) {
   let state = INITIAL_FLEET_STATE;
   const fleet = new FleetSync({
     companyId: 'ignored',
-    remote: { pull: (since) => server().pull(since), push: (ops) => server().push(ops) },
+    remote: { pull: (since, id) => server().pull(since, id), push: (ops) => server().push(ops) },
     storage: { read: async () => stored, write: async (text) => void (stored = text) },
     now: Date.now,
     newId: randomUUID,

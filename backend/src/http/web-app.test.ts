@@ -2,6 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { Client } from '../testing/client';
@@ -31,7 +32,7 @@ describe('the web app', () => {
     expect((await server.guest.call('GET', '/fleet')).status).toBe(401);
     const { token, url } = await server.guest.signUp();
     const { body, headers } = await new Client(url, token, { accept: 'text/html' }).call('GET', '/fleet');
-    expect(body.equipment).toHaveLength(14);
+    expect(body.equipment).toHaveLength(STARTER_EQUIPMENT.length);
     expect(headers.get('cache-control')).toBe('no-store');
     expect((await open('/fleet')).headers.get('vary')).toContain('accept');
   });

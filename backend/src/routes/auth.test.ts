@@ -1,3 +1,4 @@
+import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
 import { describe, expect, test } from 'vitest';
 
 import { Client, logoForm, newEmail, PASSWORD } from '../testing/client';
@@ -138,7 +139,7 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect(await leave(member, 'not it')).toMatchObject({ status: 403, body: { field: 'password' } });
     expect((await leave(member)).status).toBe(204);
     expect(await member.isSignedIn()).toBe(false);
-    expect((await admin.pull(null)).equipment).toHaveLength(16);
+    expect((await admin.pull(null)).equipment).toHaveLength(STARTER_EQUIPMENT.length + 2);
 
     expect((await leave(admin)).status).toBe(204);
     const dump = await dumpDatabase(server.location);

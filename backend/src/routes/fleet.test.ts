@@ -28,7 +28,7 @@ describe.each(FLEET_HOSTS)('the fleet contract on %s', (host) => {
 
   test('a company starts with the starter entries, and a deleted one stays deleted', async () => {
     const { equipment, barges } = await remote.pull(null);
-    expect([equipment.length, barges.length]).toEqual([14, 0]);
+    expect([equipment.length, barges.length]).toEqual([STARTER_EQUIPMENT.length, 0]);
     for (const starter of STARTER_EQUIPMENT) {
       expect(equipment).toContainEqual(expect.objectContaining({ ...starter, companyId, typical: true }));
     }
@@ -36,7 +36,7 @@ describe.each(FLEET_HOSTS)('the fleet contract on %s', (host) => {
       'applied',
     ]);
     const after = (await remote.pull(null)).equipment;
-    expect([after.length, after.filter((row) => row.deleted).length]).toEqual([14, 1]);
+    expect([after.length, after.filter((row) => row.deleted).length]).toEqual([STARTER_EQUIPMENT.length, 1]);
   });
 
   test("rows come back whole, under the token's company", async () => {

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
 import Sqlite from 'better-sqlite3';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -70,7 +71,7 @@ describe.each(ENGINES)('a database on %s', (engine) => {
     await db.destroy();
     const { status, body } = await admin.call('POST', '/sync', [opFor(trailer())]);
     expect([status, body]).toEqual([500, { message: 'The server had a problem. Try again in a moment.' }]);
-    expect((await admin.pull(null)).equipment).toHaveLength(14);
+    expect((await admin.pull(null)).equipment).toHaveLength(STARTER_EQUIPMENT.length);
   });
 });
 

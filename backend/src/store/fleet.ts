@@ -2,13 +2,18 @@ import {
   nextStamp,
   rowKey,
   settleOps,
-  type FleetEntry,
+  type Entity,
+  type KeptEntry,
   type Ledger,
+  type Loss,
   type OpResult,
   type SentOp,
 } from '@truckload/core/sync';
 
 import type { Database } from './schema';
+
+/** Well within the number of parameters that a statement may have. */
+const ROWS_PER_INSERT = 1000;
 
 async function readStamp(db: Database, companyId: string): Promise<number> {
   const company = await db
@@ -29,8 +34,32 @@ async function isPastStamp(db: Database, companyId: string, stamp: number): Prom
   return row !== undefined;
 }
 
+async function readLostEdits(
+  db: Database,
+  companyId: string,
+  device: string,
+  after: number,
+  upTo: number,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('lostEdits')
+    .select('edit')
+    .where('companyId', '=', companyId)
+    .where('device', '=', JSON.stringify(device))
+    .where('stamp', '>', after)
+    .where('stamp', '<=', upTo)
+    .orderBy('stamp')
+    .execute();
+  return rows.map(({ edit }) => edit);
+}
+
 /** A `PullReply` as JSON. Rows were checked as they were written, and parsing them would slow every pull. */
-export async function pullFleet(db: Database, companyId: string, since: number | null): Promise<string> {
+export async function pullFleet(
+  db: Database,
+  companyId: string,
+  since: number | null,
+  device?: string,
+): Promise<string> {
   // The stamp is read first. A push that lands between the two reads is then sent twice, never skipped.
   const stamp = await readStamp(db, companyId);
   const rows =
@@ -42,14 +71,27 @@ export async function pullFleet(db: Database, companyId: string, since: number |
           .where('stamp', '>', since ?? 0)
           .execute()
       : [];
-  const isRestored = since !== null && since !== stamp && !(await isPastStamp(db, companyId, since));
-  const listOf = (entity: FleetEntry['entity']): string =>
+  const isRestored = !!since && since !== stamp && !(await isPastStamp(db, companyId, since));
+  const listOf = (entity: Entity): string =>
     `[${rows.flatMap((row) => (row.entity === entity ? row.payload : [])).join(',')}]`;
-  return `{"equipment":${listOf('equipment')},"barges":${listOf('barge')},"since":${JSON.stringify(new Date(stamp))}${isRestored ? ',"restored":true' : ''}}`;
+  const lost = device && rows.length > 0 ? await readLostEdits(db, companyId, device, since ?? 0, stamp) : [];
+  const members = [
+    `"equipment":${listOf('equipment')}`,
+    `"barges":${listOf('barge')}`,
+    `"since":${JSON.stringify(new Date(stamp))}`,
+    ...(isRestored ? ['"restored":true'] : []),
+    ...(lost.length > 0 ? [`"lost":[${lost.join(',')}]`] : []),
+  ];
+  return `{${members.join(',')}}`;
 }
 
 /** The company must be locked, or new. */
-export async function writeEntries(tx: Database, companyId: string, entries: FleetEntry[]): Promise<void> {
+export async function writeEntries(
+  tx: Database,
+  companyId: string,
+  entries: KeptEntry[],
+  losses: Loss[] = [],
+): Promise<void> {
   if (entries.length === 0) return;
   const lastStamp = await readStamp(tx, companyId);
   const stamp = nextStamp(lastStamp, Date.now());
@@ -64,14 +106,31 @@ export async function writeEntries(tx: Database, companyId: string, entries: Fle
         stamp,
         entity: entry.entity,
         payload: JSON.stringify(entry.payload),
+        history: entry.history ? JSON.stringify(entry.history) : null,
       })),
     )
     .onConflict((conflict) =>
       conflict
         .columns(['companyId', 'key'])
-        .doUpdateSet((row) => ({ stamp, payload: row.ref('excluded.payload') })),
+        .doUpdateSet((row) => ({
+          stamp,
+          payload: row.ref('excluded.payload'),
+          history: row.ref('excluded.history'),
+        })),
     )
     .execute();
+  const lost = losses.map(({ device, ...edit }) => ({
+    companyId,
+    device: JSON.stringify(device),
+    stamp,
+    edit: JSON.stringify(edit),
+  }));
+  for (let i = 0; i < lost.length; i += ROWS_PER_INSERT) {
+    await tx
+      .insertInto('lostEdits')
+      .values(lost.slice(i, i + ROWS_PER_INSERT))
+      .execute();
+  }
 }
 
 function answerKey({ id }: { id: string }): string {
@@ -81,7 +140,7 @@ function answerKey({ id }: { id: string }): string {
 async function readLedger(tx: Database, companyId: string, ops: SentOp[]): Promise<Ledger> {
   const rows = await tx
     .selectFrom('fleetRows')
-    .select(['key', 'entity', 'payload'])
+    .select(['key', 'entity', 'payload', 'history'])
     .where('companyId', '=', companyId)
     .where('key', 'in', ops.map(rowKey))
     .execute();
@@ -93,7 +152,12 @@ async function readLedger(tx: Database, companyId: string, ops: SentOp[]): Promi
     .execute();
   const results = answers.map(({ result }) => JSON.parse(result) as OpResult);
   return {
-    rows: new Map(rows.map(({ key, entity, payload }) => [key, { entity, payload: JSON.parse(payload) }])),
+    rows: new Map(
+      rows.map(({ key, entity, payload, history }) => [
+        key,
+        { entity, payload: JSON.parse(payload), history: history ? JSON.parse(history) : undefined },
+      ]),
+    ),
     answers: new Map(results.map((result) => [result.id, result])),
   };
 }
@@ -101,13 +165,13 @@ async function readLedger(tx: Database, companyId: string, ops: SentOp[]): Promi
 /** The company must be locked. */
 export async function pushOps(tx: Database, companyId: string, ops: SentOp[]): Promise<OpResult[]> {
   if (ops.length === 0) return [];
-  const { results, rows, answers } = settleOps(
+  const { results, rows, answers, losses } = settleOps(
     ops,
     await readLedger(tx, companyId, ops),
     companyId,
     Date.now(),
   );
-  await writeEntries(tx, companyId, [...rows.values()]);
+  await writeEntries(tx, companyId, [...rows.values()], losses);
   const answered = [...answers.values()].map((result) => ({
     companyId,
     key: answerKey(result),

@@ -1,6 +1,7 @@
 import { Migrator, type ColumnDefinitionBuilder, type Migration } from 'kysely';
 
 import type { Database } from './schema';
+import { spreadAxles } from './spread-axles-migration';
 
 type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
 
@@ -84,9 +85,32 @@ const pastStamps: Migration = {
       .execute(),
 };
 
+const fieldHistory: Migration = {
+  async up({ schema }): Promise<void> {
+    await schema.alterTable('fleetRows').addColumn('history', 'text').execute();
+    await schema
+      .createTable('lostEdits')
+      .addColumn('companyId', 'text', ofCompany)
+      .addColumn('device', 'text', required)
+      .addColumn('stamp', 'bigint', required)
+      .addColumn('edit', 'text', required)
+      .execute();
+    await schema
+      .createIndex('lostEditsByDevice')
+      .on('lostEdits')
+      .columns(['companyId', 'device', 'stamp'])
+      .execute();
+  },
+};
+
 /** Brings the schema up to date. A released migration is never edited: add another after it. */
 export async function migrate(db: Database, binary: 'blob' | 'bytea'): Promise<void> {
-  const migrations = { '0001-first-schema': firstSchema(binary), '0002-past-stamps': pastStamps };
+  const migrations = {
+    '0001-first-schema': firstSchema(binary),
+    '0002-past-stamps': pastStamps,
+    '0003-spread-axles': spreadAxles,
+    '0004-field-history': fieldHistory,
+  };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;

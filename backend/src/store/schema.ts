@@ -23,14 +23,18 @@ export interface Tables {
     expiresAt: number;
   };
   attempts: { key: string; count: number; expiresAt: number };
-  /** Keys, payloads and results are JSON, which escapes what PostgreSQL's text cannot hold. */
+  /** Keys, payloads, devices and results are JSON, which escapes what PostgreSQL's text cannot hold. */
   fleetRows: {
     companyId: string;
     key: string;
     stamp: number;
     entity: 'equipment' | 'barge';
     payload: string;
+    /** When, and by whom, each field was last set. Null where the row was last set whole. */
+    history: string | null;
   };
+  /** Edits that were applied and then replaced unseen, for their devices to pull. */
+  lostEdits: { companyId: string; device: string; stamp: number; edit: string };
   /** Each stamp that a fleet had before its latest. A device with any other has outlived a restore. */
   pastStamps: { companyId: string; stamp: number };
   syncAnswers: { companyId: string; key: string; result: string };

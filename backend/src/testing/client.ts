@@ -87,8 +87,10 @@ export class MemberClient extends Client implements FleetRemote {
     this.email = session.member.email;
   }
 
-  pull: FleetRemote['pull'] = async (since) =>
-    pullReplySchema.parse(await this.ok('GET', since ? `/fleet?since=${since}` : '/fleet'));
+  pull: FleetRemote['pull'] = async (since, device) => {
+    const query = new URLSearchParams({ ...(since && { since }), ...(device && { device }) });
+    return pullReplySchema.parse(await this.ok('GET', `/fleet?${query}`));
+  };
 
   push: FleetRemote['push'] = async (ops) => pushReplySchema.parse(await this.ok('POST', '/sync', ops));
 

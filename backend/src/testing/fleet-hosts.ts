@@ -23,7 +23,7 @@ async function companyInMemory(): Promise<HostedCompany> {
         Promise.reject(Object.assign(new Error('Signed out'), { status: 401 }));
       return {
         remote: {
-          pull: (since) => (revoked ? refuse() : fleet.pull(since)),
+          pull: (since, device) => (revoked ? refuse() : fleet.pull(since, device)),
           push: (ops) => (revoked ? refuse() : fleet.push(ops)),
         },
         revoke: async () => void (revoked = true),

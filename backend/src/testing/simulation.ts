@@ -1,6 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { FleetSync, INITIAL_FLEET_STATE, type FleetRemote, type SyncOp } from '@truckload/core/sync';
+import {
+  FleetSync,
+  INITIAL_FLEET_STATE,
+  type FleetRemote,
+  type ShownNotice,
+  type SyncOp,
+} from '@truckload/core/sync';
 
 import type { HostedCompany } from './fleet-hosts';
 
@@ -38,8 +44,8 @@ export class Network {
 export class Device {
   state = INITIAL_FLEET_STATE;
   fleet!: FleetSync;
-  /** The status of every edit that the user was told about, by op id. */
-  readonly told = new Map<string, string>();
+  /** Every notice that the user was shown. */
+  readonly told = new Set<ShownNotice>();
   private session?: Awaited<ReturnType<HostedCompany['signIn']>>;
   private revoked = false;
   private stored: string | null = null;
@@ -58,10 +64,6 @@ export class Device {
     return this.session !== undefined;
   }
 
-  get lastOpId(): string {
-    return `${this.name}-${this.opCount}`;
-  }
-
   async restart(): Promise<void> {
     this.fleet?.stop();
     if (!this.session) this.revoked = false;
@@ -69,7 +71,7 @@ export class Device {
     this.fleet = new FleetSync({
       companyId: this.company.id,
       remote: {
-        pull: (since) => this.network.send(() => remote.pull(since)),
+        pull: (since, device) => this.network.send(() => remote.pull(since, device)),
         push: (ops) => this.network.send(() => this.push(remote, ops)),
       },
       storage: { read: async () => this.stored, write: async (text) => void (this.stored = text) },
@@ -81,7 +83,7 @@ export class Device {
       },
       onChange: (state) => {
         this.state = state;
-        for (const { op, status } of state.notices) this.told.set(op.id, status);
+        for (const notice of state.notices) this.told.add(notice);
         if ((state.failure as { status?: number } | null)?.status !== 401) return;
         this.fleet.stop();
         this.session = undefined;

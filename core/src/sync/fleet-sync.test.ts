@@ -144,6 +144,7 @@ test("a save that changes nothing does not undo a colleague's edit that has yet 
     [desk, 'Unit 7, weighed'],
     [phone, 'Unit 7'],
   ] as const) {
+    if (fleet === desk.fleet) await fleet.sync();
     await fleet.edit(saveTrailer(name));
     await vi.advanceTimersByTimeAsync(10);
   }
@@ -166,7 +167,7 @@ test('an edit that cannot be saved is refused, and is neither shown nor sent', a
   phone.storage.write.mockRejectedValueOnce(new Error('Disk full'));
   await expect(phone.fleet.edit(saveTrailer('Lost'))).rejects.toThrow('Disk full');
   await phone.fleet.sync();
-  expect([phone.own(), phone.state.equipment.length]).toEqual([[], 14]);
+  expect([phone.own(), phone.state.equipment.length]).toEqual([[], STARTER_EQUIPMENT.length]);
 });
 
 test('a sync that changes nothing writes nothing, and keeps the same rows', async () => {
@@ -211,4 +212,80 @@ test("two browser tabs on one storage keep each other's edits, and a long queue 
   await tabs[1].fleet.sync();
   expect(push.mock.calls.map(([ops]) => ops.length)).toEqual([250, 51]);
   expect([tabs[1].own(), tabs[1].state.waiting]).toEqual([['Edit 300', 'From the first tab'], []]);
+});
+
+const flatbed = ({ state }: ReturnType<typeof device>) =>
+  state.equipment.find(({ id }) => id === 'starter-flatbed-48');
+
+async function pulledDevices() {
+  const devices = [device(), device()];
+  for (const { fleet } of devices) await fleet.sync();
+  return devices;
+}
+
+async function saveFlatbed(on: ReturnType<typeof device>, fields: object, opened = flatbed(on)) {
+  await on.fleet.edit({ entity: 'equipment', op: 'upsert', row: { ...opened, ...fields }, opened });
+  await vi.advanceTimersByTimeAsync(10);
+}
+
+test("a form that was open during a colleague's edit saves only what was typed in it", async () => {
+  const [yard, desk] = await pulledDevices();
+  const opened = flatbed(desk);
+  await saveFlatbed(yard, { tareLb: 31_260 });
+  await desk.fleet.sync();
+  await saveFlatbed(desk, { maxPayloadLb: 46_000 }, opened);
+  await yard.fleet.sync();
+  for (const one of [yard, desk]) {
+    expect([flatbed(one), one.state.notices]).toMatchObject([{ tareLb: 31_260, maxPayloadLb: 46_000 }, []]);
+  }
+});
+
+test("a notice holds both figures, outlasts an edit of another field, and reopens on today's row", async () => {
+  const [yard, desk] = await pulledDevices();
+  await saveFlatbed(yard, { tareLb: 30_100 });
+  await saveFlatbed(desk, { tareLb: 30_900, description: 'Renamed' });
+  await saveFlatbed(yard, { maxPayloadLb: 46_000 });
+  await saveFlatbed(yard, { usableWidthIn: 96 });
+  const [{ op, kept }] = yard.state.notices;
+  expect(kept).toMatchObject({ tareLb: 30_900, description: 'Renamed', usableWidthIn: 96 });
+  expect(op.payload).toEqual({ ...kept, tareLb: 30_100 });
+  await saveFlatbed(yard, op.payload);
+  await desk.fleet.sync();
+  expect([flatbed(desk)?.tareLb, yard.state.notices, desk.state.notices]).toEqual([30_100, [], []]);
+});
+
+test('an edit of a row that a colleague deleted is reported, and saving it again brings the row back', async () => {
+  const [yard, desk] = await pulledDevices();
+  await yard.fleet.edit({ entity: 'equipment', op: 'delete', row: flatbed(yard) });
+  await settle();
+  await saveFlatbed(desk, { tareLb: 30_100 });
+  expect([flatbed(desk), desk.state.notices]).toMatchObject([undefined, [{ kept: { deleted: true } }]]);
+  await saveFlatbed(desk, {}, desk.state.notices[0].op.payload);
+  await yard.fleet.sync();
+  expect([flatbed(yard)?.tareLb, desk.state.notices]).toEqual([30_100, []]);
+  expect(yard.state.notices).toMatchObject([{ op: { op: 'delete' }, kept: { deleted: false } }]);
+});
+
+test("while the server can't save, edits stay queued and colleagues' edits still arrive", async () => {
+  const [yard, desk] = await pulledDevices();
+  await saveFlatbed(yard, { tareLb: 31_260 });
+  remote.beforeCall = (call) => (call === 'push' ? fail() : undefined);
+  await saveFlatbed(desk, { maxPayloadLb: 46_000 });
+  expect(flatbed(desk)).toMatchObject({ tareLb: 31_260, maxPayloadLb: 46_000 });
+  expect(desk.state).toMatchObject({ waiting: [{}], failure: expect.any(Error) });
+});
+
+test('a starter entry is missing only if the company never had it, deleted or not', async () => {
+  const pull = remote.pull.bind(remote);
+  const [absent] = STARTER_EQUIPMENT.slice(-1);
+  vi.spyOn(remote, 'pull').mockImplementation(async (since) => {
+    const reply = await pull(since);
+    return { ...reply, equipment: reply.equipment.filter(({ id }) => id !== absent.id) };
+  });
+  const [yard] = await pulledDevices();
+  await yard.fleet.edit({ entity: 'equipment', op: 'delete', row: flatbed(yard) });
+  await settle();
+  expect(yard.state.missingStarters).toEqual([absent]);
+  await yard.fleet.edit({ entity: 'equipment', op: 'upsert', row: absent, onlyIfNew: true });
+  expect(yard.state).toMatchObject({ missingStarters: [], waiting: [{ changed: [] }] });
 });

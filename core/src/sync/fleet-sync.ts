@@ -1,16 +1,10 @@
-import type { FleetRemote, FleetRows, PullReply, SyncOp } from './fleet-wire';
+import type { Equipment } from '../model';
+import type { FleetRemote, FleetRows, OpResult, PullReply, SyncOp } from './fleet-wire';
 import { inTurn } from './in-turn';
-import {
-  EMPTY_REPLICA,
-  liveFleet,
-  mergeRound,
-  queueEdit,
-  queueLostRows,
-  replicaSchema,
-  type FleetEdit,
-  type Replica,
-  type SyncNotice,
-} from './replica';
+import { mergeRound, queueLostRows } from './merge-round';
+import { shownNotices, type ShownNotice } from './notices';
+import { queueEdit, type FleetEdit } from './queue-edit';
+import { EMPTY_REPLICA, liveFleet, missingStarters, replicaSchema, type Replica } from './replica';
 
 /** Small enough to cross a weak signal within the app's timeout. */
 const OPS_PER_BATCH = 250;
@@ -23,7 +17,9 @@ export interface FleetState extends FleetRows {
   /** The copy has been filled from the server at least once. */
   hasPulled: boolean;
   waiting: SyncOp[];
-  notices: SyncNotice[];
+  notices: ShownNotice[];
+  /** The starter entries that the company has never had. A deleted one is not among them. */
+  missingStarters: Equipment[];
   syncing: boolean;
   /** What the remote or the storage last threw; null again after a sync that works. */
   failure: unknown;
@@ -36,6 +32,7 @@ export const INITIAL_FLEET_STATE: FleetState = {
   barges: [],
   waiting: [],
   notices: [],
+  missingStarters: [],
   syncing: false,
   failure: null,
 };
@@ -122,33 +119,55 @@ export class FleetSync {
   }
 
   private async round(): Promise<void> {
-    const { remote } = this.options;
-    const { queue, since } = await this.update((replica) => replica);
+    const { newId } = this.options;
+    const replica = await this.update((stored) =>
+      stored.device || stored.queue.length === 0 ? stored : { ...stored, device: newId() },
+    );
     if (this.stopped) return;
-    const batch = queue.slice(0, OPS_PER_BATCH);
-    const results = batch.length > 0 ? (await remote.push(batch)).results : [];
+    const results = await this.push(replica).catch(async (failure: unknown) => {
+      // A server that can't save can still be read, and plans need the colleagues' edits.
+      this.publish({ failure });
+      await this.takeIn(replica, []).catch(() => undefined);
+      throw failure;
+    });
+    if (await this.takeIn(replica, results)) this.needsRound = true;
+  }
+
+  private async push({ queue, device }: Replica): Promise<OpResult[]> {
+    const batch = queue
+      .slice(0, OPS_PER_BATCH)
+      .map(({ givenBack, ...op }) => (givenBack ? op : { ...op, device }));
+    if (batch.length === 0) return [];
+    const { results } = await this.options.remote.push(batch);
     if (batch.some((op, i) => results[i]?.id !== op.id)) throw new Error('The server left edits unanswered.');
-    if (this.stopped) return;
-    const pulled = await this.pull(since);
-    if (this.stopped || (batch.length === 0 && pulled.since === since)) return;
+    return results;
+  }
+
+  /** Pulls, and stores that together with the push's results. Resolves to whether there is more to do. */
+  private async takeIn({ since, device, queue }: Replica, results: OpResult[]): Promise<boolean> {
+    if (this.stopped) return false;
+    const pulled = await this.pull(since, device);
+    // A waiting edit that is reported lost did arrive. Its push is tried again first, or it would hide the winner.
+    const isAheadOfPush = pulled.lost?.some(({ opId }) => queue.some(({ id }) => id === opId));
+    if (this.stopped || (results.length === 0 && (pulled.since === since || isAheadOfPush))) return false;
     // If another browser tab pulled meanwhile, this reply may be the older one.
     const merged = await this.update((replica) =>
       replica.since === since ? mergeRound(replica, results, pulled) : replica,
     );
-    if (merged.queue.length > 0 || merged.since !== pulled.since) this.needsRound = true;
+    return merged.queue.length > 0 || merged.since !== pulled.since;
   }
 
   /** A server that was restored from a backup is given back the later edits that this device holds. */
-  private async pull(since: string | null): Promise<PullReply> {
+  private async pull(since: string | null, device?: string): Promise<PullReply> {
     const { remote, newId } = this.options;
-    const changes = await remote.pull(since);
+    const changes = await remote.pull(since, device);
     if (!changes.restored || this.stopped) return changes;
     const everything = await remote.pull(null);
     if (this.stopped) return everything;
     await this.update((replica) =>
       replica.since === since ? queueLostRows(replica, everything, newId) : replica,
     );
-    return everything;
+    return { ...everything, lost: changes.lost };
   }
 
   /** One change at a time, each made to what the storage holds now, since browser tabs share it. */
@@ -167,8 +186,14 @@ export class FleetSync {
   }
 
   private publishReplica(replica: Replica): void {
-    const { queue: waiting, notices, since } = replica;
-    this.publish({ ...liveFleet(replica), waiting, notices, ready: true, hasPulled: since !== null });
+    this.publish({
+      ...liveFleet(replica),
+      waiting: replica.queue,
+      notices: shownNotices(replica),
+      missingStarters: missingStarters(replica),
+      ready: true,
+      hasPulled: replica.since !== null,
+    });
   }
 
   private publish(change: Partial<FleetState>): void {

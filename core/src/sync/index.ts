@@ -1,7 +1,12 @@
 export * from './account-wire';
+export { differingFields, sameValue, type EditedField } from './fleet-fields';
 export * from './fleet-sync';
 export * from './fleet-wire';
 export * from './in-turn';
 export * from './memory-remote';
+export type { KeptEntry, Loss } from './merge-op';
+export * from './merge-round';
+export type { ShownNotice } from './notices';
+export * from './queue-edit';
 export * from './replica';
 export * from './settle-ops';

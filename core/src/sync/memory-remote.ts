@@ -1,13 +1,15 @@
 import {
   pullReplySchema,
   pushRequestSchema,
+  type Entity,
   type FleetRemote,
   type OpResult,
   type PullReply,
   type PushReply,
   type SyncOp,
 } from './fleet-wire';
-import { nextStamp, rowKey, settleOps, starterEntries, type FleetEntry } from './settle-ops';
+import type { KeptEntry, Loss } from './merge-op';
+import { nextStamp, rowKey, settleOps, starterEntries } from './settle-ops';
 
 /** Runs around each call. It delays the call by waiting, and fails it by throwing. */
 type Interference = (call: 'pull' | 'push') => void | Promise<void>;
@@ -19,9 +21,10 @@ export class MemoryRemote implements FleetRemote {
   /** A failure here is a lost reply: the call has taken effect. */
   beforeReply?: Interference;
 
-  private readonly rows = new Map<string, FleetEntry & { stamp: number }>();
+  private readonly rows = new Map<string, KeptEntry & { stamp: number }>();
   private readonly answers = new Map<string, OpResult>();
-  private readonly stamps = new Set<number>();
+  private readonly losses: (Loss & { stamp: number })[] = [];
+  private readonly stamps = new Set([0]);
   private stamp = 0;
 
   constructor(
@@ -31,16 +34,19 @@ export class MemoryRemote implements FleetRemote {
     this.store(starterEntries(companyId));
   }
 
-  async pull(since: string | null): Promise<PullReply> {
+  async pull(since: string | null, device?: string): Promise<PullReply> {
     await this.beforeCall?.('pull');
-    const changed = [...this.rows.values()].filter((row) => since === null || row.stamp > Date.parse(since));
-    const rowsOf = (entity: FleetEntry['entity']): unknown[] =>
+    const isNew = ({ stamp }: { stamp: number }): boolean => since === null || stamp > Date.parse(since);
+    const changed = [...this.rows.values()].filter(isNew);
+    const lost = this.losses.filter((loss) => loss.device === device && isNew(loss));
+    const rowsOf = (entity: Entity): unknown[] =>
       changed.filter((row) => row.entity === entity).map((row) => row.payload);
     const reply = pullReplySchema.parse({
       equipment: rowsOf('equipment'),
       barges: rowsOf('barge'),
       since: new Date(this.stamp).toISOString(),
       ...(since !== null && !this.stamps.has(Date.parse(since)) && { restored: true }),
+      ...(lost.length > 0 && { lost }),
     });
     await this.beforeReply?.('pull');
     return reply;
@@ -52,11 +58,12 @@ export class MemoryRemote implements FleetRemote {
     const settled = settleOps(pushRequestSchema.parse(ops), known, this.companyId, this.now());
     settled.answers.forEach((result, id) => this.answers.set(id, result));
     this.store([...settled.rows.values()]);
+    this.losses.push(...settled.losses.map((loss) => ({ ...loss, stamp: this.stamp })));
     await this.beforeReply?.('push');
     return { results: settled.results };
   }
 
-  private store(entries: readonly FleetEntry[]): void {
+  private store(entries: readonly KeptEntry[]): void {
     if (entries.length === 0) return;
     this.stamp = nextStamp(this.stamp, this.now());
     this.stamps.add(this.stamp);

@@ -1,22 +1,15 @@
-import { EMPTY_REPLICA, pullReplySchema, replicaSchema, type Replica } from '@truckload/core/sync';
-import { z } from 'zod';
+import {
+  FLEET_EDIT_FORMAT,
+  FLEET_ROWS_FORMAT,
+  type FleetEditRecord,
+  type FleetRowsRecord,
+} from '@truckload/core/formats';
+import { EMPTY_REPLICA, type Replica } from '@truckload/core/sync';
+import { dequal } from 'dequal';
 
-import { companyKey, keysStartingWith, readText, removeStored, writeStored } from '@/platform/storage';
+import { companyKey, keysStartingWith, readText, removeStored, writeText } from '@/platform/storage';
 
-import { parseRecord } from './stored-record';
-
-const rowsRecordSchema = z.object({ version: z.literal(1), rows: pullReplySchema });
-
-const noticeSchema = replicaSchema.shape.notices.element;
-const editRecordSchema = z.object({
-  version: z.literal(1),
-  /** Its place in the queue. A device's clock can go back, so a time would not do. */
-  position: z.number(),
-  op: noticeSchema.shape.op,
-  /** Null while the edit waits to be sent. */
-  outcome: noticeSchema.omit({ op: true }).nullable(),
-});
-type EditRecord = z.infer<typeof editRecordSchema>;
+import { parseRecord, recordText } from './stored-record';
 
 /**
  * A company's copy of the fleet on this device. Each edit has a key of its own, and a write touches only what
@@ -25,7 +18,12 @@ type EditRecord = z.infer<typeof editRecordSchema>;
  */
 export class FleetStorage {
   readonly keyPrefix: string;
-  private lastRead = { since: EMPTY_REPLICA.since, edits: new Map<string, EditRecord>() };
+  private lastRead: Pick<Replica, 'since' | 'device'> & { edits: Map<string, FleetEditRecord> } = {
+    since: null,
+    edits: new Map(),
+  };
+  /** Checking every row again would hold up the screen at each refresh. */
+  private checked: { text: string | null; record: FleetRowsRecord | null } = { text: null, record: null };
   private unreadableKeys: string[] = [];
 
   constructor(companyId: string) {
@@ -40,20 +38,24 @@ export class FleetStorage {
     // Edits first: an edit is removed only after the rows that hold it are written.
     const edits = await this.readEdits();
     const text = await readText(this.rowsKey());
+    if (text !== this.checked.text) this.checked = { text, record: parseRecord(FLEET_ROWS_FORMAT, text) };
     // Damaged rows are only a cache, which the next pull refills.
-    const rows = (text && parseRecord(text, rowsRecordSchema)?.rows) || EMPTY_REPLICA;
-    this.lastRead = { since: rows.since, edits: new Map(edits.map((edit) => [edit.op.id, edit])) };
+    const rows = this.checked.record?.rows ?? EMPTY_REPLICA;
+    const device = (await readText(this.deviceKey())) || undefined;
+    this.lastRead = { since: rows.since, device, edits: new Map(edits.map((edit) => [edit.op.id, edit])) };
     return {
       ...rows,
+      device,
       queue: edits.flatMap(({ op, outcome }) => (outcome ? [] : [op])),
       notices: edits.flatMap(({ op, outcome }) => (outcome ? [{ op, ...outcome }] : [])),
     };
   }
 
-  async write({ queue, notices, ...rows }: Replica): Promise<void> {
-    const { since, edits: known } = this.lastRead;
-    if (rows.since !== since) await writeStored(this.rowsKey(), { version: 1, rows });
+  async write({ queue, notices, device, since, equipment, barges }: Replica): Promise<void> {
+    const { edits: known, ...last } = this.lastRead;
+    if (device && device !== last.device) await writeText(this.deviceKey(), device);
 
+    // Notices go before the rows, since a pull from the new stamp would not bring them again.
     const edits = [
       ...queue.map((op) => ({ op, outcome: null })),
       ...notices.map(({ op, ...outcome }) => ({ op, outcome })),
@@ -61,8 +63,12 @@ export class FleetStorage {
     let position = [...known.values()].reduce((last, edit) => Math.max(last, edit.position), 0);
     for (const edit of edits) {
       const before = known.get(edit.op.id);
-      if (before && before.outcome?.status === edit.outcome?.status) continue;
-      await writeStored(this.editKey(edit.op.id), { version: 1, position: ++position, ...edit });
+      if (before && dequal({ ...before, ...edit }, before)) continue;
+      const record = { position: ++position, ...edit };
+      await writeText(this.editKey(edit.op.id), recordText(FLEET_EDIT_FORMAT, record));
+    }
+    if (since !== null && since !== last.since) {
+      await writeText(this.rowsKey(), recordText(FLEET_ROWS_FORMAT, { rows: { equipment, barges, since } }));
     }
 
     const kept = new Set(edits.map(({ op }) => op.id));
@@ -76,10 +82,10 @@ export class FleetStorage {
     this.unreadableKeys = [];
   }
 
-  private async readEdits(): Promise<EditRecord[]> {
+  private async readEdits(): Promise<FleetEditRecord[]> {
     const keys = (await keysStartingWith(this.editKey(''))).sort();
     const texts = await Promise.all(keys.map(readText));
-    const edits = texts.map((text) => (text === null ? null : parseRecord(text, editRecordSchema)));
+    const edits = texts.map((text) => parseRecord(FLEET_EDIT_FORMAT, text));
     // A key with no text was sent by another tab a moment ago.
     this.unreadableKeys = keys.filter((_, i) => texts[i] !== null && edits[i] === null);
     return edits.filter((edit) => edit !== null).sort((a, b) => a.position - b.position);
@@ -87,6 +93,10 @@ export class FleetStorage {
 
   private rowsKey(): string {
     return `${this.keyPrefix}rows`;
+  }
+
+  private deviceKey(): string {
+    return `${this.keyPrefix}device`;
   }
 
   private editKey(opId: string): string {

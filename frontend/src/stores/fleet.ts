@@ -43,6 +43,18 @@ export async function editFleet(edit: FleetEdit): Promise<void> {
   await current.sync.edit(edit);
 }
 
+/** A colleague may have added or deleted one meanwhile, and that holds. */
+export async function addMissingStarters(): Promise<void> {
+  for (const starter of useFleet.getState().missingStarters) {
+    await editFleet({
+      entity: 'equipment',
+      op: 'upsert',
+      row: { ...starter, typical: true },
+      onlyIfNew: true,
+    });
+  }
+}
+
 export async function dismissNotice(opId: string): Promise<void> {
   await current?.sync.dismissNotice(opId);
 }
@@ -69,7 +81,7 @@ followSession(({ token, company }) => {
   const sync = new FleetSync({
     companyId: company.id,
     remote: {
-      pull: (since) => withSession(() => fleetApi.pull(token, since), token),
+      pull: (since, device) => withSession(() => fleetApi.pull(token, since, device), token),
       push: (ops) => withSession(() => fleetApi.push(token, ops), token),
     },
     storage: {

@@ -1,5 +1,5 @@
+import { LOGO_FORMAT } from '@truckload/core/formats';
 import { inTurn, type Session } from '@truckload/core/sync';
-import { z } from 'zod';
 import { create } from 'zustand';
 
 import { logoApi } from '@/api/logo';
@@ -7,13 +7,7 @@ import { readLogoCache, writeLogoCache } from '@/platform/logo-cache';
 import type { PickedFile } from '@/platform/pick-file';
 
 import { followSession, updateIdentity, useSession, withSession } from './session';
-import { onDevice, parseRecord } from './stored-record';
-
-const logoRecordSchema = z.object({
-  version: z.literal(1),
-  logoUrl: z.string(),
-  dataUri: z.string().regex(/^data:image\/(png|jpeg);base64,[\w+/=]+$/),
-});
+import { onDevice, parseRecord, recordText } from './stored-record';
 
 interface LogoState {
   /** The cached picture, for screens and documents. It stays until a newer one has arrived whole. */
@@ -33,8 +27,7 @@ function publish(token: string, { dataUri, logoUrl }: LogoState): void {
 }
 
 async function showCachedLogo({ token, company }: Session): Promise<void> {
-  const text = await readLogoCache(company.id);
-  const cached = text && parseRecord(text, logoRecordSchema);
+  const cached = parseRecord(LOGO_FORMAT, await readLogoCache(company.id));
   if (cached && useLogo.getState().dataUri === null) publish(token, cached);
 }
 
@@ -44,7 +37,7 @@ async function fetchNewLogo(): Promise<void> {
   if (!logoUrl || logoUrl === useLogo.getState().logoUrl) return;
   const dataUri = await withSession((token) => logoApi.download(token, logoUrl));
   publish(session.token, { dataUri, logoUrl });
-  await onDevice(writeLogoCache(session.company.id, JSON.stringify({ version: 1, logoUrl, dataUri })));
+  await onDevice(writeLogoCache(session.company.id, recordText(LOGO_FORMAT, { logoUrl, dataUri })));
 }
 
 /** If the upload fails, the old logo stays. */

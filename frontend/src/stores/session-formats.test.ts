@@ -10,6 +10,7 @@ import {
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
+import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
 import { DEFAULT_LIMITS } from '@truckload/core/model';
 
 import { discardUnreadableEdits, syncFleet, useFleet } from './fleet';
@@ -48,7 +49,7 @@ test('everything stored in the first format is read', async () => {
 
 describe.each([
   ['cut short', '{"version":1,"posi'],
-  ['from a later release', '{"version":2}'],
+  ['from a later release', '{"version":99}'],
 ])('a record that is %s', (_name, text) => {
   async function damage(key: string) {
     await signInTo('north');
@@ -77,7 +78,7 @@ describe.each([
     expect(useFleet.getState()).toMatchObject({ hasPulled: false, equipment: [{ id: 'first' }] });
     goOnline();
     await syncFleet();
-    expect(useFleet.getState().equipment).toHaveLength(15);
+    expect(useFleet.getState().equipment).toHaveLength(STARTER_EQUIPMENT.length + 1);
   });
 
   test('as the settings, is reported beside the defaults', async () => {

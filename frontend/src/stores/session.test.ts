@@ -12,6 +12,7 @@ import {
 } from './testing/account-rig';
 
 import { waitFor } from '@testing-library/react-native';
+import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
@@ -29,7 +30,7 @@ test('a launch shows the session and the fleet without waiting on any call', asy
   network.answer = () => new Promise(() => {});
   await relaunch();
   expect(useSession.getState().session.company.name).toBe('north haulage');
-  expect(useFleet.getState().equipment).toHaveLength(14);
+  expect(useFleet.getState().equipment).toHaveLength(STARTER_EQUIPMENT.length);
 });
 
 test.each([

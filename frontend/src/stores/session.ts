@@ -1,3 +1,4 @@
+import type { EndedSession, SessionRecord } from '@truckload/core/formats';
 import { inTurn } from '@truckload/core/sync';
 import type { Identity, JoinRequest, LoginRequest, Session, SignUpRequest } from '@truckload/core/sync';
 import { create } from 'zustand';
@@ -7,13 +8,7 @@ import { isUnauthorized } from '@/api/api-error';
 import { onChanceToSync } from '@/platform/network';
 import { onWriteFromAnotherTab } from '@/platform/storage-changes';
 
-import {
-  readSessionRecord,
-  SESSION_KEY,
-  writeSessionRecord,
-  type EndedSession,
-  type SessionRecord,
-} from './session-record';
+import { readSessionRecord, SESSION_KEY, writeSessionRecord } from './session-record';
 import { onDevice } from './stored-record';
 
 interface SessionState {

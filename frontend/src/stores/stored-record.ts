@@ -1,12 +1,18 @@
-import type { z } from 'zod';
+import { readFormat, versionOf, type Format } from '@truckload/core/formats';
 
-/** Null where the text is damaged or in another format. */
-export function parseRecord<T>(text: string, schema: z.ZodType<T>): T | null {
+/** Null where there is no text, or it is damaged or from a later release. */
+export function parseRecord<Value>(format: Format<Value>, text: string | null): Value | null {
+  if (text === null) return null;
   try {
-    return schema.parse(JSON.parse(text));
+    const reading = readFormat(format, JSON.parse(text));
+    return 'value' in reading ? reading.value : null;
   } catch {
     return null;
   }
+}
+
+export function recordText<Value>(format: Format<Value>, value: Value): string {
+  return JSON.stringify({ version: versionOf(format), ...value });
 }
 
 export class DeviceStorageError extends Error {

@@ -1,7 +1,7 @@
+import type { EndedSession } from '@truckload/core/formats';
 import type { ReactElement } from 'react';
 
 import { useJobsExport } from '@/stores/session-jobs';
-import type { EndedSession } from '@/stores/session-record';
 import { Banner, ExportJobsButton } from '@/ui';
 
 /** A removed member can't sign in again, so this is how their jobs leave the device. */

@@ -59,7 +59,10 @@ export const backend = {
       case '/company/logo':
         return { status: 200, type: 'image/png', body: logo };
       case '/fleet':
-        return json(200, await backend.fleetOf(id).pull(searchParams.get('since')));
+        return json(
+          200,
+          await backend.fleetOf(id).pull(searchParams.get('since'), searchParams.get('device')),
+        );
       case '/sync':
         return json(200, await backend.fleetOf(id).push(body));
       default:
