@@ -1,5 +1,5 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { IconButton } from '../controls/button';
@@ -17,9 +17,18 @@ export interface InputProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/**
+ * Android's own `selectTextOnFocus` selects all again when the focused box is next resized, as it is when
+ * its unit goes, and the next key then wipes out what was typed.
+ */
+const SELECTS_BY_HAND = Platform.OS === 'android';
+
 /** A labelled text box. In a form, use TextField. */
 export function Input(props: InputProps): ReactElement {
-  const { label, hint, error, hideLabel, icon, suffix, trailing, style, ...input } = props;
+  const { label, hint, error, hideLabel, icon, suffix, trailing, style, ref, selectTextOnFocus, ...input } =
+    props;
+  const box = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => box.current!, []);
   const [isFocused, setFocused] = useState(false);
   // A sheet rises with the keyboard only for its own input, which throws on blur in a browser.
   const isInPhoneSheet = useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
@@ -39,8 +48,11 @@ export function Input(props: InputProps): ReactElement {
           placeholderTextColor={colors.textDim}
           keyboardAppearance="dark"
           {...input}
+          ref={box}
+          selectTextOnFocus={selectTextOnFocus && !SELECTS_BY_HAND}
           onFocus={(event) => {
             setFocused(true);
+            if (selectTextOnFocus && SELECTS_BY_HAND) box.current?.setSelection(0, input.value?.length ?? 0);
             input.onFocus?.(event);
           }}
           onBlur={(event) => {
