@@ -15,10 +15,14 @@ export function SheetSurface({ label, onRequestClose, onClose, ...sheet }: Sheet
   const isMounted = useRef(false);
 
   useEffect(() => {
+    const shown = modal.current;
     isMounted.current = true;
-    modal.current?.present();
+    shown?.present();
     return () => {
       isMounted.current = false;
+      // Only unmounted, a sheet stays for good if it had not begun to slide in, or if the keyboard's
+      // leaving cuts its slide out short.
+      shown?.dismiss();
       Keyboard.dismiss();
     };
   }, []);
