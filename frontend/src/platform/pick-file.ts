@@ -1,15 +1,15 @@
 import { formatNumber } from '@truckload/core/model';
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { Platform } from 'react-native';
 
-import { bytesOf, sizeOf } from './pick-file-bytes';
+import { bytesOf } from './pick-file-bytes';
 
 export type FileKind = 'list' | 'image' | 'job';
 
 export interface PickedFile {
   name: string;
   mimeType: string | null;
-  /** A local address: a file in the cache, or a blob in a browser. */
+  /** A file in the cache on iOS, a provider's `content:` address on Android, or a blob in a browser. */
   uri: string;
   bytes: Uint8Array;
 }
@@ -52,28 +52,41 @@ const EXTENSIONS: Record<FileKind, string[]> = {
   job: ['.json'],
 };
 
-/** Lets the user choose one file; null if they cancel. A file over `maxBytes` is refused before it is read. */
-export async function pickFile(kinds: FileKind[], maxBytes: number): Promise<PickedFile | null> {
+/** Lets the user choose one file; null if they cancel. */
+export function pickFile(kinds: FileKind[], maxBytes: number): Promise<PickedFile | null> {
   const filters = Platform.OS === 'web' ? EXTENSIONS : MIME_TYPES;
-  try {
+  return readPicked(maxBytes, async () => {
     const { assets } = await getDocumentAsync({
       type: kinds.flatMap((kind) => filters[kind]),
       base64: false,
+      // Android's copy would lie outside the folders that Expo Go lets a project read.
+      copyToCacheDirectory: Platform.OS !== 'android',
     });
-    const asset = assets?.[0];
+    return assets?.[0];
+  });
+}
+
+function refuseOver(maxBytes: number, size: number): void {
+  if (size <= maxBytes) return;
+  throw new PickFileError(
+    'too-large',
+    `The file is larger than ${formatNumber(maxBytes / BYTES_PER_MB)} MB.`,
+  );
+}
+
+/** Reads what a picker gives. A file over `maxBytes` is refused, and unread if its size is known. */
+export async function readPicked(
+  maxBytes: number,
+  pick: () => Promise<Omit<DocumentPickerAsset, 'lastModified'> | undefined>,
+): Promise<PickedFile | null> {
+  try {
+    const asset = await pick();
     if (!asset) return null;
-    if (sizeOf(asset) > maxBytes) {
-      throw new PickFileError(
-        'too-large',
-        `The file is larger than ${formatNumber(maxBytes / BYTES_PER_MB)} MB.`,
-      );
-    }
-    return {
-      name: asset.name,
-      mimeType: asset.mimeType ?? null,
-      uri: asset.uri,
-      bytes: await bytesOf(asset),
-    };
+    refuseOver(maxBytes, asset.size ?? 0);
+    const bytes = await bytesOf(asset);
+    // Some Android providers report no size.
+    refuseOver(maxBytes, bytes.length);
+    return { name: asset.name, mimeType: asset.mimeType ?? null, uri: asset.uri, bytes };
   } catch (error) {
     if (error instanceof PickFileError) throw error;
     if ((error as { code?: string }).code === ALREADY_OPEN) return null;

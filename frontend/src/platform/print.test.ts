@@ -1,7 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
 import { printDocument, sharePdf } from './print';
-import { fakeNativeOutput, PDF_BYTES } from './testing/native-output';
+import { asInExpoGo } from './testing/native-files';
+import { fakeNativeOutput, PDF_BYTES, PRINTED_URI } from './testing/native-output';
 
 const paper = { name: 'A/B load plan', html: '<p>Plan</p>' };
 const margins = { top: 36, right: 36, bottom: 36, left: 36 };
@@ -10,11 +11,19 @@ const coded = (code: string) => Object.assign(new Error(code), { code });
 it('shares the PDF under its own name and removes the unnamed copy', async () => {
   const native = fakeNativeOutput();
   await sharePdf(paper);
-  expect(native.printToFileAsync).toHaveBeenCalledWith({ html: paper.html, margins, textZoom: 100 });
+  expect(native.printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ html: paper.html, margins, textZoom: 100 }),
+  );
   expect(native.shared).toMatchObject([
     { name: 'A-B load plan.pdf', bytes: PDF_BYTES, options: { mimeType: 'application/pdf' } },
   ]);
-  expect(new File(Paths.cache, 'printed.pdf').exists).toBe(false);
+  expect(new File(PRINTED_URI).exists).toBe(false);
+});
+
+it("shares the PDF in Expo Go, where the printer's own file may be out of reach", async () => {
+  const native = fakeNativeOutput();
+  await asInExpoGo(() => sharePdf(paper));
+  expect(native.shared).toMatchObject([{ bytes: PDF_BYTES }]);
 });
 
 it('shares nothing when the PDF cannot be made', async () => {

@@ -21,11 +21,15 @@ const LAYOUT = {
 
 /** Makes a PDF and opens the share sheet. */
 export async function sharePdf({ name, html }: PaperDocument): Promise<void> {
-  const { uri } = await printToFileAsync({ html, ...LAYOUT });
+  // Expo Go on Android lets a project neither read nor see the printer's own file.
+  const { uri, base64 } = await printToFileAsync({ html, ...LAYOUT, base64: true });
   const printed = new File(uri);
-  const content = await printed.bytes();
-  printed.delete();
-  await shareFile({ name: `${name}.pdf`, mimeType: 'application/pdf', content });
+  if (printed.exists) printed.delete();
+  if (!base64) throw new Error('The device made an empty PDF.');
+  await shareFile(
+    { name: `${name}.pdf`, mimeType: 'application/pdf', content: base64 },
+    { encoding: 'base64' },
+  );
 }
 
 /** Opens the print dialog. Closing it is not a failure. */

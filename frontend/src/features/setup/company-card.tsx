@@ -4,6 +4,7 @@ import { Image, StyleSheet } from 'react-native';
 
 import { ApiError } from '@/api/api-error';
 import { pickFile, type PickedFile } from '@/platform/pick-file';
+import { HAS_PHOTOS_APART, pickPhoto } from '@/platform/pick-photo';
 import { uploadLogo, useLogo } from '@/stores/logo';
 import { Banner, Button, Card, colors, Inline, messageOf, radii, Text, toast } from '@/ui';
 
@@ -18,6 +19,16 @@ interface Failure {
   /** The file to send again, where sending it again could work. */
   file?: PickedFile;
 }
+
+const fromFiles = (): Promise<PickedFile | null> => pickFile(['image'], MAX_LOGO_BYTES);
+
+// A button each, since iOS may drop a picker that opens while a dialog is closing.
+const LOGO_SOURCES = HAS_PHOTOS_APART
+  ? ([
+      { label: 'Logo from Photos', icon: 'image-outline', pick: () => pickPhoto(MAX_LOGO_BYTES) },
+      { label: 'Logo from Files', icon: 'folder-outline', pick: fromFiles },
+    ] as const)
+  : ([{ label: 'Upload logo', icon: 'image-outline', pick: fromFiles }] as const);
 
 export function CompanyCard({ company, isAdmin, onRename }: Props): ReactElement {
   const logo = useLogo();
@@ -38,10 +49,8 @@ export function CompanyCard({ company, isAdmin, onRename }: Props): ReactElement
     setUploading(false);
   }
 
-  function chooseLogo(): void {
-    pickFile(['image'], MAX_LOGO_BYTES).then(upload, (error: unknown) =>
-      setFailure({ message: messageOf(error) }),
-    );
+  function chooseLogo(pick: () => Promise<PickedFile | null>): void {
+    pick().then(upload, (error: unknown) => setFailure({ message: messageOf(error) }));
   }
 
   return (
@@ -81,14 +90,17 @@ export function CompanyCard({ company, isAdmin, onRename }: Props): ReactElement
             accessibilityLabel="Rename company"
             onPress={onRename}
           />
-          <Button
-            grow
-            variant="secondary"
-            icon="image-outline"
-            label="Upload logo"
-            busy={isUploading}
-            onPress={chooseLogo}
-          />
+          {LOGO_SOURCES.map(({ label, icon, pick }) => (
+            <Button
+              key={label}
+              grow
+              variant="secondary"
+              icon={icon}
+              label={label}
+              busy={isUploading}
+              onPress={() => chooseLogo(pick)}
+            />
+          ))}
         </Inline>
       )}
     </Card>
