@@ -47,6 +47,17 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: GROUND }],
+    // Built with Xcode 27, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-image-picker',
+      {
+        // Never shown, since the picker asks for no permission, but the App Store wants it of any app that links Photos.
+        photosPermission: 'Choose the logo that heads your bills of lading.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     ['./plugins/with-storage-size', { megabytes: 256 }],
   ],
   experiments: { typedRoutes: true },
