@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { colors, DialogHost, ToastHost } from '@/ui';
+import { colors, DialogHost, TapShield, ToastHost } from '@/ui';
 
 // Clear, so that the backdrop shows through nested navigators.
 const NAVIGATION_THEME: Theme = {
@@ -21,6 +21,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
         <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
         <ToastHost />
         <DialogHost />
+        <TapShield />
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -16,12 +16,14 @@ export function NeighbourButtons({ loads, load }: { loads: Load[]; load: Load })
       <IconButton
         icon="chevron-up"
         label="Previous load"
+        repeats
         disabled={!previous}
         onPress={() => showLoad(previous.index)}
       />
       <IconButton
         icon="chevron-down"
         label="Next load"
+        repeats
         disabled={!next}
         onPress={() => showLoad(next.index)}
       />

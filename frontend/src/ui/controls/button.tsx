@@ -23,6 +23,8 @@ interface Props {
   disabled?: boolean;
   /** Shares a line equally with its neighbours. */
   grow?: boolean;
+  /** It stays in place and is meant to be tapped in quick runs, as a stepper's buttons are. */
+  repeats?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -35,6 +37,7 @@ export function Button(props: Props): ReactElement {
       aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
+      repeats={props.repeats}
       onPress={onPress}
       style={[
         styles.button,
@@ -55,7 +58,7 @@ export function Button(props: Props): ReactElement {
   );
 }
 
-interface IconButtonProps extends Pick<Props, 'label' | 'onPress' | 'variant' | 'disabled'> {
+interface IconButtonProps extends Pick<Props, 'label' | 'onPress' | 'variant' | 'disabled' | 'repeats'> {
   icon: IconName;
 }
 

@@ -23,6 +23,7 @@ export function Stepper({ label, hint, value, max, onChange }: Props): ReactElem
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </View>
       <IconButton
+        repeats
         icon="remove"
         label={`Fewer ${noun}`}
         disabled={value <= 0}
@@ -32,6 +33,7 @@ export function Stepper({ label, hint, value, max, onChange }: Props): ReactElem
         {value}
       </Text>
       <IconButton
+        repeats
         icon="add"
         label={`More ${noun}`}
         disabled={value >= max}

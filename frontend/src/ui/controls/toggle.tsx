@@ -47,6 +47,7 @@ function checkable(props: Props): Parameters<typeof Touchable>[0] {
     'aria-checked': props.value,
     accessibilityHint: props.hint,
     disabled: props.disabled,
+    repeats: true,
     onPress: () => props.onChange(!props.value),
     style: styles.line,
   };

@@ -37,6 +37,7 @@ export function DeckOverview({ report, viewport: { span, moveTo }, width }: Prop
       <IconButton
         icon="arrow-back"
         label="Pan toward the front"
+        repeats
         disabled={span.fromIn <= whole.fromIn + 1}
         onPress={() => moveTo((now) => panSpan(report, now, -PAGE))}
       />
@@ -48,6 +49,7 @@ export function DeckOverview({ report, viewport: { span, moveTo }, width }: Prop
       <IconButton
         icon="arrow-forward"
         label="Pan toward the rear"
+        repeats
         disabled={span.toIn >= whole.toIn - 1}
         onPress={() => moveTo((now) => panSpan(report, now, PAGE))}
       />

@@ -36,12 +36,14 @@ export function DeckToolbar({ report, viewport }: { report: LoadReport; viewport
       <IconButton
         icon="remove"
         label="Zoom out"
+        repeats
         disabled={isWhole}
         onPress={() => moveTo((now) => zoomSpan(report, now, 1 / ZOOM_STEP))}
       />
       <IconButton
         icon="add"
         label="Zoom in"
+        repeats
         disabled={isClosest}
         onPress={() => moveTo((now) => zoomSpan(report, now, ZOOM_STEP, viewport.focus))}
       />

@@ -21,6 +21,7 @@ export function PasswordField<Values extends FieldValues, Parsed>(
       autoCorrect={false}
       trailing={
         <IconButton
+          repeats
           variant="plain"
           icon={isShown ? 'eye-off-outline' : 'eye-outline'}
           label={`${isShown ? 'Hide' : 'Show'} ${props.label.toLowerCase()}`}

@@ -1,11 +1,12 @@
 import type { Href } from 'expo-router';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/button';
 import { Heading, Text } from '../display/text';
 import { colors, sizes, spacing } from '../theme';
+import { FormScroll } from './form-scroll';
 import { goBack } from './go-back';
 import { Inline } from './inline';
 import { PageTitle } from './page-title';
@@ -56,13 +57,9 @@ export function Screen(props: Props): ReactElement {
         {actions}
       </View>
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.body, width]}
-        >
+        <FormScroll tabIndex={0} contentContainerStyle={[styles.body, width]}>
           {children}
-        </ScrollView>
+        </FormScroll>
       ) : (
         <View style={[styles.fill, width]}>{children}</View>
       )}

@@ -1,11 +1,13 @@
 import { useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/button';
+import { takeTap } from '../controls/second-tap';
 import { Heading, Text } from '../display/text';
 import { useHistoryGuard } from '../forms/use-history-guard';
 import { useUnloadWarning } from '../forms/use-unload-warning';
+import { FormScroll } from '../layout/form-scroll';
 import { Inline } from '../layout/inline';
 import { colors, radii, sizes, spacing } from '../theme';
 import { confirmDiscard } from './dialogs';
@@ -60,7 +62,14 @@ export function Sheet({
   // A toast about the last action would cover the sheet.
   useEffect(() => dismissToast(), []);
   const Scrim = useCallback(
-    () => <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.scrim} />,
+    () => (
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={(event) => takeTap(event) && requestClose()}
+        style={styles.scrim}
+      />
+    ),
     [requestClose],
   );
 
@@ -101,13 +110,12 @@ export function Sheet({
           <IconButton icon="close" label="Close" variant="plain" onPress={requestClose} />
         </View>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScroll
             contentContainerStyle={styles.body}
             onContentSizeChange={(_width, bodyHeight) => measured('body', bodyHeight)}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
