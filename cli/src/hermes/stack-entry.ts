@@ -3,4 +3,5 @@ import { stack } from '@truckload/core/planner';
 
 import { hostData, printLine } from './host';
 
-for (const input of hostData<PlanInput[]>()) printLine(JSON.stringify(stack(input, { now: Date.now })));
+const { inputs, effort } = hostData<{ inputs: PlanInput[]; effort: number }>();
+for (const input of inputs) printLine(JSON.stringify(stack(input, { now: Date.now, effort })));

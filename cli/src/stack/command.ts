@@ -7,9 +7,10 @@ import { parseStackOptions, USAGE, type StackOptions } from './options';
 import { planText } from './plan-text';
 import { namingFile, printRemarks, readJob, type JobToPlan } from './read-job';
 
-export type Engine = (inputs: PlanInput[]) => Promise<Plan[]>;
+export type Engine = (inputs: PlanInput[], effort: number) => Promise<Plan[]>;
 
-const planOnNode: Engine = async (inputs) => inputs.map((input) => stack(input, { now: Date.now }));
+const planOnNode: Engine = async (inputs, effort) =>
+  inputs.map((input) => stack(input, { now: Date.now, effort }));
 
 async function printPieces({ files, list: options }: StackOptions): Promise<void> {
   for (const file of files) {
@@ -27,7 +28,10 @@ export async function stackCommand(args: string[], engine: Engine = planOnNode):
   const { files, json, xlsxPath, billsPath } = options;
   const sources: JobToPlan[] = [];
   for (const file of files) sources.push(await namingFile(file, () => readJob(file, options.list)));
-  const plans = await engine(sources.map(({ input }) => input));
+  const plans = await engine(
+    sources.map(({ input }) => input),
+    options.effort,
+  );
   const [{ name, input, job }] = sources;
   await writeDocuments({ name, job, stacked: { input, plan: plans[0] }, xlsxPath, billsPath });
   plans.forEach((plan, i) => console.log(json ? JSON.stringify(plan) : planText(sources[i], plan)));

@@ -2,8 +2,11 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { columnOf, LENGTH_UNITS, WEIGHT_UNITS } from '@truckload/core/lists';
+import { LONGER_EFFORT } from '@truckload/core/planner';
 
 import type { ListOptions } from '../list-file';
+
+const MAX_EFFORT = 1000;
 
 export const USAGE = `Usage: truckload stack [options] FILE...
 
@@ -11,6 +14,7 @@ Plans packing lists (.csv, .txt, .xlsx) on the open-deck starter trucks, or jobs
 
   --json                 print each plan as one line of JSON
   --pieces               print the list as it was read, in inches and pounds, and plan nothing
+  --effort N             search N times as long, from 1 to ${MAX_EFFORT}; the app's Search longer is ${LONGER_EFFORT}
   --xlsx OUT.xlsx        also write the plan's workbook
   --bills OUT.html       also write its bills of lading
 
@@ -27,6 +31,7 @@ export interface StackOptions {
   help: boolean;
   json: boolean;
   pieces: boolean;
+  effort: number;
   xlsxPath?: string;
   billsPath?: string;
   list: ListOptions;
@@ -50,6 +55,12 @@ function qtyColumn(value: string | undefined): ListOptions['columns'] {
   throw new Error(`--qty-column must be a column's letter or none, not "${value}".`);
 }
 
+function effortOf(value = '1'): number {
+  const effort = Number(value);
+  if (effort >= 1 && effort <= MAX_EFFORT) return effort;
+  throw new Error(`--effort must be a number from 1 to ${MAX_EFFORT}, not "${value}".`);
+}
+
 export function parseStackOptions(args: string[]): StackOptions {
   const [text, flag] = [{ type: 'string' }, { type: 'boolean', default: false }] as const;
   const { values, positionals: files } = parseArgs({
@@ -59,6 +70,7 @@ export function parseStackOptions(args: string[]): StackOptions {
       help: { ...flag, short: 'h' },
       json: flag,
       pieces: flag,
+      effort: text,
       xlsx: text,
       bills: text,
       'length-unit': text,
@@ -90,5 +102,5 @@ export function parseStackOptions(args: string[]): StackOptions {
     weightBasis: oneOf('weight-per', values['weight-per'], ['each', 'line']),
     decimalMark: decimalMark && (decimalMark === 'point' ? '.' : ','),
   };
-  return { files, help, json, pieces, xlsxPath, billsPath, list };
+  return { files, help, json, pieces, effort: effortOf(values.effort), xlsxPath, billsPath, list };
 }

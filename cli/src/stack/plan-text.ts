@@ -37,7 +37,7 @@ function loadLines({ input }: JobToPlan, load: Load, units: Units): string[] {
       .map(({ label, value }) => `${label} ${value}`)
       .join(' · '),
     ...report.permitReasons.map((reason) => `PERMIT  ${reason}`),
-    ...report.warnings.map((warning) => `Warning: ${warning}`),
+    ...report.warningNotes.map((warning) => `Warning: ${warning}`),
     ...tableLines([
       ['No.', 'Mark', 'Size', 'Weight', 'From front', 'From left', 'Rests on', 'Description'],
       ...rows,

@@ -13,7 +13,7 @@ export interface DescribedLoad {
 }
 
 export function describeLoad(report: LoadReport, { job }: Paperwork): DescribedLoad {
-  const warnings = [...bridgeWarnings(report, job), ...report.warnings];
+  const warnings = [...bridgeWarnings(report, job), ...report.warningNotes];
   return { report, figures: loadFigures(report, job.units), warnings };
 }
 

@@ -52,7 +52,7 @@ function loadColumns({ inches, feet, pounds }: Measures, job: Paperwork['job']):
     feet('Air clearance', ({ load }) => load.airDraftFt),
     ['Permit', ({ permit }) => yesNo(permit !== null)],
     ['Permit reasons', ({ permitReasons }) => permitReasons.join(' ')],
-    ['Warnings', (report) => [...bridgeWarnings(report, job), ...report.warnings].join(' ')],
+    ['Warnings', (report) => [...bridgeWarnings(report, job), ...report.warningNotes].join(' ')],
   ];
 }
 

@@ -1,5 +1,6 @@
 import { IN_PER_FT } from '../model';
-import { boxImmersion, type Hull } from '../rules';
+import { boxImmersion } from '../model';
+import type { Hull } from '../rules';
 import { slab, symmetric, type Outline, type Part } from './outline';
 
 const COAMING_THICKNESS_IN = 10;

@@ -1,5 +1,5 @@
 import { formatFeet, formatLength, formatNumber, formatTons, formatWeight, type Units } from '../model';
-import { formatFigure, imbalanceOf, TANDEM_LIMIT_LB, type LimitName, type LoadReport } from '../rules';
+import { formatFigure, type LimitName, type LoadReport } from '../rules';
 
 export interface LoadFigure {
   id: 'pieces' | 'gross' | 'cg' | 'height' | 'width' | 'length' | 'draft' | 'airClearance';
@@ -61,7 +61,7 @@ export function loadFigures(report: LoadReport, units: Units): LoadFigure[] {
     cg,
     against('height', 'Height', 'heightIn'),
     against('width', 'Width', 'widthIn'),
-    against('length', 'Cargo length', 'lengthIn'),
+    against('length', 'Length', 'lengthIn'),
   ];
 }
 
@@ -70,13 +70,21 @@ export function axleFigures(
   report: LoadReport,
   units: Units,
 ): Pick<LoadFigure, 'label' | 'value' | 'isOver'>[] {
-  const { axles } = report;
-  if (!axles) return [];
-  const { drives, trailer } = imbalanceOf(report.vehicle, report, report.limits);
-  const tandem = (weightLb: number): string => formatWeight(weightLb, units, TANDEM_LIMIT_LB);
+  const { axles, vehicle, warnings } = report;
+  if (!axles || vehicle.kind !== 'truck') return [];
+  const has = (name: string): boolean => warnings.some(({ rule }) => rule === name);
+  const { driveLimitLb, trailerLimitLb } = vehicle.axles;
   return [
     { label: 'Steer axle, estimated', value: formatWeight(axles.steerLb, units), isOver: false },
-    { label: 'Drive tandem, estimated', value: tandem(axles.driveLb), isOver: drives > 0 },
-    { label: 'Trailer tandem, estimated', value: tandem(axles.trailerLb), isOver: trailer > 0 },
+    {
+      label: 'Drive tandem, estimated',
+      value: formatWeight(axles.driveLb, units, driveLimitLb),
+      isOver: has('driveAxles'),
+    },
+    {
+      label: 'Trailer tandem, estimated',
+      value: formatWeight(axles.trailerLb, units, trailerLimitLb),
+      isOver: has('trailerAxles'),
+    },
   ];
 }

@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 
 import { indexById, unitLabel } from '../model';
 import type { Load, Piece, Placement, PlanInput, Row, Stacked, Units } from '../model';
-import { checkLoad } from '../rules';
+import { checkLoad, describeViolation } from '../rules';
 import { isSameCargo } from './piece-fields';
 import { isSameTruck } from './setting-changes';
 
@@ -73,7 +73,7 @@ export function reviewLocks(stacked: Stacked, today: PlanInput, units: Units): L
       cargoChange(load) ??
       (load.carrier === 'barge' ? bargeChange : trailerChange)(load, stacked.input, today) ??
       shortage(load, review.kept, today) ??
-      checkLoad(today, load, units)[0];
+      checkLoad(today, load).map((fault) => describeViolation(today, fault, units))[0];
     if (reason === undefined) {
       review.kept.push(load);
     } else {

@@ -6,7 +6,7 @@ import { changedSettings } from './setting-changes';
 
 /** Remembered for each load, so that a move in a long plan checks only the two that it changed. */
 export const keepsTheRules = memoised((input: PlanInput) =>
-  memoised((load: Load) => checkLoad(input, load, 'imperial').length === 0),
+  memoised((load: Load) => checkLoad(input, load).length === 0),
 );
 const isComplete = memoised(({ input, plan }: Stacked) => checkAllotment(input, plan).length === 0);
 

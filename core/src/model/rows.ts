@@ -14,3 +14,13 @@ export function compareText(a: string, b: string): number {
 export function byId(a: Row, b: Row): number {
   return compareText(a.id, b.id);
 }
+
+/** For sorting names: pads their numbers, so that B-2 comes before B-10. */
+export function naturalKey(name: string): string {
+  return name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
+}
+
+/** Names that differ only in case or leading zeros are still told apart. */
+export function compareNaturally(a: string, b: string): number {
+  return compareText(naturalKey(a), naturalKey(b)) || compareText(a, b);
+}

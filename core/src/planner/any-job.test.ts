@@ -32,7 +32,7 @@ it('leaves a unit unassigned only when no truck that is left could take it', () 
 it('never hires more trucks than first fit does', () => {
   forAnyJob(3, 60, (job) => {
     const input = { ...job, barges: [] };
-    const [first, searched] = [counts(stack(input, { searches: false })), counts(stack(input))];
+    const [first, searched] = [counts(stack(input, { effort: 0 })), counts(stack(input))];
     if (!first.unassigned) expect(searched.broker).toBeLessThanOrEqual(first.broker);
     expect(searched.unassigned).toBeLessThanOrEqual(first.unassigned);
   });
@@ -51,7 +51,7 @@ it('gives the same plan whatever order the pieces and trucks are listed in', () 
 
 it('makes every move that it offers, with the permit that it named, and keeps the plan sound', () => {
   forAnyJob(5, 60, (input) => {
-    let plan = stack(input, { searches: false });
+    let plan = stack(input, { effort: 0 });
     for (let turn = 1; turn <= 4 && plan.loads.length; turn++) {
       const units = [...plan.loads.flatMap((load) => load.placements), ...plan.unassigned];
       const unit = units[(turn * 7) % units.length];

@@ -1,17 +1,23 @@
-import type { Carrier, Load, Placement, PlanInput, UnassignedUnit, UnitRef } from '../model';
+import {
+  compareNaturally,
+  type Carrier,
+  type Load,
+  type Placement,
+  type PlanInput,
+  type UnassignedUnit,
+  type UnitRef,
+} from '../model';
 import {
   carrierOf,
-  checkPlacements,
+  evaluateLoad,
   explainUnassigned,
+  groupOfLoad,
   loadOf,
   rulesOf,
   unitsLeft,
-  type Vehicle,
 } from '../rules';
-import { placementsOf, type Layout } from './balance/layout';
-import { lowerBound } from './bound/lower-bound';
-import { startEffort } from './effort';
-import { yardOf } from './yard';
+import type { Evaluation, Vehicle } from '../rules';
+import { truckLowerBound } from './bound/lower-bound';
 
 const CARRIER_ORDER: readonly Carrier[] = ['barge', 'own', 'broker'];
 
@@ -21,11 +27,6 @@ function byCarrier(a: Load, b: Load): number {
 
 export function inPlanOrder(loads: readonly Load[]): Load[] {
   return [...loads].sort((a, b) => byCarrier(a, b) || a.index - b.index);
-}
-
-/** A load that has no number yet. */
-export function loadFrom(input: PlanInput, layout: Layout): Load {
-  return loadOf(input, layout.rig.supply.vehicle, placementsOf(layout), 0);
 }
 
 /** The same load with other cargo; it keeps its number and its flags. */
@@ -38,21 +39,27 @@ export function reloaded(
   return { ...load, ...loadOf(input, vehicle, placements, load.index) };
 }
 
-/** Numbers the `fresh` loads around those that are `kept`: barges by slot, and trucks by carrier, permit and weight. */
+/**
+ * Numbers the `fresh` loads around those that are `kept`: barges by slot, then trucks by group in natural order, and
+ * within a group by carrier, permit and weight. Trucks with no group come last.
+ */
 export function numbered(input: PlanInput, kept: readonly Load[], fresh: readonly Load[]): Load[] {
   const taken = new Set(kept.map((load) => load.index));
-  const slotOf = (load: Load): number =>
-    load.carrier === 'barge' ? input.barges.findIndex(({ id }) => id === load.equipmentId) : 0;
+  const slotOf = ({ carrier, equipmentId }: Load): number =>
+    carrier === 'barge' ? input.barges.findIndex(({ id }) => id === equipmentId) : input.barges.length;
   let index = 0;
-  const loads = [...fresh]
+  const loads = fresh
+    .map((load) => ({ load, slot: slotOf(load), group: groupOfLoad(input, load) }))
     .sort(
       (a, b) =>
-        byCarrier(a, b) ||
-        slotOf(a) - slotOf(b) ||
-        Number(b.needsPermit) - Number(a.needsPermit) ||
-        b.grossLb - a.grossLb,
+        a.slot - b.slot ||
+        Number(a.group === null) - Number(b.group === null) ||
+        (a.group === b.group ? 0 : compareNaturally(a.group ?? '', b.group ?? '')) ||
+        byCarrier(a.load, b.load) ||
+        Number(b.load.needsPermit) - Number(a.load.needsPermit) ||
+        b.load.grossLb - a.load.grossLb,
     )
-    .map((load): Load => {
+    .map(({ load }): Load => {
       do index += 1;
       while (taken.has(index));
       return { ...load, index };
@@ -61,13 +68,18 @@ export function numbered(input: PlanInput, kept: readonly Load[], fresh: readonl
 }
 
 /** Hands each broker load that an idle own truck could take just as it is to that truck. */
-export function handToIdleOwn(input: PlanInput, kept: readonly Load[], fresh: Load[]): void {
+export function handToIdleOwn(input: PlanInput, kept: readonly Load[], fresh: Evaluation[]): void {
   for (const truck of rulesOf(input).trucks.filter((vehicle) => carrierOf(vehicle) === 'own')) {
-    let idle = unitsLeft(truck, [...kept, ...fresh]);
-    fresh.forEach(({ carrier, placements }, i) => {
-      if (idle <= 0 || carrier !== 'broker' || checkPlacements(input, truck, placements, 'imperial').length)
-        return;
-      fresh[i] = loadOf(input, truck, placements, 0);
+    let idle = unitsLeft(truck, kept) - fresh.filter(({ vehicle }) => vehicle === truck).length;
+    fresh.forEach((hired, i) => {
+      if (idle <= 0 || carrierOf(hired.vehicle) !== 'broker' || hired.cargoLb > truck.payloadLb + 1) return;
+      const own = evaluateLoad(
+        input,
+        truck,
+        hired.boxes.map((box) => box.placement),
+      );
+      if (own.faults.length || (own.warnings.length && !input.acceptWarnings)) return;
+      fresh[i] = own;
       idle -= 1;
     });
   }
@@ -80,13 +92,8 @@ export function unassignedUnit(input: PlanInput, { pieceId, unitNo }: UnitRef): 
 
 /** The bound for the pieces that these loads have on trucks. */
 export function truckLowerBoundOf(input: PlanInput, loads: readonly Load[]): number {
-  const trucks = loads.filter((load) => load.carrier !== 'barge');
-  const yard = yardOf(
+  return truckLowerBound(
     input,
-    rulesOf(input).trucks,
-    trucks.flatMap((load) => load.placements),
-    [],
-    startEffort(),
+    loads.flatMap((load) => (load.carrier === 'barge' ? [] : load.placements)),
   );
-  return lowerBound(yard, yard.items);
 }

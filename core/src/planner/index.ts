@@ -1,3 +1,4 @@
 export * from './adjust/fill-barges';
 export * from './adjust/move';
+export { improvement } from './aims';
 export * from './stack';

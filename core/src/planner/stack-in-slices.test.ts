@@ -34,7 +34,7 @@ it('gives the plan of `stack`, and reports the count falling', async () => {
   expect(plan.loads).toEqual(stack(input).loads);
   expect(seen).toEqual([...seen].sort((a, b) => b - a));
   expect([seen[0], seen[seen.length - 1]]).toEqual([
-    countTrucks(stack(input, { searches: false })),
+    countTrucks(stack(input, { effort: 0 })),
     countTrucks(plan),
   ]);
   expect(seen[0]).toBeGreaterThan(countTrucks(plan));
@@ -56,7 +56,7 @@ it('gives a count of trucks before it searches the barges', async () => {
 
 it('keeps a sound plan when it is stopped at once', async () => {
   const plan = await stackInSlices(input, { ...clock(1), shouldStop: () => true });
-  expect(plan.loads).toEqual(stack(input, { searches: false }).loads);
+  expect(plan.loads).toEqual(stack(input, { effort: 0 }).loads);
   expect(audit(input, plan)).toEqual([]);
 });
 
@@ -70,12 +70,12 @@ it('stops a slow phone within 5 s', async () => {
 it('leaves a slow phone time to balance its loads', async () => {
   const warnings = ({ loads }: Plan) =>
     loads.flatMap((load) => inspectLoad(input, load, 'imperial').warnings);
-  expect(warnings(stack(input, { searches: false }))).not.toEqual([]);
+  expect(warnings(stack(input, { effort: 0 }))).not.toEqual([]);
   expect(warnings(await stackInSlices(input, clock(50)))).toEqual([]);
 });
 
 it('searches longer for a better plan, and otherwise keeps the one it has', async () => {
-  const first = stack(input, { searches: false });
+  const first = stack(input, { effort: 0 });
   const better = await stackInSlices(input, { ...clock(20), longerThan: first });
   expect(countTrucks(better)).toBeLessThan(countTrucks(first));
   expect(await stackInSlices(input, { ...clock(1), longerThan: better, shouldStop: () => true })).toBe(

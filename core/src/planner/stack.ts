@@ -1,4 +1,5 @@
 import { countPieces, countTrucks, type Load, type Plan, type PlanInput } from '../model';
+import { improvement } from './aims';
 import { runToEnd, skipTo, startEffort, type Steps } from './effort';
 import { defaultWork, planLoads, type Planning } from './planning';
 
@@ -9,13 +10,31 @@ export interface StackOptions {
   now?: () => number;
 }
 
-/** Plans the job. The same input gives the same plan on every engine, in whatever order the list is. */
-export function stack(input: PlanInput, options: StackOptions & { searches?: boolean } = {}): Plan {
-  const { locked = [], now = (): number => 0, searches = true } = options;
+/** Search longer searches this many times as long as Stack, Stack's own plan included. */
+export const LONGER_EFFORT = 15;
+
+function planningOf(input: PlanInput, locked: readonly Load[], effort: number, seed: number): Planning {
+  return { input, locked, effort: startEffort(seed), until: defaultWork(input) * effort, onCount: () => {} };
+}
+
+/** A longer search plans afresh with another seed, so that it can also stow the barges better. */
+function longerPlanningOf(input: PlanInput, locked: readonly Load[], effort: number, round = 1): Planning {
+  return planningOf(input, locked, effort - 1, 1 + round);
+}
+
+function betterOf(input: PlanInput, known: Plan, found: Plan): Plan {
+  return improvement(input, known, found) ? found : known;
+}
+
+/**
+ * Plans the job. The same input gives the same plan on every engine, in whatever order the list is.
+ * An `effort` above 1 goes on to search longer, and 0 gives the first fit.
+ */
+export function stack(input: PlanInput, options: StackOptions & { effort?: number } = {}): Plan {
+  const { locked = [], now = (): number => 0, effort = 1 } = options;
   const startedAt = now();
-  const until = searches ? defaultWork(input) : 0;
-  const effort = startEffort();
-  const plan = runToEnd(planLoads({ input, locked, effort, until, onCount: () => {} }));
+  let plan = runToEnd(planLoads(planningOf(input, locked, Math.min(1, effort), 1)));
+  if (effort > 1) plan = betterOf(input, plan, runToEnd(planLoads(longerPlanningOf(input, locked, effort))));
   return { ...plan, elapsedMs: now() - startedAt };
 }
 
@@ -27,20 +46,24 @@ export interface StackProgress {
 
 export interface SlicedStackOptions extends StackOptions {
   now: () => number;
-  /** Lets the screen draw. */
+  /** Lets the screen draw. The time that this takes is not counted, since a phone may suspend the app in it. */
   pause: () => Promise<void>;
   /** Search longer: looks for a better plan than this one, and returns this one if there is none. */
   longerThan?: Plan;
+  /** Which longer search of this plan it is, from 1. Each tries other chances. */
+  round?: number;
   onProgress?: (progress: StackProgress) => void;
   shouldStop?: () => boolean;
 }
 
 const SLICE_MS = 20;
 /** The search ends here on a slow phone, which leaves it time to finish the plan within 5 s for 500 pieces. */
-const SEARCH_MS_PER_500_PIECES = 4200;
-const LONGER_SEARCH_MS = 29_000;
+const SEARCH_MS_PER_500_PIECES = 3800;
+const LONGER_SEARCH_MS = 28_000;
 /** Until this share of its time has passed, a run may be behind without harm: a screen may have been opening. */
 const KEEPS_PACE_FROM = 0.5;
+/** No step works this long, so the rest of such a time is the app's being suspended. */
+const LONGEST_STEP_MS = 250;
 
 /** Barges are stowed before any truck is loaded, so with barges a plan without search gives the first count. */
 function* countFirst(planning: Planning): Steps<Plan> {
@@ -48,84 +71,41 @@ function* countFirst(planning: Planning): Steps<Plan> {
   return yield* planLoads(planning);
 }
 
-/** One run of the planner, in slices. If it falls behind it skips work, so that each step still has its turn. */
-async function runInSlices(
-  input: PlanInput,
-  options: SlicedStackOptions,
-  round: number,
-  endsAt: number,
-  report: (trucks: number, worked: number) => void,
-): Promise<Plan> {
-  const { locked = [], now, pause, shouldStop, longerThan } = options;
-  const effort = startEffort(round + 1);
-  const until = defaultWork(input) * 3 ** round;
+/**
+ * `stack` for a screen: it pauses often, reports as it goes, and can be stopped with its best plan so far.
+ * If it falls behind it skips work, so that each step still has its turn.
+ */
+export async function stackInSlices(input: PlanInput, options: SlicedStackOptions): Promise<Plan> {
+  const { locked = [], now, pause, shouldStop, longerThan, onProgress } = options;
+  const allowedMs = longerThan
+    ? LONGER_SEARCH_MS
+    : SEARCH_MS_PER_500_PIECES * Math.max(1, countPieces(input.pieces) / 500);
+  const planning = longerThan
+    ? longerPlanningOf(input, locked, LONGER_EFFORT, options.round)
+    : planningOf(input, locked, 1, 1);
+  const { effort, until } = planning;
   let trucks = longerThan && countTrucks(longerThan);
-  const planning: Planning = { input, locked, effort, until, onCount: (count) => (trucks = count) };
-  const steps = trucks === undefined ? countFirst(planning) : planLoads(planning);
-  const startedAt = now();
-  let sliceStartedAt = startedAt;
+  planning.onCount = (count) => (trucks = longerThan ? Math.min(count, countTrucks(longerThan)) : count);
+  const steps = longerThan ? planLoads(planning) : countFirst(planning);
+  let workedMs = 0;
+  let sliceMs = 0;
   for (;;) {
-    const due = Math.min(1, (now() - startedAt) / Math.max(1, endsAt - startedAt));
+    const due = Math.min(1, workedMs / allowedMs);
     if (due >= KEEPS_PACE_FROM) skipTo(effort, due * until);
     effort.stopped ||= Boolean(shouldStop?.());
+    const resumedAt = now();
     const step = steps.next();
-    if (step.done) return step.value;
-    if (now() - sliceStartedAt < SLICE_MS) continue;
-    if (trucks !== undefined) report(trucks, effort.work / until);
+    const stepMs = Math.min(LONGEST_STEP_MS, now() - resumedAt);
+    workedMs += stepMs;
+    if (step.done) {
+      const plan = { ...step.value, elapsedMs: workedMs };
+      return longerThan ? betterOf(input, longerThan, plan) : plan;
+    }
+    sliceMs += stepMs;
+    if (sliceMs < SLICE_MS) continue;
+    if (trucks !== undefined)
+      onProgress?.({ trucks, fraction: Math.min(1, Math.max(due, effort.work / until)) });
     await pause();
-    sliceStartedAt = now();
+    sliceMs = 0;
   }
-}
-
-/** Stack's aims that a longer search can improve, in order; less is better. */
-function aimsOf(plan: Plan): number[] {
-  const count = (test: (load: Load) => boolean): number => plan.loads.filter(test).length;
-  return [
-    plan.unassigned.length,
-    count((load) => load.carrier === 'broker'),
-    plan.loads.length,
-    count((load) => load.needsPermit),
-  ];
-}
-
-function isBetter(plan: Plan, than: Plan): boolean {
-  const old = aimsOf(than);
-  return (
-    (aimsOf(plan)
-      .map((aim, i) => aim - old[i])
-      .find((difference) => difference !== 0) ?? 0) < 0
-  );
-}
-
-/** Plans again and again, each time with a new seed and three times the work. */
-async function searchLonger(input: PlanInput, options: SlicedStackOptions, best: Plan): Promise<Plan> {
-  const { now, onProgress, shouldStop } = options;
-  const startedAt = now();
-  const report = (trucks: number): void =>
-    onProgress?.({
-      trucks: Math.min(trucks, countTrucks(best)),
-      fraction: Math.min(1, (now() - startedAt) / LONGER_SEARCH_MS),
-    });
-  // With barges the bound holds only for the pieces now ashore, and a better stowage changes those.
-  const cannotImprove = (): boolean =>
-    !input.barges.length && !best.unassigned.length && countTrucks(best) <= best.truckLowerBound;
-  for (let round = 1; round <= 6 && now() - startedAt < LONGER_SEARCH_MS && !shouldStop?.(); round++) {
-    const plan = await runInSlices(input, options, round, startedAt + LONGER_SEARCH_MS, report);
-    if (isBetter(plan, best)) best = plan;
-    if (cannotImprove()) break;
-  }
-  return best;
-}
-
-/** `stack` for a screen: it pauses often, reports as it goes, and can be stopped with its best plan so far. */
-export async function stackInSlices(input: PlanInput, options: SlicedStackOptions): Promise<Plan> {
-  const { now, longerThan, onProgress } = options;
-  const startedAt = now();
-  const allowedMs = SEARCH_MS_PER_500_PIECES * Math.max(1, countPieces(input.pieces) / 500);
-  const report = (trucks: number, worked: number): void =>
-    onProgress?.({ trucks, fraction: Math.min(1, Math.max(worked, (now() - startedAt) / allowedMs)) });
-  const plan = longerThan
-    ? await searchLonger(input, options, longerThan)
-    : await runInSlices(input, options, 0, startedAt + allowedMs, report);
-  return plan === longerThan ? plan : { ...plan, elapsedMs: now() - startedAt };
 }

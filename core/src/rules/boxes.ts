@@ -1,25 +1,49 @@
 import { unitKey, unitLabel, type Piece, type Placement } from '../model';
-import type { Box, Vehicle } from './report';
+import { supportOf, type Support } from './support';
+import { poseOf, type Pose } from './traits';
+import type { Vehicle } from './vehicle';
 
-function boxOf(vehicle: Vehicle, piece: Piece, placement: Placement): Box {
-  const alongIn = placement.rotated ? piece.widthIn : piece.lengthIn;
-  const middleIn = placement.xIn + alongIn / 2;
-  const { segments } = vehicle;
-  const segment = segments.find(({ endIn }) => middleIn <= endIn) ?? segments[segments.length - 1];
-  const bottomIn = segment.heightIn + placement.zIn;
+/** A placed unit. Its footprint is this box with the vehicle's air on each side. */
+export interface Box {
+  key: string;
+  label: string;
+  piece: Piece;
+  placement: Placement;
+  pose: Pose;
+  /** That of the piece at the foot of its stack. */
+  support: Support;
+  xIn: number;
+  yIn: number;
+  /** The piece's own size along and across the deck, as it is turned. */
+  alongIn: number;
+  acrossIn: number;
+  /** From the road; on a barge, from the cargo floor. */
+  bottomIn: number;
+  topIn: number;
+  /** 1 on the deck. */
+  tier: number;
+  base: Box | null;
+}
+
+function boxOf(vehicle: Vehicle, piece: Piece, placement: Placement, base: Box | null): Box {
+  const pose = poseOf(piece, placement.rotated, placement.reversed);
+  const support = base ? base.support : supportOf(vehicle, pose, placement.xIn);
+  const bottomIn = support.segment.heightIn + placement.zIn;
   return {
     key: unitKey(placement),
     label: unitLabel(piece, placement.unitNo),
     piece,
     placement,
+    pose,
+    support,
     xIn: placement.xIn,
     yIn: placement.yIn,
-    alongIn,
-    acrossIn: placement.rotated ? piece.lengthIn : piece.widthIn,
+    alongIn: pose.alongIn,
+    acrossIn: pose.acrossIn,
     bottomIn,
     topIn: bottomIn + piece.heightIn,
-    tier: 1,
-    base: null,
+    tier: base ? base.tier + 1 : 1,
+    base,
   };
 }
 
@@ -49,9 +73,8 @@ export function boxesOf(
   for (const placement of lowestFirst(placements)) {
     const piece = pieces.get(placement.pieceId);
     if (!piece) continue;
-    const box = boxOf(vehicle, piece, placement);
-    box.base = placement.onTopOf === null ? null : (lower.get(placement.onTopOf) ?? null);
-    if (box.base) box.tier = box.base.tier + 1;
+    const base = placement.onTopOf === null ? null : (lower.get(placement.onTopOf) ?? null);
+    const box = boxOf(vehicle, piece, placement, base);
     lower.set(box.key, box);
     boxes.push(box);
   }
@@ -85,4 +108,33 @@ export function inLoadingOrder(boxes: readonly Box[]): Box[] {
 
 export function weightOf(boxes: readonly Box[]): number {
   return boxes.reduce((total, box) => total + box.piece.weightLb, 0);
+}
+
+/** The cargo's weight and where it acts. */
+export interface Gravity {
+  cargoLb: number;
+  cgFromFrontIn: number;
+  cgFromLeftIn: number;
+  /** Above the deck or cargo floor, with each piece's weight at its mid-height. */
+  cgAboveFloorIn: number;
+}
+
+export function gravityOf(boxes: readonly Box[]): Gravity {
+  let cargoLb = 0;
+  let along = 0;
+  let across = 0;
+  let up = 0;
+  for (const { piece, pose, placement } of boxes) {
+    const { weightLb } = piece;
+    cargoLb += weightLb;
+    along += weightLb * (placement.xIn + pose.cgAlongIn);
+    across += weightLb * (placement.yIn + pose.cgAcrossIn);
+    up += weightLb * (placement.zIn + piece.heightIn / 2);
+  }
+  return {
+    cargoLb,
+    cgFromFrontIn: along / cargoLb,
+    cgFromLeftIn: across / cargoLb,
+    cgAboveFloorIn: up / cargoLb,
+  };
 }

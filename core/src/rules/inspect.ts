@@ -1,67 +1,60 @@
-import type { Limits, Load, Placement, PlanInput, Units } from '../model';
-import { balanceWarnings, estimateAxles, gravityOf } from './balance';
-import { airClearanceFt, bargeDraftFt } from './barge';
-import { boxesOf, inLoadingOrder } from './boxes';
-import { brokenLimits, envelopeOf } from './envelope';
-import { rulesOf } from './job-rules';
-import { permitOf, permitReasons } from './permit';
-import type { Box, LoadReport, Vehicle } from './report';
-import { carrierOf, vehicleOf } from './vehicle';
+import { IN_PER_FT, isOver, type Limits, type Load, type PlanInput, type Units } from '../model';
+import { needsMoreThanTandem } from './axles';
+import type { Box } from './boxes';
+import { evaluateLoad, type Evaluation } from './evaluate';
+import { vehicleUnder } from './job-rules';
+import { describePermit, describeViolation } from './wording';
 
-export type LoadFigures = Omit<Load, 'carrier' | 'equipmentId' | 'index' | 'placements'>;
-
-export function figuresOf(vehicle: Vehicle, boxes: readonly Box[], limits: Limits): LoadFigures {
-  const envelope = envelopeOf(vehicle, boxes);
-  const { cargoLb, cgFromFrontIn } = gravityOf(boxes);
-  const barge = vehicle.kind === 'barge' ? vehicle.barge : null;
-  return {
-    grossLb: envelope.grossLb,
-    cgFromFrontIn,
-    overallHeightIn: envelope.heightIn,
-    needsPermit: !barge && brokenLimits(envelope, limits).length > 0,
-    draftFt: barge && bargeDraftFt(barge, cargoLb),
-    airDraftFt: barge && airClearanceFt(barge, cargoLb, envelope.heightIn),
-  };
+/** All that screens and paper say about a load, with its sentences in the units asked for. */
+export interface LoadReport extends Evaluation {
+  load: Load;
+  limits: Limits;
+  permitReasons: string[];
+  /** One sentence for each of `warnings`. */
+  warningNotes: string[];
+  /** How far the bare cargo passes the tail; 0 if it does not. */
+  overhangIn: number;
+  usesLevellers: boolean;
+  /** Whether a closed tandem would be overloaded, so that the truck booked must have its spread or tridem. */
+  needsSpread: boolean;
+  /** The stack that presses hardest on the deck, over the part of it that bears. */
+  heaviestBearing: { box: Box; lbPerSqFt: number };
 }
 
-/** A load with its figures worked out, and its placements in loading order. */
-export function loadOf(
-  input: PlanInput,
-  vehicle: Vehicle,
-  placements: readonly Placement[],
-  index: number,
-): Load {
-  const boxes = inLoadingOrder(boxesOf(vehicle, placements, rulesOf(input).pieces));
-  return {
-    carrier: carrierOf(vehicle),
-    equipmentId: vehicle.id,
-    index,
-    ...figuresOf(vehicle, boxes, input.limits),
-    placements: boxes.map((box) => box.placement),
-  };
+export function overhangOf({ vehicle, boxes }: Evaluation): number {
+  const pastIn = boxes.reduce((most, box) => Math.max(most, box.xIn + box.alongIn), 0) - vehicle.lengthIn;
+  return isOver(pastIn, 0) ? pastIn : 0;
 }
 
-export function vehicleUnder(input: PlanInput, load: Load): Vehicle {
-  return vehicleOf(input, load.equipmentId, load.carrier === 'barge');
+export function usesLevellers({ boxes }: Evaluation): boolean {
+  return boxes.some((box) => box.support.reach === 'levellers');
+}
+
+function heaviestBearingOf(boxes: readonly Box[]): LoadReport['heaviestBearing'] {
+  const stacks: LoadReport['heaviestBearing'][] = [];
+  // In loading order, each stack is finished before the next is begun.
+  for (const box of boxes) {
+    if (!box.base) stacks.push({ box, lbPerSqFt: 0 });
+    const stack = stacks[stacks.length - 1];
+    const { bearingIn, lengthIn, widthIn } = stack.box.piece;
+    stack.lbPerSqFt += (box.piece.weightLb * IN_PER_FT * IN_PER_FT) / ((bearingIn ?? lengthIn) * widthIn);
+  }
+  return stacks.reduce((most, stack) => (stack.lbPerSqFt > most.lbPerSqFt ? stack : most));
 }
 
 export function inspectLoad(input: PlanInput, load: Load, units: Units): LoadReport {
   const { limits } = input;
-  const vehicle = vehicleUnder(input, load);
-  const boxes = inLoadingOrder(boxesOf(vehicle, load.placements, rulesOf(input).pieces));
-  const envelope = envelopeOf(vehicle, boxes);
-  const gravity = gravityOf(boxes);
-  const permit = permitOf(input, vehicle, boxes, envelope);
+  const evaluation = evaluateLoad(input, vehicleUnder(input, load), load.placements);
+  const { vehicle, permit, envelope } = evaluation;
   return {
+    ...evaluation,
     load,
-    vehicle,
     limits,
-    boxes,
-    envelope,
-    ...gravity,
-    permit,
-    permitReasons: permit ? permitReasons(permit, envelope, limits, units) : [],
-    axles: estimateAxles(vehicle, gravity, limits),
-    warnings: balanceWarnings(vehicle, gravity, limits, units),
+    permitReasons: permit ? describePermit(permit, envelope, limits, units) : [],
+    warningNotes: evaluation.warnings.map((warning) => `${describeViolation(input, warning, units)}.`),
+    overhangIn: overhangOf(evaluation),
+    usesLevellers: usesLevellers(evaluation),
+    needsSpread: vehicle.kind === 'truck' && needsMoreThanTandem(vehicle, evaluation.axles),
+    heaviestBearing: heaviestBearingOf(evaluation.boxes),
   };
 }

@@ -1,97 +1,79 @@
-import { formatLength, formatWeight, isOver, type Limits, type PlanInput, type Units } from '../model';
-import { allowanceOf, brokenLimits, envelopeOf, formatFigure, LIMIT_WORDS } from './envelope';
+import { isOver, type LegalLimits, type PlanInput } from '../model';
+import type { Box } from './boxes';
+import { allowanceOf, brokenLimits, type Envelope, type LimitName } from './envelope';
 import { rulesOf } from './job-rules';
-import type { Box, Envelope, LimitName, Permit, Vehicle } from './report';
-import { segmentUnder } from './vehicle';
+import { seatAt, type Seat } from './seats';
+import type { Truck } from './vehicle';
+import { violation, type Fault, type FaultRule } from './violation';
 
-const SUPERLOAD: Envelope = { widthIn: 192, heightIn: 192, lengthIn: Infinity, grossLb: 160_000 };
+export const SUPERLOAD: LegalLimits = { widthIn: 192, heightIn: 192, lengthIn: Infinity, grossLb: 160_000 };
 
-const OVER_WORDS: Record<LimitName, string> = {
-  widthIn: 'Over-width',
-  heightIn: 'Over-height',
-  lengthIn: 'Over-length',
-  grossLb: 'Overweight',
+const PERMIT_RULES: Record<keyof Envelope, FaultRule> = {
+  widthIn: 'permitWidth',
+  heightIn: 'permitHeight',
+  lengthIn: 'permitLength',
+  spanIn: 'permitSpan',
+  grossLb: 'permitGross',
 };
+const MEASURES = Object.keys(PERMIT_RULES) as (keyof Envelope)[];
 
-function isInProperSeat(input: PlanInput, vehicle: Vehicle, box: Box): boolean {
-  const segment = segmentUnder(vehicle, box.xIn, box.xIn + box.alongIn);
-  return rulesOf(input)
-    .properSeats(box.piece)
-    .some(
-      (seat) =>
-        seat.truck.id === vehicle.id &&
-        seat.segment.startIn === segment?.startIn &&
-        seat.rotated === box.placement.rotated,
-    );
+export interface Permit {
+  broken: LimitName[];
+  governing: Box;
+  superload: boolean;
+  /** Where the load is past what its governing piece needs alone from a proper seat. */
+  faults: Fault[];
 }
 
-/** The piece that alone causes all of the load's excess, from a proper seat. Without one, the load is not allowed. */
-function governingBox(
-  input: PlanInput,
-  vehicle: Vehicle,
-  boxes: readonly Box[],
-  envelope: Envelope,
-): Box | undefined {
-  return boxes.find(
-    (box) =>
-      !box.base &&
-      !brokenLimits(envelope, allowanceOf(envelopeOf(vehicle, [box]), input.limits)).length &&
-      isInProperSeat(input, vehicle, box),
-  );
+function properSeatOf(input: PlanInput, truck: Truck, box: Box): Seat | undefined {
+  const isItsSeat = (seat: Seat): boolean =>
+    seat.truck.id === truck.id &&
+    seat.segment.startIn === box.support.segment.startIn &&
+    seat.pose.rotated === box.pose.rotated;
+  return rulesOf(input).properSeats(box.piece).find(isItsSeat);
 }
 
-export function excessFault(name: LimitName, value: number, limit: number, units: Units): string {
-  const figure = formatFigure(name, value, units, limit);
-  return `A ${LIMIT_WORDS[name]} of ${figure} is over the legal ${formatFigure(name, limit, units)}`;
-}
-
-export function permitFaults(
-  input: PlanInput,
-  vehicle: Vehicle,
-  boxes: readonly Box[],
-  envelope: Envelope,
-  units: Units,
-): string[] {
-  const broken = vehicle.kind === 'truck' ? brokenLimits(envelope, input.limits) : [];
-  if (!broken.length || governingBox(input, vehicle, boxes, envelope)) return [];
-  return broken.map(
-    (name) =>
-      `${excessFault(name, envelope[name], input.limits[name], units)}, and no one piece needs that permit`,
-  );
-}
-
+/** Null within the legal limits. A load that breaks the permit rule still has its flag, under its likeliest piece. */
 export function permitOf(
   input: PlanInput,
-  vehicle: Vehicle,
+  truck: Truck,
   boxes: readonly Box[],
   envelope: Envelope,
 ): Permit | null {
-  const broken = vehicle.kind === 'truck' ? brokenLimits(envelope, input.limits) : [];
+  const { limits } = input;
+  const broken = brokenLimits(envelope, limits);
   if (!broken.length) return null;
-  // A load that an edit has outdated may have no governing piece, and is still shown with its flag.
-  const governing =
-    governingBox(input, vehicle, boxes, envelope) ??
-    boxes.reduce((most, box) =>
-      envelopeOf(vehicle, [box])[broken[0]] > envelopeOf(vehicle, [most])[broken[0]] ? box : most,
+  const excesses = (seat: Seat | null): (keyof Envelope)[] => {
+    const allowed = allowanceOf(seat, limits);
+    return MEASURES.filter((name) => isOver(envelope[name], allowed[name]));
+  };
+  const candidates = boxes
+    .filter((box) => !box.base)
+    .map((box) => {
+      const { segment, reach } = box.support;
+      const alone = seatAt(box.piece, truck, { segment, reach, pose: box.pose }, limits);
+      return { box, alone, misses: excesses(alone).length };
+    })
+    .sort((a, b) => a.misses - b.misses || b.alone.excess - a.alone.excess);
+  const governor = candidates.find(({ box, alone }) => alone.breaks && properSeatOf(input, truck, box));
+  const allowed = allowanceOf(governor?.alone ?? null, limits);
+  const past = excesses(governor?.alone ?? null);
+  const faults = past
+    // Cargo that spans too much makes the load too long as well, and one fault says it.
+    .filter((name) => name !== 'spanIn' || !past.includes('lengthIn'))
+    .map((name) =>
+      violation(PERMIT_RULES[name], causesOf(name, boxes, truck, allowed), envelope[name], allowed[name]),
     );
-  return { broken, governing, superload: brokenLimits(envelope, SUPERLOAD).length > 0 };
+  const superload = brokenLimits(envelope, SUPERLOAD).length > 0;
+  return { broken, governing: (governor ?? candidates[0]).box, superload, faults };
 }
 
-function airNote(name: LimitName, box: Box, limit: number, units: Units): string {
-  const bareIn = name === 'widthIn' ? box.acrossIn : name === 'lengthIn' ? box.alongIn : Infinity;
-  return isOver(bareIn, limit)
-    ? ''
-    : ` Only the air around it causes this: the bare piece is ${formatLength(bareIn, units)}.`;
-}
-
-export function permitReasons(permit: Permit, envelope: Envelope, limits: Limits, units: Units): string[] {
-  const reasons = permit.broken.map((name) => {
-    const figure = formatFigure(name, envelope[name], units, limits[name]);
-    const against = `${figure} against the legal ${formatFigure(name, limits[name], units)}`;
-    const air = airNote(name, permit.governing, limits[name], units);
-    return `${OVER_WORDS[name]}: ${against}, because of ${permit.governing.label}.${air}`;
-  });
-  if (!permit.superload) return reasons;
-  const past = `${formatLength(SUPERLOAD.widthIn, units)} wide or high, or ${formatWeight(SUPERLOAD.grossLb, units)}`;
-  return [...reasons, `Superload: past ${past}. It needs a route study and may not move by road at all.`];
+/** The pieces that by themselves pass what is allowed. */
+function causesOf(name: keyof Envelope, boxes: readonly Box[], { airIn }: Truck, allowed: Envelope): Box[] {
+  const figures: Partial<Record<keyof Envelope, (box: Box) => number>> = {
+    widthIn: (box) => box.acrossIn + 2 * airIn,
+    heightIn: (box) => box.topIn,
+    lengthIn: (box) => box.xIn + box.alongIn + airIn,
+  };
+  return boxes.filter((box) => isOver(figures[name]?.(box) ?? 0, allowed[name]));
 }

@@ -1,7 +1,8 @@
 import { formatLength, formatWeight, isOver, type Piece, type PlanInput, type Units } from '../model';
 import { rulesOf } from './job-rules';
-import type { Truck } from './report';
+
 import { fitsEmpty } from './seats';
+import type { Truck } from './vehicle';
 
 function longestDeckIn(trucks: readonly Truck[]): number {
   return Math.max(...trucks.flatMap((truck) => truck.segments.map(({ startIn, endIn }) => endIn - startIn)));

@@ -1,18 +1,55 @@
-import {
-  equipmentName,
-  IN_PER_FT,
-  isEnclosed,
-  isOver,
-  type Barge,
-  type Carrier,
-  type Clearance,
-  type Equipment,
-  type PlanInput,
-} from '../model';
+import { axleLayoutOf, equipmentName, IN_PER_FT, isEnclosed, typicalOverhangIn } from '../model';
+import type { AxleLayout, Barge, Carrier, Equipment, PlanInput } from '../model';
 import { bargeCapacityLb } from './barge';
-import type { Hull, Segment, Truck, Vehicle } from './report';
 
-export function truckOf(equipment: Equipment, clearance: Clearance): Truck {
+export interface Segment {
+  startIn: number;
+  endIn: number;
+  /** From the road; 0 on a barge. */
+  heightIn: number;
+}
+
+interface Deck {
+  id: string;
+  name: string;
+  lengthIn: number;
+  widthIn: number;
+  segments: Segment[];
+  cribIn: number;
+  airIn: number;
+  /** The trailer's rating, or what takes the barge to its tons or its draft. */
+  payloadLb: number;
+  /** The whole empty rig; 0 for a barge, whose gross is its cargo. */
+  tareLb: number;
+  /** How high a stack may stand, from the road or from a barge's cargo floor. */
+  stackLimitIn: number;
+  /** Null on an open deck. */
+  roof: { insideHeightIn: number; roofHeightIn: number } | null;
+}
+
+export interface Truck extends Deck {
+  kind: 'truck';
+  equipment: Equipment;
+  axles: AxleLayout;
+  legalGrossLb: number;
+  /** How far a piece that is longer than every segment may pass the tail. */
+  maxOverhangIn: number;
+}
+
+export interface Hull extends Deck {
+  kind: 'barge';
+  barge: Barge;
+  /** The job's river; Infinity where it sets no limit. */
+  lowestBridgeFt: number;
+  deepestDraftFt: number;
+}
+
+/** A trailer or a barge, with the clearance that its cargo gets and the limits of the job. */
+export type Vehicle = Truck | Hull;
+
+type Conditions = Pick<PlanInput, 'clearance' | 'limits' | 'lowestBridgeFt' | 'deepestDraftFt'>;
+
+export function truckOf(equipment: Equipment, { clearance, limits }: Conditions): Truck {
   let lengthIn = 0;
   const segments = equipment.deckLengthsFt.map((feet, i): Segment => {
     const startIn = lengthIn;
@@ -32,12 +69,17 @@ export function truckOf(equipment: Equipment, clearance: Clearance): Truck {
     airIn: clearance.truckAirIn,
     payloadLb: equipment.maxPayloadLb,
     tareLb: equipment.tareLb,
+    stackLimitIn: limits.heightIn,
     roof: isEnclosed(equipment) && insideHeightIn && roofHeightIn ? { insideHeightIn, roofHeightIn } : null,
+    axles: axleLayoutOf(equipment, limits.grossLb),
+    legalGrossLb: limits.grossLb,
+    maxOverhangIn: equipment.maxOverhangIn ?? typicalOverhangIn(equipment.type),
   };
 }
 
-export function hullOf(barge: Barge, clearance: Clearance): Hull {
+export function hullOf(barge: Barge, conditions: Conditions): Hull {
   const lengthIn = barge.cargoLengthFt * IN_PER_FT;
+  const deepestDraftFt = conditions.deepestDraftFt ?? Infinity;
   return {
     kind: 'barge',
     barge,
@@ -46,11 +88,14 @@ export function hullOf(barge: Barge, clearance: Clearance): Hull {
     lengthIn,
     widthIn: barge.cargoWidthFt * IN_PER_FT,
     segments: [{ startIn: 0, endIn: lengthIn, heightIn: 0 }],
-    cribIn: clearance.bargeCribIn,
-    airIn: clearance.bargeAirIn,
-    payloadLb: bargeCapacityLb(barge),
+    cribIn: conditions.clearance.bargeCribIn,
+    airIn: conditions.clearance.bargeAirIn,
+    payloadLb: bargeCapacityLb(barge, deepestDraftFt),
     tareLb: 0,
+    stackLimitIn: conditions.limits.bargeStackIn,
     roof: null,
+    lowestBridgeFt: conditions.lowestBridgeFt ?? Infinity,
+    deepestDraftFt,
   };
 }
 
@@ -64,34 +109,13 @@ export function unitsOf(vehicle: Vehicle): number {
   return vehicle.equipment.ownership === 'own' ? vehicle.equipment.unitCount : Infinity;
 }
 
-/** The segment that holds the span from `fromIn` to `toIn`, if one does. */
-export function segmentUnder(vehicle: Vehicle, fromIn: number, toIn: number): Segment | undefined {
-  return vehicle.segments.find((segment) => !isOver(segment.startIn, fromIn) && !isOver(toIn, segment.endIn));
-}
-
 /** A load's overall height when its cargo reaches `cargoTopIn`: a box stands as high whatever is in it. */
 export function overallHeightIn(vehicle: Vehicle, cargoTopIn: number): number {
   return vehicle.roof ? vehicle.roof.roofHeightIn : cargoTopIn;
 }
 
-/** Only an open truck deck lets a piece overhang, and only narrow side across. Sizes include the air. */
-export function mayOverhang(vehicle: Vehicle, alongIn: number, acrossIn: number): boolean {
-  return vehicle.kind === 'truck' && !vehicle.roof && !isOver(acrossIn, alongIn);
-}
-
-export function findVehicle(input: PlanInput, id: string, isBarge: boolean): Vehicle | undefined {
-  if (isBarge) {
-    const barge = input.barges.find((entry) => entry.id === id);
-    return barge && hullOf(barge, input.clearance);
-  }
-  const equipment = input.equipment.find((entry) => entry.id === id);
-  return equipment && truckOf(equipment, input.clearance);
-}
-
-/** A plan's snapshot holds every vehicle that the plan uses. */
-export function vehicleOf(input: PlanInput, id: string, isBarge: boolean): Vehicle {
-  const vehicle = findVehicle(input, id, isBarge);
-  if (!vehicle)
-    throw new Error(`The plan uses "${id}", which is not among its ${isBarge ? 'barges' : 'trucks'}.`);
-  return vehicle;
+export function longestSegmentIn({ segments }: Vehicle): number {
+  let longestIn = 0;
+  for (const { startIn, endIn } of segments) if (endIn - startIn > longestIn) longestIn = endIn - startIn;
+  return longestIn;
 }

@@ -10,22 +10,16 @@ import {
 import {
   checkLoad,
   findVehicle,
+  loadFrom,
   remaining,
   rulesOf,
   unitsLeft,
   unplannedUnits,
   vehicleUnder,
 } from '../../rules';
-import { loadFrom, numbered, reloaded, truckLowerBoundOf, unassignedUnit } from '../assemble';
-import { layoutOf, placementsOf } from '../balance/layout';
-import { bargeStage, placeAboard } from '../barges/barge-stage';
-import { hardestFirst } from '../barges/ranking';
-import { runToEnd, startEffort } from '../effort';
-import { unitOf } from '../packing/item';
-import { itemsByKey, stowageOf } from '../packing/restow';
-import type { Stowage } from '../packing/stowage';
-import { yardOf } from '../yard';
-import { refit, settledPlacements } from './refit';
+import { reloaded, truckLowerBoundOf, unassignedUnit } from '../assemble';
+import { addToBarges } from '../barges/add-to-barges';
+import { refit } from './refit';
 
 /** Fill barges runs between two frames, so it searches far less than Stack. */
 const WORK_TO_FILL = 100_000;
@@ -54,51 +48,18 @@ function snapshotFor(today: PlanInput, previous: Stacked, loads: readonly Load[]
   return { ...today, equipment: [...today.equipment, ...equipment], barges: [...today.barges, ...barges] };
 }
 
-/** Adds units to the barges around what is aboard, then to the barges that are unused. */
-function addToBarges(
+function withBargesFilled(
   input: PlanInput,
   today: PlanInput,
   loads: readonly Load[],
   units: readonly UnitRef[],
-): Load[] {
+): { loads: Load[]; restowed: number[] } {
   const hulls = rulesOf(input).hulls.filter(({ id }) => findVehicle(today, id, true));
-  if (!hulls.length || !units.length) return [...loads];
+  if (!hulls.length) return { loads: [...loads], restowed: [] };
   const open = loads.filter(
-    (load) => load.carrier === 'barge' && !load.locked && !checkLoad(today, load, 'imperial').length,
+    (load) => load.carrier === 'barge' && !load.locked && !checkLoad(today, load).length,
   );
-  const yard = yardOf(
-    input,
-    hulls,
-    [...open.flatMap((load) => load.placements), ...units],
-    loads,
-    startEffort(),
-  );
-  const items = itemsByKey(yard.items);
-  const stowages = new Map<Load, Stowage>();
-  for (const load of open) {
-    const rig = yard.allRigs.find(({ supply }) => supply.vehicle.id === load.equipmentId);
-    const stowage = rig && stowageOf(rig, load.placements, items, yard.minSide);
-    if (stowage) stowages.set(load, stowage);
-  }
-  const waiting = new Set(units.map((unit) => items.get(unitKey(unit))));
-  const left = runToEnd(hardestFirst(yard)).filter(
-    (item) => waiting.has(item) && !placeAboard(yard, [...stowages.values()], item),
-  );
-  const filled = loads.map((load) => {
-    const stowage = stowages.get(load);
-    if (!stowage || stowage.count === load.placements.length) return load;
-    return reloaded(input, load, stowage.rig.supply.vehicle, placementsOf(layoutOf(stowage)));
-  });
-  const unused = hulls.filter((hull) => unitsLeft(hull, loads) > 0);
-  if (!unused.length) return filled;
-  const { layouts } = runToEnd(
-    bargeStage(yardOf(input, unused, left.map(unitOf), [], startEffort()), WORK_TO_FILL),
-  );
-  return numbered(
-    input,
-    filled,
-    layouts.map((layout) => loadFrom(input, layout)),
-  );
+  return addToBarges(input, hulls, loads, open, units, WORK_TO_FILL);
 }
 
 function stackedOf(input: PlanInput, loads: Load[], wereUnassigned: readonly UnitRef[]): Stacked {
@@ -138,13 +99,13 @@ function lightened(input: PlanInput, load: Load, afloat: Set<string>): Load | nu
     standing,
     rest.filter((placement) => !standing.includes(placement)),
   );
-  return fit ? reloaded(input, load, vehicle, settledPlacements(fit)) : undefined;
+  return fit ? { ...load, ...loadFrom(fit, load.index) } : undefined;
 }
 
 function offerFor(today: PlanInput, { input, plan }: Stacked): FillOffer | null {
   let givers = plan.loads.filter((load) => load.carrier !== 'barge' && !load.locked);
   for (;;) {
-    const filled = addToBarges(
+    const { loads: filled } = withBargesFilled(
       input,
       today,
       plan.loads,
@@ -175,7 +136,12 @@ export function fillBarges(today: PlanInput, previous: Stacked | null): Fill {
     .filter((load) => load.placements.length);
   const input = previous ? snapshotFor(today, previous, trimmed) : today;
   const kept = trimmed.map((load) => reloaded(input, load, vehicleUnder(input, load), load.placements));
-  const loads = addToBarges(input, today, kept, unplannedUnits(input, { loads: kept, unassigned: [] }));
+  const { loads } = withBargesFilled(
+    input,
+    today,
+    kept,
+    unplannedUnits(input, { loads: kept, unassigned: [] }),
+  );
   const stacked = stackedOf(input, loads, previous?.plan.unassigned ?? []);
   return { stacked, added: keysAfloat(loads).size - keysAfloat(kept).size, offer: offerFor(today, stacked) };
 }

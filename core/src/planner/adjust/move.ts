@@ -10,19 +10,21 @@ import {
 } from '../../model';
 import {
   carrierOf,
-  checkPlacements,
-  loadOf,
+  describeViolation,
+  evaluateLoad,
+  loadFrom,
   lowestFirst,
   remaining,
   rulesOf,
   unitsLeft,
   vehicleOf,
   vehicleUnder,
+  type Evaluation,
   type Permit,
   type Vehicle,
 } from '../../rules';
-import { inPlanOrder, reloaded, truckLowerBoundOf } from '../assemble';
-import { permitFor, refit, settledPlacements, type Arrival, type Refit } from './refit';
+import { inPlanOrder, truckLowerBoundOf } from '../assemble';
+import { refit } from './refit';
 import { packingRefusal, plainRefusal } from './refusal';
 
 export type MoveTarget =
@@ -41,9 +43,9 @@ type Refusal = { refusal: string };
 /** A unit taken off its load with whatever rests on it. */
 interface Lift {
   source: Load | undefined;
-  arrivals: Arrival[];
+  arrivals: UnitRef[];
   /** What stays on the source; null if nothing does. */
-  remains: Refit | null;
+  remains: Evaluation | null;
 }
 
 function lift({ input, plan }: Stacked, unit: UnitRef, units: Units): Lift | Refusal {
@@ -63,14 +65,16 @@ function lift({ input, plan }: Stacked, unit: UnitRef, units: Units): Lift | Ref
   const vehicle = vehicleUnder(input, source);
   const remains = refit(input, vehicle, staying, []);
   if (remains) return { source, arrivals, remains };
-  const [fault = 'The rest no longer fits'] = checkPlacements(input, vehicle, staying, units);
+  const [fault = 'The rest no longer fits'] = evaluateLoad(input, vehicle, staying).faults.map((broken) =>
+    describeViolation(input, broken, units),
+  );
   return { refusal: `Without it, load ${source.index} breaks a rule: ${fault}` };
 }
 
 interface Landing {
   vehicle: Vehicle;
   load: Load | undefined;
-  fit: Refit;
+  fit: Evaluation;
 }
 
 function land(
@@ -125,7 +129,7 @@ export function* moveOptions(stacked: Stacked, unit: UnitRef, units: Units): Gen
     const outcome = 'refusal' in lifted ? lifted : land(stacked, lifted, target, units);
     yield 'refusal' in outcome
       ? { target, refusal: outcome.refusal, permit: null }
-      : { target, refusal: null, permit: permitFor(outcome.fit) };
+      : { target, refusal: null, permit: outcome.fit.permit };
   }
 }
 
@@ -145,9 +149,8 @@ export function moveUnit(
   const { source, remains } = lifted;
   const { vehicle, load, fit } = landing;
   const index = load?.index ?? Math.max(0, ...plan.loads.map((other) => other.index)) + 1;
-  const changed = [loadOf(input, vehicle, settledPlacements(fit), index)];
-  if (source && remains)
-    changed.push(reloaded(input, source, vehicleUnder(input, source), settledPlacements(remains)));
+  const changed = [loadFrom(fit, index)];
+  if (source && remains) changed.push({ ...source, ...loadFrom(remains, source.index) });
   const loads = inPlanOrder([
     ...plan.loads.filter((other) => other !== source && other !== load),
     ...changed.map((other) => ({ ...other, adjusted: true })),

@@ -14,12 +14,12 @@ import {
   boxesOf,
   brokenLimits,
   envelopeOf,
-  excessFault,
+  describeViolation,
+  doorFault,
   fitsEmpty,
   formatFigure,
   LIMIT_WORDS,
   payloadFault,
-  roofFault,
   rulesOf,
   type LimitName,
   type Vehicle,
@@ -29,9 +29,11 @@ function pieceOf(input: PlanInput, unit: UnitRef): Piece {
   return rulesOf(input).pieces.get(unit.pieceId) as Piece;
 }
 
-function whyNotOnDeck(vehicle: Vehicle, piece: Piece, label: string, units: Units): string {
-  const roof = roofFault(vehicle, label, vehicle.cribIn + piece.heightIn, units);
-  if (roof) return roof;
+function whyNotOnDeck(input: PlanInput, vehicle: Vehicle, unit: UnitRef, units: Units): string {
+  const piece = pieceOf(input, unit);
+  const label = unitLabel(piece, unit.unitNo);
+  const door = doorFault(vehicle, { placement: unit }, vehicle.cribIn + piece.heightIn);
+  if (door) return describeViolation(input, door, units);
   const deckIn = Math.max(...vehicle.segments.map(({ startIn, endIn }) => endIn - startIn));
   const longIn = Math.max(piece.lengthIn, piece.widthIn) + 2 * vehicle.airIn;
   if (isOver(longIn, deckIn)) {
@@ -54,20 +56,14 @@ export function plainRefusal(
     (weight, unit) => weight + pieceOf(input, unit).weightLb,
     0,
   );
-  const payload = payloadFault(vehicle, cargoLb, units);
-  if (payload) return payload;
+  const payload = payloadFault(vehicle, cargoLb);
+  if (payload) return describeViolation(input, payload, units);
   const misfit = arrivals.find((unit) => !fitsEmpty(pieceOf(input, unit), vehicle));
-  if (misfit)
-    return whyNotOnDeck(
-      vehicle,
-      pieceOf(input, misfit),
-      unitLabel(pieceOf(input, misfit), misfit.unitNo),
-      units,
-    );
+  if (misfit) return whyNotOnDeck(input, vehicle, misfit, units);
   const grossLb = vehicle.tareLb + cargoLb;
   const isShared = aboard.length + arrivals.length > 1;
   if (vehicle.kind === 'barge' || !isShared || !isOver(grossLb, input.limits.grossLb)) return null;
-  return `${excessFault('grossLb', grossLb, input.limits.grossLb, units)}, and an overweight load is one piece`;
+  return `A gross weight of ${formatFigure('grossLb', grossLb, units, input.limits.grossLb)} is over the legal ${formatFigure('grossLb', input.limits.grossLb, units)}, and an overweight load is one piece`;
 }
 
 /** Why no packing was found: a permit that the load may not have, or else want of room. */

@@ -1,78 +1,99 @@
-import type { Limits } from '../../model';
-import { idealCgIn, imbalanceOf } from '../../rules';
-import { baysOf, lineUp, mirror, momentOf, reorder, type Bay } from './bays';
-import { gravityOfLayout, weigh, type Axis, type Layout, type Pile } from './layout';
-import { slide, travelOf, type Travel } from './slide';
+import { clamp } from '../../model';
+import {
+  CG_BAND,
+  evaluateLoad,
+  isOutOfLevel,
+  type CgWindow,
+  type Evaluation,
+  type Vehicle,
+} from '../../rules';
+import type { Context } from '../context';
+import { PER_LOAD_EVALUATED, PER_PIECE_EVALUATED } from '../costs';
+import { drawPoint } from '../effort';
+import type { Stowage } from '../packing/stowage';
+import { layoutOf, placementsOf, type Layout } from './layout';
+import { isSteady, steer, steerInto, windowOf } from './settle';
+import { centre, measureTravel, slideBy } from './slide';
 
-/** Slides what rests on the pile toward `target`, a point measured from the pile's own corner. */
-function slideTiers(pile: Pile, axis: Axis, target: number): void {
-  const { above } = pile;
-  for (const upper of above)
-    if (upper.above.length) slideTiers(upper, axis, target - pile.size[axis] / 2 + upper.size[axis] / 2);
-  slide(travelOf(above, axis, 0, pile.size[axis], 0), axis, target);
-  weigh(pile);
+/** Kept between the centre of gravity and the edge of its window, since no list gives exact weights. */
+const MARGIN_IN = 18;
+
+/** Mid-deck, moved as far as the axles need. Where both groups cannot be met, they share the excess. */
+export function idealCgIn({ lengthIn }: Vehicle, { fromIn, toIn }: CgWindow): number {
+  const marginIn = Math.min(MARGIN_IN, (toIn - fromIn) / 2);
+  const forAxlesIn = clamp(lengthIn / 2, fromIn + marginIn, toIn - marginIn);
+  return clamp(forAxlesIn, CG_BAND.from * lengthIn, CG_BAND.to * lengthIn);
 }
 
-function balanceLengthwise({ rig }: Layout, baysByFloor: Bay[][], targetIn: number): void {
-  const spare = baysByFloor.map((bays, i) =>
-    bays.reduce((left, bay) => left - bay.length, rig.floors[i].length),
-  );
-  let moment = 0;
-  baysByFloor.forEach((bays, i) => {
-    lineUp(bays, spare[i] / 2);
-    for (const bay of bays) moment += momentOf(bay.piles, 0, targetIn - rig.floors[i].x);
-  });
-  for (const bays of baysByFloor) moment = reorder(bays, moment);
-  // Bays slide as one train, so that the cuts between them stay clear for the sideways step.
-  const travels: Travel[] = [];
-  baysByFloor.forEach((bays, i) => {
-    for (const { piles, start, length } of bays) {
-      for (const travel of travelOf(piles, 0, start, start + length, rig.floors[i].x)) {
-        travel.from -= Math.max(0, spare[i] / 2);
-        travel.to += Math.max(0, spare[i] / 2);
-        travels.push(travel);
-      }
-    }
-  });
-  slide(travels, 0, targetIn);
+function slideToward(layout: Layout, isAlong: boolean, target: number): void {
+  const miss = target - (isAlong ? layout.cgAlong : layout.cgAcross);
+  const range = measureTravel(layout, isAlong, miss < 0);
+  if (range > 0) slideBy(layout, isAlong, clamp(miss / range, -1, 1));
 }
 
-function balanceSideways({ rig, floors }: Layout): void {
-  const { width } = rig.floors[0];
-  const travelIn = (piles: Pile[]): Travel[] => travelOf(piles, 1, 0, width, 0);
-  const leaning = floors.flatMap(baysOf).map(({ piles }) => {
-    for (const { pile, from, to } of travelIn(piles)) pile.at[1] = (from + to) / 2;
-    return { piles, moment: momentOf(piles, 1, width / 2) };
-  });
-  let total = 0;
-  for (const { piles, moment } of leaning.sort((a, b) => Math.abs(b.moment) - Math.abs(a.moment))) {
-    if (total * moment > 0) mirror(piles, 1, width / 2);
-    total += total * moment > 0 ? -moment : moment;
-  }
-  if (Math.abs(total) > 1e-6)
-    slide(
-      leaning.flatMap(({ piles }) => travelIn(piles)),
-      1,
-      width / 2,
-    );
-}
-
-/** Pushes, mirrors and reorders the piles to bring the centre of gravity to its ideal place. Nothing changes floor or base. */
-export function arrange(layout: Layout, limits: Limits): Layout {
-  const stacks = layout.floors.flat().filter((pile) => pile.above.length);
-  for (const pile of stacks) {
-    slideTiers(pile, 0, pile.size[0] / 2);
-    slideTiers(pile, 1, pile.size[1] / 2);
-  }
-  const targetIn = idealCgIn(layout.rig.supply.vehicle, gravityOfLayout(layout).cargoLb, limits);
-  balanceLengthwise(layout, layout.floors.map(baysOf), targetIn);
-  balanceSideways(layout);
-  // Upper tiers leave the middle of their bases only to cure a lean.
-  const { vehicle } = layout.rig.supply;
-  const gravity = gravityOfLayout(layout);
-  if (imbalanceOf(vehicle, gravity, limits).sideways) {
-    const shiftIn = 2 * (vehicle.widthIn / 2 - gravity.cgFromLeftIn);
-    for (const pile of stacks) slideTiers(pile, 1, pile.size[1] / 2 + shiftIn);
-  }
+/** The load with its centre of gravity as near the ideal as it will go; `isTidy` first closes the gaps and centres each tier. */
+function aimedAtIdeal(context: Context, load: Stowage, window: CgWindow, isTidy: boolean): Layout {
+  const layout = layoutOf(load, context.effort);
+  const { vehicle } = load.rig.supply;
+  const seed = drawPoint(context.effort);
+  const idealIn = idealCgIn(vehicle, window);
+  const nearIn = Math.max(0, Math.min(idealIn - window.fromIn, window.toIn - idealIn) / 2);
+  // Mirrors come first, while every piece still lies on the floor that it was packed on.
+  steer(layout, true, idealIn - nearIn, idealIn + nearIn, seed);
+  if (isTidy) centre(layout, true);
+  slideToward(layout, true, idealIn);
+  const middleIn = vehicle.widthIn / 2;
+  if (isTidy) centre(layout, false);
+  steer(layout, false, middleIn - window.sideIn / 3, middleIn + window.sideIn / 3, seed);
+  slideToward(layout, false, middleIn);
   return layout;
+}
+
+/** How far the layout is from having no warning; 0 if it has none. */
+function penaltyOf(layout: Layout, { fromIn, toIn, sideIn }: CgWindow, leans: boolean): number {
+  const { lengthIn, widthIn } = layout.rig.supply.vehicle;
+  const along = Math.max(fromIn - layout.cgAlong, layout.cgAlong - toIn) / lengthIn;
+  const across = (Math.abs(layout.cgAcross - widthIn / 2) - sideIn) / widthIn;
+  const counted = (excess: number): number => (excess > 1e-9 ? 1 + excess : 0);
+  return counted(along) + counted(across) + (leans && !isSteady(layout) ? 1 : 0);
+}
+
+/** Where the load's pieces ride: tidy and centred if that raises no warning, and otherwise as the search settled it. */
+export function arrange(context: Context, load: Stowage): { layout: Layout; penalty: number } {
+  const window = windowOf(load);
+  const asSettled = (): Layout => {
+    const layout = layoutOf(load, context.effort);
+    steerInto(layout, window, Math.max(0, load.settledBy));
+    return layout;
+  };
+  const ways = [
+    (): Layout => aimedAtIdeal(context, load, window, true),
+    (): Layout => aimedAtIdeal(context, load, window, false),
+    asSettled,
+  ];
+  let best = { layout: null as Layout | null, penalty: Infinity };
+  for (const way of ways) {
+    const layout = way();
+    const penalty = penaltyOf(layout, window, load.leans);
+    // A barge may never be left out of level to steady a stack.
+    const isRuledOut =
+      way !== asSettled && load.count > 1 && isAfloat(load) && penaltyOf(layout, window, false) > 0;
+    if (penalty < best.penalty && !isRuledOut) best = { layout, penalty };
+    if (best.penalty === 0) break;
+  }
+  return best as { layout: Layout; penalty: number };
+}
+
+function isAfloat(load: Stowage): boolean {
+  return load.rig.supply.vehicle.kind === 'barge';
+}
+
+export function evaluateLayout(context: Context, layout: Layout): Evaluation {
+  context.effort.work += PER_LOAD_EVALUATED + PER_PIECE_EVALUATED * layout.blocks.length;
+  return evaluateLoad(context.input, layout.rig.supply.vehicle, placementsOf(layout));
+}
+
+/** Whether a plan may hold the evaluated load. */
+export function isSound(evaluation: Evaluation): boolean {
+  return evaluation.faults.length === 0 && !isOutOfLevel(evaluation);
 }

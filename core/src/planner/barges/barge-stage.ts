@@ -1,20 +1,18 @@
-import { unitKey, type Placement } from '../../model';
-import { layoutOf, placementsOf, type Layout } from '../balance/layout';
+import { isAcceptable } from '../balance/accept';
+import { arrange } from '../balance/arrange';
+import type { Layout } from '../balance/layout';
+import type { Context } from '../context';
+import { PER_ITEM_PACKED, PER_ITEM_VISITED } from '../costs';
 import { isPauseDue, isSpent, shareOf, type Steps } from '../effort';
-import { openLoad } from '../first-fit';
-import { keyOf, type Item } from '../packing/item';
-import { place, PLAIN_STYLE, type Style } from '../packing/place';
-import { restow, startRestowing, type Restowing } from '../packing/restow';
+import type { Item } from '../packing/item';
 import { admits } from '../packing/rig';
-import type { Stowage } from '../packing/stowage';
+import { emptyStowage, itemsAboard, restowed, spotsOf, type Spot, type Stowage } from '../packing/stowage';
 import { attempt } from '../search/attempt';
-import { fewerLoads } from '../search/fewer-loads';
-import { rebook, type Yard } from '../yard';
-import { level } from './level';
+import { openLoad } from '../search/open-load';
+import { fewerLoads } from '../trucks/fewer-loads';
+import { bestLoad } from '../trucks/finish';
+import { placeAboard } from './aboard';
 import { hardestFirst } from './ranking';
-
-/** The heaviest pieces come first, so they are sent to both ends and sides in turn. */
-const BARGE_STYLE: Style = { ...PLAIN_STYLE, rear: 0, outward: true };
 
 /** No stowage is found past this share of the floor. */
 const FULLEST = 0.92;
@@ -26,24 +24,15 @@ export interface BargeStage {
   ashore: Item[];
 }
 
-export function placeAboard(yard: Yard, loads: readonly Stowage[], item: Item): boolean {
-  return loads.some((load) => {
-    const looks = load.looks;
-    const placed = place(load, item, BARGE_STYLE, 1);
-    yard.effort.work += 2 + (load.looks - looks) * (placed ? 0.5 : 0.15);
-    return placed;
-  });
-}
-
-function placeOrOpen(yard: Yard, loads: Stowage[], item: Item): boolean {
-  if (placeAboard(yard, loads, item)) return true;
-  const load = openLoad(yard, item);
+function placeOrOpen(context: Context, loads: Stowage[], item: Item): boolean {
+  if (placeAboard(context, loads, item)) return true;
+  const load = context.supplies.some(({ left }) => left > 0) ? openLoad(context, item) : null;
   if (load) loads.push(load);
   return load !== null;
 }
 
-function hasHope(loads: readonly Stowage[], item: Item): boolean {
-  const spareWeight = loads.reduce((spare, load) => spare + load.rig.payload - load.cargoWeight, 0);
+export function hasHope(loads: readonly Stowage[], item: Item): boolean {
+  const spareWeight = loads.reduce((spare, load) => spare + load.spareWeight, 0);
   const spareFloor = loads.reduce((spare, load) => spare + load.rig.area * FULLEST - load.cargoBulk, 0);
   return (
     item.weight <= spareWeight && item.bulk <= spareFloor && loads.some((load) => admits(load.rig, item))
@@ -51,72 +40,98 @@ function hasHope(loads: readonly Stowage[], item: Item): boolean {
 }
 
 /** Goes down the ranking, and stows everything afresh before it gives up on a piece. */
-function* stowInOrder(yard: Yard, ranking: readonly Item[], loads: Stowage[], until: number): Steps<Item[]> {
-  const { effort } = yard;
+function* stowInOrder(
+  context: Context,
+  ranking: readonly Item[],
+  loads: Stowage[],
+  until: number,
+): Steps<Item[]> {
+  const { effort } = context;
   const ashore: Item[] = [];
   for (const item of ranking) {
     if (isPauseDue(effort)) yield;
-    if (placeOrOpen(yard, loads, item)) continue;
-    const worthTrying =
-      !isSpent(effort, until) && item.kind !== ashore[ashore.length - 1]?.kind && hasHope(loads, item);
+    const isTwin = item.kind === ashore[ashore.length - 1]?.kind;
+    if (!isTwin && placeOrOpen(context, loads, item)) continue;
+    const isWorthTrying = !isTwin && !isSpent(effort, until) && hasHope(loads, item);
+    const change = { pool: [item], allowance: { own: Infinity } };
+    if (!isWorthTrying || !(yield* attempt(context, loads, change, shareOf(effort, until, SHARE_PER_PIECE))))
+      ashore.push(item);
+  }
+  return ashore;
+}
+
+/** The load with the item in the place of another that carries nothing; null unless it fits there and floats level. */
+function inPlaceOf(context: Context, load: Stowage, spot: Spot, item: Item): Stowage | null {
+  const [along, across] = [spot.rear - spot.front + 1e-9, spot.right - spot.left + 1e-9];
+  const turned = item.length > along || item.width > across;
+  if (turned && (!item.mayTurn || item.width > along || item.length > across)) return null;
+  if (item.weight > load.spareWeight + spot.item.weight || item.height > spot.surface.headroom) return null;
+  const positions = spotsOf(load).map((other) =>
+    other === spot ? { ...spot, item, turned, reversed: false } : other,
+  );
+  const traded = restowed(emptyStowage(load.rig, context.minSide, false), positions);
+  context.effort.work += 4 * PER_ITEM_PACKED * load.count;
+  return isAcceptable(context, traded) ? traded : null;
+}
+
+/** Restowing can open a place that a skipped piece would fit, and then it is that piece's, not an easier one's. */
+function* giveHardestTheirDue(context: Context, ranking: readonly Item[], loads: Stowage[]): Steps<Item[]> {
+  const ranks = new Map(ranking.map((item, rank) => [item, rank]));
+  const aboard = new Set(loads.flatMap(itemsAboard));
+  const ashore: Item[] = [];
+  const takesEasierPlace = (item: Item, load: Stowage, at: number): boolean => {
+    context.effort.work += PER_ITEM_VISITED * load.count;
+    for (let spot = load.last; spot !== null; spot = spot.previous) {
+      if (spot.below !== null || spot.carries || spot.item.area < item.area || spot.item.kind === item.kind)
+        continue;
+      const traded =
+        (ranks.get(spot.item) ?? 0) > (ranks.get(item) ?? 0) && inPlaceOf(context, load, spot, item);
+      if (!traded) continue;
+      aboard.delete(spot.item);
+      loads[at] = traded;
+      return true;
+    }
+    return false;
+  };
+  for (const item of ranking) {
+    if (isPauseDue(context.effort)) yield;
+    if (aboard.has(item)) continue;
+    const isTwin = item.kind === ashore[ashore.length - 1]?.kind;
     if (
-      !worthTrying ||
-      !(yield* attempt(yard, loads, { pool: [item] }, shareOf(effort, until, SHARE_PER_PIECE)))
+      isTwin ||
+      !(placeOrOpen(context, loads, item) || loads.some((load, at) => takesEasierPlace(item, load, at)))
     )
       ashore.push(item);
   }
   return ashore;
 }
 
-/**
- * Goes down the ranking once more, over the final positions. Restowing and levelling can open a place among the
- * harder pieces that a skipped piece would fit, and then it is that piece's, not an easier one's.
- */
-function* settleByRank(
-  yard: Yard,
-  ranking: readonly Item[],
-  layouts: readonly Layout[],
-): Steps<{ loads: Stowage[]; ashore: Item[]; changed: boolean }> {
-  const berths = new Map<string, { restowing: Restowing; placement: Placement }>();
-  const loads = layouts.map((layout) => {
-    const restowing = startRestowing(layout.rig, yard.minSide);
-    for (const placement of placementsOf(layout)) berths.set(unitKey(placement), { restowing, placement });
-    return restowing.stowage;
-  });
-  const ashore: Item[] = [];
-  let changed = false;
-  for (const item of ranking) {
-    if (isPauseDue(yard.effort)) yield;
-    const berth = berths.get(keyOf(item));
-    yard.effort.work += berth ? 40 : 2;
-    if (berth && restow(berth.restowing, item, berth.placement)) continue;
-    const placed = placeOrOpen(yard, loads, item);
-    changed ||= placed || berth !== undefined;
-    if (!placed) ashore.push(item);
-  }
-  const used = loads.filter((load) => load.count > 0);
-  rebook(loads, used);
-  return { loads: used, ashore, changed };
-}
-
 /** Puts the hardest pieces to truck on the barges, and uses the fewest barges where all fit. */
-export function* bargeStage(yard: Yard, until: number): Steps<BargeStage> {
-  const { effort } = yard;
-  const ranking = yield* hardestFirst(yard);
-  let loads: Stowage[] = [];
+export function* bargeStage(context: Context, until: number): Steps<BargeStage> {
+  const { effort } = context;
+  const ranking = yield* hardestFirst(context);
+  const loads: Stowage[] = [];
   const stowingEnd = shareOf(effort, until, 0.85);
-  let ashore = yield* stowInOrder(yard, ranking, loads, stowingEnd);
-  const isWaiting = (item: Item): boolean => yard.rigs.some((rig) => admits(rig, item));
-  if (!ashore.some(isWaiting)) yield* fewerLoads(yard, loads, { loads: 1, brokerLoads: 0 }, stowingEnd);
-  for (let round = 0; round < 3; round++) {
-    const layouts: Layout[] = [];
-    for (const load of loads) {
-      layouts.push(yield* level(yard, load, shareOf(effort, until, 0.7 / (loads.length - layouts.length))));
+  let ashore = yield* stowInOrder(context, ranking, loads, stowingEnd);
+  const isWaiting = (item: Item): boolean => context.rigs.some((rig) => admits(rig, item));
+  if (!ashore.some(isWaiting)) {
+    yield* fewerLoads(context, loads, 1, stowingEnd);
+    for (let i = 0; i < loads.length; i++) {
+      const limit = shareOf(effort, until, 1 / (loads.length - i));
+      loads[i] = (yield* bestLoad(
+        context,
+        itemsAboard(loads[i]),
+        [loads[i].rig],
+        loads[i],
+        limit,
+      )) as Stowage;
     }
-    if (!ashore.some(isWaiting)) return { layouts, ashore };
-    const settled = yield* settleByRank(yard, ranking, layouts);
-    if (!settled.changed) return { layouts, ashore };
-    ({ loads, ashore } = settled);
   }
-  return { layouts: loads.map(layoutOf), ashore };
+  if (ashore.length) ashore = yield* giveHardestTheirDue(context, ranking, loads);
+  const layouts: Layout[] = [];
+  for (const load of loads) {
+    layouts.push(arrange(context, load).layout);
+    if (isPauseDue(effort)) yield;
+  }
+  return { layouts, ashore };
 }

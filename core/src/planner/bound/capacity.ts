@@ -1,6 +1,23 @@
-import { TOLERANCE, type Limits } from '../../model';
-import type { Truck } from '../../rules';
-import type { Item } from '../packing/item';
+import { TOLERANCE, type Limits, type Piece } from '../../model';
+import { cribUnder, longestSegmentIn, traitsOf, type Truck } from '../../rules';
+
+/** A piece's footprint and height on a truck, and whether it may be part of a stack. */
+interface Item {
+  longSide: number;
+  shortSide: number;
+  height: number;
+  stackable: boolean;
+}
+
+function itemOf(piece: Piece, truck: Truck): Item {
+  const { mayCarry, mayRestOnAnother } = traitsOf(piece);
+  return {
+    longSide: Math.max(piece.lengthIn, piece.widthIn) + 2 * truck.airIn,
+    shortSide: Math.min(piece.lengthIn, piece.widthIn) + 2 * truck.airIn,
+    height: piece.heightIn + cribUnder(piece, truck),
+    stackable: mayCarry || mayRestOnAnother,
+  };
+}
 
 /** Keeps the rounding of a sum from raising a bound. */
 const SAFETY = 1e-6;
@@ -23,8 +40,11 @@ function loadsForShares(shares: readonly number[]): number {
 
 function floorBound(items: readonly Item[], trucks: readonly Truck[], limits: Limits): number {
   const most = (measure: (truck: Truck) => number): number => Math.max(...trucks.map(measure));
+  const longest = items.reduce((length, item) => Math.max(length, item.longSide), 0);
+  const mayReach = (truck: Truck): boolean => !truck.roof && longest > longestSegmentIn(truck);
   const lengthOf = (truck: Truck): number =>
-    Math.min(truck.lengthIn, limits.lengthIn) + 2 * TOLERANCE * truck.segments.length;
+    (mayReach(truck) ? limits.lengthIn : Math.min(truck.lengthIn, limits.lengthIn)) +
+    2 * TOLERANCE * truck.segments.length;
   const widest = most((truck) => truck.widthIn) + 2 * TOLERANCE;
   const narrowest = -most((truck) => -truck.widthIn);
   const stackRoom =
@@ -59,11 +79,15 @@ function floorBound(items: readonly Item[], trucks: readonly Truck[], limits: Li
 }
 
 /** Loads needed by weight and by floor, for items that can all share a load. */
-export function capacityBound(items: readonly Item[], trucks: readonly Truck[], limits: Limits): number {
-  if (!items.length) return 0;
+export function capacityBound(pieces: readonly Piece[], trucks: readonly Truck[], limits: Limits): number {
+  if (!pieces.length) return 0;
   const payloadLb = Math.max(...trucks.map((truck) => sharedPayloadLb(truck, limits)));
   return Math.max(
-    loadsForShares(items.map((item) => item.weight / payloadLb)),
-    floorBound(items, trucks, limits),
+    loadsForShares(pieces.map((piece) => piece.weightLb / payloadLb)),
+    floorBound(
+      pieces.map((piece) => itemOf(piece, trucks[0])),
+      trucks,
+      limits,
+    ),
   );
 }

@@ -1,27 +1,15 @@
-import { OVER_GROSS, rulesOf } from '../../rules';
-import type { Item } from '../packing/item';
-import type { Yard } from '../yard';
+import type { Piece, PlanInput, UnitRef } from '../../model';
+import { rulesOf, traitsOf } from '../../rules';
 import { capacityBound, sharedPayloadLb } from './capacity';
-import { strangersBound } from './strangers';
 
-/** An overweight load is one piece, so a piece that is overweight on every truck has a load to itself. */
-export function ridesAlone(yard: Yard, item: Item): boolean {
-  return (
-    item.needsPermit &&
-    rulesOf(yard.input)
-      .seats(item.piece)
-      .every((seat) => seat.breaks & OVER_GROSS)
-  );
-}
-
-/** No plan puts these items on fewer trucks, however many own trucks there are. */
-export function lowerBound(yard: Yard, items: readonly Item[]): number {
-  const { limits } = yard.input;
-  const sharing = items.filter((item) => !ridesAlone(yard, item));
-  const trucks = rulesOf(yard.input).trucks.filter((truck) => sharedPayloadLb(truck, limits) > 0);
-  yard.effort.work += items.length * 12;
-  const shared = sharing.length
-    ? Math.max(capacityBound(sharing, trucks, limits), strangersBound(yard, sharing))
-    : 0;
-  return items.length - sharing.length + shared;
+/** No plan puts these units on fewer trucks, however many own trucks there are. */
+export function truckLowerBound(input: PlanInput, units: readonly UnitRef[]): number {
+  const rules = rulesOf(input);
+  const trucks = rules.trucks.filter((truck) => sharedPayloadLb(truck, input.limits) > 0);
+  const mostSharedLb = Math.max(0, ...trucks.map((truck) => sharedPayloadLb(truck, input.limits)));
+  const pieces = units.map(({ pieceId }) => rules.pieces.get(pieceId) as Piece);
+  // An overweight load is one piece.
+  const sharing = pieces.filter((piece) => piece.weightLb <= mostSharedLb);
+  const groups = new Set(sharing.map((piece) => traitsOf(piece).group).filter((group) => group !== null));
+  return pieces.length - sharing.length + Math.max(groups.size, capacityBound(sharing, trucks, input.limits));
 }

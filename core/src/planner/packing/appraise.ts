@@ -16,11 +16,17 @@ function reckonBulk(items: readonly Item[], rigs: readonly Rig[], minSide: numbe
   for (const item of items) {
     const { longSide, shortSide } = item;
     // A strip too narrow for any piece is lost with the piece beside it.
-    const lengthwise = longSide * (widest - shortSide < minSide ? narrowest : shortSide);
+    const [along, across] = item.mayTurn ? [longSide, shortSide] : [item.length, item.width];
+    const lengthwise = along * (widest - across < minSide ? narrowest : across);
     const crosswise =
-      longSide > widest ? Infinity : shortSide * (widest - longSide < minSide ? narrowest : longSide);
+      longSide > widest || !item.mayTurn
+        ? Infinity
+        : shortSide * (widest - longSide < minSide ? narrowest : longSide);
     const floorArea = lengthwise < crosswise ? lengthwise : crosswise;
-    item.bulk = item.stackable && item.height < stackRoom ? (floorArea * item.height) / stackRoom : floorArea;
+    item.bulk =
+      (item.mayRest || item.mayCarry) && item.height < stackRoom
+        ? (floorArea * item.height) / stackRoom
+        : floorArea;
   }
 }
 
@@ -34,7 +40,9 @@ export function appraise(items: readonly Item[], rigs: readonly Rig[], minSide: 
   let floorNeed = 0;
   let payloadNeed = 0;
   for (const item of items) {
-    item.share = (item.stackable ? UNSTACKED * item.area + (1 - UNSTACKED) * item.bulk : item.bulk) / area;
+    item.share =
+      (item.mayRest || item.mayCarry ? UNSTACKED * item.area + (1 - UNSTACKED) * item.bulk : item.bulk) /
+      area;
     floorNeed += item.share / GOOD_FILL;
     payloadNeed += item.weight / payload;
   }

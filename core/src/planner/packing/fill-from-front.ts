@@ -1,5 +1,5 @@
 import type { Item } from './item';
-import { placeOn, type Style } from './place';
+import { findSlotOn, slot, type Style } from './place';
 import type { Space } from './spaces';
 import { occupy, type Stowage, type Surface } from './stowage';
 
@@ -38,9 +38,13 @@ function discard(surface: Surface, space: Space): void {
 function stackUp(stowage: Stowage, oldTops: Surface | null, queue: Item | null, style: Style): Item | null {
   let before: Item | null = null;
   for (let item = queue; item !== null; item = item.next) {
-    const mayStack = item.stackable && stowage.cargoWeight + item.weight <= stowage.rig.payload;
-    if (!mayStack || !placeOn(stowage, stowage.tops, oldTops, item, style, 1)) before = item;
-    else if (before === null) queue = item.next;
+    const mayStack = item.mayRest && item.weight <= stowage.spareWeight;
+    if (!mayStack || !findSlotOn(stowage, stowage.tops, oldTops, item, style, 1)) {
+      before = item;
+      continue;
+    }
+    occupy(stowage, item, slot.surface as Surface, slot.x, slot.y, slot.turned);
+    if (before === null) queue = item.next;
     else before.next = item.next;
   }
   return queue;
@@ -48,7 +52,8 @@ function stackUp(stowage: Stowage, oldTops: Surface | null, queue: Item | null, 
 
 /**
  * The other way round from `place`: takes the floor's foremost space and finds the item that fits it best, which packs
- * many small pieces more tightly. `turns` picks which way each item is tried first. Returns what is left of the queue.
+ * many small pieces more tightly. `turns` picks which way each item is tried first. The items must be free to share a truck.
+ * Returns what is left of the queue.
  */
 export function fillFromFront(
   stowage: Stowage,
@@ -67,7 +72,7 @@ export function fillFromFront(
     const { highSide, lowSide } = notch;
     const along = space.x1 - space.x0;
     const across = space.y1 - space.y0;
-    const spareWeight = stowage.rig.payload - stowage.cargoWeight;
+    const { spareWeight } = stowage;
     const sizeWorth = 3 / queue.priority;
     let looks = 7;
     let best: Item | null = null;
@@ -96,7 +101,7 @@ export function fillFromFront(
         const width = turn ? itemLength : itemWidth;
         const behind = along - length;
         const beside = across - width;
-        if (behind < 0 || beside < 0) continue;
+        if (behind < 0 || beside < 0 || (turn && !item.mayTurn)) continue;
         // Each flush edge earns points, and a strip too narrow for any item loses some.
         let fit = worth;
         if (beside < flush) fit += length - lowSide < flush && lowSide - length < flush ? 3 : 2;

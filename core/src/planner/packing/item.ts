@@ -1,6 +1,7 @@
-import { byId, unitKey, type Piece, type UnitRef } from '../../model';
+import { byId, compareText, unitKey, type Piece, type UnitRef } from '../../model';
+import { cribUnder, memoised, traitsOf } from '../../rules';
 
-/** One unit as the packer sees it: a footprint with its air, and a height with its cribbing. */
+/** One unit as the packer sees it: a footprint with its air, a height with its cribbing, and its traits. */
 export interface Item {
   piece: Piece;
   unitNo: number;
@@ -13,11 +14,20 @@ export interface Item {
   longSide: number;
   shortSide: number;
   height: number;
+  crib: number;
   weight: number;
-  stackable: boolean;
   area: number;
+  mayTurn: boolean;
+  mayCarry: boolean;
+  mayRest: boolean;
+  /** How far its centre of gravity is behind its middle. */
+  cgShift: number;
+  /** From 1; 0 for none, and for every item afloat. */
+  group: number;
   /** No rig takes it legally, so it governs a load or rides under a piece that does. */
   needsPermit: boolean;
+  /** Some broker truck can take it. */
+  isHirable: boolean;
   /** The floor that it is reckoned to use up, stacking and unusable strips allowed for. */
   bulk: number;
   /** Its share of a load, floor and payload together. */
@@ -34,9 +44,11 @@ export interface Item {
   next: Item | null;
 }
 
+/** The clearance that items get, and whether their groups count. */
 export interface Room {
   airIn: number;
   cribIn: number;
+  kind: 'truck' | 'barge';
 }
 
 export function scatter(value: number): number {
@@ -45,14 +57,52 @@ export function scatter(value: number): number {
   return (bits ^ (bits >>> 13)) >>> 12;
 }
 
-function compareShapes(a: Piece, b: Piece): number {
+/** As text, so that a new trait tells kinds apart without being listed here. */
+const traitsText = memoised((piece: Piece) => JSON.stringify(traitsOf(piece)));
+
+function compareKinds(a: Piece, b: Piece): number {
   return (
     b.lengthIn * b.widthIn - a.lengthIn * a.widthIn ||
     b.weightLb - a.weightLb ||
-    b.lengthIn - a.lengthIn ||
     b.heightIn - a.heightIn ||
-    Number(a.stackable) - Number(b.stackable)
+    compareText(traitsText(a), traitsText(b))
   );
+}
+
+function itemOf(piece: Piece, unitNo: number, kind: number, group: number, room: Room): Item {
+  const { poses, mayCarry, mayRestOnAnother } = traitsOf(piece);
+  const length = piece.lengthIn + 2 * room.airIn;
+  const width = piece.widthIn + 2 * room.airIn;
+  const crib = cribUnder(piece, room);
+  return {
+    piece,
+    unitNo,
+    kind,
+    hash: scatter(kind),
+    length,
+    width,
+    longSide: length > width ? length : width,
+    shortSide: length > width ? width : length,
+    height: piece.heightIn + crib,
+    crib,
+    weight: piece.weightLb,
+    area: length * width,
+    mayTurn: poses.length > 1,
+    mayCarry,
+    mayRest: mayRestOnAnother,
+    cgShift: poses[0].cgAlongIn - piece.lengthIn / 2,
+    group,
+    needsPermit: false,
+    isHirable: false,
+    bulk: length * width,
+    share: 1,
+    worth: 1,
+    value: 1,
+    waitingSince: 0,
+    lastWaited: 0,
+    priority: 0,
+    next: null,
+  };
 }
 
 /** The wanted units, largest footprint first, in an order that does not depend on the list's. */
@@ -65,37 +115,17 @@ export function itemsOf(pieces: Map<string, Piece>, room: Room, wanted: readonly
   }
   const sorted = [...unitNos.keys()]
     .map((id) => pieces.get(id) as Piece)
-    .sort((a, b) => compareShapes(a, b) || byId(a, b));
+    .sort((a, b) => compareKinds(a, b) || byId(a, b));
+  const groups = new Map<string | null, number>([[null, 0]]);
   const items: Item[] = [];
   let kind = -1;
   sorted.forEach((piece, i) => {
-    if (!i || compareShapes(sorted[i - 1], piece)) kind += 1;
-    const length = piece.lengthIn + 2 * room.airIn;
-    const width = piece.widthIn + 2 * room.airIn;
+    if (!i || compareKinds(sorted[i - 1], piece)) kind += 1;
+    const name = room.kind === 'truck' ? traitsOf(piece).group : null;
+    const group = groups.get(name) ?? groups.size;
+    groups.set(name, group);
     for (const unitNo of unitNos.get(piece.id)?.sort((a, b) => a - b) ?? []) {
-      items.push({
-        piece,
-        unitNo,
-        kind,
-        hash: scatter(kind),
-        length,
-        width,
-        longSide: length > width ? length : width,
-        shortSide: length > width ? width : length,
-        height: piece.heightIn + room.cribIn,
-        weight: piece.weightLb,
-        stackable: piece.stackable,
-        area: length * width,
-        needsPermit: false,
-        bulk: length * width,
-        share: 1,
-        worth: 1,
-        value: 1,
-        waitingSince: 0,
-        lastWaited: 0,
-        priority: 0,
-        next: null,
-      });
+      items.push(itemOf(piece, unitNo, kind, group, room));
     }
   });
   return items;
@@ -109,6 +139,16 @@ export function keyOf(item: Item): string {
   return unitKey(unitOf(item));
 }
 
-export function shortestSideOf(items: readonly Item[]): number {
-  return items.reduce((least, item) => Math.min(least, item.shortSide), Infinity);
+export function itemsByKey(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [keyOf(item), item]));
+}
+
+/** Links the items by `next`, last first. */
+export function linked(items: readonly Item[]): Item | null {
+  let head: Item | null = null;
+  for (const item of items) {
+    item.next = head;
+    head = item;
+  }
+  return head;
 }

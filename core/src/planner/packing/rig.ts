@@ -1,17 +1,21 @@
-import { isOver, TOLERANCE, type Limits } from '../../model';
-import { allowanceOf, carrierOf, type Envelope, type Seat, type Segment, type Vehicle } from '../../rules';
+import { isOver, TOLERANCE, type LegalLimits } from '../../model';
+import { airClearanceFt, allowanceOf, carrierOf, cgWindowOf, longestSegmentIn, mayTopple } from '../../rules';
+import type { Envelope, Hull, Seat, Segment, Truck, Vehicle } from '../../rules';
 import { scatter, type Item } from './item';
+import { reachesOn, type ReachSlot } from './reach';
 
 /** The rules' tolerance, less a margin for the rounding of positions. */
 export const SLACK = TOLERANCE * 0.8;
 
-/** The part of a deck segment that cargo may use. */
+/** The part of a deck segment that cargo may use, in the deck's own coordinates. */
 export interface Floor {
   segment: Segment;
   x: number;
   y: number;
   length: number;
   width: number;
+  /** How far back cargo may be slid: past the floor's end, on a deck longer than cargo may be. */
+  slidesTo: number;
   /** The height allowed to a piece on the floor, and to a stack. */
   headroom: number;
   stackRoom: number;
@@ -35,115 +39,131 @@ export interface Rig {
   floors: Floor[];
   area: number;
   payload: number;
+  /** The most that the axles let it carry with no warning. */
+  cleanPayload: number;
+  topples: boolean;
   /** The widest footprint that may overhang the sides; 0 where none may. */
   overhang: number;
-  /** The piece that the allowance is for. It must be aboard, on this floor and so turned. */
-  governor: { kind: number; floor: number; turned: boolean } | null;
+  /** A footprint longer than this may reach past its segment, as far as `reachesTo`. Infinity where none may. */
+  reachesFrom: number;
+  reachesTo: number;
+  /** By kind, filled as they are asked for. */
+  reaches: Map<number, ReachSlot[]>;
+  /** The piece that the allowance is for. It must be aboard, in this seat. */
+  governor: { kind: number; seat: Seat } | null;
 }
 
-function floorsOf(vehicle: Vehicle, allowed: Envelope, legal: Limits, fromIn: number): Floor[] {
+function floorOf(vehicle: Vehicle, segment: Segment, allowed: Envelope, fromIn: number): Floor {
   const width = Math.min(vehicle.widthIn, allowed.widthIn);
-  const floors: Floor[] = [];
-  for (const segment of vehicle.segments) {
-    const x = Math.max(segment.startIn, fromIn);
-    const length = Math.min(segment.endIn, fromIn + allowed.lengthIn) - x;
-    const headroom = vehicle.roof ? vehicle.roof.insideHeightIn : allowed.heightIn - segment.heightIn;
-    const stackRoom = Math.min(headroom, legal.heightIn - segment.heightIn);
-    if (length > 0)
-      floors.push({ segment, x, y: (vehicle.widthIn - width) / 2, length, width, headroom, stackRoom });
-  }
-  return floors;
+  const x = Math.max(segment.startIn, fromIn);
+  const headroom = vehicle.roof ? vehicle.roof.insideHeightIn : allowed.heightIn - segment.heightIn;
+  return {
+    segment,
+    x,
+    y: (vehicle.widthIn - width) / 2,
+    length: Math.min(segment.endIn - x, allowed.spanIn),
+    width,
+    slidesTo: segment.endIn,
+    headroom,
+    stackRoom: Math.min(headroom, vehicle.stackLimitIn - segment.heightIn),
+  };
 }
 
-function rigOf(supply: Supply, allowed: Envelope, legal: Limits, fromIn: number): Rig {
+function cleanPayloadOf(vehicle: Vehicle, payload: number): number {
+  const hasWindow = (cargoLb: number): boolean => {
+    const { fromIn, toIn } = cgWindowOf(vehicle, cargoLb);
+    return fromIn <= toIn;
+  };
+  if (vehicle.kind === 'barge' || hasWindow(payload)) return payload;
+  let [clean, warned] = [0, payload];
+  while (warned - clean > 1) {
+    const middle = (clean + warned) / 2;
+    if (hasWindow(middle)) clean = middle;
+    else warned = middle;
+  }
+  return warned;
+}
+
+function rigOf(supply: Supply, allowed: Envelope, floors: Floor[], governor: Rig['governor']): Rig {
   const { vehicle } = supply;
-  const floors = floorsOf(vehicle, allowed, legal, fromIn);
-  const mayOverhang = vehicle.kind === 'truck' && !vehicle.roof && allowed.widthIn > vehicle.widthIn;
+  const isOpenTruck = vehicle.kind === 'truck' && !vehicle.roof;
+  const payload = Math.min(vehicle.payloadLb, allowed.grossLb - vehicle.tareLb) + SLACK;
+  const longest = longestSegmentIn(vehicle) + TOLERANCE;
+  const axles = vehicle.kind === 'truck' ? Object.values(vehicle.axles) : [];
+  const figures = [
+    payload,
+    ...axles,
+    ...floors.map((floor) => floor.length * Math.min(floor.headroom, 1e4) + floor.width),
+  ];
   return {
     supply,
     isBroker: carrierOf(vehicle) === 'broker',
-    emptyHash: scatter(
-      floors.reduce((sum, floor) => sum + floor.length * floor.headroom + floor.width, 5000),
-    ),
+    emptyHash: scatter(figures.reduce((sum, figure) => sum + figure)),
     floors,
     area: floors.reduce((area, floor) => area + (floor.length + SLACK) * (floor.width + SLACK), 0),
-    payload: Math.min(vehicle.payloadLb, allowed.grossLb - vehicle.tareLb) + SLACK,
-    overhang: mayOverhang ? allowed.widthIn + SLACK : 0,
-    governor: null,
+    payload,
+    cleanPayload: cleanPayloadOf(vehicle, payload),
+    topples: mayTopple(vehicle),
+    overhang: isOpenTruck && allowed.widthIn > vehicle.widthIn ? allowed.widthIn + SLACK : 0,
+    reachesFrom: isOpenTruck && allowed.spanIn > longest ? longest : Infinity,
+    reachesTo: Math.min(allowed.lengthIn, floors[0].x + allowed.spanIn),
+    reaches: new Map(),
+    governor,
   };
 }
 
-/** Where cargo starts on a deck longer than cargo may be: centred, but covering as much of `segment` as it can. */
-function windowStart(vehicle: Vehicle, lengthIn: number, segment: Segment): number {
-  const centredIn = Math.max(0, (vehicle.lengthIn - lengthIn) / 2);
-  const flushWithEndIn = segment.endIn - lengthIn;
-  const earliestIn = Math.min(segment.startIn, flushWithEndIn);
-  return Math.max(earliestIn, Math.min(centredIn, Math.max(segment.startIn, flushWithEndIn)));
+/** Null for a truck that needs a permit even when empty. */
+export function legalRig(supply: Supply, truck: Truck, limits: LegalLimits): Rig | null {
+  const isTooHigh = isOver(truck.roof?.roofHeightIn ?? 0, limits.heightIn);
+  if (isTooHigh || isOver(truck.lengthIn, limits.lengthIn) || truck.tareLb >= limits.grossLb) return null;
+  const allowed = allowanceOf(null, limits);
+  return rigOf(
+    supply,
+    allowed,
+    truck.segments.map((segment) => floorOf(truck, segment, allowed, 0)),
+    null,
+  );
 }
 
-export function legalRigs(supply: Supply, limits: Limits): Rig[] {
-  const { vehicle } = supply;
-  if (vehicle.roof && isOver(vehicle.roof.roofHeightIn, limits.heightIn)) return [];
-  const starts = new Set(vehicle.segments.map((segment) => windowStart(vehicle, limits.lengthIn, segment)));
-  return [...starts].map((fromIn) => rigOf(supply, limits, limits, fromIn)).filter((rig) => rig.payload > 0);
-}
-
-export function governedRig(supply: Supply, seat: Seat, kind: number, limits: Limits): Rig {
+export function governedRig(supply: Supply, seat: Seat, kind: number, limits: LegalLimits): Rig {
+  const { truck } = seat;
   const allowed = allowanceOf(seat, limits);
-  const rig = rigOf(supply, allowed, limits, windowStart(seat.truck, allowed.lengthIn, seat.segment));
-  rig.governor = {
-    kind,
-    floor: rig.floors.findIndex((floor) => floor.segment.startIn === seat.segment.startIn),
-    turned: seat.rotated,
-  };
-  return rig;
+  // Cargo may span less than the load's length. Behind a piece past the tail that cuts the front of the deck off.
+  // On a long trailer it is kept to one segment, where it can slide as a whole.
+  const isLongTrailer = allowed.lengthIn === truck.lengthIn && isOver(truck.lengthIn, allowed.spanIn);
+  const fromIn = isLongTrailer ? 0 : Math.min(seat.segment.startIn, allowed.lengthIn - allowed.spanIn);
+  const floors = (isLongTrailer ? [seat.segment] : truck.segments)
+    .map((segment) => floorOf(truck, segment, allowed, fromIn))
+    .filter((floor) => floor.length > 0);
+  return rigOf(supply, allowed, floors, { kind, seat });
 }
 
-export function bargeRig(supply: Supply, limits: Limits): Rig {
-  const unlimited = { widthIn: Infinity, heightIn: Infinity, lengthIn: Infinity, grossLb: Infinity };
-  return rigOf(supply, unlimited, limits, 0);
+export function bargeRig(supply: Supply, hull: Hull): Rig {
+  // As deep as it may float, so no higher cargo can pass the bridge. Each load is tested at its own draft.
+  const probeIn = 1e6;
+  const heightIn = probeIn + 12 * (hull.lowestBridgeFt - airClearanceFt(hull.barge, hull.payloadLb, probeIn));
+  const allowed = { widthIn: Infinity, heightIn, lengthIn: Infinity, spanIn: Infinity, grossLb: Infinity };
+  return rigOf(supply, allowed, [floorOf(hull, hull.segments[0], allowed, 0)], null);
 }
 
 /** Whether the item would fit the rig if nothing else were aboard. */
 export function admits(rig: Rig, item: Item): boolean {
   if (item.weight > rig.payload) return false;
-  const { longSide: long, shortSide: short } = item;
-  for (const floor of rig.floors) {
+  const { mayTurn } = item;
+  const along = mayTurn ? item.longSide : item.length;
+  const across = mayTurn ? item.shortSide : item.width;
+  const { floors } = rig;
+  for (let i = 0; i < floors.length; i++) {
+    const floor = floors[i];
     if (item.height > floor.headroom + SLACK) continue;
     const length = floor.length + SLACK;
     const width = floor.width + SLACK;
-    if (long <= length ? short <= width || short <= rig.overhang : short <= length && long <= width)
+    if (
+      along <= length
+        ? across <= width || across <= rig.overhang
+        : mayTurn && across <= length && along <= width
+    )
       return true;
   }
-  return false;
-}
-
-function holdsAllThat(rig: Rig, other: Rig): boolean {
-  if (rig.payload < other.payload || rig.overhang < other.overhang) return false;
-  if (rig.governor?.turned !== other.governor?.turned) return false;
-  const covers = (floor: Floor, small: Floor): boolean =>
-    floor.length >= small.length &&
-    floor.width >= small.width &&
-    floor.headroom >= small.headroom &&
-    floor.stackRoom >= small.stackRoom;
-  if (other.floors.length === 1) {
-    const hosts = rig.governor ? [rig.floors[rig.governor.floor]] : rig.floors;
-    return hosts.some((floor) => covers(floor, other.floors[0]));
-  }
-  return (
-    rig.governor?.floor === other.governor?.floor &&
-    other.floors.every((floor, i) => i < rig.floors.length && covers(rig.floors[i], floor))
-  );
-}
-
-/** Leaves out each rig that another, as freely had, outdoes in every way. */
-export function withoutOutdone(rigs: readonly Rig[]): Rig[] {
-  const replaces = (rig: Rig, other: Rig): boolean =>
-    (rig.supply === other.supply || (rig.isBroker && other.isBroker)) && holdsAllThat(rig, other);
-  let kept: Rig[] = [];
-  for (const rig of rigs) {
-    if (!kept.some((other) => replaces(other, rig)))
-      kept = [...kept.filter((other) => !replaces(rig, other)), rig];
-  }
-  return kept;
+  return along > rig.reachesFrom && reachesOn(rig, item).length > 0;
 }

@@ -1,3 +1,4 @@
+import { MAX_SLENDERNESS, raisePeaks, type Column } from '../../rules';
 import type { Item } from './item';
 import { SLACK, type Floor, type Rig } from './rig';
 import { carve, type Space } from './spaces';
@@ -5,32 +6,50 @@ import { carve, type Space } from './spaces';
 /** Covers the rounding of sizes converted from metric, and is too small to add up over tiers. */
 const ROUNDING = 1e-8;
 
-/** A floor, or the top of a stackable piece. Positions on it count from its own front-left corner. */
+/** A floor, or the top of a piece that may carry others. Its spaces are in the deck's coordinates. */
 export interface Surface {
   spaces: Space | null;
   floor: Floor;
   base: Spot | null;
+  /** Above the floor. */
+  elevation: number;
   headroom: number;
   stackRoom: number;
+  /** The height that may be added before some piece beneath needs a neighbour to lean on. */
+  steadyRoom: number;
   /** The weight that may still rest directly on it. */
   bears: number;
   nextSurface: Surface | null;
 }
 
-/** Where one item lies. Spots never change, so the last one of a load is a snapshot of it. */
-export interface Spot {
-  item: Item;
-  surface: Surface;
+/** A free place for one item. */
+export interface Slot {
+  surface: Surface | null;
   x: number;
   y: number;
   turned: boolean;
+}
+
+/** Where one item lies. A spot never moves, so the last one of a load is a snapshot of it. */
+export interface Spot extends Column {
+  item: Item;
+  surface: Surface;
+  turned: boolean;
+  reversed: boolean;
+  /** Its place in the order of packing. */
+  index: number;
+  below: Spot | null;
   previous: Spot | null;
 }
 
-/** A load as it stood at one moment. */
+/** A load as it stood at one moment. Its pieces lie as they were packed; `balance` says where they ride. */
 export interface Cargo {
   rig: Rig;
   last: Spot | null;
+  /** Whether its stacks were kept steady, and its weight within what the axles allow, as it was packed. */
+  isCareful: boolean;
+  /** The seed with which it settles free of warnings; -1 if none is known. */
+  settledBy: number;
 }
 
 /** A load that is being packed. Its totals are named apart from an item's, since Hermes caches a property by its name alone. */
@@ -38,26 +57,36 @@ export interface Stowage extends Cargo {
   floors: Surface | null;
   tops: Surface | null;
   count: number;
+  /** The weight that may still be added. */
+  spareWeight: number;
   cargoWeight: number;
   cargoBulk: number;
   cargoHash: number;
   cargoShare: number;
+  cargoGroup: number;
+  momentAlong: number;
+  momentAcross: number;
+  /** Whether some stack is too slender to stand alone. */
+  leans: boolean;
   /** Spaces narrower than this are of no use to any piece. */
   minSide: number;
   /** The work of packing it, in spaces looked at. */
   looks: number;
 }
 
-export function emptyStowage(rig: Rig, minSide: number): Stowage {
+export function emptyStowage(rig: Rig, minSide: number, isCareful: boolean): Stowage {
   let floors: Surface | null = null;
   for (let i = rig.floors.length - 1; i >= 0; i--) {
     const floor = rig.floors[i];
+    const { x, y } = floor;
     floors = {
-      spaces: { x0: 0, y0: 0, x1: floor.length + SLACK, y1: floor.width + SLACK, next: null },
+      spaces: { x0: x, y0: y, x1: x + floor.length + SLACK, y1: y + floor.width + SLACK, next: null },
       floor,
       base: null,
+      elevation: 0,
       headroom: floor.headroom + SLACK,
       stackRoom: floor.stackRoom + SLACK,
+      steadyRoom: Infinity,
       bears: Infinity,
       nextSurface: floors,
     };
@@ -65,20 +94,27 @@ export function emptyStowage(rig: Rig, minSide: number): Stowage {
   return {
     rig,
     last: null,
+    isCareful,
+    settledBy: -1,
     floors,
     tops: null,
     count: 0,
+    spareWeight: isCareful ? rig.cleanPayload : rig.payload,
     cargoWeight: 0,
     cargoBulk: 0,
     cargoHash: rig.emptyHash,
     cargoShare: 0,
+    cargoGroup: 0,
+    momentAlong: 0,
+    momentAcross: 0,
+    leans: false,
     minSide,
     looks: 0,
   };
 }
 
-/** Puts the item at a place known to be free. One that overhangs takes its floor's whole width. */
-export function occupy(
+/** Counts the item as aboard at a place known to be free, without yet taking the room. `addAt` can undo it. */
+export function weighIn(
   stowage: Stowage,
   item: Item,
   surface: Surface,
@@ -88,46 +124,104 @@ export function occupy(
 ): Spot {
   const along = turned ? item.width : item.length;
   const across = turned ? item.length : item.width;
-  const weight = item.weight;
-  const spot: Spot = { item, surface, x, y, turned, previous: stowage.last };
-  surface.spaces = carve(surface.spaces, x, y, x + along, y + across, stowage.minSide);
-  surface.bears -= weight;
+  const { weight, height, cgShift } = item;
+  const { elevation } = surface;
+  const spot: Spot = {
+    front: x,
+    rear: x + along,
+    left: y,
+    right: y + across,
+    bottom: elevation + item.crib,
+    peak: elevation + height,
+    level: surface.floor.x,
+    carries: false,
+    below: surface.base,
+    previous: stowage.last,
+    item,
+    surface,
+    turned,
+    reversed: false,
+    index: stowage.count++,
+  };
   stowage.last = spot;
-  stowage.count += 1;
   stowage.cargoWeight += weight;
-  stowage.cargoBulk += item.bulk;
-  stowage.cargoHash += item.hash;
-  stowage.cargoShare += item.share;
-  if (item.stackable) {
-    const room = surface.stackRoom - item.height;
-    if (room > 0) {
-      stowage.tops = {
-        spaces: { x0: 0, y0: 0, x1: along + ROUNDING, y1: across + ROUNDING, next: null },
-        floor: surface.floor,
-        base: spot,
-        headroom: room,
-        stackRoom: room,
-        bears: weight + ROUNDING,
-        nextSurface: stowage.tops,
-      };
-    }
-  }
+  stowage.momentAlong += weight * (x + along / 2 + (turned ? 0 : cgShift));
+  stowage.momentAcross += weight * (y + across / 2 + (turned ? cgShift : 0));
+  if (height > surface.steadyRoom) stowage.leans = true;
   return spot;
 }
 
-export function surfaceOf(stowage: Stowage, floor: Floor): Surface {
+/** Sets a spot that was just weighed in end for end. */
+export function reverse(stowage: Stowage, spot: Spot): void {
+  const moment = 2 * spot.item.weight * spot.item.cgShift;
+  spot.reversed = true;
+  if (spot.turned) stowage.momentAcross -= moment;
+  else stowage.momentAlong -= moment;
+}
+
+/** Takes the room for the spot that was last weighed in, and opens its top. */
+export function takeRoom(stowage: Stowage, spot: Spot): void {
+  const { item, surface, front, rear, left, right } = spot;
+  const { weight, height } = item;
+  const { minSide } = stowage;
+  surface.spaces = carve(surface.spaces, front, left, rear, right, minSide);
+  surface.bears -= weight;
+  stowage.spareWeight -= weight;
+  stowage.cargoBulk += item.bulk;
+  stowage.cargoHash += item.hash;
+  stowage.cargoShare += item.share;
+  if (item.group !== 0) stowage.cargoGroup = item.group;
+  if (surface.base !== null) raisePeaks(spot);
+  else if (rear - front > stowage.rig.reachesFrom) {
+    for (let behind = surface.nextSurface; behind !== null; behind = behind.nextSurface) {
+      behind.spaces = carve(behind.spaces, front, left, rear, right, minSide);
+    }
+  }
+  const room = surface.stackRoom - height;
+  if (!item.mayCarry || room <= 0) return;
+  const { rig } = stowage;
+  const ownRoom = rig.topples
+    ? MAX_SLENDERNESS * (item.shortSide - 2 * rig.supply.vehicle.airIn) + item.crib
+    : Infinity;
+  stowage.tops = {
+    spaces: { x0: front, y0: left, x1: rear + ROUNDING, y1: right + ROUNDING, next: null },
+    floor: surface.floor,
+    base: spot,
+    elevation: spot.peak,
+    headroom: room,
+    stackRoom: room,
+    steadyRoom: (ownRoom < surface.steadyRoom ? ownRoom : surface.steadyRoom) - height,
+    bears: weight + ROUNDING,
+    nextSurface: stowage.tops,
+  };
+}
+
+/** Puts the item at a place known to be free. */
+export function occupy(
+  stowage: Stowage,
+  item: Item,
+  surface: Surface,
+  x: number,
+  y: number,
+  turned: boolean,
+): Spot {
+  const spot = weighIn(stowage, item, surface, x, y, turned);
+  takeRoom(stowage, spot);
+  return spot;
+}
+
+export function surfaceOf(stowage: Stowage, segment: Floor['segment']): Surface {
   let surface = stowage.floors as Surface;
-  while (surface.floor !== floor) surface = surface.nextSurface as Surface;
+  while (surface.floor.segment !== segment) surface = surface.nextSurface as Surface;
   return surface;
 }
 
-/** A new load on the rig, with its governing piece aboard if it has one. */
-export function startStowage(rig: Rig, governor: Item | null, minSide: number): Stowage {
-  const stowage = emptyStowage(rig, minSide);
-  if (rig.governor !== null && governor !== null) {
-    occupy(stowage, governor, surfaceOf(stowage, rig.floors[rig.governor.floor]), 0, 0, rig.governor.turned);
-  }
-  return stowage;
+/** Puts the first item aboard, at the front of a segment. One that is too wide rides centred. */
+export function seatFirst(stowage: Stowage, item: Item, segment: Floor['segment'], turned: boolean): void {
+  const surface = surfaceOf(stowage, segment);
+  const { x, y, width } = surface.floor;
+  const spare = width - (turned ? item.length : item.width);
+  occupy(stowage, item, surface, x, spare < 0 ? y + spare / 2 : y, turned);
 }
 
 /** In the order that they were placed, so each base comes before what rests on it. */
@@ -141,19 +235,37 @@ export function itemsAboard(cargo: Cargo): Item[] {
   return spotsOf(cargo).map((spot) => spot.item);
 }
 
-export function snapshotOf({ rig, last }: Cargo): Cargo {
-  return { rig, last };
+export function snapshotOf({ rig, last, isCareful, settledBy }: Cargo): Cargo {
+  return { rig, last, isCareful, settledBy };
+}
+
+/** What `restowed` needs to know of a spot, or of anything else that says where an item lies. */
+export interface Position {
+  item: Item;
+  front: number;
+  left: number;
+  turned: boolean;
+  reversed: boolean;
+  below: Position | null;
+  surface: Pick<Surface, 'floor'>;
+}
+
+/** A load with items at the given places, ready to take more. Each base must come before what rests on it. */
+export function restowed(empty: Stowage, positions: readonly Position[]): Stowage {
+  const tops = new Map<Position, Surface | null>();
+  for (const position of positions) {
+    const { item, below } = position;
+    const surface = below ? (tops.get(below) as Surface) : surfaceOf(empty, position.surface.floor.segment);
+    const spot = occupy(empty, item, surface, position.front, position.left, position.turned);
+    if (position.reversed) reverse(empty, spot);
+    if (empty.tops?.base === spot) tops.set(position, empty.tops);
+  }
+  return empty;
 }
 
 /** The same cargo in the same places, ready to take more. */
 export function reopen(cargo: Cargo, minSide: number): Stowage {
-  const stowage = emptyStowage(cargo.rig, minSide);
-  const tops = new Map<Spot, Surface | null>();
-  for (const spot of spotsOf(cargo)) {
-    const { base, floor } = spot.surface;
-    const surface = base ? (tops.get(base) as Surface) : surfaceOf(stowage, floor);
-    const copy = occupy(stowage, spot.item, surface, spot.x, spot.y, spot.turned);
-    if (stowage.tops?.base === copy) tops.set(spot, stowage.tops);
-  }
+  const stowage = restowed(emptyStowage(cargo.rig, minSide, cargo.isCareful), spotsOf(cargo));
+  stowage.settledBy = cargo.settledBy;
   return stowage;
 }

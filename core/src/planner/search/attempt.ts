@@ -1,36 +1,45 @@
+import { rebook, type Context } from '../context';
+import { PER_ATTEMPT, PER_ITEM_ATTEMPTED } from '../costs';
 import type { Steps } from '../effort';
 import type { Item } from '../packing/item';
 import { itemsAboard, reopen, snapshotOf, type Stowage } from '../packing/stowage';
-import { rebook, type Yard } from '../yard';
 import { absorb } from './absorb';
-import { SLOT_MASK } from './search';
+import { SLOT_MASK, type Allowance, type Search } from './search';
 
-/** A change to try: some loads go or come, and the `pool` must find room on those that remain. */
+/** A change to try: a load may go, and the `pool` must find room on those that remain or that the allowance opens. */
 export interface Attempt {
   without?: Stowage;
-  extra?: Stowage[];
+  /** Takes the place of `without`. */
+  instead?: Stowage;
   pool: Item[];
-  mayAddPermits?: boolean;
+  allowance?: Partial<Allowance>;
+}
+
+/** An allowance of one load like this one, for an attempt that takes it apart. */
+export function inPlaceOf({ rig }: Stowage): Allowance {
+  return { own: Number(!rig.isBroker), broker: Number(rig.isBroker), permits: Number(rig.governor !== null) };
 }
 
 /** Makes the change in `loads` if every item finds a place, and otherwise leaves them as they were. */
-export function* attempt(yard: Yard, loads: Stowage[], change: Attempt, until: number): Steps<boolean> {
+export function* attempt(context: Context, loads: Stowage[], change: Attempt, until: number): Steps<boolean> {
   const before = loads.map(snapshotOf);
-  const trying = [...loads.filter((load) => load !== change.without), ...(change.extra ?? [])];
+  const trying = loads.filter((load) => load !== change.without);
+  if (change.instead) trying.push(change.instead);
   rebook(loads, trying);
   const items = trying.flatMap(itemsAboard).concat(change.pool);
-  yard.effort.work += 100 + items.length;
-  const search = {
-    yard,
+  context.effort.work += PER_ATTEMPT + PER_ITEM_ATTEMPTED * items.length;
+  const search: Search = {
+    context,
     failures: new Uint8Array(SLOT_MASK + 1),
     loads: trying,
     pool: [...change.pool],
-    mayAddPermits: change.mayAddPermits ?? true,
+    allowance: { own: 0, broker: 0, permits: Infinity, ...change.allowance },
+    unopened: new Set(),
   };
   const succeeded = yield* absorb(search, items, until);
   const after = succeeded
     ? trying.filter((load) => load.count > 0)
-    : loads.map((load, i) => (load.last === before[i].last ? load : reopen(before[i], yard.minSide)));
+    : loads.map((load, i) => (load.last === before[i].last ? load : reopen(before[i], context.minSide)));
   rebook(trying, after);
   loads.splice(0, loads.length, ...after);
   return succeeded;

@@ -13,8 +13,9 @@ export function cannotFit(rig: Rig, items: Item | null): boolean {
   let file = 0;
   let bulkiest: Item | null = null;
   for (let item = items; item !== null; item = item.next) {
-    if (item.stackable) continue;
     const { longSide, shortSide } = item;
+    if (longSide > rig.reachesFrom) return false;
+    if (item.mayRest) continue;
     if (shortSide + shortSide > width) file += longSide > width ? longSide : shortSide;
     if (
       longSide > half &&
@@ -33,7 +34,7 @@ export function cannotFit(rig: Rig, items: Item | null): boolean {
     const isParallel = liesLengthwise
       ? item.longSide > half && item.longSide > width
       : item.longSide > longerThan && item.shortSide > widerThan;
-    if ((isParallel || item === bulkiest) && !item.stackable) abreast += item.shortSide;
+    if ((isParallel || item === bulkiest) && !item.mayRest) abreast += item.shortSide;
   }
   return abreast > (liesLengthwise ? width : room);
 }

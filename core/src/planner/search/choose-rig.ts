@@ -1,7 +1,8 @@
+import { PER_RIG_CONSIDERED } from '../costs';
 import type { Item } from '../packing/item';
 import { admits, type Rig } from '../packing/rig';
 import type { Stowage } from '../packing/stowage';
-import { governedRigs, mayChangeRig, type Yard } from '../yard';
+import { governedRigs, mayChangeRig, type Context } from '../context';
 
 /** How often a permit entrant governs in place of a piece aboard, and how often a permit load tries to go legal. */
 const ENTRANT_GOVERNS = 0.6;
@@ -29,17 +30,17 @@ export function chooseGovernor(load: Stowage, entrant: Item, chance: number): It
 
 /** Picks a rig that the load may change to and that admits the entrant. */
 export function chooseRig(
-  yard: Yard,
+  context: Context,
   load: Stowage,
   entrant: Item,
   governor: Item | null,
   chance: number,
 ): Rig | null {
-  const rigs = governor === null ? yard.rigs : governedRigs(yard, governor);
+  const rigs = governor === null ? context.rigs : governedRigs(context, governor);
   const from = (chance * rigs.length) | 0;
   for (let i = 0; i < rigs.length; i++) {
     const rig = rigs[(from + i) % rigs.length];
-    yard.effort.work += 0.6;
+    context.effort.work += PER_RIG_CONSIDERED;
     if (mayChangeRig(load.rig, rig) && (governor === entrant || admits(rig, entrant))) return rig;
   }
   return null;

@@ -1,3 +1,4 @@
+import { PER_GATHER, PER_TRADE_PAIR } from '../costs';
 import { drawPoint } from '../effort';
 import type { Item } from '../packing/item';
 import type { Stowage } from '../packing/stowage';
@@ -10,16 +11,18 @@ const trade: { given: Item | null; returned: Item | null } = { given: null, retu
 
 /** Finds the untried trade that moves the most to the taker, and leaves it fuller than the giver was. */
 function findTrade(taker: Stowage, giver: Stowage, takerBulk: number, failures: Uint8Array): boolean {
-  const takerWeight = taker.rig.payload - taker.cargoWeight;
-  const giverWeight = giver.cargoWeight - giver.rig.payload;
+  const takerWeight = taker.spareWeight;
+  const giverWeight = -giver.spareWeight;
   const giverBulk = giver.cargoBulk - giver.rig.area;
+  const takerGroup = taker.cargoGroup;
+  const giverGroup = giver.cargoGroup;
   const mask = SLOT_MASK;
   let most = (giver.cargoShare > taker.cargoShare ? giver.cargoShare - taker.cargoShare : 0) + 1e-9;
   trade.given = null;
   for (let spot = giver.last; spot !== null; spot = spot.previous) {
     const item = spot.item;
     const share = item.share;
-    if (share <= most) continue;
+    if (share <= most || (item.group !== 0 && takerGroup !== 0 && item.group !== takerGroup)) continue;
     const { weight, bulk, hash } = item;
     if (weight <= takerWeight && bulk <= takerBulk && failures[(taker.cargoHash + hash) & mask] === 0) {
       most = share;
@@ -34,6 +37,7 @@ function findTrade(taker: Stowage, giver: Stowage, takerBulk: number, failures: 
       if (bulkMoved > takerBulk || bulkMoved < giverBulk) continue;
       const weightMoved = weight - back.weight;
       if (weightMoved > takerWeight || weightMoved < giverWeight) continue;
+      if (back.group !== 0 && giverGroup !== 0 && back.group !== giverGroup) continue;
       const hashMoved = hash - back.hash;
       if (
         failures[(taker.cargoHash + hashMoved) & mask] > 0 ||
@@ -49,7 +53,7 @@ function findTrade(taker: Stowage, giver: Stowage, takerBulk: number, failures: 
 }
 
 function traded(search: Search, load: Stowage, going: Item | null, coming: Item | null): Stowage | null {
-  const packed = repackWith(search.yard, load, going, coming);
+  const packed = repackWith(search.context, load, going, coming);
   if (packed === null)
     search.failures[(load.cargoHash + (coming?.hash ?? 0) - (going?.hash ?? 0)) & SLOT_MASK] += 1;
   return packed;
@@ -58,7 +62,7 @@ function traded(search: Search, load: Stowage, going: Item | null, coming: Item 
 /** Trades an item between two loads so that the fuller gets fuller, which gathers spare room where the pool can use it. */
 export function gather(search: Search): void {
   const { loads, failures } = search;
-  const { effort } = search.yard;
+  const { effort } = search.context;
   const { draws } = effort;
   const count = loads.length;
   const at = drawPoint(effort);
@@ -70,10 +74,10 @@ export function gather(search: Search): void {
   const taker = loads[takerAt];
   const giver = loads[giverAt];
   const pairSlot = (3 * taker.cargoHash + giver.cargoHash) & SLOT_MASK;
-  effort.work += 0.9;
+  effort.work += PER_GATHER;
   if (taker === giver || taker.count > CROWDED || giver.count > 2 * CROWDED || failures[pairSlot] > 0) return;
 
-  effort.work += 1 + 0.08 * taker.count * giver.count;
+  effort.work += PER_GATHER + PER_TRADE_PAIR * taker.count * giver.count;
   // Some of the free floor is always in scraps.
   if (!findTrade(taker, giver, (taker.rig.area - taker.cargoBulk) * (1 - 0.5 * draws[at + 2]), failures)) {
     failures[pairSlot] = 1;

@@ -1,16 +1,24 @@
+import { isAcceptable } from '../balance/accept';
+import { startLoad, type Context } from '../context';
+import { PER_ITEM_PACKED, PER_LOOK } from '../costs';
 import { isPauseDue, type Steps } from '../effort';
-import type { Item } from '../packing/item';
-import { place, PLAIN_STYLE } from '../packing/place';
+import { linked, type Item } from '../packing/item';
+import { place, type Style } from '../packing/place';
 import type { Rig } from '../packing/rig';
-import { startStowage, type Stowage } from '../packing/stowage';
-import type { Yard } from '../yard';
+import type { Stowage } from '../packing/stowage';
 import { cannotFit } from './cannot-fit';
 import { packTrial, type Leeway } from './trial';
 
 const leeway: Leeway = { spare: 0, dropped: null };
 
-function packEvery(yard: Yard, rig: Rig, items: Item | null, parent: Stowage | null): Stowage | null {
-  yard.effort.work += 3;
+function packEvery(
+  context: Context,
+  rig: Rig,
+  items: Item | null,
+  parent: Stowage | null,
+  isLow: boolean,
+): Stowage | null {
+  context.effort.work += PER_ITEM_PACKED;
   if (cannotFit(rig, items)) return null;
   let governor: Item | null = null;
   if (rig.governor !== null) {
@@ -22,47 +30,47 @@ function packEvery(yard: Yard, rig: Rig, items: Item | null, parent: Stowage | n
     else before.next = governor.next;
   }
   leeway.dropped = null;
-  const packed = packTrial(yard, rig, governor, items, leeway, parent);
+  const packed = packTrial(context, rig, governor, items, leeway, parent, isLow);
   return leeway.dropped === null ? packed : null;
 }
 
-/** One try at getting all of the items on the rig. */
-export function packAll(yard: Yard, rig: Rig, items: readonly Item[]): Stowage | null {
-  let linked: Item | null = null;
-  for (const item of items) {
-    item.next = linked;
-    linked = item;
-  }
-  return packEvery(yard, rig, linked, null);
+/** One try at an acceptable load of all the items on the rig; `isLow` fills the floor before it stacks. */
+export function packAll(context: Context, rig: Rig, items: readonly Item[], isLow = false): Stowage | null {
+  return packEvery(context, rig, linked(items), null, isLow);
 }
 
 /** Packs the items in the order given, with pauses, for loads so crowded that one trial would hold up the screen. */
-export function* packInOrder(yard: Yard, rig: Rig, items: readonly Item[]): Steps<Stowage | null> {
+export function* packInOrder(
+  context: Context,
+  rig: Rig,
+  items: readonly Item[],
+  style: Style,
+): Steps<Stowage | null> {
   const governor = items.find((item) => item.kind === rig.governor?.kind) ?? null;
-  const stowage = startStowage(rig, governor, yard.minSide);
+  const stowage = startLoad(context, rig, governor);
   for (const item of items) {
     const { looks } = stowage;
-    if (item !== governor && !place(stowage, item, PLAIN_STYLE, 1)) return null;
-    yard.effort.work += 10 + (stowage.looks - looks) * 0.33;
-    if (isPauseDue(yard.effort)) yield;
+    if (item !== governor && !place(stowage, item, style, 1)) return null;
+    context.effort.work += 3 * PER_ITEM_PACKED + (stowage.looks - looks) * PER_LOOK;
+    if (isPauseDue(context.effort)) yield;
   }
-  return stowage;
+  return isAcceptable(context, stowage) ? stowage : null;
 }
 
 /** One try at packing the load with an item taken off, or one put on, or both. */
 export function repackWith(
-  yard: Yard,
+  context: Context,
   load: Stowage,
   going: Item | null,
   coming: Item | null,
 ): Stowage | null {
-  let linked = coming;
+  let items = coming;
   if (coming !== null) coming.next = null;
   for (let spot = load.last; spot !== null; spot = spot.previous) {
     const item = spot.item;
     if (item === going) continue;
-    item.next = linked;
-    linked = item;
+    item.next = items;
+    items = item;
   }
-  return packEvery(yard, load.rig, linked, load);
+  return packEvery(context, load.rig, items, load, false);
 }

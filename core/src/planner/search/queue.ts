@@ -42,11 +42,12 @@ export function keepOneEnd(stowage: Stowage, parent: Stowage, items: Item | null
   for (let spot = parent.last; spot !== null; spot = spot.previous) spot.item.priority = 0;
   for (let item = items; item !== null; item = item.next) item.priority = 1;
   for (let spot = parent.last; spot !== null; spot = spot.previous) {
-    const { item, surface, x, turned } = spot;
-    if (item.priority === 0 || surface.base !== null) continue;
-    const cutAt = cut * surface.floor.length;
-    if (cut > 0 ? x + (turned ? item.width : item.length) > cutAt : x < -cutAt) continue;
-    occupy(stowage, item, surfaceOf(stowage, surface.floor), x, spot.y, turned);
+    const { item } = spot;
+    if (item.priority === 0 || spot.below !== null) continue;
+    const { x, length, segment } = spot.surface.floor;
+    if (cut > 0 ? spot.rear > x + cut * length : spot.front < x - cut * length) continue;
+    if (item.weight > stowage.spareWeight) continue;
+    occupy(stowage, item, surfaceOf(stowage, segment), spot.front, spot.left, spot.turned);
     item.priority = 0;
   }
   let rest: Item | null = null;

@@ -1,10 +1,12 @@
+import { isAcceptable } from '../balance/accept';
+import { startLoad, type Context } from '../context';
+import { PER_ITEM_PACKED, PER_LOOK, PER_PAIR_PACKED, PER_TRIAL } from '../costs';
 import { drawPoint } from '../effort';
 import { fillFromFront } from '../packing/fill-from-front';
 import type { Item } from '../packing/item';
 import { place, PLAIN_STYLE, type Style } from '../packing/place';
 import type { Rig } from '../packing/rig';
-import { startStowage, type Stowage } from '../packing/stowage';
-import type { Yard } from '../yard';
+import type { Stowage } from '../packing/stowage';
 import { keepOneEnd, shuffled } from './queue';
 
 /** A load of more pieces than this is crowded, and is often repacked only in part. */
@@ -22,18 +24,20 @@ export interface Leeway {
 const style: Style = { ...PLAIN_STYLE };
 
 /**
- * Packs the linked items in a chance order and style, and gives up as soon as more is dropped than `leeway` allows.
+ * Packs the linked items, which must be free to share a truck, in a chance order and style. It gives up as soon as more
+ * is dropped than `leeway` allows, or if the load is not acceptable.
  * `parent` is the load that most of them come from, if it is on the same rig.
  */
 export function packTrial(
-  yard: Yard,
+  context: Context,
   rig: Rig,
   governor: Item | null,
   items: Item | null,
   leeway: Leeway,
   parent: Stowage | null,
+  isLow = false,
 ): Stowage | null {
-  const { effort, habits } = yard;
+  const { effort, parameters } = context;
   const { draws } = effort;
   const at = drawPoint(effort);
   const forSpace = draws[at];
@@ -42,16 +46,17 @@ export function packTrial(
   style.rear = chance * chance * 0.1;
   style.space = (forSpace * forSpace) / rig.floors[0].width;
   style.gap = forGap * forGap;
-  style.lowRoof = draws[at + 3] * 8 - 2;
+  style.lowRoof = isLow ? -20 * draws[at + 3] : draws[at + 3] * 8 - 2;
   style.blocks = (at & 1) === 0;
   style.outward = (at & 2) === 0;
+  style.floorFirst = isLow;
 
-  const stowage = startStowage(rig, governor, yard.minSide);
+  const stowage = startLoad(context, rig, governor);
   const isCrowded = parent !== null && parent.count > CROWDED;
   if (isCrowded && governor === null && draws[at + 4] < 0.7)
     items = keepOneEnd(stowage, parent, items, 2 * draws[at + 5] - 1);
-  let queue = shuffled(items, draws, at + 7, habits.widestFirst);
-  if (rig.overhang === 0 && draws[at + 6] < (isCrowded ? habits.fillsCrowdedFromFront : 0.3)) {
+  let queue = shuffled(items, draws, at + 7, parameters.widestFirst);
+  if (rig.overhang === 0 && !isLow && draws[at + 6] < (isCrowded ? parameters.fillsCrowdedFromFront : 0.3)) {
     const turns = 1 << ((at >> 2) & 15);
     for (let floor = stowage.floors; floor !== null; floor = floor.nextSurface)
       queue = fillFromFront(stowage, floor, queue, style, turns);
@@ -69,6 +74,7 @@ export function packTrial(
     item.next = leeway.dropped;
     leeway.dropped = item;
   }
-  effort.work += 6 + stowage.count * (2.6 + stowage.count * 0.04) + stowage.looks * 0.33;
-  return spare >= 0 ? stowage : null;
+  const { count } = stowage;
+  effort.work += PER_TRIAL + count * (PER_ITEM_PACKED + count * PER_PAIR_PACKED) + stowage.looks * PER_LOOK;
+  return spare >= 0 && isAcceptable(context, stowage) ? stowage : null;
 }

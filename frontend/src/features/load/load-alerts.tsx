@@ -1,7 +1,7 @@
 import { bridgeWarning, permitFlag } from '@truckload/core/drawing';
 import { keepsTheRules } from '@truckload/core/jobs';
 import type { Job, PlanInput } from '@truckload/core/model';
-import { checkLoad, type LoadReport } from '@truckload/core/rules';
+import { checkLoad, describeViolation, type LoadReport } from '@truckload/core/rules';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/ui';
@@ -16,7 +16,9 @@ interface Props {
 
 /** What must be known before this load moves. */
 export function LoadAlerts({ job, input, report }: Props): ReactElement {
-  const faults = keepsTheRules(input)(report.load) ? [] : checkLoad(input, report.load, job.units);
+  const faults = keepsTheRules(input)(report.load)
+    ? []
+    : checkLoad(input, report.load).map((fault) => describeViolation(input, fault, job.units));
   const flag = permitFlag(report);
   const bridge = bridgeWarning(report.load, job.lowestBridgeFt, job.units);
   return (
@@ -41,7 +43,7 @@ export function LoadAlerts({ job, input, report }: Props): ReactElement {
           tone="warning"
           icon="scale-outline"
           title="Check the balance"
-          message={report.warnings.join('\n')}
+          message={report.warningNotes.join('\n')}
         />
       )}
     </>

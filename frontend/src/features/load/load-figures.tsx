@@ -1,6 +1,6 @@
 import { bridgeWarning, loadFigures, type LoadFigure } from '@truckload/core/drawing';
 import type { Job } from '@truckload/core/model';
-import { AIR_CLEARANCE_NOTE, imbalanceOf, type LoadReport } from '@truckload/core/rules';
+import { AIR_CLEARANCE_NOTE, type LoadReport } from '@truckload/core/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { FigureTile, FigureTiles, spacing, Text, type Tone } from '@/ui';
 function toneOf({ id, isOver }: LoadFigure, job: Job, report: LoadReport): Tone {
   if (id === 'airClearance' && bridgeWarning(report.load, job.lowestBridgeFt, job.units)) return 'danger';
   if (id === 'airClearance' || id === 'draft') return 'info';
-  const isOffCentre = id === 'cg' && imbalanceOf(report.vehicle, report, report.limits).lengthwise;
+  const isOffCentre = id === 'cg' && report.warnings.some(({ rule }) => rule === 'lengthwise');
   return isOver || isOffCentre ? 'warning' : 'neutral';
 }
 

@@ -1,6 +1,6 @@
 /** How the search goes about a job. Each figure is a chance or a share, from 0 to 1. */
-export interface Habits {
-  /** That a move tries another rig, brings a second item, and lets the packing choose what leaves. */
+export interface SearchParameters {
+  /** That a move tries another rig, brings a second item, and lets the packing choose what is ejected. */
   changesRig: number;
   bringsPartner: number;
   leavesToPacking: number;
@@ -12,7 +12,7 @@ export interface Habits {
 }
 
 /** One layer on one kind of deck. */
-export const PLAIN_HABITS: Habits = {
+export const PLAIN_PARAMETERS: SearchParameters = {
   changesRig: 0,
   bringsPartner: 0.6,
   leavesToPacking: 0.15,
@@ -22,7 +22,7 @@ export const PLAIN_HABITS: Habits = {
 };
 
 /** With stacks or several kinds of deck, sums say little of what fits, so more is left to trial. */
-export const MIXED_HABITS: Habits = {
+export const MIXED_PARAMETERS: SearchParameters = {
   changesRig: 0.25,
   bringsPartner: 0.85,
   leavesToPacking: 0.5,
