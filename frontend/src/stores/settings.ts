@@ -15,7 +15,9 @@ import { onWriteFromAnotherTab } from '@/platform/storage-changes';
 import { followSession } from './session';
 import { onDevice } from './stored-record';
 
-const settingsSchema = z.object({ units: unitsSchema, clearance: clearanceSchema, limits: limitsSchema });
+const settingsSchema = z.object({ units: unitsSchema, clearance: clearanceSchema, limits: limitsSchema,
+/** Starter trucks whose offer was dismissed. */
+declinedStarterIds: z.array(z.string()).default([]) });
 const settingsRecordSchema = settingsSchema.extend({ version: z.literal(1) });
 type Settings = z.infer<typeof settingsSchema>;
 
@@ -29,6 +31,7 @@ const DEFAULTS: SettingsState = {
   units: 'imperial',
   clearance: DEFAULT_CLEARANCE,
   limits: DEFAULT_LIMITS,
+  declinedStarterIds: [],
   ready: false,
   unreadable: false,
 };

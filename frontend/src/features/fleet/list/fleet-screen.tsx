@@ -25,6 +25,7 @@ import { NEW_ID, TAB_ROUTES, type FleetTab } from '../fleet-tabs';
 import { SyncStatus, syncSummary } from '../sync-status';
 import { groupsOn, itemsOf, type FleetFilter, type FleetItem } from './fleet-items';
 import { BargeListRow, EquipmentListRow } from './fleet-rows';
+import { NewStarters } from './new-starters';
 
 const TABS = [
   { value: 'own', label: 'Own trucks' },
@@ -130,6 +131,7 @@ function FleetList({ tab }: { tab: FleetTab }): ReactElement {
               onChange={(next) => router.replace(TAB_ROUTES[next])}
             />
             <SyncStatus />
+            {!isOwn && <NewStarters />}
             {(isLong || search !== '') && (
               <SearchField label="Search the fleet" value={search} onChange={setSearch} />
             )}
