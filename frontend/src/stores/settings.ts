@@ -15,9 +15,13 @@ import { onWriteFromAnotherTab } from '@/platform/storage-changes';
 import { followSession } from './session';
 import { onDevice } from './stored-record';
 
-const settingsSchema = z.object({ units: unitsSchema, clearance: clearanceSchema, limits: limitsSchema,
-/** Starter trucks whose offer was dismissed. */
-declinedStarterIds: z.array(z.string()).default([]) });
+const settingsSchema = z.object({
+  units: unitsSchema,
+  clearance: clearanceSchema,
+  limits: limitsSchema,
+  /** Starter trucks whose offer was dismissed. */
+  declinedStarterIds: z.array(z.string()).default([]),
+});
 const settingsRecordSchema = settingsSchema.extend({ version: z.literal(1) });
 type Settings = z.infer<typeof settingsSchema>;
 

@@ -9,19 +9,11 @@ import { editFleet, useFleet } from '@/stores/fleet';
 import { useSettings } from '@/stores/settings';
 import { confirmDoubts, useSubmit } from '@/ui';
 
+import { FleetFormScreen, useFormExit } from '../fleet-form-screen';
 import { FleetGate, MissingRow } from '../fleet-gate';
 import { NEW_ID, TAB_ROUTES } from '../fleet-tabs';
-import { FleetFormScreen, useFormExit } from '../form/fleet-form-screen';
-import { withEdits } from '../form/with-edits';
 import { BargeFields } from './barge-fields';
-import {
-  BARGE_FIELD_GROUPS,
-  bargeFormSchema,
-  NEW_BARGE_VALUES,
-  toBarge,
-  toBargeValues,
-  type BargeValues,
-} from './barge-values';
+import { bargeFormSchema, NEW_BARGE_VALUES, toBarge, toBargeValues, type BargeValues } from './barge-values';
 
 /** `notice` names an edit that the backend did not take, whose figures the form then starts with. */
 type Params = { id: string; notice?: string };
@@ -53,12 +45,11 @@ function BargeForm({ id, units, start, saved }: BargeDraft): ReactElement {
   const submission = useSubmit(form, save);
 
   async function save(values: BargeValues): Promise<void> {
-    const edited = toBarge(id, values, units);
+    const row = toBarge(id, values, units);
     const opened = saved && toBarge(id, toBargeValues(saved, units), units);
-    if (!(await confirmDoubts(bargeDoubts(edited, units), opened && bargeDoubts(opened, units)))) return;
+    if (!(await confirmDoubts(bargeDoubts(row, units), opened && bargeDoubts(opened, units)))) return;
 
-    const row = latest && opened ? withEdits({ latest, opened, edited }, BARGE_FIELD_GROUPS) : edited;
-    await editFleet({ entity: 'barge', op: 'upsert', row });
+    await editFleet({ entity: 'barge', op: 'upsert', row, opened });
     exit(`${row.name} saved`);
   }
 

@@ -9,12 +9,6 @@ import {
 import { isHttpsLink } from '@truckload/core/sync';
 import { z } from 'zod';
 
-/** The model and the form check these against each other. */
-export const BARGE_FIELD_GROUPS = [
-  ['kind', 'hopperDepthFt', 'coamingFt'],
-  ['lightDraftFt', 'maxDraftFt'],
-] as const;
-
 const model = bargeSchema.shape;
 /** Checked only on a hopper, since the field is hidden otherwise. */
 const hopperFigure = z.custom<number | null>();

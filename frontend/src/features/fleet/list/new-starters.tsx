@@ -28,7 +28,12 @@ export function NewStarters(): ReactNode {
       message={`${missing.map(equipmentName).join(' · ')}. Adding them makes saved plans out of date.`}
       onDismiss={decline}
     >
-      <Button variant="secondary" icon="add" label={`Add ${formatCount(missing.length, 'truck')}`} onPress={add} />
+      <Button
+        variant="secondary"
+        icon="add"
+        label={`Add ${formatCount(missing.length, 'truck')}`}
+        onPress={add}
+      />
     </Banner>
   );
 }

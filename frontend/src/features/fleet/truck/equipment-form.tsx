@@ -7,12 +7,10 @@ import { editFleet, useFleet } from '@/stores/fleet';
 import { useSettings } from '@/stores/settings';
 import { confirmDoubts, useSubmit } from '@/ui';
 
+import { FleetFormScreen, useFormExit } from '../fleet-form-screen';
 import { TAB_ROUTES } from '../fleet-tabs';
-import { FleetFormScreen, useFormExit } from '../form/fleet-form-screen';
-import { withEdits } from '../form/with-edits';
 import { EquipmentFields } from './equipment-fields';
 import {
-  EQUIPMENT_FIELD_GROUPS,
   equipmentFormSchema,
   toEquipmentRow,
   toEquipmentValues,
@@ -44,12 +42,11 @@ export function EquipmentForm({ start, saved, isNew }: EquipmentDraft): ReactEle
     if (!latest && equipment.length >= MAX_EQUIPMENT) {
       throw new Error(`A fleet holds at most ${formatNumber(MAX_EQUIPMENT)} entries. Delete one first.`);
     }
-    const edited = toEquipmentRow(start.id, values);
+    const row = toEquipmentRow(start.id, values);
     const opened = toEquipmentRow(start.id, toEquipmentValues(saved ?? start));
-    if (!(await confirmDoubts(truckDoubts(edited, units), truckDoubts(opened, units)))) return;
+    if (!(await confirmDoubts(truckDoubts(row, units), truckDoubts(opened, units)))) return;
 
-    const row = latest ? withEdits<EquipmentRow>({ latest, opened, edited }, EQUIPMENT_FIELD_GROUPS) : edited;
-    await editFleet({ entity: 'equipment', op: 'upsert', row });
+    await editFleet({ entity: 'equipment', op: 'upsert', row, opened });
     exit(`${equipmentName(row)} saved`, TAB_ROUTES[row.ownership]);
   }
 

@@ -14,13 +14,6 @@ import { z } from 'zod';
 
 export type EquipmentRow = Equipment & { typical: boolean };
 
-export const EQUIPMENT_FIELD_GROUPS = [
-  ['deckLengthsFt', 'deckHeightsIn'],
-  ['type', 'insideHeightIn', 'roofHeightIn'],
-  ['tareLb', 'typical'],
-  ['ownership', 'unitCount'],
-] as const;
-
 const model = equipmentSchema.shape;
 const unitCountText = z.string().regex(/^\d{1,4}$/, 'must be a whole number from 0 to 9999');
 /** Checked only where the type has it, since the field is hidden otherwise. */

@@ -15,8 +15,8 @@ import {
   type Submission,
 } from '@/ui';
 
-import { TAB_ROUTES } from '../fleet-tabs';
-import { rowName } from '../wording';
+import { TAB_ROUTES } from './fleet-tabs';
+import { rowName } from './wording';
 
 type Exit = (note: string, to?: Href) => void;
 
