@@ -22,7 +22,7 @@ test('each barge is one line, and a tap shows draft, tons and a spec sheet that 
 
   await fleetRow(page, 'Rake hopper').click();
   await expect(page.getByText(`9' 0"`)).toBeVisible();
-  await expect(page.getByText('1,500 tons')).toBeVisible();
+  await expect(page.getByText('1,500 tons', { exact: true })).toBeVisible();
   await expect(button(page, 'Edit')).toBeHidden();
   await expectAccessible(page);
 
