@@ -5,6 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import { Throttle } from './accounts/throttle';
 import { guardRoutes } from './http/access';
+import { dropForwardedPorts } from './http/addresses';
 import { replyWithError } from './http/errors';
 import { describeApi } from './http/openapi';
 import { serveWebApp, wantsPage } from './http/web-app';
@@ -67,6 +68,7 @@ export async function buildApp(db: Database, options: AppOptions): Promise<Fasti
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('x-content-type-options', 'nosniff');
   });
+  if (trustProxy) dropForwardedPorts(app);
   allowEmptyBodies(app);
   logWritesAndRefusals(app);
 

@@ -91,3 +91,13 @@ test('settings default to loopback, and a bad one is named', () => {
     'DATABASE_URL must start with postgres://',
   );
 });
+
+test.each(['true', '1', '*', 'localhost', '10.1', 'loopback,', '0.0.0.0/0', '10.0.0.0/33'])(
+  'TRUST_PROXY=%s, which Fastify would not honour, is refused by name',
+  (TRUST_PROXY) => expect(() => settingsFromEnv({ TRUST_PROXY })).toThrow('TRUST_PROXY must list'),
+);
+
+test('TRUST_PROXY takes names, addresses and ranges', () => {
+  const TRUST_PROXY = 'loopback, uniquelocal,192.0.2.1,10.0.0.0/8,172.16.0.0/255.240.0.0,2001:db8::/32';
+  expect(settingsFromEnv({ TRUST_PROXY }).trustProxy).toBe(TRUST_PROXY);
+});

@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 
 import { buildApp, type AppOptions } from './app';
+import { logFailure } from './http/errors';
 import { deleteExpired, openDatabase, type DatabaseLocation } from './store/database';
 
 const SWEEP_EVERY_MS = 3_600_000;
@@ -24,7 +25,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const app = await buildApp(db, options);
     await app.listen({ port, host });
     const sweep = setInterval(
-      () => deleteExpired(db).catch((error: Error) => app.log.error({ stack: error.stack }, 'sweep failed')),
+      () => deleteExpired(db).catch((error: Error) => logFailure(app.log, error)),
       SWEEP_EVERY_MS,
     );
     const address = app.server.address() as AddressInfo;
@@ -50,6 +51,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
 /** Serves until SIGINT or SIGTERM, logging to standard output. */
 export async function runServer(options: ServerOptions): Promise<void> {
+  // A log on a full disk loses its lines. Unheard, that error would end the process.
+  process.stdout.on('error', () => {});
   const server = await startServer({ logTo: process.stdout, ...options });
   console.log(`Truckload Load Planning${options.webDir ? '' : ' API'} is running at ${server.url}`);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());

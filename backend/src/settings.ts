@@ -1,6 +1,7 @@
 import { describeIssues } from '@truckload/core/model';
 import { z } from 'zod';
 
+import { isProxyList } from './http/addresses';
 import type { ServerOptions } from './server';
 
 function wholeNumber(min: number, max: number): z.ZodType<number> {
@@ -16,7 +17,10 @@ const environmentSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(isProxyList, "must list the proxies' addresses or ranges, as in loopback,10.0.0.0/8")
+    .optional(),
   ATTEMPTS_PER_ADDRESS: wholeNumber(1, 1e9).optional(),
 });
 

@@ -5,6 +5,7 @@ import type { Identity, IssuedCode } from '@truckload/core/sync';
 import { Refusal } from '../refusal';
 import { deleteCodes, saveCode, toInvitation } from '../store/codes';
 import { deleteMember, findAccount, listMembers, setAdmin } from '../store/members';
+import { saveRemoval } from '../store/removals';
 import type { Database } from '../store/schema';
 import { digestCode, newCode } from './secrets';
 
@@ -35,8 +36,17 @@ export async function inviteOrReset(tx: Database, admin: Identity, email: string
 /** `id` is a member's, or an open invitation's. */
 export async function removeMember(tx: Database, { company, member }: Identity, id: string): Promise<void> {
   if (id === member.id) throw new Refusal(409, 'The admin cannot be removed. Hand over the role first.');
-  const removed = (await deleteMember(tx, company.id, id)) || (await deleteCodes(tx, company.id, { id }));
-  if (!removed) throw new Refusal(404, NO_SUCH_MEMBER);
+  const account = await deleteMember(tx, company.id, id);
+  if (account) {
+    const { email, passwordHash, companyId } = account;
+    await saveRemoval(tx, {
+      email,
+      passwordHash,
+      companyId,
+      companyName: company.name,
+      removedAt: Date.now(),
+    });
+  } else if (!(await deleteCodes(tx, company.id, { id }))) throw new Refusal(404, NO_SUCH_MEMBER);
 }
 
 export async function handOverAdmin(tx: Database, { company }: Identity, id: string): Promise<void> {

@@ -3,6 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import { authorize, type Caller, type Role } from '../accounts/caller';
 import { digest } from '../accounts/secrets';
 import type { Database } from '../store/schema';
+import { renewSession } from '../store/sessions';
+import { logFailure } from './errors';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -24,5 +26,8 @@ export function guardRoutes(api: FastifyInstance, db: Database): void {
     if (access === 'public') return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
     request.caller = await authorize(db, digest(token), access);
+    if (!request.caller.isRenewalDue) return;
+    // The token is good for most of a year yet, so a database that can't be written to can still be read.
+    await renewSession(db, request.caller.tokenHash).catch((error: Error) => logFailure(request.log, error));
   });
 }

@@ -1,6 +1,10 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DISK_FULL_STATUS } from '@truckload/core/sync';
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { Refusal, TooManyAttempts } from '../refusal';
+import { Refusal, RemovedMember, TooManyAttempts } from '../refusal';
+import { isDiskFull } from '../store/database';
+
+const DISK_FULL = "The server's disk is full, so it can't save anything. Tell whoever runs it.";
 
 function toRefusal(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
@@ -17,15 +21,22 @@ function toRefusal(error: FastifyError): Refusal | undefined {
     : undefined;
 }
 
+export function logFailure(log: FastifyBaseLogger, error: Error & { code?: string }): void {
+  // The stack and the code alone: a driver's error carries the row that it failed on.
+  const { stack, code } = error;
+  log.error({ stack, code }, isDiskFull(error) ? "the database's disk is full, or refuses writes" : 'failed');
+}
+
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toRefusal(error);
   if (!refusal) {
-    // The stack alone: a driver's error carries the row that it failed on.
-    request.log.error({ stack: error.stack }, 'request failed');
-    reply.code(500).send({ message: 'The server had a problem. Try again in a moment.' });
+    logFailure(request.log, error);
+    if (isDiskFull(error)) reply.code(DISK_FULL_STATUS).send({ message: DISK_FULL });
+    else reply.code(500).send({ message: 'The server had a problem. Try again in a moment.' });
     return;
   }
   if (refusal instanceof TooManyAttempts) reply.header('retry-after', refusal.retryAfterSeconds);
   if (refusal.status === 401) reply.header('www-authenticate', 'Bearer');
-  reply.code(refusal.status).send({ message: refusal.message, field: refusal.field });
+  const removedFrom = refusal instanceof RemovedMember ? refusal.removedFrom : undefined;
+  reply.code(refusal.status).send({ message: refusal.message, field: refusal.field, removedFrom });
 }

@@ -6,32 +6,40 @@ import {
   loginSchema,
   sessionSchema,
   signUpSchema,
+  type LoginRequest,
+  type Session,
 } from '@truckload/core/sync';
 
+import { withFormerCompanies } from '../accounts/former-companies';
 import { changePassword, deleteAccount } from '../accounts/own-account';
 import { join, logIn, signUp } from '../accounts/sign-in';
+import type { Attempt } from '../accounts/throttle';
 import { deleteSession } from '../store/sessions';
 import { NO_CONTENT, PUBLIC, type Routes } from './context';
 
 const SESSION = { 200: sessionSchema };
 
 export const authRoutes: Routes = async (api, { db, throttle }) => {
+  function entering<Body extends LoginRequest>(enter: (attempt: Attempt, body: Body) => Promise<Session>) {
+    return async ({ body, ip }: { body: Body; ip: string }): Promise<Session> => {
+      const attempt = { db, throttle, address: ip };
+      return withFormerCompanies(attempt, body, await enter(attempt, body));
+    };
+  }
+
   api.post(
     '/auth/signup',
     {
       config: PUBLIC,
       schema: { summary: 'Create a company and its admin', body: signUpSchema, response: SESSION },
     },
-    async ({ body, ip }) => {
-      await throttle.signUp(ip);
-      return signUp(db, body);
-    },
+    entering(signUp),
   );
 
   api.post(
     '/auth/login',
     { config: PUBLIC, schema: { summary: 'Sign in', body: loginSchema, response: SESSION } },
-    ({ body, ip }) => throttle.guess('password', body.email, ip, () => logIn(db, body)),
+    entering(logIn),
   );
 
   api.post(
@@ -40,7 +48,7 @@ export const authRoutes: Routes = async (api, { db, throttle }) => {
       config: PUBLIC,
       schema: { summary: 'Join, or reset a password, with a code', body: joinSchema, response: SESSION },
     },
-    ({ body, ip }) => throttle.guess('code', body.email, ip, () => join(db, body)),
+    entering(join),
   );
 
   api.get(
@@ -62,7 +70,7 @@ export const authRoutes: Routes = async (api, { db, throttle }) => {
     '/auth/password',
     { schema: { summary: 'Change your password', body: changePasswordSchema, response: NO_CONTENT } },
     async ({ body, caller, ip }, reply) => {
-      await throttle.guess('password', caller.member.email, ip, () => changePassword(db, caller, body));
+      await changePassword({ db, throttle, address: ip }, caller, body);
       return reply.code(204).send();
     },
   );
@@ -71,9 +79,7 @@ export const authRoutes: Routes = async (api, { db, throttle }) => {
     '/auth/delete-account',
     { schema: { summary: 'Delete your account', body: deleteAccountSchema, response: NO_CONTENT } },
     async ({ body, caller, ip }, reply) => {
-      await throttle.guess('password', caller.member.email, ip, () =>
-        deleteAccount(db, caller, body.password),
-      );
+      await deleteAccount({ db, throttle, address: ip }, caller, body.password);
       return reply.code(204).send();
     },
   );

@@ -1,3 +1,6 @@
+import { request } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
+
 import { MAX_LOGO_BYTES } from '@truckload/core/sync';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -67,5 +70,43 @@ describe.each(ENGINES)('the logo on %s', (engine) => {
 
     expect((await admin.ok('GET', '/company')).logoUrl).toBe(logoUrl);
     expect(await admin.ok('GET', logoUrl)).toEqual(before);
+  });
+
+  test('is refused, with the reason, where decoding it would take too much memory', async () => {
+    const admin = await server.guest.signUp();
+    const upload = async (bytes: Promise<Buffer>) =>
+      admin.call('POST', '/company/logo', logoForm(await bytes));
+    const interlaced = (side: number) =>
+      picture(side, side).toColourspace('rgb16').png({ progressive: true, compressionLevel: 1 }).toBuffer();
+    expect(await upload(interlaced(4500))).toMatchObject({
+      status: 413,
+      body: { message: expect.stringContaining('without interlacing') },
+    });
+    expect(await upload(picture(20_001, 10).png().toBuffer())).toMatchObject({
+      status: 413,
+      body: { message: expect.stringContaining('20,000 pixels') },
+    });
+    expect((await upload(interlaced(500))).status).toBe(200);
+    expect((await upload(picture(8064, 6048).jpeg().toBuffer())).status).toBe(200);
+  });
+
+  test('is taken from several senders at once, and after others have given up half way', async () => {
+    const admin = await server.guest.signUp();
+    const headers = {
+      authorization: `Bearer ${admin.token}`,
+      'content-type': 'multipart/form-data; boundary=x',
+      'content-length': 1e6,
+    };
+    const quitters = Array.from({ length: 12 }, () => {
+      const upload = request(`${admin.url}/company/logo`, { method: 'POST', headers }).on('error', () => {});
+      upload.write('--x\r\nContent-Disposition: form-data; name="logo"; filename="a.png"\r\n\r\nPNG');
+      return upload;
+    });
+    await setTimeout(300);
+    for (const upload of quitters) upload.destroy();
+
+    const png = await picture().png().toBuffer();
+    const replies = await Promise.all(quitters.map(() => admin.call('POST', '/company/logo', logoForm(png))));
+    expect(replies.map(({ status }) => status)).toEqual(quitters.map(() => 200));
   });
 });

@@ -23,11 +23,13 @@ export function countAttempt(db: Database, key: string, windowMs: number): Promi
     .executeTakeFirstOrThrow();
 }
 
-export async function refundAttempt(db: Database, key: string): Promise<void> {
-  await db
-    .updateTable('attempts')
-    .set((row) => ({ count: row('count', '-', 1) }))
-    .where('key', '=', key)
-    .where('count', '>', 0)
+/** The counts that are still running, the last to end first. */
+export function findAttempts(db: Database, keys: string[]): Promise<Tables['attempts'][]> {
+  return db
+    .selectFrom('attempts')
+    .selectAll()
+    .where('key', 'in', keys)
+    .where('expiresAt', '>', Date.now())
+    .orderBy('expiresAt', 'desc')
     .execute();
 }

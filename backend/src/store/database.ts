@@ -45,6 +45,10 @@ function reuseStatements(database: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
   return {
     close: () => database.close(),
+    // SQLite rolls back by itself on a full disk. Unaware, Kysely would try too, and throw that error instead.
+    get inTransaction() {
+      return database.inTransaction;
+    },
     prepare(sql) {
       const statement = statements.get(sql) ?? database.prepare(sql);
       if (sql.length <= LONGEST_REUSED_SQL) statements.set(sql, statement);
@@ -82,6 +86,13 @@ export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): 
     throw error;
   }
   return db;
+}
+
+/** SQLite's for no space, and for a quota or a file size limit; then PostgreSQL's. */
+const DISK_FULL_CODES = ['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE', '53100'];
+
+export function isDiskFull({ code = '' }: { code?: string }): boolean {
+  return DISK_FULL_CODES.includes(code);
 }
 
 export async function deleteExpired(db: Database): Promise<void> {

@@ -49,12 +49,12 @@ export async function setAdmin(db: Database, companyId: string, id: string): Pro
     .execute();
 }
 
-/** Its sessions and reset code go with it. Returns whether the company had such a member. */
-export async function deleteMember(db: Database, companyId: string, id: string): Promise<boolean> {
-  const { numDeletedRows } = await db
+/** Its sessions and reset code go with it. Returns the account, if the company had such a member. */
+export function deleteMember(db: Database, companyId: string, id: string): Promise<Account | undefined> {
+  return db
     .deleteFrom('members')
     .where('companyId', '=', companyId)
     .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return numDeletedRows > 0;
+    .returningAll()
+    .executeTakeFirst();
 }

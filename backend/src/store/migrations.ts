@@ -103,6 +103,22 @@ const fieldHistory: Migration = {
   },
 };
 
+const signInRecovery: Migration = {
+  async up({ schema }): Promise<void> {
+    await schema.alterTable('sessions').addColumn('codeHash', 'text').execute();
+    await schema.alterTable('sessions').addColumn('setPassword', 'integer').execute();
+    await schema
+      .createTable('removals')
+      .addColumn('email', 'text', required)
+      .addColumn('companyId', 'text', required)
+      .addColumn('companyName', 'text', required)
+      .addColumn('passwordHash', 'text', required)
+      .addColumn('removedAt', 'bigint', required)
+      .addPrimaryKeyConstraint('removalsKey', ['email', 'companyId'])
+      .execute();
+  },
+};
+
 /** Brings the schema up to date. A released migration is never edited: add another after it. */
 export async function migrate(db: Database, binary: 'blob' | 'bytea'): Promise<void> {
   const migrations = {
@@ -110,6 +126,7 @@ export async function migrate(db: Database, binary: 'blob' | 'bytea'): Promise<v
     '0002-past-stamps': pastStamps,
     '0003-spread-axles': spreadAxles,
     '0004-field-history': fieldHistory,
+    '0005-sign-in-recovery': signInRecovery,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

@@ -12,7 +12,23 @@ export interface Tables {
   };
   logos: { companyId: string; mimeType: string; image: Buffer };
   members: { id: string; companyId: string; email: string; passwordHash: string; isAdmin: 0 | 1 };
-  sessions: { tokenHash: string; memberId: string; expiresAt: number };
+  /** Lets a removed member prove which company's jobs on a device were theirs. It outlasts that company. */
+  removals: {
+    email: string;
+    companyId: string;
+    companyName: string;
+    passwordHash: string;
+    removedAt: number;
+  };
+  sessions: {
+    tokenHash: string;
+    memberId: string;
+    expiresAt: number;
+    /** The code that opened it, until the token's first use shows that the reply arrived. */
+    codeHash: string | null;
+    /** It made the member's last password change, and so may repeat that call. */
+    setPassword: 1 | null;
+  };
   codes: {
     id: string;
     companyId: string;

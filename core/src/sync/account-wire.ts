@@ -56,8 +56,16 @@ export type LoginRequest = z.infer<typeof loginSchema>;
 export type JoinRequest = z.infer<typeof joinSchema>;
 export type ChangePasswordRequest = z.infer<typeof changePasswordSchema>;
 
+/** The status of a write that the server has no room for. */
+export const DISK_FULL_STATUS = 507;
+
+const formerCompanySchema = z.object({ companyId: z.string(), companyName: z.string() });
+export type FormerCompany = z.infer<typeof formerCompanySchema>;
+/** The companies that removed a member with this e-mail and password. Their jobs may still be on the device. */
+const removedFrom = z.array(formerCompanySchema).optional();
+
 /** Every refusal. `field` names the part of the request at fault, where there is one. */
-export const errorReplySchema = z.object({ message: z.string(), field: z.string().optional() });
+export const errorReplySchema = z.object({ message: z.string(), field: z.string().optional(), removedFrom });
 
 export const companySchema = z.object({
   id: z.string(),
@@ -80,7 +88,7 @@ export type Member = z.infer<typeof memberSchema>;
 export const identitySchema = z.object({ company: companySchema, member: memberSchema });
 export type Identity = z.infer<typeof identitySchema>;
 
-export const sessionSchema = z.object({ token: z.string().min(1), ...identitySchema.shape });
+export const sessionSchema = z.object({ token: z.string().min(1), ...identitySchema.shape, removedFrom });
 export type Session = z.infer<typeof sessionSchema>;
 
 const invitationSchema = z.object({ id: z.string(), email: z.string(), expiresAt: z.iso.datetime() });
