@@ -6,7 +6,7 @@ import type { ReadyJob } from '@/stores/jobs';
 import { SearchField, spacing } from '@/ui';
 
 import { FoundList } from './found-list';
-import { MovePicker } from './move-picker';
+import { MovePicker } from './move/move-picker';
 
 interface Props {
   view: ReadyJob;

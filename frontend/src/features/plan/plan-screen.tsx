@@ -8,7 +8,7 @@ import { openLoad } from './open-load';
 import { PlanBrowser } from './plan-browser';
 import { PlanList } from './plan-list';
 import { ShareButton } from './share-button';
-import { UndoButton } from './undo-button';
+import { UndoButton } from './move/undo-button';
 
 export function PlanScreen({ view }: { view: ReadyJob }): ReactElement {
   const { id, name, stacked } = view.job;

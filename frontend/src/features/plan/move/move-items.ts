@@ -13,8 +13,8 @@ import {
 import type { MoveOption, MoveTarget } from '@truckload/core/planner';
 import { vehicleOf, type Box } from '@truckload/core/rules';
 
-import { CARRIERS } from './plan-items';
-import { reportsOf } from './reports';
+import { CARRIERS } from '../plan-items';
+import { reportsOf } from '../reports';
 
 export interface MoveChoice {
   key: string;

@@ -17,7 +17,7 @@ import {
 } from '@/ui';
 
 import { moveSections, ridersOf, type MoveChoice } from './move-items';
-import { CARRIER_ICONS } from './reports';
+import { CARRIER_ICONS } from '../reports';
 import { useMoveOptions } from './use-move-options';
 
 /** Past this many choices, a section can lie screens below the top. */

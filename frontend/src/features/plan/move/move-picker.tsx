@@ -8,7 +8,7 @@ import { movePiece, type ReadyJob } from '@/stores/jobs';
 import { inform, Sheet, toast } from '@/ui';
 
 import { MoveChoices } from './move-choices';
-import { openLoad } from './open-load';
+import { openLoad } from '../open-load';
 
 interface Props {
   view: ReadyJob;
