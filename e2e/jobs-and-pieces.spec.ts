@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { DESKTOP, expect, expectAccessible, test } from './support/fixtures';
-import { addJob, button, goToJobs, jobRow, piece, stackJob } from './support/jobs';
+import { addJob, button, choose, goToJobs, jobRow, piece, stackJob } from './support/jobs';
+import { loadCards, shown } from './support/plan';
 
 const PIECES = [piece('B-10'), piece('B-2', { weightLb: 31_000 }), piece('A-1', { weightLb: 500 })];
 
@@ -117,13 +118,93 @@ test('the tow, the bridge and the truck switches reach the plan', async ({ page 
   await button(page, 'More barges').click();
   await starting(page, 'Tow and river').click();
   await starting(page, 'Barge 1').click();
+  await page.getByRole('searchbox', { name: 'Search barges' }).fill('200x35');
+  await expectAccessible(page);
   await page.getByRole('radio', { name: /^Box hopper/ }).click();
   await field(page, 'Lowest bridge').fill('10');
+  await field(page, 'Deepest draft').fill('84');
+  await button(page, 'Done').click();
+  await expect(page.getByText(`A draft of 84' 0" is very large`)).toBeVisible();
+  await button(page, 'Keep editing').click();
+  await field(page, 'Deepest draft').fill('7');
   await expectAccessible(page);
   await button(page, 'Done').click();
+
+  await expect(page.getByText(/^Box hopper can't sail.*lowest bridge is 10' 0"/)).toBeVisible();
+  await button(page, 'Stack').click();
+  await page
+    .getByRole('dialog', { name: 'No barge can sail' })
+    .getByRole('button', { name: 'Change the tow' })
+    .click();
+  await field(page, 'Lowest bridge').fill('20');
+  await button(page, 'Done').click();
   await stackJob(page);
-  await expect(page.getByText('Too high for the lowest bridge').first()).toBeVisible();
   await expect(page.getByRole('button', { name: /^Load 1.*Box hopper/ })).toBeVisible();
+});
+
+test("a job's own limits decide its permits", async ({ page }) => {
+  await addJob(page, 'Mill', [piece('Wide', { widthIn: 110, lengthIn: 200 })]);
+  await stackJob(page);
+  await expect(loadCards(page)).toContainText(/permit/i);
+  await button(page, 'Back').click();
+  await starting(page, 'Limits and warnings').click();
+  await page.getByRole('switch', { name: 'Its own legal limits' }).click();
+  await field(page, 'Width').fill('10');
+  await button(page, 'Save').click();
+  await button(page, 'Keep editing').click();
+  await field(page, 'Width').fill('10 ft');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(starting(page, 'View plan')).toContainText('Out of date');
+  await stackJob(page);
+  await expect(loadCards(page)).not.toContainText(/permit/i);
+});
+
+test('a phone shows pieces in the first view of a job with a plan and a red row', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await addJob(page, 'Mill', PIECES, { badRowCount: 1 });
+  await stackJob(page);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Fix rows')).toBeInViewport();
+  await expect(starting(page, 'Edit B-10')).toBeInViewport({ ratio: 1 });
+});
+
+test('many pieces are filtered, changed and deleted at once, and each edit is undone', async ({ page }) => {
+  const crates = Array.from({ length: 200 }, (_, i) =>
+    piece(`C-${i}`, { weightLb: 500, group: `${(i % 4) + 1}` }),
+  );
+  await addJob(page, 'Crates', crates);
+  const selectGroup = async (name: string) => {
+    await page.getByRole('radio', { name }).click();
+    await page.getByRole('checkbox', { name: 'Select all shown (50 pieces)' }).click();
+  };
+  await button(page, 'Select pieces').click();
+  await selectGroup('Group 1');
+  await selectGroup('Group 2');
+  await page.getByRole('checkbox', { name: /^Select C-1:/ }).click();
+  await expectAccessible(page);
+  await button(page, 'Edit 99 pieces').click();
+  await choose(page, 'Included', 'No');
+  await starting(page, 'More handling rules').click();
+  await choose(page, 'Centre of gravity', 'Set');
+  await field(page, 'CG from the front end').fill('11 ft');
+  await button(page, 'Apply to 99 pieces').click();
+  await expect(page.getByRole('alert')).toContainText(`C-0 is 10' 0" long`);
+  await expectAccessible(page);
+  await field(page, 'CG from the front end').fill('4 ft');
+  await button(page, 'Apply to 99 pieces').click();
+  await selectGroup('Group 3');
+  await button(page, 'Delete 50 pieces').click();
+  await button(page, 'Done').click();
+
+  await expect(shown(page, '150 pieces · 25,500 lb · 99 left out')).toBeVisible();
+  await expect(starting(page, 'Edit C-0:')).toContainText(`Group 1 · CG at 4' 0"`);
+  await button(page, 'Undo').click();
+  await expect(shown(page, '200 pieces · 50,500 lb · 99 left out')).toBeVisible();
+  await button(page, 'Undo').click();
+  await page.reload();
+  await expect(shown(page, /^200 pieces · 100,000 lb$/)).toBeVisible();
+  await expect(starting(page, 'Edit C-0:')).not.toContainText('CG');
 });
 
 test('on a wide window the list stays beside the open job', async ({ page }) => {

@@ -1,8 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
+import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
 
+import { RELEASE_1, RELEASE_1_FLEET } from '../core/src/jobs/testing/release-1-data';
 import { download } from './support/files';
+import { editOnServer } from './support/fleet';
 import { expect, expectAccessible, signIn, test } from './support/fixtures';
 import { addJob, button, chooseJobFile, goToJobs, jobRow, piece, stackJob, storedJobs } from './support/jobs';
 import { loadCards, shown } from './support/plan';
@@ -116,6 +119,32 @@ test('a damaged record and a newer one are listed, and left as they are', async 
   await jobRow(page, 'Mill').click();
   await include(page, 'Toolbox').click();
   expect(await storedJobs(page)).toEqual(expect.arrayContaining(odd));
+});
+
+test("release 1's jobs open as drawn, and are stale only where they break one of today's rules", async ({
+  page,
+  server,
+  company,
+}) => {
+  // A company of that release has none of the starter entries that came later.
+  const known = new Set(RELEASE_1_FLEET.equipment.map(({ id }) => id));
+  for (const { description } of STARTER_EQUIPMENT.filter(({ id }) => !known.has(id))) {
+    await editOnServer(server, company, description, { deleted: true });
+  }
+  await addJob(page, 'Mill', MILL);
+  const [[key]] = await storedJobs(page);
+  const { Sound, Unstable } = RELEASE_1.records;
+  const records = Object.entries({ Sound, Unstable }).map(([name, text]) => [`${key}-${name}`, text]);
+  await page.evaluate((all) => all.forEach(([at, text]) => localStorage.setItem(at, text)), records);
+  await page.goto('/');
+  await expect(jobRow(page, 'Unstable')).toContainText('Out of date');
+
+  await jobRow(page, 'Unstable').click();
+  await page.getByRole('button', { name: /^View plan/ }).click();
+  await expect(shown(page, /Load 1 breaks a rule. The barge is top-heavy/)).toBeVisible();
+  await expect(loadCards(page)).toHaveCount(1);
+  await goToJobs(page);
+  await expect(jobRow(page, 'Sound')).toContainText('Stacked');
 });
 
 test("a second company on the device sees none of the first one's jobs", async ({

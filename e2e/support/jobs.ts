@@ -13,6 +13,9 @@ export const button = (page: Page, name: string) => page.getByRole('button', { n
 export const jobRow = (page: Page, name: string) =>
   page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
 
+export const choose = (page: Page, group: string, option: string) =>
+  page.getByRole('radiogroup', { name: group }).getByRole('radio', { name: option, exact: true }).click();
+
 export async function goToJobs(page: Page) {
   await page.getByRole('tab', { name: 'Jobs' }).click();
   await expect(page).toHaveURL('/');

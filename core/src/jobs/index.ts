@@ -1,4 +1,5 @@
 export { checkEdit } from './check-edit';
+export { explainStale } from './explain-stale';
 export { jobsInFile, MAX_JOB_FILE_BYTES, planInputOfFile, readJobFile, writeJobFile } from './job-file';
 export { reviewLocks, unlockedAdjustedLoads, withLock, type LockReview } from './locks';
 export * from './many-pieces';
@@ -8,6 +9,7 @@ export { withoutPiece, withPiece, withPiecesSorted, type PieceOrder, type SortFi
 export * from './piece-filters';
 export { readRecord, readRecordOutline, writeRecord, type RecordProblem } from './record';
 export { countBarges, countPermits, describeLoads, describeSaving } from './plan-counts';
-export { explainStale, keepsTheRules } from './staleness';
+export { keepsTheRules } from './staleness';
+export { stoppedTow } from './stopped-tow';
 export { isSwitchedOn, planInputOf, planSettingOf, type Fleet } from './today';
 export { isBargeSize, repeatsHull, withBargeCount, withBargeInSlot } from './tow';

@@ -5,7 +5,7 @@ import { DEFAULT_LIMITS, parsePlanInput, type Job } from '../model';
 import { fillBarges } from '../planner';
 import { outlineOf, outlineState } from './outline';
 import { withoutPiece, withPiece, withPiecesSorted } from './piece-edits';
-import { explainStale } from './staleness';
+import { explainStale } from './explain-stale';
 import { draftJob, FLEET, fleetWith, piece, stackedJob, today } from './testing/jobs';
 import { withBargeCount, withBargeInSlot } from './tow';
 
@@ -18,7 +18,7 @@ describe('a stacked job stays stacked after', () => {
     ['sorting', withPiecesSorted(job, { field: 'weightLb', descending: true })],
     ['renaming', { ...job, name: 'Another name' }],
     ['a change of units', { ...job, units: 'metric' }],
-    ['a bridge height', { ...job, lowestBridgeFt: 20 }],
+    ['a bridge height, with no barge', { ...job, lowestBridgeFt: 20 }],
     ['an edit that is taken back', withPiece(withPiece(job, piece('A', { included: false })), piece('A'))],
     ['switching on what was on', { ...job, equipmentSwitches: { 'own-flatbed': true } }],
   ])('%s', (_, edited) => expect(stateOf(edited)).toBe('stacked'));
@@ -75,17 +75,20 @@ it('is a draft until it is stacked', () => {
 
 it('names what changed', () => {
   const edited = withBargeCount(withPiece(job, piece('C')), 1);
-  expect(explainStale(job.stacked, today(edited))).toBe(
+  expect(explainStale(job.stacked, today(edited), 'imperial')).toBe(
     'Changed since this plan was made: the pieces, the barges.',
   );
 });
 
 it.each([
   [/^1 piece is not planned yet\.$/, today(withPiece(job, piece('C')))],
-  [/^Load \d now breaks a rule\.$/, today(withPiece(job, piece('A', { weightLb: 49_000 })))],
+  [
+    /^Load \d breaks a rule\. 49,000 lb is over the 48,000 lb payload\.$/,
+    today(withPiece(job, piece('A', { weightLb: 49_000 }))),
+  ],
   [/^It uses more trucks/, today(job, fleetWith({ unitCount: 1 }))],
 ])('says what Fill barges left undone: %s', (words, input) => {
-  expect(explainStale(fillBarges(input, job.stacked).stacked, input)).toMatch(words);
+  expect(explainStale(fillBarges(input, job.stacked).stacked, input, 'imperial')).toMatch(words);
 });
 
 describe('the tow', () => {

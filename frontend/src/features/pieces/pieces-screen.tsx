@@ -1,4 +1,4 @@
-import { withoutPieces, withPiecesChanged } from '@truckload/core/jobs';
+import { stoppedTow, withoutPieces, withPiecesChanged } from '@truckload/core/jobs';
 import { countPieces, formatCount, formatNumber, formatWeight } from '@truckload/core/model';
 import type { Job, Piece } from '@truckload/core/model';
 import { router } from 'expo-router';
@@ -8,7 +8,7 @@ import { useWindowDimensions } from 'react-native';
 import { useFleet } from '@/stores/fleet';
 import { FLEET_MISSING, isFleetMissing, type ReadyJob } from '@/stores/jobs';
 import { runFillBarges, runStack } from '@/stores/stacking';
-import { Banner, Button, confirm, Screen, useIsShort } from '@/ui';
+import { Banner, Button, choose, confirm, Screen, useIsShort } from '@/ui';
 
 import { BadRowsLink } from './bad-rows-link';
 import { PieceList } from './list/piece-list';
@@ -26,6 +26,11 @@ import { TowSheet } from './settings/tow-sheet';
 import { TrucksSheet } from './settings/trucks-sheet';
 
 const HEADER_BUTTONS_FROM = 560;
+
+const NO_BARGE_CHOICES = [
+  { value: 'trucks', label: 'Plan trucks only', variant: 'secondary' as const },
+  { value: 'tow', label: 'Change the tow' },
+];
 
 function describePieces({ pieces, units }: Job): string {
   const included = pieces.filter((piece) => piece.included);
@@ -52,8 +57,19 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
   const hasNoFleet = useFleet(isFleetMissing);
   const canPlan = !hasNoFleet && job.pieces.some((piece) => piece.included);
 
+  const stopped = stoppedTow(today, job.units);
+
   const showPlan = (): void => router.navigate(`/job/${job.id}/plan`);
   const stack = async (): Promise<void> => {
+    if (stopped?.isWhole) {
+      const choice = await choose({
+        title: 'No barge can sail',
+        message: stopped.message,
+        choices: NO_BARGE_CHOICES,
+      });
+      if (choice === 'tow') setSheet('tow');
+      if (choice !== 'trucks') return;
+    }
     if (await runStack(job.id, confirm)) showPlan();
   };
   const fillBarges = async (): Promise<void> => {
@@ -78,7 +94,7 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
         label="Fill barges"
         icon="boat-outline"
         variant="secondary"
-        disabled={!canPlan || today.barges.length === 0}
+        disabled={!canPlan || today.barges.length === 0 || stopped?.isWhole}
         onPress={fillBarges}
       />
       <Button grow={!isInHeader} label="Stack" icon="layers" disabled={!canPlan} onPress={stack} />
@@ -104,6 +120,7 @@ export function PiecesScreen({ view }: { view: ReadyJob }): ReactElement {
         {hasNoFleet && <Banner tone="warning" message={FLEET_MISSING} />}
         {job.badRowCount > 0 && <BadRowsLink id={job.id} badRowCount={job.badRowCount} />}
         <JobSetup view={view} onOpen={setSheet} />
+        {stopped && <Banner tone="warning" message={stopped.message} />}
       </PieceList>
       <UndoLine edits={edits} />
       {sheet === 'tow' && <TowSheet {...sheetProps} />}

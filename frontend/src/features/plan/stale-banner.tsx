@@ -32,7 +32,7 @@ export function StaleBanner({ view }: { view: ReadyJob }): ReactElement | null {
     <Banner
       tone="warning"
       title="This plan is out of date"
-      message={[explainStale(job.stacked, today), ...lostLocks].join('\n')}
+      message={[explainStale(job.stacked, today, job.units), ...lostLocks].join('\n')}
     >
       <Button icon="refresh" label="Re-stack" onPress={() => runStack(job.id, confirm)} />
       <FillBargesButton view={view} />

@@ -30,7 +30,7 @@ export function ShareScreen({ view: { job, state, today } }: { view: ReadyJob })
         <Banner
           tone="warning"
           title="This plan is out of date"
-          message={`${explainStale(stacked, today)} Its PDF and workbook say so, and it prints no bills of lading.`}
+          message={`${explainStale(stacked, today, job.units)} Its PDF and workbook say so, and it prints no bills of lading.`}
         >
           <Button label="Open Plan to re-stack" variant="secondary" onPress={openParent} />
         </Banner>

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { renderHook } from '@testing-library/react-native';
+import { renderHook, waitFor } from '@testing-library/react-native';
 import { readJobFile, readRecord, withPiece, writeRecord } from '@truckload/core/jobs';
 import type { Job } from '@truckload/core/model';
 
@@ -9,6 +9,8 @@ import { shareFile } from '@/platform/share';
 // First, since it replaces the fleet store.
 import { listed, opened, perform, piece, signInAs, startWithEmptyDevice, viewOf } from './testing/device';
 import * as jobs from '.';
+import { RELEASE_1, RELEASE_1_FLEET } from '../../../../core/src/jobs/testing/release-1-data';
+import { useFleet } from '../fleet';
 import { keyOf } from './shelf';
 
 jest.mock('@/platform/share', () => ({ shareFile: jest.fn() }));
@@ -139,6 +141,46 @@ it('opens an exported file as a new job, never over the old one', async () => {
   const [copyId] = (await perform(jobs.openJobFile))!;
   expect(await marksOf(copyId)).toEqual(['A']);
   expect((await listed()).jobs.map(({ name }) => name).sort()).toEqual(['Mill', 'Mill (2)']);
+});
+
+it('tells a job file from a packing list, also behind a byte-order mark', async () => {
+  await jobs.exportJobs([await create()]);
+  const add = (text: string) => perform(() => jobs.addJobsFromFile(new TextEncoder().encode(text)));
+  expect(await add('Mark,Length\nA,12')).toBeNull();
+  expect(await add(`\uFEFF${lastShared()}`)).toHaveLength(1);
+});
+
+describe('the records of release 1', () => {
+  const states = async () => {
+    await signInAs('ours');
+    const { result } = renderHook(jobs.useJobList);
+    await waitFor(() => expect(result.current.jobs.map(({ state }) => state)).not.toContain('checking'));
+    await perform(() => undefined);
+    return Object.fromEntries(result.current.jobs.map(({ name, state }) => [name, state]));
+  };
+  beforeEach(async () => {
+    useFleet.setState({ equipment: RELEASE_1_FLEET.equipment } as never);
+    await AsyncStorage.setItem(keyOf('sound'), RELEASE_1.records.Sound);
+    await AsyncStorage.setItem(keyOf('unstable'), RELEASE_1.records.Unstable);
+  });
+
+  it("are judged by today's rules in the list, and stored again once, as the same jobs", async () => {
+    expect(await states()).toEqual({ Sound: 'stacked', Unstable: 'stale' });
+    const stored = (await AsyncStorage.getItem(keyOf('sound')))!;
+    expect(JSON.parse(stored).version).toBe(2);
+    expect(readRecord(stored)).toEqual(readRecord(RELEASE_1.records.Sound));
+
+    setItem.mockClear();
+    expect(await states()).toEqual({ Sound: 'stacked', Unstable: 'stale' });
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  it('stay as they are in a full store', async () => {
+    fillTheStore();
+    expect(await states()).toEqual({ Sound: 'stacked', Unstable: 'stale' });
+    expect(troubles().failed).toEqual([]);
+    expect(await AsyncStorage.getItem(keyOf('sound'))).toBe(RELEASE_1.records.Sound);
+  });
 });
 
 it('renames, duplicates and deletes jobs that are only listed', async () => {
