@@ -1,4 +1,4 @@
-import { KG_PER_LB, MM_PER_IN, type Piece, type Units } from '../../model';
+import { KG_PER_LB, MM_PER_IN, type Handling, type Piece, type Units } from '../../model';
 
 export interface Sample {
   id: string;
@@ -12,6 +12,8 @@ export interface Sample {
   equipmentSwitches: Record<string, boolean>;
 }
 
+type Rules = Omit<Handling, 'cgIn' | 'bearingIn'> & { stackable?: true; cg?: number; bearing?: number };
+
 /** Inches and pounds, or millimetres and kilograms in a metric sample. */
 type Row = [
   mark: string,
@@ -21,24 +23,30 @@ type Row = [
   height: number,
   weight: number,
   qty: number,
-  stackable?: 'stackable',
+  rules?: Rules,
 ];
 
 type Listing = Pick<Sample, 'id' | 'name' | 'summary'> & Partial<Omit<Sample, 'pieces'>>;
 
 export function defineSample(listing: Listing, rows: Row[]): Sample {
   const [perInch, perPound] = listing.units === 'metric' ? [MM_PER_IN, KG_PER_LB] : [1, 1];
-  const pieces = rows.map(([mark, description, length, width, height, weight, qty, stackable]) => ({
-    id: mark,
-    mark,
-    description,
-    lengthIn: length / perInch,
-    widthIn: width / perInch,
-    heightIn: height / perInch,
-    weightLb: weight / perPound,
-    qty,
-    stackable: stackable !== undefined,
-    included: true,
-  }));
+  const pieces = rows.map(([mark, description, length, width, height, weight, qty, rules = {}]) => {
+    const { stackable = false, cg, bearing, ...handling } = rules;
+    return {
+      id: mark,
+      mark,
+      description,
+      lengthIn: length / perInch,
+      widthIn: width / perInch,
+      heightIn: height / perInch,
+      weightLb: weight / perPound,
+      qty,
+      stackable,
+      included: true,
+      ...handling,
+      ...(cg && { cgIn: cg / perInch }),
+      ...(bearing && { bearingIn: bearing / perInch }),
+    };
+  });
   return { units: 'imperial', bargeIds: [], equipmentSwitches: {}, ...listing, pieces };
 }

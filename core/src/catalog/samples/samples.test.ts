@@ -1,7 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import { planInputOf, newJob } from '../../jobs';
-import { countPieces, DEFAULT_CLEARANCE, DEFAULT_LIMITS, parsePlanInput } from '../../model';
+import {
+  countPieces,
+  DEFAULT_CLEARANCE,
+  DEFAULT_LIMITS,
+  HANDLING_FIELDS,
+  parsePlanInput,
+  pieceListSchema,
+} from '../../model';
 import { stack } from '../../planner';
 import { BUILTIN_BARGES } from '../barges';
 import { STARTER_EQUIPMENT } from '../starter-equipment';
@@ -14,6 +21,12 @@ function inputOf(id: string) {
   const job = newJob(sample, { id, now: '', units: 'imperial', clearance: DEFAULT_CLEARANCE });
   return parsePlanInput(planInputOf(job, NEW_COMPANY, DEFAULT_LIMITS));
 }
+
+it('shows every handling rule, in the form that a saved piece has', () => {
+  for (const { pieces } of SAMPLES) expect(pieceListSchema.parse(pieces)).toEqual(pieces);
+  const fields = SAMPLES.flatMap(({ pieces }) => pieces).flatMap(Object.keys);
+  expect(fields).toEqual(expect.arrayContaining(HANDLING_FIELDS));
+});
 
 describe('in a new company', () => {
   it.each([
