@@ -1,4 +1,5 @@
 import * as Clipboard from 'expo-clipboard';
+import { Platform } from 'react-native';
 
 /**
  * The clipboard's text, or null when there is none or reading is not allowed. The two cannot be told
@@ -9,6 +10,13 @@ export async function readClipboard(): Promise<string | null> {
 }
 
 /** Whether the text reached the clipboard. */
-export function copyToClipboard(text: string): Promise<boolean> {
-  return Clipboard.setStringAsync(text).catch(() => false);
+export async function copyToClipboard(text: string): Promise<boolean> {
+  try {
+    if (Platform.OS !== 'web') return await Clipboard.setStringAsync(text);
+    // Where a browser refuses, as over plain HTTP, the library copies nothing from inside a sheet and says it did.
+    await navigator.clipboard.writeText(text);
+    return true;
+  } catch {
+    return false;
+  }
 }
