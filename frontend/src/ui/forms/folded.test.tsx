@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { TextInput } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../controls/button';
@@ -49,4 +50,19 @@ test('an error opens it, and it stays open until the field is mended and it is f
   expect(head()).toBeExpanded();
   await press(head());
   expect(head()).toBeCollapsed();
+});
+
+test('the field at fault gets the focus, though the form asked for it while it was hidden', async () => {
+  // As in TextInputState: a field counts as focused once asked, and is not asked twice. A hidden one has no view.
+  let asked = null;
+  let hasFocus = false;
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockImplementation(() => asked);
+  jest.spyOn(TextInput.prototype, 'blur').mockImplementation(() => (asked = null));
+  jest.spyOn(TextInput.prototype, 'focus').mockImplementation(function () {
+    if (asked !== this) hasFocus = screen.queryByLabelText('Note') !== null;
+    asked = this;
+  });
+  render(<Form />);
+  await press(screen.getByRole('button', { name: 'Save' }));
+  expect(hasFocus).toBe(true);
 });

@@ -1,5 +1,5 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../display/icon';
@@ -15,23 +15,34 @@ interface Props {
   children: ReactNode;
 }
 
+/** A phone cannot focus a hidden field, yet counts it as focused and ignores the form's second try. */
+function focusAgain(): void {
+  const field = TextInput.State.currentlyFocusedInput();
+  field?.blur();
+  field?.focus();
+}
+
 /** The fields of a form that most people leave alone. It opens, and stays open, while one has an error. */
 export function Folded({ title, summary, startOpen = false, children }: Props): ReactElement {
-  const [isOpen, setOpen] = useState(startOpen);
+  const [state, setState] = useState<'folded' | 'open' | 'opened-by-error'>(startOpen ? 'open' : 'folded');
+  const isOpen = state !== 'folded';
   const [errors, setErrors] = useState(0);
   const report = useCallback(() => {
-    setOpen(true);
+    setState((before) => (before === 'folded' ? 'opened-by-error' : before));
     setErrors((count) => count + 1);
     return () => setErrors((count) => count - 1);
   }, []);
   useUnfoldOnError(errors > 0);
+  useEffect(() => {
+    if (state === 'opened-by-error' && Platform.OS !== 'web') focusAgain();
+  }, [state]);
 
   return (
     <View style={styles.section}>
       <Touchable
         aria-label={summary ? `${title}: ${summary}` : title}
         aria-expanded={isOpen}
-        onPress={() => setOpen(!isOpen || errors > 0)}
+        onPress={() => setState(isOpen && errors === 0 ? 'folded' : 'open')}
         style={styles.head}
       >
         <View style={styles.words}>
