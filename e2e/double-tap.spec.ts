@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 
 import { pickFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { addJob, button, goToJobs, jobRow, piece, storedJobs } from './support/jobs';
+import { addJob, button, goToJobs, jobRow, piece } from './support/jobs';
 
 test.use({ hasTouch: true });
 
@@ -50,12 +50,26 @@ test('a second tap on Confirm does not press Stack', async ({ page }) => {
   await expect(button(page, 'Stack')).toBeVisible();
 });
 
-test('a second tap on a sample changes nothing in the job that it opens', async ({ page }) => {
-  await button(page, 'Samples').click();
-  await tapTwice(page.getByRole('button', { name: /^Crawler crane/ }));
-  await expect(page).toHaveTitle(/^Crawler crane/);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-  expect(await storedJobs(page)).toHaveLength(1);
+test('a second tap on a sample leaves the job as one tap opens it', async ({ page }) => {
+  const samples = page.getByRole('dialog').getByRole('button', { name: /\d+ pieces$/ });
+  const openSample = async (index: number, tap: (sample: Locator) => Promise<void>) => {
+    await button(page, 'Samples').click();
+    await tap(samples.nth(index));
+    await expect(button(page, 'Stack')).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(page.locator('input:focus')).toHaveCount(0);
+    // The list draws its later rows in its own time.
+    const shown = (await page.getByRole('main').ariaSnapshot()).split('\n').slice(0, 35).join('\n');
+    await page.evaluate(() => {
+      for (const key of Object.keys(localStorage)) if (key.includes('/job')) localStorage.removeItem(key);
+    });
+    await page.goto('/');
+    return shown;
+  };
+  // Each lies over another part of the job's screen.
+  for (const index of [0, 2, 4]) {
+    expect(await openSample(index, tapTwice)).toBe(await openSample(index, (sample) => sample.tap()));
+  }
 });
 
 test('a second tap neither closes the sheet that the first opened nor goes back twice', async ({ page }) => {
