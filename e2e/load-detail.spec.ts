@@ -141,7 +141,7 @@ test('gives the reason for a permit, in the units of the job', async ({ page }) 
     page.getByText('Over-width: 3.556 m against the legal 2.591 m, because of DRUM.'),
   ).toBeVisible();
   await expect(topView(page)).toContainText('Overhang 0.483 m a side');
-  await expect(page.getByText('Drive tandem, estimated')).toBeAttached();
+  await expect(page.getByText('Drive axles, limit 34,000 lb')).toBeAttached();
 });
 
 test('says when the plan is out of date, and when a load is not in it', async ({ page }) => {

@@ -1,6 +1,6 @@
 import CRC32 from 'crc-32';
 
-import { loadFigures, loadTitle, type LoadFigure } from '../drawing';
+import { driverNotes, loadFigures, loadTitle, type LoadFigure } from '../drawing';
 import { formatNumber, formatWeight, type Piece, type Shipping, type Units } from '../model';
 import { AIR_CLEARANCE_NOTE, formatFigure, type LimitName, type LoadReport } from '../rules';
 import { html, type Content, type Markup } from './html';
@@ -133,7 +133,7 @@ export function billsHtml(paperwork: Paperwork): string {
       fieldGrid(conveyance(report, companyName), 'thirds'),
       fieldGrid(loadedFigures(report, job.units), 'row'),
       report.vehicle.kind === 'barge' && note(AIR_CLEARANCE_NOTE),
-      notice([...bridgeWarnings(report, job), ...report.permitReasons]),
+      notice([...bridgeWarnings(report, job), ...report.permitReasons, ...driverNotes(report, job.units)]),
       freight(number, report, job.units),
       receipt(number),
     ]);

@@ -40,7 +40,7 @@ function figure(drawing: Drawing, caption?: string): Content {
 }
 
 export function loadPage({ report, figures, warnings }: DescribedLoad, { job, isStale }: Paperwork): Content {
-  const { units, lowestBridgeFt } = job;
+  const { units } = job;
   const flag = permitFlag(report);
   const fields = figures.map(({ label, value, caption }): Field => [
     label,
@@ -48,7 +48,6 @@ export function loadPage({ report, figures, warnings }: DescribedLoad, { job, is
   ]);
   const [top, side, key, ...stretches] = drawForPaper(report, {
     units,
-    lowestBridgeFt,
     width: CONTENT_WIDTH_PX,
   });
   // Whatever can run onto a further page says whose it is.

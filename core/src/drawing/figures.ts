@@ -1,14 +1,29 @@
-import { formatFeet, formatLength, formatNumber, formatTons, formatWeight, type Units } from '../model';
-import { formatFigure, type LimitName, type LoadReport } from '../rules';
+import { axleGroupOf, formatFeet, formatLength, formatNumber, formatTons, formatWeight } from '../model';
+import { IN_PER_FT, isOver, type Units } from '../model';
+import { formatFigure, type LimitName, type LoadReport, type Violation } from '../rules';
 
-export interface LoadFigure {
-  id: 'pieces' | 'gross' | 'cg' | 'height' | 'width' | 'length' | 'draft' | 'airClearance';
+export interface Figure {
   label: string;
   value: string;
   /** What the figure is measured from or held against. */
   caption: string;
-  /** It is past a legal limit. */
+  /** It is past a legal limit, or one of the river's. */
   isOver: boolean;
+}
+
+export interface LoadFigure extends Figure {
+  id: 'pieces' | 'gross' | 'cg' | 'height' | 'width' | 'length' | 'draft' | 'airClearance';
+}
+
+export function breaks({ faults, warnings }: LoadReport, name: Violation['rule']): boolean {
+  return faults.some(({ rule }) => rule === name) || warnings.some(({ rule }) => rule === name);
+}
+
+/** How far the centre of gravity lies to which side of the centre line. */
+export function offCentre({ cgFromLeftIn, vehicle }: LoadReport, units: Units): string {
+  const rightIn = cgFromLeftIn - vehicle.widthIn / 2;
+  if (!isOver(Math.abs(rightIn), 0)) return 'On centre';
+  return `${formatLength(Math.abs(rightIn), units)} ${rightIn < 0 ? 'left' : 'right'}`;
 }
 
 function figure(
@@ -29,19 +44,26 @@ export function loadFigures(report: LoadReport, units: Units): LoadFigure[] {
   const cg = figure('cg', 'CG from front', formatLength(cgFromFrontIn, units), `${share} % of the deck`);
 
   if (vehicle.kind === 'barge') {
-    const capacity = formatTons(vehicle.payloadLb, units);
+    const { payloadLb, barge, deepestDraftFt, lowestBridgeFt } = vehicle;
+    const afloat = (
+      id: LoadFigure['id'],
+      label: string,
+      feet: number,
+      limitFt: number,
+      of: string,
+    ): LoadFigure => {
+      const [valueIn, limitIn] = [feet * IN_PER_FT, limitFt * IN_PER_FT];
+      const hasLimit = Number.isFinite(limitFt);
+      const caption = hasLimit ? `${of} ${formatFeet(limitFt, units)}` : 'above the water';
+      return figure(id, label, formatLength(valueIn, units, limitIn), caption, isOver(valueIn, limitIn));
+    };
     return [
       figure('pieces', 'Pieces', count, formatWeight(cargoLb, units)),
-      figure('gross', 'Cargo', formatTons(cargoLb, units), `of ${capacity}`),
+      figure('gross', 'Cargo', formatTons(cargoLb, units), `of ${formatTons(payloadLb, units)}`),
       cg,
       figure('height', 'Height', formatLength(envelope.heightIn, units), 'from the floor'),
-      figure(
-        'draft',
-        'Draft',
-        formatFeet(load.draftFt ?? 0, units),
-        `max ${formatFeet(vehicle.barge.maxDraftFt, units)}`,
-      ),
-      figure('airClearance', 'Air clearance', formatFeet(load.airDraftFt ?? 0, units), 'above the water'),
+      afloat('draft', 'Draft', load.draftFt ?? 0, Math.min(barge.maxDraftFt, deepestDraftFt), 'max'),
+      afloat('airClearance', 'Air clearance', load.airDraftFt ?? 0, lowestBridgeFt, 'bridge'),
     ];
   }
 
@@ -65,26 +87,30 @@ export function loadFigures(report: LoadReport, units: Units): LoadFigure[] {
   ];
 }
 
-/** The estimated weight on each axle group; none where the estimate does not apply. */
-export function axleFigures(
-  report: LoadReport,
-  units: Units,
-): Pick<LoadFigure, 'label' | 'value' | 'isOver'>[] {
-  const { axles, vehicle, warnings } = report;
+export interface AxleFigure extends Figure {
+  limit: string;
+}
+
+/** The estimated weight on the steer axle, the drives and the trailer's axles; none where there is no estimate. */
+export function axleFigures(report: LoadReport, units: Units): AxleFigure[] {
+  const { axles, vehicle } = report;
   if (!axles || vehicle.kind !== 'truck') return [];
-  const has = (name: string): boolean => warnings.some(({ rule }) => rule === name);
-  const { driveLimitLb, trailerLimitLb } = vehicle.axles;
+  const { steerLimitLb, driveLimitLb, trailerLimitLb } = vehicle.axles;
+  const group = (label: string, weightLb: number, limitLb: number, isOver: boolean): AxleFigure => {
+    const limit = formatWeight(limitLb, units);
+    const value = formatWeight(weightLb, units, isOver ? limitLb : undefined);
+    return { label, value, limit, caption: `limit ${limit}`, isOver };
+  };
   return [
-    { label: 'Steer axle, estimated', value: formatWeight(axles.steerLb, units), isOver: false },
-    {
-      label: 'Drive tandem, estimated',
-      value: formatWeight(axles.driveLb, units, driveLimitLb),
-      isOver: has('driveAxles'),
-    },
-    {
-      label: 'Trailer tandem, estimated',
-      value: formatWeight(axles.trailerLb, units, trailerLimitLb),
-      isOver: has('trailerAxles'),
-    },
+    group('Steer axle', axles.steerLb, steerLimitLb, isOver(axles.steerLb, Math.ceil(steerLimitLb))),
+    group('Drive axles', axles.driveLb, driveLimitLb, breaks(report, 'driveAxles')),
+    group(
+      `Trailer ${axleGroupOf(vehicle.equipment)}`,
+      axles.trailerLb,
+      trailerLimitLb,
+      breaks(report, 'trailerAxles'),
+    ),
   ];
 }
+
+export const NO_AXLE_ESTIMATE = 'No axle estimate: this load does not ride on an ordinary five or six axles.';

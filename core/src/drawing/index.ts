@@ -1,14 +1,25 @@
-export { axleFigures, loadFigures, type LoadFigure } from './figures';
+export {
+  axleFigures,
+  loadFigures,
+  NO_AXLE_ESTIMATE,
+  offCentre,
+  type Figure,
+  type LoadFigure,
+} from './figures';
 export { drawKey } from './key';
+export { bookingLine, driverNotes, gearNeeded, tieDownsNote } from './load-notes';
 export { drawForPaper } from './paper';
 export { READING_SIZE } from './shapes';
 export type { Drawing, Palette, Shape, Span, ViewOptions } from './shapes';
 export { drawSideView } from './side-view';
+export { bearingPressure, surveyFigures } from './survey';
 export { drawingToSvg } from './svg';
+export { isolate, ISOLATE_END, ISOLATE_START, isolatedLabel } from './text-direction';
 export { drawOverview, drawThumbnail } from './thumbnail';
 export { drawTopView } from './top-view';
 export {
   bridgeWarning,
+  handlingOf,
   loadingRows,
   loadTitle,
   permitFlag,

@@ -1,9 +1,10 @@
 import type { LoadReport } from '../rules';
+import { breaks } from './figures';
 import { BAND_THICKNESS, drawCgMark } from './marks';
 import { rectAround } from './rects';
 import type { Drawing, Role, ViewOptions } from './shapes';
 import { Sheet } from './sheet';
-import { bridgeWarning, overhangOf, tierCount } from './wording';
+import { sideOverhangOf, tierCount } from './wording';
 
 const SWATCH = 14;
 const GAP = 5;
@@ -12,9 +13,7 @@ const GAP = 5;
 export function drawKey(report: LoadReport, options: ViewOptions): Drawing {
   const sheet = new Sheet(options.width, options.fontSize);
   const hasExcess =
-    overhangOf(report) > 0 ||
-    report.permit?.broken.includes('heightIn') ||
-    bridgeWarning(report.load, options.lowestBridgeFt ?? null, options.units);
+    sideOverhangOf(report) > 0 || report.permit?.broken.includes('heightIn') || breaks(report, 'bridge');
   const entries: [Role, string, unknown][] = [
     ['cgDisc', 'Centre of gravity', true],
     ['band', 'Balanced range', true],

@@ -104,7 +104,6 @@ export interface ViewOptions {
   /** Shows this tier alone, with the others in outline. */
   tier?: number | null;
   selectedKey?: string | null;
-  lowestBridgeFt?: number | null;
   /** Writes a truck's estimated axle weights under its wheels. */
   withAxleWeights?: boolean;
   fontSize?: number;

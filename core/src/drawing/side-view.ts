@@ -23,7 +23,7 @@ interface Levels {
   limit: { atIn: number; text: string } | null;
 }
 
-function levelsOf(report: LoadReport, { units, lowestBridgeFt }: ViewOptions): Levels {
+function levelsOf(report: LoadReport, { units }: ViewOptions): Levels {
   const { load, limits, envelope, vehicle } = report;
   if (vehicle.kind === 'truck') {
     return {
@@ -34,12 +34,13 @@ function levelsOf(report: LoadReport, { units, lowestBridgeFt }: ViewOptions): L
     };
   }
   const datumIn = sceneOf(report).side.lowIn + (load.draftFt ?? 0) * IN_PER_FT;
+  const { lowestBridgeFt } = vehicle;
   const airDraftFt = load.airDraftFt ?? 0;
   return {
     datumIn,
     peakIn: datumIn + airDraftFt * IN_PER_FT,
     figure: `Air clearance ${formatFeet(airDraftFt, units)}`,
-    limit: lowestBridgeFt
+    limit: Number.isFinite(lowestBridgeFt)
       ? { atIn: datumIn + lowestBridgeFt * IN_PER_FT, text: `Bridge ${formatFeet(lowestBridgeFt, units)}` }
       : null,
   };

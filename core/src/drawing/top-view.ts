@@ -7,7 +7,7 @@ import { drawParts, drawPiece, Projection, ruleAt, sight } from './projection';
 import { sceneOf } from './scene';
 import type { Drawing, ViewOptions } from './shapes';
 import { linePath, Sheet } from './sheet';
-import { describeView, overhangOf } from './wording';
+import { describeView, sideOverhangOf } from './wording';
 
 const LANE_GAP = 3;
 
@@ -28,7 +28,7 @@ export function drawTopView(report: LoadReport, options: ViewOptions, heading = 
   const { top: view, whole } = sceneOf(report);
   const { vehicle, envelope, limits } = report;
   const sheet = new Sheet(width, options.fontSize);
-  const overhangIn = overhangOf(report);
+  const overhangIn = sideOverhangOf(report);
   const isTooWide = vehicle.kind === 'truck' && isOver(envelope.widthIn, limits.widthIn);
   const headingFoot = drawHeading(
     sheet,

@@ -103,10 +103,13 @@ describe('the side view', () => {
 
   it('floats a hopper at its draft, and measures its air clearance to the coaming', () => {
     // 204 tons sink it 12 in, to 2.6 ft. Its coaming is then 12 - 2.6 + 4 ft above the water.
-    const barge = reportOf('builtin-rake-hopper', [
-      { mark: 'CW', size: [200, 100, 40], at: [100, 100], weightLb: 408_000 },
-    ]);
-    const drawing = drawSideView(barge, { ...LIFE_SIZE, lowestBridgeFt: 20 });
+    const barge = reportOf(
+      'builtin-rake-hopper',
+      [{ mark: 'CW', size: [200, 100, 40], at: [100, 100], weightLb: 408_000 }],
+      'imperial',
+      { lowestBridgeFt: 20 },
+    );
+    const drawing = drawSideView(barge, LIFE_SIZE);
     const water = extentsOf(drawing, 'waterline')[0].top;
     expect(extentsOf(drawing, 'rig')[0].bottom - water).toBeCloseTo(31.2);
     expect(water - extentsOf(drawing, 'deck')[0].top).toBeCloseTo(160.8);

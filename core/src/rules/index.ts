@@ -11,6 +11,7 @@ export * from './job-rules';
 export * from './memoised';
 export * from './permit';
 export * from './seats';
+export * from './securement';
 export * from './steadiness';
 export * from './support';
 export * from './traits';

@@ -1,6 +1,6 @@
 import { BUILTIN_BARGES, STARTER_EQUIPMENT } from '../../catalog';
-import { parsePlanInput, type Placement, type Units } from '../../model';
-import { inspectLoad, loadOf, vehicleOf } from '../../rules';
+import { parsePlanInput, type Handling, type Placement, type PlanInput, type Units } from '../../model';
+import { cribUnder, inspectLoad, loadOf, vehicleOf } from '../../rules';
 
 export interface Cargo {
   mark: string;
@@ -11,14 +11,21 @@ export interface Cargo {
   weightLb?: number;
   on?: string;
   rotated?: boolean;
+  reversed?: boolean;
+  handling?: Handling;
 }
 
 /** A load laid out by hand on a starter truck or a built-in barge, with the default clearances. */
-export function reportOf(vehicleId: string, cargo: Cargo[], units: Units = 'imperial') {
+export function reportOf(
+  vehicleId: string,
+  cargo: Cargo[],
+  units: Units = 'imperial',
+  job: Partial<PlanInput> = {},
+) {
   const input = parsePlanInput({
     equipment: STARTER_EQUIPMENT,
     barges: BUILTIN_BARGES,
-    pieces: cargo.map(({ mark, size: [lengthIn, widthIn, heightIn], weightLb = 2000 }, i) => ({
+    pieces: cargo.map(({ mark, size: [lengthIn, widthIn, heightIn], weightLb = 2000, handling }, i) => ({
       id: `p${i}`,
       mark,
       lengthIn,
@@ -26,13 +33,15 @@ export function reportOf(vehicleId: string, cargo: Cargo[], units: Units = 'impe
       heightIn,
       weightLb,
       stackable: true,
+      ...handling,
     })),
+    ...job,
   });
   const vehicle = vehicleOf(input, vehicleId, vehicleId.startsWith('builtin'));
   const placements: Placement[] = [];
-  cargo.forEach(({ at: [xIn, yIn], on, rotated = false }, i) => {
+  cargo.forEach(({ at: [xIn, yIn], on, rotated = false, reversed }, i) => {
     const base = cargo.findIndex(({ mark }) => mark === on);
-    const zIn = vehicle.cribIn + (on ? placements[base].zIn + cargo[base].size[2] : 0);
+    const zIn = cribUnder(input.pieces[i], vehicle) + (on ? placements[base].zIn + cargo[base].size[2] : 0);
     placements.push({
       pieceId: `p${i}`,
       unitNo: 1,
@@ -40,6 +49,7 @@ export function reportOf(vehicleId: string, cargo: Cargo[], units: Units = 'impe
       yIn,
       zIn,
       rotated,
+      reversed,
       onTopOf: on ? `p${base}#1` : null,
     });
   });

@@ -1,4 +1,4 @@
-import { bridgeWarning, permitFlag } from '@truckload/core/drawing';
+import { driverNotes, permitFlag } from '@truckload/core/drawing';
 import { keepsTheRules } from '@truckload/core/jobs';
 import type { Job, PlanInput } from '@truckload/core/model';
 import { checkLoad, describeViolation, type LoadReport } from '@truckload/core/rules';
@@ -20,7 +20,7 @@ export function LoadAlerts({ job, input, report }: Props): ReactElement {
     ? []
     : checkLoad(input, report.load).map((fault) => describeViolation(input, fault, job.units));
   const flag = permitFlag(report);
-  const bridge = bridgeWarning(report.load, job.lowestBridgeFt, job.units);
+  const notes = driverNotes(report, job.units);
   return (
     <>
       {faults.length > 0 && (
@@ -30,7 +30,6 @@ export function LoadAlerts({ job, input, report }: Props): ReactElement {
           message={`${faults.slice(0, MOST_FAULTS).join('.\n')}.`}
         />
       )}
-      {bridge && <Banner tone="danger" title="Too high for the lowest bridge" message={bridge} />}
       {flag && (
         <Banner
           tone={report.permit?.superload ? 'danger' : 'warning'}
@@ -46,6 +45,7 @@ export function LoadAlerts({ job, input, report }: Props): ReactElement {
           message={report.warningNotes.join('\n')}
         />
       )}
+      {notes.length > 0 && <Banner icon="flag-outline" title="For the driver" message={notes.join('\n')} />}
     </>
   );
 }

@@ -23,6 +23,7 @@ import { LoadFigures } from './load-figures';
 import { PieceRow } from './piece-row';
 import { selectPiece } from './route-params';
 import { SelectionBar } from './selection-bar';
+import { SurveyCard } from './survey-card';
 import { WeightsCard } from './weights-card';
 
 const COLUMNS_FROM = 620;
@@ -74,13 +75,13 @@ export const LoadDetail = memo(function LoadDetail(props: Props): ReactElement {
             key={`${load.index} ${load.equipmentId}`}
             report={report}
             units={units}
-            lowestBridgeFt={job.lowestBridgeFt}
             selectedKey={selectedKey}
             onSelect={selectPiece}
           />
         </Card>
       </View>
       {isShort && figures}
+      <SurveyCard report={report} units={units} />
       <SectionHead title="Loading order" action={<LockButton jobId={job.id} load={load} />} />
       <Text variant="caption">{positionsNote(report, units)}</Text>
     </View>

@@ -1,4 +1,4 @@
-import { bridgeWarning, loadFigures, type LoadFigure } from '@truckload/core/drawing';
+import { loadFigures, type LoadFigure } from '@truckload/core/drawing';
 import type { Job } from '@truckload/core/model';
 import { AIR_CLEARANCE_NOTE, type LoadReport } from '@truckload/core/rules';
 import type { ReactElement } from 'react';
@@ -6,9 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { FigureTile, FigureTiles, spacing, Text, type Tone } from '@/ui';
 
-function toneOf({ id, isOver }: LoadFigure, job: Job, report: LoadReport): Tone {
-  if (id === 'airClearance' && bridgeWarning(report.load, job.lowestBridgeFt, job.units)) return 'danger';
-  if (id === 'airClearance' || id === 'draft') return 'info';
+function toneOf({ id, isOver }: LoadFigure, report: LoadReport): Tone {
+  if (id === 'airClearance' || id === 'draft') return isOver ? 'danger' : 'info';
   const isOffCentre = id === 'cg' && report.warnings.some(({ rule }) => rule === 'lengthwise');
   return isOver || isOffCentre ? 'warning' : 'neutral';
 }
@@ -28,7 +27,7 @@ export function LoadFigures({ job, report }: { job: Job; report: LoadReport }): 
                   label={figure.label}
                   value={figure.value}
                   caption={figure.caption}
-                  tone={toneOf(figure, job, report)}
+                  tone={toneOf(figure, report)}
                 />
               ))}
             </FigureTiles>

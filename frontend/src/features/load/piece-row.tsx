@@ -1,4 +1,4 @@
-import type { LoadingRow } from '@truckload/core/drawing';
+import { isolate, type LoadingRow } from '@truckload/core/drawing';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,8 +28,10 @@ interface Props {
 
 export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
   const { row, lit, columns } = props;
-  const { key, label, piece } = row.box;
-  const facts = [row.size, row.weight, ...(row.turned ? ['turned 90°'] : [])].join(' · ');
+  const { label, tieDowns, box } = row;
+  const { key, piece } = box;
+  const facts = [row.size, row.weight, ...row.remarks].join(' · ');
+  const spoken = [facts, ...describePosition(row), ...(tieDowns ? [tieDowns] : [])].join(' · ');
   const positions = (
     <View style={[styles.positions, columns && styles.columns]}>
       {POSITIONS.map(([field, name]) => (
@@ -43,7 +45,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
   return (
     <View style={[styles.row, lit && styles.lit]}>
       <Touchable
-        aria-label={`No. ${row.number}, ${label}, ${facts} · ${describePosition(row).join(' · ')}`}
+        aria-label={`No. ${row.number}, ${label}, ${spoken}`}
         aria-pressed={lit}
         accessibilityState={{ selected: lit }}
         onPress={() => props.onSelect(lit ? null : key)}
@@ -55,7 +57,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
             <Text variant="rowTitle" numberOfLines={2}>
               {label}{' '}
               <Text variant="secondary" style={styles.description}>
-                {piece.description}
+                {isolate(piece.description)}
               </Text>
             </Text>
             <Text variant="secondary">{facts}</Text>
@@ -63,6 +65,11 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
           {columns && positions}
         </View>
         {!columns && <View style={styles.underPiece}>{positions}</View>}
+        {tieDowns && (
+          <Text variant="caption" style={styles.underPiece}>
+            {tieDowns}
+          </Text>
+        )}
       </Touchable>
       <View style={styles.button}>
         <IconButton

@@ -34,13 +34,7 @@ async function showDeck() {
   const onSelect = jest.fn();
   render(
     <GestureHandlerRootView>
-      <DeckView
-        report={report}
-        units="imperial"
-        lowestBridgeFt={null}
-        selectedKey={null}
-        onSelect={onSelect}
-      />
+      <DeckView report={report} units="imperial" selectedKey={null} onSelect={onSelect} />
     </GestureHandlerRootView>,
   );
   fireEvent(screen.getByTestId('measured'), 'layout', { nativeEvent: { layout: { width: WIDTH } } });

@@ -32,7 +32,6 @@ const VIEW_GAP = spacing.sm;
 interface Props {
   report: LoadReport;
   units: Units;
-  lowestBridgeFt: number | null;
   selectedKey: string | null;
   onSelect: (key: string | null) => void;
 }
@@ -46,13 +45,10 @@ const Picture = memo(function Picture({ drawing }: { drawing: Drawing }): ReactE
 });
 
 function SizedDeckView(props: Props & { width: number }): ReactElement {
-  const { report, units, lowestBridgeFt, width, selectedKey, onSelect } = props;
+  const { report, units, width, selectedKey, onSelect } = props;
   const fontSize = READING_SIZE * Math.min(LARGEST_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
-  const legend = useMemo(
-    () => drawKey(report, { units, lowestBridgeFt, width, fontSize }),
-    [report, units, lowestBridgeFt, width, fontSize],
-  );
-  const base = { units, lowestBridgeFt, width, fontSize, selectedKey };
+  const legend = useMemo(() => drawKey(report, { units, width, fontSize }), [report, units, width, fontSize]);
+  const base = { units, width, fontSize, selectedKey };
   const viewport = useViewport(report, base);
   const { span, tier, moveTo } = viewport;
   const options = { ...base, span, tier, withAxleWeights: true };

@@ -1,0 +1,21 @@
+import type { Box } from '../rules';
+
+/** Unicode's own `<bdi>` and `</bdi>`. */
+export const ISOLATE_START = '\u2068';
+export const ISOLATE_END = '\u2069';
+
+const ISOLATES = /[\u2066-\u2069]/g;
+/** The right-to-left scripts, those past U+FFFF by their first halves, and the controls that turn text. */
+const MAY_TURN =
+  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefe\ud802\ud803\ud83a\ud83b\u200f\u202a-\u202e\u2066-\u2069]/;
+
+/** A user's text, made safe to join: right-to-left letters would otherwise turn the figures beside them. */
+export function isolate(text: string): string {
+  return MAY_TURN.test(text) ? ISOLATE_START + text.replace(ISOLATES, '') + ISOLATE_END : text;
+}
+
+/** A unit's label, with its mark isolated from its number. */
+export function isolatedLabel({ piece: { mark }, label }: Box): string {
+  const isolated = isolate(mark);
+  return isolated === mark ? label : isolated + label.slice(mark.length);
+}
