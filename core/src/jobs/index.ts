@@ -8,7 +8,7 @@ export { needsCheck, outlineOf, outlineState, type JobOutline } from './outline'
 export { withoutPiece, withPiece, withPiecesSorted, type PieceOrder, type SortField } from './piece-edits';
 export * from './piece-filters';
 export { readRecord, readRecordOutline, writeRecord, type RecordProblem } from './record';
-export { countBarges, countPermits, describeLoads, describeSaving } from './plan-counts';
+export * from './plan-counts';
 export { keepsTheRules } from './staleness';
 export { stoppedTow } from './stopped-tow';
 export { isSwitchedOn, planInputOf, planSettingOf, type Fleet } from './today';

@@ -1,4 +1,6 @@
-import { countTrucks, formatCount, type Plan } from '../model';
+import { countTrucks, formatCount, type Plan, type PlanInput, type Stacked, type UnitRef } from '../model';
+import { improvement } from '../planner';
+import { fitsEmpty, rulesOf, type Vehicle } from '../rules';
 
 export function countBarges(plan: Plan): number {
   return plan.loads.length - countTrucks(plan);
@@ -15,18 +17,34 @@ export function describeLoads(plan: Plan): string {
   return parts.filter(Boolean).join(' and ') || 'No loads';
 }
 
-const COUNTS: [noun: string, count: (plan: Plan) => number][] = [
-  ['unassigned piece', (plan) => plan.unassigned.length],
-  ['barge', countBarges],
-  ['truck', countTrucks],
-  ['broker load', (plan) => plan.loads.filter((load) => load.carrier === 'broker').length],
-  ['permit', countPermits],
-];
+/** The first aim on which `after` is the better plan, as in "2 trucks fewer: 31, down from 33"; null if it is not. */
+export function describeSaving(input: PlanInput, before: Plan, after: Plan): string | null {
+  const gain = improvement(input, before, after);
+  return (
+    gain &&
+    `${formatCount(gain.before - gain.after, gain.noun)} fewer: ${gain.after}, down from ${gain.before}`
+  );
+}
 
-/** The first count that a longer search brought down, as in "2 trucks fewer: 31, down from 33". */
-export function describeSaving(before: Plan, after: Plan): string | null {
-  const fallen = COUNTS.find(([, count]) => count(after) < count(before));
-  if (!fallen) return null;
-  const [noun, count] = fallen;
-  return `${formatCount(count(before) - count(after), noun)} fewer: ${count(after)}, down from ${count(before)}`;
+export function isFewestPossible(plan: Plan): boolean {
+  return countTrucks(plan) <= plan.truckLowerBound;
+}
+
+/**
+ * Whether a longer search could do better. The bound is for the pieces on trucks, so a plan that meets it can
+ * still gain where a barge could take one of those, or an Unassigned piece could ride on something.
+ */
+export function mayImprove({ input, plan }: Stacked): boolean {
+  if (!isFewestPossible(plan)) return true;
+  const { pieces, hulls, trucks } = rulesOf(input);
+  const fitsAny =
+    (vehicles: readonly Vehicle[]) =>
+    ({ pieceId }: UnitRef): boolean => {
+      const piece = pieces.get(pieceId);
+      return !!piece && vehicles.some((vehicle) => fitsEmpty(piece, vehicle));
+    };
+  return (
+    plan.loads.some((load) => load.carrier !== 'barge' && load.placements.some(fitsAny(hulls))) ||
+    plan.unassigned.some(fitsAny([...hulls, ...trucks]))
+  );
 }

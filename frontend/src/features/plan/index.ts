@@ -1,5 +1,6 @@
 export { MovePicker } from './move/move-picker';
-export { PlanPane } from './plan-pane';
+export { PlanPane } from './list/plan-pane';
 export { PlanScreen } from './plan-screen';
-export { StaleBanner } from './stale-banner';
+export { StaleBanner } from './notices/stale-banner';
 export { UndoButton } from './move/undo-button';
+export { ShareAfterRun } from './notices/share-after-run';

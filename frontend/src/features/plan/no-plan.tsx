@@ -7,8 +7,8 @@ import type { ReadyJob } from '@/stores/jobs';
 import { runStack, useStackRun } from '@/stores/stacking';
 import { Button, confirm, EmptyState, listContent } from '@/ui';
 
-import { RunNotices } from './plan-notices';
-import { ProgressCard } from './progress-card';
+import { RunNotices } from './notices/plan-notices';
+import { ProgressCard } from './notices/progress-card';
 
 /** The Plan screen until the first Stack ends. */
 export function NoPlan({ view: { job } }: { view: ReadyJob }): ReactElement {

@@ -54,8 +54,8 @@ it('shows every load again when the chosen filter empties', async () => {
 });
 
 it('counts the rows that failed on import, and reads in the units of the job', async () => {
-  await showPlanOf([piece('A'), piece('Kiln', { weightLb: 200_000 })], { badRowCount: 2, units: 'metric' });
+  await showPlanOf([piece('A'), piece('Kiln', { weightLb: 400_000 })], { badRowCount: 2, units: 'metric' });
   expect(screen.getByText('2 rows of the list could not be read')).toBeOnTheScreen();
   expect(screen.getByText('1 piece is on no load')).toBeOnTheScreen();
-  expect(screen.getByText(/^90,719 kg is over the largest payload/)).toBeOnTheScreen();
+  expect(screen.getByText(/^181,437 kg is over the largest payload/)).toBeOnTheScreen();
 });

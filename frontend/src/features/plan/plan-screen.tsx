@@ -5,8 +5,8 @@ import { Screen } from '@/ui';
 
 import { NoPlan } from './no-plan';
 import { openLoad } from './open-load';
-import { PlanBrowser } from './plan-browser';
-import { PlanList } from './plan-list';
+import { PlanBrowser } from './find/plan-browser';
+import { PlanList } from './list/plan-list';
 import { ShareButton } from './share-button';
 import { UndoButton } from './move/undo-button';
 

@@ -1,3 +1,4 @@
-export { runFillBarges, runStack, searchLonger } from './actions';
-export { dismissStackNotices, stopStack, useStackNotices, useStackRun } from './runs';
-export type { StackRun } from './runs';
+export { runFillBarges } from './fill-barges';
+export { dismissStackNotices, endRunFirst, stopStack, useStackNotices, useStackRun } from './runs';
+export type { JobSettings, StackRun } from './runs';
+export { runStack, searchLonger } from './search';

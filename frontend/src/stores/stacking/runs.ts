@@ -1,8 +1,9 @@
-import type { Stacked } from '@truckload/core/model';
+import type { Job, Stacked } from '@truckload/core/model';
 import { create } from 'zustand';
 
 import { pause } from '@/platform/frames';
 
+import { updateJob } from '../jobs/edits';
 import { replacePlan } from '../jobs/plan-edits';
 import { keyOf, openEntryAt, useShelf } from '../jobs/shelf';
 
@@ -21,9 +22,22 @@ export interface StackNotice {
   text: string;
 }
 
+/** Puts a question to the user. Screens pass `confirm`, which a store may not import. */
+export type Ask = (question: {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}) => Promise<boolean>;
+
+/** Those that advice or an offer may change. */
+export type JobSettings = Partial<Pick<Job, 'acceptWarnings' | 'clearance' | 'equipmentSwitches'>>;
+
 export interface Outcome {
   /** Null leaves the plan as it is. */
   stacked: Stacked | null;
+  /** What the plan was made with, where the job has yet to take it. */
+  settings?: JobSettings;
   notices: StackNotice[];
 }
 
@@ -64,30 +78,54 @@ export function stopStack(): Promise<void> {
   return running;
 }
 
-function keep({ jobId, action }: StackRun, base: Stacked | null, outcome: Outcome): StackNotice[] {
-  const entry = openEntryAt(keyOf(jobId));
-  if (!entry || !outcome.stacked) return outcome.notices;
-  if (entry.job.stacked !== base) {
+/**
+ * For whatever acts on the plan as it is shown. It asks to stop a run that may yet replace that plan,
+ * and is true only if the plan is then still the same.
+ */
+export async function endRunFirst(jobId: string, ask: Ask): Promise<boolean> {
+  const isRunning = (): boolean => useStacking.getState().run?.jobId === jobId;
+  const plan = (): Stacked | null | undefined => openEntryAt(keyOf(jobId))?.job.stacked;
+  if (!isRunning()) return true;
+  const shown = plan();
+  const mayStop = await ask({
+    title: `Stop ${useStacking.getState().run?.action}?`,
+    message: 'It may yet replace this plan. If it has already found another, you see that one first.',
+    confirmLabel: 'Stop it',
+    cancelLabel: 'Let it run',
+  });
+  if (mayStop && isRunning()) await stopStack();
+  return mayStop && plan() === shown;
+}
+
+function keep(
+  base: Job,
+  action: StackRun['action'],
+  { stacked, settings = {}, notices }: Outcome,
+): StackNotice[] {
+  const job = openEntryAt(keyOf(base.id))?.job;
+  if (!job || !stacked) return notices;
+  const touched = ['stacked', ...Object.keys(settings)] as (keyof Job)[];
+  if (touched.some((field) => job[field] !== base[field])) {
     return [{ tone: 'warning', text: `The plan was changed while ${action} ran, so that change was kept.` }];
   }
-  replacePlan(jobId, action, outcome.stacked);
-  return outcome.notices;
+  if (touched.length > 1) updateJob(job.id, (latest) => ({ ...latest, ...settings }));
+  replacePlan(job.id, action, stacked);
+  return notices;
 }
 
 /** One run at a time: it stops any other first. Resolves once this one has started. */
 export async function startRun(
-  jobId: string,
+  base: Job,
   action: StackRun['action'],
-  base: Stacked | null,
   work: () => Promise<Outcome>,
 ): Promise<void> {
+  const jobId = base.id;
   while (useStacking.getState().run) await stopStack();
-  const run: StackRun = { jobId, action, trucks: null, fraction: 0, isStopping: false };
-  useStacking.setState({ run });
+  useStacking.setState({ run: { jobId, action, trucks: null, fraction: 0, isStopping: false } });
   dismissStackNotices(jobId);
   running = pause()
     .then(work)
-    .then((outcome) => keep(run, base, outcome))
+    .then((outcome) => keep(base, action, outcome))
     .catch((error: Error): StackNotice[] => [{ tone: 'danger', text: `${action} failed. ${error.message}` }])
     .then((notices) => {
       setNotices(jobId, notices);

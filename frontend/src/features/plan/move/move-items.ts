@@ -13,7 +13,7 @@ import {
 import type { MoveOption, MoveTarget } from '@truckload/core/planner';
 import { vehicleOf, type Box } from '@truckload/core/rules';
 
-import { CARRIERS } from '../plan-items';
+import { CARRIERS } from '../list/plan-items';
 import { reportsOf } from '../reports';
 
 export interface MoveChoice {

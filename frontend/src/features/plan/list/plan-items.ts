@@ -8,8 +8,8 @@ import {
 } from '@truckload/core/model';
 import { explainUnassigned, rulesOf, unplannedUnits } from '@truckload/core/rules';
 
-import { tallyVehicles } from './plan-wording';
-import { clearsBridge, reportsOf, type CheckedReport, type Reading } from './reports';
+import { tallyVehicles } from '../summary/plan-wording';
+import { clearsBridge, reportsOf, type CheckedReport, type Reading } from '../reports';
 
 /** Units of one list row that are on no load. They are alike, so they share a line. */
 export interface LoosePiece {

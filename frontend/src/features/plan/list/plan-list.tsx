@@ -16,9 +16,9 @@ import {
   type Group,
   type PlanItem,
 } from './plan-items';
-import { BadRowsNotice, BridgeNotice, RunNotices, UnassignedNotice } from './plan-notices';
-import { PlanSummary } from './plan-summary';
-import { StaleBanner } from './stale-banner';
+import { BadRowsNotice, BridgeNotice, RunNotices, UnassignedNotice } from '../notices/plan-notices';
+import { PlanSummary } from '../summary/plan-summary';
+import { StaleBanner } from '../notices/stale-banner';
 
 const TWO_COLUMNS_FROM = 760;
 const THREE_COLUMNS_FROM = 1400;
@@ -94,7 +94,7 @@ export function PlanList({ view, stacked, onOpen, onMove }: Props): ReactElement
           <BridgeNotice job={job} />
           <UnassignedNotice count={stacked.plan.unassigned.length} onShow={showUnassigned} />
           <BadRowsNotice job={job} />
-          <PlanSummary view={view} plan={stacked.plan} contents={contents} />
+          <PlanSummary view={view} stacked={stacked} contents={contents} />
           {filters.length > 1 && (
             <FilterPills
               label="Show"

@@ -1,12 +1,13 @@
 import type { Stacked, UnitRef } from '@truckload/core/model';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { ReadyJob } from '@/stores/jobs';
-import { SearchField, spacing } from '@/ui';
+import { endRunFirst } from '@/stores/stacking';
+import { confirm, SearchField, spacing } from '@/ui';
 
 import { FoundList } from './found-list';
-import { MovePicker } from './move/move-picker';
+import { MovePicker } from '../move/move-picker';
 
 interface Props {
   view: ReadyJob;
@@ -20,19 +21,26 @@ interface Props {
 export function PlanBrowser({ view, stacked, onOpen, children }: Props): ReactElement {
   const [query, setQuery] = useState('');
   const [moving, setMoving] = useState<UnitRef | null>(null);
+  const { id } = view.job;
+  const move = useCallback(
+    async (unit: UnitRef) => {
+      if (await endRunFirst(id, confirm)) setMoving(unit);
+    },
+    [id],
+  );
   return (
     <>
       <View style={styles.search}>
         <SearchField label="Find a piece by mark" value={query} onChange={setQuery} />
       </View>
       {query.trim() === '' ? (
-        children(setMoving)
+        children(move)
       ) : (
         <FoundList
           job={view.job}
           stacked={stacked}
           query={query}
-          onMove={setMoving}
+          onMove={move}
           onOpen={(index, key) => {
             Keyboard.dismiss();
             onOpen(index, key);

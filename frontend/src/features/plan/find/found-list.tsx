@@ -6,7 +6,7 @@ import { FlatList } from 'react-native';
 import { carrierTones, EmptyState, listContent, ListRow } from '@/ui';
 
 import { findPieces, type FoundPiece } from './find-pieces';
-import { CARRIER_ICONS } from './reports';
+import { CARRIER_ICONS } from '../reports';
 
 interface Props {
   job: Job;

@@ -7,7 +7,7 @@ import { carrierTones, Chip, colors, IconBadge, Inline, radii, spacing, Text, to
 import { DeckThumbnail } from '@/ui/drawing';
 
 import { loadFlags } from './load-flags';
-import { CARRIER_ICONS, clearsBridge, type CheckedReport, type Reading } from './reports';
+import { CARRIER_ICONS, clearsBridge, type CheckedReport, type Reading } from '../reports';
 
 interface Props extends Reading {
   report: CheckedReport;

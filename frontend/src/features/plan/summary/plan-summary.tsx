@@ -1,15 +1,15 @@
-import { describeLoads } from '@truckload/core/jobs';
-import { countTrucks, formatCount, formatNumber, formatWeight, type Plan } from '@truckload/core/model';
-import type { ReactElement } from 'react';
+import { describeLoads, isFewestPossible, mayImprove } from '@truckload/core/jobs';
+import { countTrucks, formatCount, formatNumber, formatWeight, type Stacked } from '@truckload/core/model';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ReadyJob } from '@/stores/jobs';
 import { runStack, searchLonger, useStackRun } from '@/stores/stacking';
 import { Button, Card, confirm, Inline, radii, spacing, Text, tones, type Tone } from '@/ui';
 
-import { countGroup, type Group, type PlanContents } from './plan-items';
-import { describeBound, describeLastBarge, isFewestPossible, mayImprove } from './plan-wording';
-import { FillBargesButton } from './stale-banner';
+import { countGroup, type Group, type PlanContents } from '../list/plan-items';
+import { describeBound, describeLastBarge } from './plan-wording';
+import { FillBargesButton } from '../notices/stale-banner';
 
 /** The names are short enough for all five to share one line of a phone. */
 const COUNTS: [Group, string, Tone][] = [
@@ -22,11 +22,12 @@ const COUNTS: [Group, string, Tone][] = [
 
 interface Props {
   view: ReadyJob;
-  plan: Plan;
+  stacked: Stacked;
   contents: PlanContents;
 }
 
-export function PlanSummary({ view, plan, contents }: Props): ReactElement {
+export function PlanSummary({ view, stacked, contents }: Props): ReactElement {
+  const { plan } = stacked;
   const { job } = view;
   const isCurrent = view.state === 'stacked';
   const pieces = contents.reports.reduce((sum, { boxes }) => sum + boxes.length, 0);
@@ -43,7 +44,7 @@ export function PlanSummary({ view, plan, contents }: Props): ReactElement {
         </Text>
         {bound && <Text tone={isFewestPossible(plan) ? 'accent' : undefined}>{bound}</Text>}
         {lastBarge && <Text>{lastBarge}</Text>}
-        {isCurrent && <SummaryActions view={view} plan={plan} />}
+        {isCurrent && <SummaryActions view={view} stacked={stacked} />}
       </View>
       <Inline style={styles.counts}>
         {COUNTS.map(([group, name, groupTone]) => {
@@ -63,16 +64,18 @@ export function PlanSummary({ view, plan, contents }: Props): ReactElement {
   );
 }
 
-function SummaryActions({ view, plan }: Pick<Props, 'view' | 'plan'>): ReactElement | null {
+function SummaryActions({ view, stacked }: Pick<Props, 'view' | 'stacked'>): ReactElement | null {
+  const { plan } = stacked;
+  const maySearch = useMemo(() => mayImprove(stacked), [stacked]);
   const { id } = view.job;
   const isRunning = useStackRun(id) !== null;
   const isAnyAshore = countTrucks(plan) > 0 || plan.unassigned.length > 0;
   const canFill = isAnyAshore && view.today.barges.length > 0;
   const isHandled = plan.loads.some((load) => load.adjusted || load.locked);
-  if (isRunning || !(mayImprove(plan) || canFill || isHandled)) return null;
+  if (isRunning || !(maySearch || canFill || isHandled)) return null;
   return (
     <Inline style={styles.actions}>
-      {mayImprove(plan) && (
+      {maySearch && (
         <Button
           variant="secondary"
           icon="timer-outline"

@@ -8,9 +8,9 @@ import type { ReadyJob } from '@/stores/jobs';
 import { Screen, spacing } from '@/ui';
 
 import { LoadCard } from './load-card';
-import { PlanBrowser } from './plan-browser';
-import { reportsOf } from './reports';
-import { ShareButton } from './share-button';
+import { PlanBrowser } from '../find/plan-browser';
+import { reportsOf } from '../reports';
+import { ShareButton } from '../share-button';
 
 const DRAWING_HEIGHT = 106;
 const WORDS_HEIGHT = 60;

@@ -2,7 +2,7 @@ import { permitFlag } from '@truckload/core/drawing';
 
 import type { IconName, Tone } from '@/ui';
 
-import { clearsBridge, type CheckedReport, type Reading } from './reports';
+import { clearsBridge, type CheckedReport, type Reading } from '../reports';
 
 export interface LoadFlag {
   label: string;

@@ -1,10 +1,6 @@
-import { countBarges } from '@truckload/core/jobs';
+import { countBarges, isFewestPossible } from '@truckload/core/jobs';
 import { countTrucks, formatCount, type Plan } from '@truckload/core/model';
 import type { LoadReport } from '@truckload/core/rules';
-
-export function isFewestPossible(plan: Plan): boolean {
-  return countTrucks(plan) === plan.truckLowerBound;
-}
 
 /** The bound covers only the pieces on trucks, so it names them whenever there are others. */
 export function describeBound(plan: Plan): string | null {
@@ -18,11 +14,6 @@ export function describeBound(plan: Plan): string | null {
   return isFewestPossible(plan)
     ? `The fewest possible trucks${scope}.`
     : `Any plan takes at least ${formatCount(plan.truckLowerBound, 'truck')}${scope}.`;
-}
-
-/** Better stowage of a barge can still free a truck when the pieces ashore are at their bound. */
-export function mayImprove(plan: Plan): boolean {
-  return countTrucks(plan) > 0 && (!isFewestPossible(plan) || countBarges(plan) > 0);
 }
 
 export function describeLastBarge(plan: Plan): string | null {
