@@ -9,8 +9,8 @@ const NOTES = ['axle estimates', 'estimated'];
 const GAP = 4;
 
 /**
- * Each axle group's weight under its wheels, and a note in the widest gap to say that these are estimates.
- * Without room for all of that, the row stays empty. Returns its foot.
+ * Each axle group's weight under its wheels with its limit below, and a note in the widest gap to say that these are estimates.
+ * Without room for all of that, the rows stay empty. Returns their foot.
  */
 export function drawAxleWeights(
   sheet: Sheet,
@@ -24,14 +24,15 @@ export function drawAxleWeights(
   const { axleGroupsIn } = sceneOf(report);
   const gaps: { left: number; width: number }[] = [];
   let taken = 0;
-  const labels = figures.flatMap(({ value, isOver }, i) => {
+  const labels = figures.flatMap(({ value, limit, isOver }, i) => {
     const axleX = projection.x(axleGroupsIn[i]);
     if (axleX < 0 || axleX > sheet.width) return [];
-    const width = sheet.textWidth(value) + GAP;
+    const most = `of ${limit.split(' ')[0]}`;
+    const width = Math.max(sheet.textWidth(value), sheet.textWidth(most)) + GAP;
     const left = Math.max(taken, Math.min(axleX - width / 2, sheet.width - width));
     gaps.push({ left: taken, width: left - taken });
     taken = left + width;
-    return { value, isOver, x: left + width / 2 };
+    return { value, most, isOver, x: left + width / 2 };
   });
   gaps.push({ left: taken, width: sheet.width - taken });
   const [widest] = gaps.sort((a, b) => b.width - a.width);
@@ -39,8 +40,11 @@ export function drawAxleWeights(
 
   if (note && labels.length > 0 && taken <= sheet.width) {
     const y = top + sheet.rowHeight / 2;
-    for (const { value, isOver, x } of labels) sheet.text(isOver ? 'limitNote' : 'figure', value, x, y);
+    for (const { value, most, isOver, x } of labels) {
+      sheet.text(isOver ? 'limitNote' : 'figure', value, x, y);
+      sheet.text('note', most, x, y + sheet.fontSize + 1);
+    }
     sheet.text('note', note, widest.left + widest.width / 2, y);
   }
-  return top + sheet.rowHeight;
+  return top + sheet.rowHeight + sheet.fontSize + 1;
 }

@@ -50,6 +50,7 @@ export function bargeOutline(hull: Hull): Outline {
   ];
   return {
     axleGroupsIn: [],
+    frame: hull.segments,
     fromIn: bowIn,
     toIn: sternIn,
     top: { parts: top, lowIn: centreIn - halfBeamIn, highIn: centreIn + halfBeamIn },

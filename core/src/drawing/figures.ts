@@ -87,6 +87,8 @@ export function loadFigures(report: LoadReport, units: Units): LoadFigure[] {
   ];
 }
 
+const TRAILER_LABELS = { tandem: 'Trailer axles', spread: 'Trailer spread', tridem: 'Trailer tridem' };
+
 export interface AxleFigure extends Figure {
   limit: string;
 }
@@ -105,7 +107,7 @@ export function axleFigures(report: LoadReport, units: Units): AxleFigure[] {
     group('Steer axle', axles.steerLb, steerLimitLb, isOver(axles.steerLb, Math.ceil(steerLimitLb))),
     group('Drive axles', axles.driveLb, driveLimitLb, breaks(report, 'driveAxles')),
     group(
-      `Trailer ${axleGroupOf(vehicle.equipment)}`,
+      TRAILER_LABELS[axleGroupOf(vehicle.equipment)],
       axles.trailerLb,
       trailerLimitLb,
       breaks(report, 'trailerAxles'),

@@ -7,7 +7,7 @@ export {
   type LoadFigure,
 } from './figures';
 export { drawKey } from './key';
-export { bookingLine, driverNotes, gearNeeded, tieDownsNote } from './load-notes';
+export { bookingLine, driverNotes, formatOverhang, gearNeeded, tieDownsNote } from './load-notes';
 export { drawForPaper } from './paper';
 export { READING_SIZE } from './shapes';
 export type { Drawing, Palette, Shape, Span, ViewOptions } from './shapes';
@@ -15,6 +15,7 @@ export { drawSideView } from './side-view';
 export { bearingPressure, surveyFigures } from './survey';
 export { drawingToSvg } from './svg';
 export { isolate, ISOLATE_END, ISOLATE_START, isolatedLabel } from './text-direction';
+export { textWidth, WIDEST_LETTER } from './text-width';
 export { drawOverview, drawThumbnail } from './thumbnail';
 export { drawTopView } from './top-view';
 export {

@@ -1,10 +1,11 @@
 import type { LoadReport } from '../rules';
 import { breaks } from './figures';
+import { drawArrowhead, hasFrontEnd } from './front-mark';
 import { BAND_THICKNESS, drawCgMark } from './marks';
 import { rectAround } from './rects';
 import type { Drawing, Role, ViewOptions } from './shapes';
 import { Sheet } from './sheet';
-import { sideOverhangOf, tierCount } from './wording';
+import { cribbedCount, sideOverhangOf, tierCount } from './wording';
 
 const SWATCH = 14;
 const GAP = 5;
@@ -13,11 +14,16 @@ const GAP = 5;
 export function drawKey(report: LoadReport, options: ViewOptions): Drawing {
   const sheet = new Sheet(options.width, options.fontSize);
   const hasExcess =
-    sideOverhangOf(report) > 0 || report.permit?.broken.includes('heightIn') || breaks(report, 'bridge');
+    report.overhangIn > 0 ||
+    sideOverhangOf(report) > 0 ||
+    report.permit?.broken.includes('heightIn') ||
+    breaks(report, 'bridge');
   const entries: [Role, string, unknown][] = [
     ['cgDisc', 'Centre of gravity', true],
     ['band', 'Balanced range', true],
-    ['crib', 'Cribbing', report.vehicle.cribIn > 0],
+    ['crib', 'Cribbing', cribbedCount(report) > 0],
+    ['leveller', 'Leveller', report.usesLevellers],
+    ['frontEnd', 'Front end', report.boxes.some(hasFrontEnd)],
     ['stackedPiece', 'Stacked (5/4 is 5 on 4)', tierCount(report) > 1],
     ['excess', 'Overhang or over height', hasExcess],
   ];
@@ -31,6 +37,7 @@ export function drawKey(report: LoadReport, options: ViewOptions): Drawing {
     }
     const isBar = role === 'band' || role === 'crib';
     if (role === 'cgDisc') drawCgMark(sheet, x + SWATCH / 2, y);
+    else if (role === 'frontEnd') drawArrowhead(sheet, x + SWATCH / 2, y, -1, 0);
     else sheet.rect(role, rectAround(x + SWATCH / 2, y, SWATCH - 1, isBar ? BAND_THICKNESS : SWATCH - 4));
     x = sheet.text('note', text, x + SWATCH + GAP, y, 'start').right + GAP;
   }

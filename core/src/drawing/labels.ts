@@ -3,6 +3,7 @@ import type { Sighting } from './projection';
 import { centreOf, heightOf, uncoveredParts, widthOf } from './rects';
 import type { Rect } from './shapes';
 import type { Sheet } from './sheet';
+import { isolate, isolatedLabel } from './text-direction';
 
 const PADDING = 1;
 const TWO_LINES = 2.2;
@@ -30,7 +31,7 @@ function tailOf(sheet: Sheet, mark: string, width: number): string | null {
   const letters = Array.from(mark);
   let tail: string | null = null;
   for (let count = SHORTEST_TAIL; count < letters.length; count++) {
-    const longer = `…${letters.slice(-count).join('')}`;
+    const longer = `…${isolate(letters.slice(-count).join(''))}`;
     if (sheet.textWidth(longer) + MARK_MARGIN > width) break;
     tail = longer;
   }
@@ -42,7 +43,7 @@ function writeLabel(sheet: Sheet, piece: Sighting, number: string, parts: Rect[]
   const isSelected = piece.role === 'selectedPiece';
   const numberRole = isSelected ? 'selectedText' : 'number';
   const markRole = isSelected ? 'selectedText' : 'mark';
-  const mark = piece.box.label;
+  const mark = isolatedLabel(piece.box);
   const numberWidth = sheet.textWidth(number);
   const markWidth = sheet.textWidth(mark);
   const lineWidth = numberWidth + MARK_GAP + markWidth;
@@ -59,7 +60,7 @@ function writeLabel(sheet: Sheet, piece: Sighting, number: string, parts: Rect[]
   const { x, y } = centreOf(part);
   const isCut =
     !twoLines && !oneLine && mark.length > SHORTEST_TAIL && heightOf(part) >= TWO_LINES * lineHeight;
-  const secondLine = twoLines ? mark : isCut && tailOf(sheet, mark, widthOf(part));
+  const secondLine = twoLines ? mark : isCut && tailOf(sheet, piece.box.label, widthOf(part));
   if (secondLine) {
     sheet.text(numberRole, number, x, y - lineHeight / 2);
     sheet.text(markRole, secondLine, x, y + lineHeight / 2);
@@ -93,7 +94,9 @@ export function labelPieces(
     const { left, top, right, bottom } = piece.rect;
     const inView = { left: Math.max(0, left), top, right: Math.min(sheet.width, right), bottom };
     const width = sheet.textWidth(text) + 2 * PADDING;
-    const parts = uncoveredParts(inView, rects.slice(i + 1), width, sheet.fontSize + PADDING);
+    const covers = rects.slice(i + 1);
+    if (piece.notch) covers.push(piece.notch);
+    const parts = uncoveredParts(inView, covers, width, sheet.fontSize + PADDING);
     if (parts.length > 0) writeLabel(sheet, piece, text, parts);
     else if (bases.has(piece.box) && piece.role !== 'selectedPiece') handedUp.set(piece.box, stack);
     else unlabelled.push({ piece, text, keys: stack.map(({ box }) => box.key) });

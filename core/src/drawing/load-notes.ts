@@ -22,9 +22,17 @@ export function bookingLine(report: LoadReport): string {
   return gear ? `${vehicleLine(report)}, ${gear}` : vehicleLine(report);
 }
 
-function overhangNote({ overhangIn }: LoadReport, units: Units): string {
-  const overhang = `Overhang ${formatLength(overhangIn, units, FLAGS_PAST_IN)} past the end of the deck.`;
-  if (!isOver(overhangIn, FLAGS_PAST_IN)) return overhang;
+export function needsFlags({ overhangIn }: LoadReport): boolean {
+  return isOver(overhangIn, FLAGS_PAST_IN);
+}
+
+export function formatOverhang({ overhangIn }: LoadReport, units: Units): string {
+  return formatLength(overhangIn, units, FLAGS_PAST_IN);
+}
+
+function overhangNote(report: LoadReport, units: Units): string {
+  const overhang = `Overhang ${formatOverhang(report, units)} past the end of the deck.`;
+  if (!needsFlags(report)) return overhang;
   return `${overhang} Over ${units === 'metric' ? '1.22 m' : '4 ft'} needs flags, and lamps at night.`;
 }
 

@@ -1,3 +1,4 @@
+import type { Segment } from '../rules';
 import type { Role, Span } from './shapes';
 
 /**
@@ -17,6 +18,8 @@ export interface Outline extends Span {
   side: Profile;
   /** The middles of the steer axle, the drives and the trailer's axles; none on a barge. */
   axleGroupsIn: number[];
+  /** What a boom must pass over: the deck's segments, and any bogie behind them. */
+  frame: Segment[];
 }
 
 export function slab(role: Role, fromIn: number, toIn: number, lowIn: number, highIn: number): Part {

@@ -1,7 +1,8 @@
 import type { Part } from './outline';
+import { overlaps } from './rects';
 import type { Elevation, Silhouette } from './scene';
 import type { Rect, Role, Span, ViewOptions } from './shapes';
-import { circlePath, linePath, type Sheet } from './sheet';
+import { circlePath, linePath, rectPath, type Sheet } from './sheet';
 
 const HAIRLINE = 0.05;
 
@@ -37,6 +38,11 @@ export class Projection {
     return this.rect(box.xIn, box.xIn + box.alongIn, lowIn, highIn);
   }
 
+  /** The room under a piece's boom. */
+  clearingRect({ clearing, lowIn }: Silhouette): Rect | null {
+    return clearing && this.rect(clearing.fromIn, clearing.toIn, lowIn, clearing.highIn);
+  }
+
   partPath(part: Part): string {
     if ('radius' in part) return circlePath(this.x(part.x), this.y(part.up), part.radius * this.scale);
     return `${linePath(part.points.map((value, i) => (i % 2 ? this.y(value) : this.x(value))))}Z`;
@@ -46,7 +52,21 @@ export class Projection {
 /** A piece in view, in pixels. */
 export interface Sighting extends Silhouette {
   rect: Rect;
+  /** The corner of `rect` that is clear, under a boom. */
+  notch: Rect | null;
   role: Role;
+}
+
+/** The rectangle, less what the notch takes from its foot at one end or all along. */
+export function notchedPath(rect: Rect, notch: Rect | null): string {
+  if (!notch || !overlaps(rect, notch)) return rectPath(rect);
+  const { left, top, right, bottom } = rect;
+  const y = Math.max(top, notch.top);
+  if (notch.left > left + HAIRLINE)
+    return `${linePath([left, top, right, top, right, y, notch.left, y, notch.left, bottom, left, bottom])}Z`;
+  if (notch.right < right - HAIRLINE)
+    return `${linePath([left, top, right, top, right, bottom, notch.right, bottom, notch.right, y, left, y])}Z`;
+  return rectPath({ left, top, right, bottom: y });
 }
 
 export function pieceRole({ box }: Silhouette): Role {
@@ -60,30 +80,41 @@ export function sight(view: Elevation, projection: Projection, options: ViewOpti
   for (const piece of view.pieces) {
     const rect = projection.pieceRect(piece);
     if (rect.right <= 0 || rect.left >= options.width) continue;
-    const { box, number, lowIn, highIn } = piece;
-    const role = box.key === options.selectedKey ? 'selectedPiece' : pieceRole(piece);
-    if (options.tier && box.tier !== options.tier) {
-      ghosts.push({ box, number, lowIn, highIn, rect, role: 'otherTier' });
-    } else {
-      solids.push({ box, number, lowIn, highIn, rect, role });
-    }
+    const { box, number, lowIn, highIn, clearing } = piece;
+    const notch = clearing && projection.clearingRect(piece);
+    const isGhost = options.tier && box.tier !== options.tier;
+    const role = isGhost ? 'otherTier' : box.key === options.selectedKey ? 'selectedPiece' : pieceRole(piece);
+    (isGhost ? ghosts : solids).push({ box, number, lowIn, highIn, clearing, rect, notch, role });
   }
   return ghosts.concat(solids);
 }
 
-/** Draws a piece, and marks the parts of it above `top` or below `bottom` as excess. */
-export function drawPiece(sheet: Sheet, { box, rect, role }: Sighting, top: number, bottom = Infinity): void {
-  sheet.rect(role, rect);
+/** Draws a piece, and marks the parts of it that pass the top, the foot or the rear of `within` as excess. */
+export function drawPiece(
+  sheet: Sheet,
+  { box, rect, notch, role }: Sighting,
+  within: Omit<Rect, 'left'>,
+): void {
+  sheet.path(role, notchedPath(rect, notch));
   if (role === 'otherTier') return;
   sheet.targets.push({ key: box.key, bounds: rect });
   const excess = role === 'selectedPiece' ? 'selectedExcess' : 'excess';
-  if (rect.top < top - HAIRLINE) sheet.rect(excess, { ...rect, bottom: Math.min(rect.bottom, top) });
+  const { top, bottom, right } = within;
+  if (rect.right > right + HAIRLINE)
+    sheet.path(excess, notchedPath({ ...rect, left: Math.max(rect.left, right) }, notch));
+  if (rect.top < top - HAIRLINE)
+    sheet.path(excess, notchedPath({ ...rect, bottom: Math.min(rect.bottom, top) }, notch));
   if (rect.bottom > bottom + HAIRLINE) sheet.rect(excess, { ...rect, top: Math.max(rect.top, bottom) });
 }
 
 /** A level line across the drawing, for labels to keep off. */
 export function ruleAt(sheet: Sheet, y: number): Rect {
   return { left: 0, right: sheet.width, top: y - HAIRLINE, bottom: y + HAIRLINE };
+}
+
+/** The line where cargo passes the tail, for labels to keep off. */
+export function ruleDown(x: number): Rect {
+  return { left: x - HAIRLINE, right: x + HAIRLINE, top: 0, bottom: Infinity };
 }
 
 /** Page after page of a plan shows the same truck in the same place. */

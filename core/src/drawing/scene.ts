@@ -3,6 +3,7 @@ import { bargeOutline } from './barge-outline';
 import type { Outline, Profile } from './outline';
 import type { Span } from './shapes';
 import { truckOutline } from './truck-outline';
+import { clearingOf, type Clearing } from './underside';
 
 /** Room at each end of the vehicle, as a share of its length. The rear holds the height's dimension line. */
 const FRONT_MARGIN = 0.01;
@@ -17,6 +18,8 @@ export interface Silhouette {
   number: number;
   lowIn: number;
   highIn: number;
+  /** From the side only. */
+  clearing: Clearing | null;
 }
 
 export interface Elevation extends Profile {
@@ -27,6 +30,7 @@ export interface Elevation extends Profile {
 /** The vehicle and its cargo, from above and from the left. */
 export interface Scene {
   whole: Span;
+  /** Of the vehicle, or of the cargo if that passes it. */
   tailIn: number;
   axleGroupsIn: Outline['axleGroupsIn'];
   top: Elevation;
@@ -52,30 +56,43 @@ function outlineOf(vehicle: Vehicle): Outline {
   return outline;
 }
 
-function buildScene({ vehicle, boxes }: LoadReport): Scene {
+function buildScene({ vehicle, boxes, overhangIn }: LoadReport): Scene {
   const outline = outlineOf(vehicle);
   const top = withCargo(
     outline.top,
     boxes
-      .map((box, i) => ({ box, number: i + 1, lowIn: box.yIn, highIn: box.yIn + box.acrossIn }))
+      .map((box, i) => ({
+        box,
+        number: i + 1,
+        lowIn: box.yIn,
+        highIn: box.yIn + box.acrossIn,
+        clearing: null,
+      }))
       .sort((a, b) => a.box.tier - b.box.tier || a.number - b.number),
   );
   const side = withCargo(
     outline.side,
     boxes
-      .map((box, i) => ({ box, number: i + 1, lowIn: box.bottomIn, highIn: box.topIn }))
+      .map((box, i) => ({
+        box,
+        number: i + 1,
+        lowIn: box.bottomIn,
+        highIn: box.topIn,
+        clearing: clearingOf(box, outline.frame),
+      }))
       .sort((a, b) => b.box.yIn - a.box.yIn || a.number - b.number),
   );
+  const tailIn = Math.max(outline.toIn, vehicle.lengthIn + overhangIn);
   // However tall or wide the cargo, neither view comes out higher than it is long.
   const lengthIn = Math.max(
     SHORTEST_IN,
-    outline.toIn - outline.fromIn,
+    tailIn - outline.fromIn,
     top.highIn - top.lowIn,
     side.highIn - side.lowIn,
   );
-  const fromIn = (outline.fromIn + outline.toIn - lengthIn) / 2;
+  const fromIn = (outline.fromIn + tailIn - lengthIn) / 2;
   const whole = { fromIn: fromIn - lengthIn * FRONT_MARGIN, toIn: fromIn + lengthIn * (1 + REAR_MARGIN) };
-  return { whole, tailIn: outline.toIn, axleGroupsIn: outline.axleGroupsIn, top, side };
+  return { whole, tailIn, axleGroupsIn: outline.axleGroupsIn, top, side };
 }
 
 /** Remembered, since zooming and panning draw the same report many times a second. */

@@ -12,6 +12,8 @@ export type Role =
   | 'water'
   | 'waterline'
   | 'crib'
+  | 'leveller'
+  | 'frontEnd'
   | 'piece'
   | 'stackedPiece'
   | 'otherTier'
@@ -104,7 +106,7 @@ export interface ViewOptions {
   /** Shows this tier alone, with the others in outline. */
   tier?: number | null;
   selectedKey?: string | null;
-  /** Writes a truck's estimated axle weights under its wheels. */
+  /** Writes a truck's estimated axle weights and their limits under its wheels. */
   withAxleWeights?: boolean;
   fontSize?: number;
 }

@@ -8,19 +8,10 @@ import {
   type Target,
   type TextShape,
 } from './shapes';
+import { textWidth } from './text-width';
 
-const NARROW_LETTERS = ` .,:;'"!|/()-·iIjlft`;
-const WIDE_LETTERS = 'MWmw@%&';
-
-/** No font can be measured here, so these shares of the font size err wide for bold system fonts. */
-function letterWidth(letter: string): number {
-  if (letter >= '0' && letter <= '9') return 0.63;
-  if (NARROW_LETTERS.includes(letter)) return 0.4;
-  if (letter > '~' || WIDE_LETTERS.includes(letter)) return 1.05;
-  return letter >= 'a' ? 0.62 : 0.76;
-}
-
-const ASCII_WIDTHS = Array.from({ length: 128 }, (_, code) => letterWidth(String.fromCharCode(code)));
+/** Errs wide for bold system fonts. */
+const BOLD_WIDTH = 1.13;
 
 function tenths(value: number): number {
   return Math.round(value * 10) / 10;
@@ -65,9 +56,7 @@ export class Sheet {
   }
 
   textWidth(text: string): number {
-    let width = 0;
-    for (let i = 0; i < text.length; i++) width += ASCII_WIDTHS[text.charCodeAt(i)] ?? letterWidth(text[i]);
-    return width * this.fontSize;
+    return textWidth(text) * BOLD_WIDTH * this.fontSize;
   }
 
   /** The room that `text` would take, with `y` through its middle. */

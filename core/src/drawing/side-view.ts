@@ -1,16 +1,16 @@
 import { formatFeet, formatLength, IN_PER_FT, isOver } from '../model';
 import type { LoadReport } from '../rules';
 import { drawAxleWeights } from './axle-weights';
+import { drawFrontMark } from './front-mark';
 import { labelPieces } from './labels';
 import { drawCgMark, drawDimension, drawHeading, drawRuler } from './marks';
-import { drawParts, drawPiece, Projection, ruleAt, sight, type Sighting } from './projection';
+import { drawParts, drawPiece, Projection, ruleAt, ruleDown, sight, type Sighting } from './projection';
 import { sceneOf } from './scene';
 import type { Drawing, Rect, ViewOptions } from './shapes';
-import { rectPath, Sheet } from './sheet';
+import { Sheet } from './sheet';
+import { cribbingPath, levellersPath } from './underside';
 import { describeView } from './wording';
 
-const TIMBER_SPACING_IN = 120;
-const MOST_TIMBERS = 6;
 /** A limit more than this many times the load's height is left out, or it would dwarf the load. */
 const FARTHEST_LIMIT = 2.5;
 
@@ -46,19 +46,6 @@ function levelsOf(report: LoadReport, { units }: ViewOptions): Levels {
   };
 }
 
-function cribbingPath({ box, rect }: Sighting, cribHeight: number): string {
-  if (cribHeight === 0) return '';
-  const length = rect.right - rect.left;
-  const count = Math.min(MOST_TIMBERS, 2 + Math.floor(box.alongIn / TIMBER_SPACING_IN / 2));
-  const timber = Math.min(length / (2 * count), Math.max(3, 1.5 * cribHeight));
-  let d = '';
-  for (let i = 0; i < count; i++) {
-    const left = rect.left + length * 0.1 + ((length * 0.8 - timber) * i) / (count - 1);
-    d += rectPath({ left, right: left + timber, top: rect.bottom, bottom: rect.bottom + cribHeight });
-  }
-  return d;
-}
-
 function drawLimit(sheet: Sheet, text: string, y: number): Rect {
   const textY = y - sheet.rowHeight / 2;
   sheet.line('limit', 0, y, sheet.width, y);
@@ -78,7 +65,8 @@ export function drawSideView(report: LoadReport, options: ViewOptions): Drawing 
   const { datumIn, peakIn, figure, limit: anyLimit } = levelsOf(report, options);
   const limit =
     anyLimit && anyLimit.atIn - view.lowIn <= FARTHEST_LIMIT * (view.highIn - view.lowIn) ? anyLimit : null;
-  const isBarge = report.vehicle.kind === 'barge';
+  const { vehicle } = report;
+  const isBarge = vehicle.kind === 'barge';
   const sheet = new Sheet(width, options.fontSize);
   const headingFoot = drawHeading(
     sheet,
@@ -102,17 +90,22 @@ export function drawSideView(report: LoadReport, options: ViewOptions): Drawing 
   const isChosen = (piece: Sighting): boolean => piece.role === 'selectedPiece';
   const pieces = seen.filter((piece) => !isChosen(piece)).concat(seen.filter(isChosen));
   const limitY = limit ? projection.y(limit.atIn) : -Infinity;
-  const cribHeight = report.vehicle.cribIn * projection.scale;
+  const within = { top: limitY, bottom: Infinity, right: projection.x(vehicle.lengthIn) };
   const solids = pieces.filter((piece) => piece.role !== 'otherTier');
   // Cribbing on the deck is one shape, as a pan redraws every shape. Higher up, nearer pieces may hide it.
   const onDeck = solids.filter((piece) => !piece.box.base);
-  sheet.path('crib', onDeck.map((piece) => cribbingPath(piece, cribHeight)).join(''));
+  if (report.usesLevellers)
+    sheet.path('leveller', onDeck.map((piece) => levellersPath(piece, vehicle, projection)).join(''));
+  sheet.path('crib', onDeck.map((piece) => cribbingPath(piece, vehicle, projection)).join(''));
+  const obstacles = [ruleDown(within.right)];
   for (const piece of pieces) {
-    drawPiece(sheet, piece, limitY);
-    if (piece.box.base && piece.role !== 'otherTier') sheet.path('crib', cribbingPath(piece, cribHeight));
+    drawPiece(sheet, piece, within);
+    drawFrontMark(sheet, piece, 'the side', obstacles);
+    if (piece.box.base && piece.role !== 'otherTier')
+      sheet.path('crib', cribbingPath(piece, vehicle, projection));
   }
 
-  const obstacles = [drawCgMark(sheet, projection.x(report.cgFromFrontIn), projection.y(cgHeightIn(report)))];
+  obstacles.push(drawCgMark(sheet, projection.x(report.cgFromFrontIn), projection.y(cgHeightIn(report))));
   if (limit) obstacles.push(drawLimit(sheet, limit.text, limitY), ruleAt(sheet, limitY));
   obstacles.push(drawDimension(sheet, projection.y(peakIn), datumY));
   if (isBarge) {

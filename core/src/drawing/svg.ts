@@ -22,6 +22,8 @@ const PAPER: Palette = {
   water: { fill: '#f3f3f3' },
   waterline: { stroke: GREY, dash: '8 2 2 2' },
   crib: { fill: BLACK },
+  leveller: { fill: '#777', stroke: BLACK, strokeWidth: 0.75 },
+  frontEnd: { fill: BLACK },
   piece: { fill: WHITE, stroke: BLACK },
   stackedPiece: { fill: '#dcdcdc', stroke: BLACK },
   otherTier: { stroke: '#999', dash: '2 2' },

@@ -1,8 +1,8 @@
 import type { LoadReport } from '../rules';
-import { pieceRole, Projection } from './projection';
+import { notchedPath, pieceRole, Projection } from './projection';
 import { sceneOf, type Elevation } from './scene';
 import type { Drawing, Role, ViewOptions } from './shapes';
-import { rectPath, Sheet } from './sheet';
+import { Sheet } from './sheet';
 import { describeView } from './wording';
 
 const WIDTH = 320;
@@ -16,7 +16,7 @@ function drawPlain(sheet: Sheet, report: LoadReport, view: Elevation, projection
     if (!FINE_ROLES.includes(part.role)) sheet.path(part.role, projection.partPath(part));
   }
   const pathOf = (pieces: Elevation['pieces']): string =>
-    pieces.map((piece) => rectPath(projection.pieceRect(piece))).join('');
+    pieces.map((piece) => notchedPath(projection.pieceRect(piece), projection.clearingRect(piece))).join('');
   for (const role of ['piece', 'stackedPiece'] as const) {
     sheet.path(role, pathOf(view.pieces.filter((piece) => pieceRole(piece) === role)));
   }

@@ -21,10 +21,10 @@ function fromKingpin(points: number[], kingpinIn: number): number[] {
   return points.map((value, i) => (i % 2 ? value : value + kingpinIn));
 }
 
-export function wheelFromSide(x: number, radius: number): Part[] {
+export function wheelsFromSide(axlesIn: number[], radius: number): Part[] {
   return [
-    { role: 'wheel', x, up: radius, radius },
-    { role: 'hub', x, up: radius, radius: radius * 0.42 },
+    ...axlesIn.map((x): Part => ({ role: 'wheel', x, up: radius, radius })),
+    ...axlesIn.map((x): Part => ({ role: 'hub', x, up: radius, radius: radius * 0.42 })),
   ];
 }
 
@@ -42,7 +42,10 @@ export function tractorFromSide(kingpinIn: number): Part[] {
     slab('rig', kingpinIn - 66, kingpinIn - 60, 38, TRACTOR_HEIGHT_IN),
     { role: 'rig', points: fromKingpin(CAB, kingpinIn) },
     { role: 'glass', points: fromKingpin(WINDOW, kingpinIn) },
-    ...AXLES_IN.flatMap((x) => wheelFromSide(kingpinIn + x, TYRE_RADIUS_IN)),
+    ...wheelsFromSide(
+      AXLES_IN.map((x) => kingpinIn + x),
+      TYRE_RADIUS_IN,
+    ),
   ];
 }
 

@@ -17,6 +17,8 @@ export const SCREEN_PALETTE: Palette = {
   water: { fill: tones.info.fill },
   waterline: { stroke: colors.info },
   crib: { fill: '#D9A66B' },
+  leveller: { fill: '#27465E', stroke: colors.info },
+  frontEnd: { fill: colors.text, stroke: colors.ground, strokeWidth: 0.5 },
   piece: { fill: '#0A3B2C', stroke: '#00D070' },
   stackedPiece: { fill: '#14694B', stroke: '#8DFFCB' },
   otherTier: { stroke: DARK_STEEL, strokeWidth: 0.75 },
