@@ -145,7 +145,7 @@ test('the tow, the bridge and the truck switches reach the plan', async ({ page 
 test("a job's own limits decide its permits", async ({ page }) => {
   await addJob(page, 'Mill', [piece('Wide', { widthIn: 110, lengthIn: 200 })]);
   await stackJob(page);
-  await expect(loadCards(page)).toContainText(/permit/i);
+  await expect(loadCards(page)).not.toContainText('No permit');
   await button(page, 'Back').click();
   await starting(page, 'Limits and warnings').click();
   await page.getByRole('switch', { name: 'Its own legal limits' }).click();
@@ -157,7 +157,7 @@ test("a job's own limits decide its permits", async ({ page }) => {
   await button(page, 'Save').click();
   await expect(starting(page, 'View plan')).toContainText('Out of date');
   await stackJob(page);
-  await expect(loadCards(page)).not.toContainText(/permit/i);
+  await expect(loadCards(page)).toContainText('No permit');
 });
 
 test('a phone shows pieces in the first view of a job with a plan and a red row', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { withoutPlainHandling, type Job, type Piece } from '../model';
+import { naturalKey, withoutPlainHandling, type Job, type Piece } from '../model';
 
 /** Replaces the piece with this id, or adds it at the end. */
 export function withPiece(job: Job, edited: Piece): Job {
@@ -18,11 +18,6 @@ export type SortField = 'mark' | 'group' | 'lengthIn' | 'widthIn' | 'heightIn' |
 export interface PieceOrder {
   field: SortField;
   descending: boolean;
-}
-
-/** Pads the numbers in a name, so that B-2 comes before B-10. */
-export function naturalKey(name: string): string {
-  return name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
 }
 
 function sortKeyOf(piece: Piece, field: SortField): string | number {

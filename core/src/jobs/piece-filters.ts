@@ -1,5 +1,4 @@
-import { compareText, groupLabel, RULE_FIELDS, type Piece } from '../model';
-import { naturalKey } from './piece-edits';
+import { compareNaturally, groupLabel, RULE_FIELDS, type Piece } from '../model';
 
 export interface PieceFilter {
   /** Stays the same while the list changes. */
@@ -29,7 +28,7 @@ const KINDS: PieceFilter[] = [
 export function filtersFor(pieces: readonly Piece[]): PieceFilter[] {
   const groups = [...new Set(pieces.flatMap(({ group }) => group || []))];
   const byGroup = (groups.length > MAX_GROUP_FILTERS ? [] : groups)
-    .sort((a, b) => compareText(naturalKey(a), naturalKey(b)))
+    .sort(compareNaturally)
     .map((name) => ({
       key: `group ${name}`,
       label: groupLabel(name),

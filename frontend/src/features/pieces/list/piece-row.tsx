@@ -98,6 +98,7 @@ export const SelectableRow = memo(function SelectableRow(props: SelectableProps)
   const states = [piece.stackable && ', stackable', !piece.included && ', left out'].filter(Boolean).join('');
   return (
     <Touchable
+      repeats
       role="checkbox"
       aria-label={`Select ${describePiece(props)}${states}`}
       aria-checked={isSelected}
