@@ -2,7 +2,8 @@ import dayjs from 'dayjs';
 
 import { bridgeWarning } from '../drawing';
 import { unitLabel, type Job, type Piece, type Stacked, type UnitRef } from '../model';
-import { explainUnassigned, inspectLoad, rulesOf, unplannedUnits, type LoadReport } from '../rules';
+import { explainUnassigned } from '../planner';
+import { inspectLoad, rulesOf, unplannedUnits, type LoadReport } from '../rules';
 
 /** All that a document is made from. */
 export interface Paperwork {
@@ -57,7 +58,7 @@ export function strandedUnits({ stacked: { input, plan }, loadIndexes, job }: Pa
     });
   return [
     // The plan's own reasons are in inches and pounds, whatever the job's units.
-    ...stranded(plan.unassigned, (piece) => explainUnassigned(input, piece, job.units)),
+    ...stranded(plan.unassigned, (piece) => explainUnassigned({ input, plan }, piece, job.units)),
     ...stranded(unplannedUnits(input, plan), () => 'Not planned yet'),
   ];
 }

@@ -1,21 +1,5 @@
-import {
-  compareNaturally,
-  type Carrier,
-  type Load,
-  type Placement,
-  type PlanInput,
-  type UnassignedUnit,
-  type UnitRef,
-} from '../model';
-import {
-  carrierOf,
-  evaluateLoad,
-  explainUnassigned,
-  groupOfLoad,
-  loadOf,
-  rulesOf,
-  unitsLeft,
-} from '../rules';
+import { compareNaturally, type Carrier, type Load, type Placement, type PlanInput } from '../model';
+import { carrierOf, evaluateLoad, groupOfLoad, loadOf, rulesOf, unitsLeft } from '../rules';
 import type { Evaluation, Vehicle } from '../rules';
 import { truckLowerBound } from './bound/lower-bound';
 
@@ -83,11 +67,6 @@ export function handToIdleOwn(input: PlanInput, kept: readonly Load[], fresh: Ev
       idle -= 1;
     });
   }
-}
-
-export function unassignedUnit(input: PlanInput, { pieceId, unitNo }: UnitRef): UnassignedUnit {
-  const piece = rulesOf(input).pieces.get(pieceId);
-  return { pieceId, unitNo, reason: piece ? explainUnassigned(input, piece, 'imperial') : '' };
 }
 
 /** The bound for the pieces that these loads have on trucks. */

@@ -2,3 +2,6 @@ export * from './adjust/fill-barges';
 export * from './adjust/move';
 export { improvement } from './aims';
 export * from './stack';
+export * from './advice/advise';
+export type { Setting } from './advice/settings';
+export { explainUnassigned } from './advice/unassigned';

@@ -8,7 +8,8 @@ import {
   type Evaluation,
   type Fault,
 } from '../rules';
-import { handToIdleOwn, numbered, truckLowerBoundOf, unassignedUnit } from './assemble';
+import { withReasons } from './advice/unassigned';
+import { handToIdleOwn, numbered, truckLowerBoundOf } from './assemble';
 import { evaluateLayout } from './balance/arrange';
 import type { Layout } from './balance/layout';
 import { bargeStage } from './barges/barge-stage';
@@ -97,7 +98,7 @@ export function* planLoads(planning: Planning): Steps<Plan> {
   const loads = numbered(input, locked, [...barges, ...trucked.map((evaluation) => loadFrom(evaluation, 0))]);
   const plan: Plan = {
     loads,
-    unassigned: road.stranded.map((item) => unassignedUnit(input, unitOf(item))),
+    unassigned: yield* withReasons(input, loads, road.stranded.map(unitOf)),
     truckLowerBound: lockedTrucks ? truckLowerBoundOf(input, loads) : road.lowerBound,
     elapsedMs: 0,
   };

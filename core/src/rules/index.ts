@@ -15,7 +15,6 @@ export * from './securement';
 export * from './steadiness';
 export * from './support';
 export * from './traits';
-export * from './unassigned';
 export * from './vehicle';
 export * from './violation';
 export * from './wording';

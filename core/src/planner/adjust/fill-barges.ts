@@ -17,7 +17,9 @@ import {
   unplannedUnits,
   vehicleUnder,
 } from '../../rules';
-import { reloaded, truckLowerBoundOf, unassignedUnit } from '../assemble';
+import { withReasons } from '../advice/unassigned';
+import { reloaded, truckLowerBoundOf } from '../assemble';
+import { runToEnd } from '../effort';
 import { addToBarges } from '../barges/add-to-barges';
 import { refit } from './refit';
 
@@ -73,9 +75,8 @@ function stackedOf(input: PlanInput, loads: Load[], wereUnassigned: readonly Uni
       rules.properSeats(piece).every((seat) => unitsLeft(seat.truck, loads) <= 0)
     );
   };
-  const unassigned = unplannedUnits(input, { loads, unassigned: [] })
-    .filter(isStillUnassigned)
-    .map((unit) => unassignedUnit(input, unit));
+  const waiting = unplannedUnits(input, { loads, unassigned: [] }).filter(isStillUnassigned);
+  const unassigned = runToEnd(withReasons(input, loads, waiting));
   return {
     input,
     plan: { loads, unassigned, truckLowerBound: truckLowerBoundOf(input, loads), elapsedMs: 0 },

@@ -42,9 +42,9 @@ it('gives the same plan when the app is left for an hour during Stack', async ()
 
   await perform(() => runStack(id, yes));
   const { input, plan } = (await opened(id)).job.stacked!;
-  expect(pauses).toBeGreaterThan(2);
   expect(countTrucks(plan)).toBeLessThan(countTrucks(stack(input, { effort: 0 })));
   expect(plan.loads).toEqual(stack(input).loads);
+  expect(pauses).toBeGreaterThan(2);
 });
 
 it('tries new chances in each longer search, and lets a move go ahead if it has found nothing', async () => {

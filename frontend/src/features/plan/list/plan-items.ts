@@ -6,7 +6,8 @@ import {
   type Stacked,
   type UnitRef,
 } from '@truckload/core/model';
-import { explainUnassigned, rulesOf, unplannedUnits } from '@truckload/core/rules';
+import { explainUnassigned } from '@truckload/core/planner';
+import { rulesOf, unplannedUnits } from '@truckload/core/rules';
 
 import { tallyVehicles } from '../summary/plan-wording';
 import { clearsBridge, reportsOf, type CheckedReport, type Reading } from '../reports';
@@ -64,7 +65,7 @@ export function contentsOf(stacked: Stacked, { units }: Reading): PlanContents {
   };
   return {
     reports: reportsOf(stacked, units),
-    unassigned: gather(plan.unassigned, (piece) => explainUnassigned(input, piece, units)),
+    unassigned: gather(plan.unassigned, (piece) => explainUnassigned(stacked, piece, units)),
     unplanned: gather(unplannedUnits(input, plan), () => null),
   };
 }
