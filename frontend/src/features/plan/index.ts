@@ -1,3 +1,4 @@
+export { LoadAdvice } from './advice/load-advice';
 export { MovePicker } from './move/move-picker';
 export { PlanPane } from './list/plan-pane';
 export { PlanScreen } from './plan-screen';

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
 
 // First, since it replaces the fleet store.
 import { perform, piece, startWithEmptyDevice } from '@/stores/jobs/testing/device';
@@ -58,4 +59,33 @@ it('counts the rows that failed on import, and reads in the units of the job', a
   expect(screen.getByText('2 rows of the list could not be read')).toBeOnTheScreen();
   expect(screen.getByText('1 piece is on no load')).toBeOnTheScreen();
   expect(screen.getByText(/^181,437 kg is over the largest payload/)).toBeOnTheScreen();
+});
+
+it('filters by group, and names it on the cards', async () => {
+  const light = { weightLb: 900 };
+  await showPlanOf([piece('A', { ...light, group: '10' }), piece('B', { ...light, group: '2' })]);
+  expect(screen.getAllByText(/^Load \d/).map(({ props }) => props.children)).toEqual([
+    'Load 1 · Group 2',
+    'Load 2 · Group 10',
+  ]);
+  fireEvent.press(screen.getByRole('radio', { name: 'Group 10' }));
+  expect(cards()).toHaveLength(1);
+  expect(screen.getByText('Load 2 · Group 10')).toBeOnTheScreen();
+});
+
+it('says which trucks to book with the spread, and what overhangs', async () => {
+  await showPlanOf(
+    [
+      piece('Press', { weightLb: 20_000, lengthIn: 500, qty: 2 }),
+      piece('Beam', { lengthIn: 600, weightLb: 46_000 }),
+    ],
+    {
+      equipmentSwitches: Object.fromEntries(
+        ['own', ...STARTER_EQUIPMENT.slice(1).map(({ id }) => id)].map((id) => [id, false]),
+      ),
+    },
+  );
+  expect(screen.getByText('2 × Flatbed 48')).toBeOnTheScreen();
+  expect(screen.getByText('1 × Flatbed 48, with spread axles')).toBeOnTheScreen();
+  expect(screen.getByText(/^Overhang 2' /)).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
-import { bridgeWarning } from '@truckload/core/drawing';
 import { keepsTheRules } from '@truckload/core/jobs';
 import type { Carrier, Load, PlanInput, Stacked, Units } from '@truckload/core/model';
-import { inspectLoad, memoised, type LoadReport } from '@truckload/core/rules';
+import { groupOfLoad, inspectLoad, memoised, type LoadReport } from '@truckload/core/rules';
 
 import type { IconName } from '@/ui';
 
@@ -14,10 +13,15 @@ export const CARRIER_ICONS: Record<Carrier, IconName> = {
 export interface CheckedReport extends LoadReport {
   /** Fill barges keeps a load as it lies, even if its pieces or its vehicle have changed. */
   breaksRule: boolean;
+  group: string | null;
 }
 
 function inspect(input: PlanInput, load: Load, units: Units): CheckedReport {
-  return { ...inspectLoad(input, load, units), breaksRule: !keepsTheRules(input)(load) };
+  return {
+    ...inspectLoad(input, load, units),
+    breaksRule: !keepsTheRules(input)(load),
+    group: groupOfLoad(input, load),
+  };
 }
 
 const inspectorOf = memoised((input: PlanInput) => ({
@@ -28,14 +32,4 @@ const inspectorOf = memoised((input: PlanInput) => ({
 /** A load that a move leaves alone keeps the same report, so its card is not drawn again. */
 export function reportsOf({ input, plan }: Stacked, units: Units): CheckedReport[] {
   return plan.loads.map(inspectorOf(input)[units]);
-}
-
-/** The job's settings that change how a plan reads, but not the plan. */
-export interface Reading {
-  units: Units;
-  lowestBridgeFt: number | null;
-}
-
-export function clearsBridge(load: Load, { units, lowestBridgeFt }: Reading): boolean {
-  return bridgeWarning(load, lowestBridgeFt, units) === null;
 }

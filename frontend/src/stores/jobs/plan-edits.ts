@@ -1,17 +1,27 @@
 import { withLock } from '@truckload/core/jobs';
-import { loadCarrying, unitKey, type Load, type Stacked, type UnitRef } from '@truckload/core/model';
+import {
+  loadCarrying,
+  unitKey,
+  type Job,
+  type Load,
+  type Stacked,
+  type UnitRef,
+} from '@truckload/core/model';
 import { moveUnit, type MoveTarget } from '@truckload/core/planner';
 
 import { requireOpen, saveEdit } from './edits';
 
 const UNDO_DEPTH = 30;
 
-/** Keeps the plan that it replaces for Undo, under the name of the action. */
-export function replacePlan(id: string, action: string, stacked: Stacked): void {
+/** Keeps the plan that it replaces for Undo, under the name of the action. The job takes `settings` with it. */
+export function replacePlan(id: string, action: string, stacked: Stacked, settings: Partial<Job> = {}): void {
   const entry = requireOpen(id);
   const { job, history } = entry;
-  const steps = job.stacked ? [...history, { action, stacked: job.stacked }].slice(-UNDO_DEPTH) : history;
-  saveEdit(entry, { ...job, stacked }, steps);
+  const before = Object.fromEntries(Object.keys(settings).map((key) => [key, job[key as keyof Job]]));
+  const steps = job.stacked
+    ? [...history, { action, stacked: job.stacked, settings: before }].slice(-UNDO_DEPTH)
+    : history;
+  saveEdit(entry, { ...job, ...settings, stacked }, steps);
 }
 
 export type MoveResult = { loadIndex: number } | { refusal: string };
@@ -43,5 +53,5 @@ export function undo(id: string): void {
   if (!step) return;
   const [before, after] = [step.stacked, job.stacked].map((stacked) => !!stacked?.input.acceptWarnings);
   const acceptWarnings = before === after ? job.acceptWarnings : before;
-  saveEdit(entry, { ...job, acceptWarnings, stacked: step.stacked }, history.slice(0, -1));
+  saveEdit(entry, { ...job, ...step.settings, acceptWarnings, stacked: step.stacked }, history.slice(0, -1));
 }

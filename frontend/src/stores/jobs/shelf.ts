@@ -8,6 +8,8 @@ import { companyKey } from '@/platform/storage';
 export interface UndoStep {
   action: string;
   stacked: Stacked;
+  /** What the job's settings were, where the action changed them with the plan. */
+  settings: Partial<Job>;
 }
 
 export interface OpenEntry {

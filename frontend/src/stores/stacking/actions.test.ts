@@ -143,7 +143,7 @@ it('asks before a change by hand cuts a search short, and shows a better plan fi
   expect(countTrucks(await planOf(id))).toBe(2);
 });
 
-it('takes a setting together with the plan made with it', async () => {
+it('takes a setting together with the plan made with it, and Undo takes back both', async () => {
   const id = await stacked();
   const clearance = { ...(await opened(id)).job.clearance, truckCribIn: 2 };
   await moveBoxToANewLoad(id);
@@ -151,6 +151,8 @@ it('takes a setting together with the plan made with it', async () => {
   expect(await opened(id)).toMatchObject({ state: 'stacked', job: { clearance: { truckCribIn: 4 } } });
   await perform(() => runStack(id, yes, { clearance }));
   expect(await opened(id)).toMatchObject({ state: 'stacked', job: { clearance } });
+  await perform(() => undo(id));
+  expect(await opened(id)).toMatchObject({ state: 'stacked', job: { clearance: { truckCribIn: 4 } } });
 });
 
 it('fills barges with new pieces, and with truck pieces only when asked to', async () => {

@@ -3,7 +3,6 @@ import { create } from 'zustand';
 
 import { pause } from '@/platform/frames';
 
-import { updateJob } from '../jobs/edits';
 import { replacePlan } from '../jobs/plan-edits';
 import { keyOf, openEntryAt, useShelf } from '../jobs/shelf';
 
@@ -108,8 +107,8 @@ function keep(
   if (touched.some((field) => job[field] !== base[field])) {
     return [{ tone: 'warning', text: `The plan was changed while ${action} ran, so that change was kept.` }];
   }
-  if (touched.length > 1) updateJob(job.id, (latest) => ({ ...latest, ...settings }));
-  replacePlan(job.id, action, stacked);
+
+  replacePlan(job.id, action, stacked, settings);
   return notices;
 }
 

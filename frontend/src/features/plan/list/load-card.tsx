@@ -1,5 +1,5 @@
-import { loadFigures, loadTitle, vehicleLine, type LoadFigure } from '@truckload/core/drawing';
-import { formatCount } from '@truckload/core/model';
+import { bookingLine, isolate, loadFigures, loadTitle, type LoadFigure } from '@truckload/core/drawing';
+import { formatCount, groupLabel, type Units } from '@truckload/core/model';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,9 +7,10 @@ import { carrierTones, Chip, colors, IconBadge, Inline, radii, spacing, Text, to
 import { DeckThumbnail } from '@/ui/drawing';
 
 import { loadFlags } from './load-flags';
-import { CARRIER_ICONS, clearsBridge, type CheckedReport, type Reading } from '../reports';
+import { CARRIER_ICONS, type CheckedReport } from '../reports';
 
-interface Props extends Reading {
+interface Props {
+  units: Units;
   report: CheckedReport;
   /** In the list pane, where Load detail gives the figures and every card has one height. */
   compact?: boolean;
@@ -19,11 +20,11 @@ interface Props extends Reading {
 
 export const LoadCard = memo(function LoadCard(props: Props): ReactElement {
   const { report, units, compact, selected, onOpen } = props;
-  const { load } = report;
+  const { load, group } = report;
   const figures = loadFigures(report, units);
   const gross = figures.find(({ id }) => id === 'gross');
-  const flags = loadFlags(report, props);
-  const hitsBridge = !clearsBridge(load, props);
+  const flags = loadFlags(report, units, compact);
+  const hitsBridge = figures.some(({ id, isOver }) => id === 'airClearance' && isOver);
   // The bridge's flag leaves room on the line for only the figure that it is about.
   const afloat = compact
     ? figures.filter(({ id }) => id === 'airClearance' || (id === 'draft' && !hitsBridge))
@@ -37,9 +38,11 @@ export const LoadCard = memo(function LoadCard(props: Props): ReactElement {
       <View style={styles.head}>
         <IconBadge name={CARRIER_ICONS[load.carrier]} tone={carrierTones[load.carrier]} />
         <View style={styles.fill}>
-          <Text variant="rowTitle">{loadTitle(load)}</Text>
+          <Text variant="rowTitle" numberOfLines={compact ? 1 : 2}>
+            {group === null ? loadTitle(load) : `${loadTitle(load)} · ${isolate(groupLabel(group))}`}
+          </Text>
           <Text variant="secondary" numberOfLines={compact ? 1 : 2}>
-            {vehicleLine(report)}
+            {bookingLine(report)}
           </Text>
         </View>
         <View style={styles.count}>
@@ -48,7 +51,7 @@ export const LoadCard = memo(function LoadCard(props: Props): ReactElement {
         </View>
       </View>
       <DeckThumbnail report={report} />
-      {!compact && <Figures figures={figures} hitsBridge={hitsBridge} />}
+      {!compact && <Figures figures={figures} isAfloat={load.carrier === 'barge'} />}
       {flags.length + afloat.length > 0 && (
         <Inline style={compact && styles.oneLine}>
           {flags.map((flag, i) => (
@@ -66,7 +69,7 @@ export const LoadCard = memo(function LoadCard(props: Props): ReactElement {
 });
 
 /** The piece count is in the card's head, and a legal length decides nothing. */
-function Figures({ figures, hitsBridge }: { figures: LoadFigure[]; hitsBridge: boolean }): ReactElement {
+function Figures({ figures, isAfloat }: { figures: LoadFigure[]; isAfloat: boolean }): ReactElement {
   const shown = figures.filter(({ id, isOver }) => id !== 'pieces' && (id !== 'length' || isOver));
   const isOneLine = shown.length <= 4;
   return (
@@ -74,10 +77,7 @@ function Figures({ figures, hitsBridge }: { figures: LoadFigure[]; hitsBridge: b
       {shown.map(({ id, label, value, isOver }) => (
         <View key={id} style={!isOneLine && styles.third}>
           <Text variant="caption">{label}</Text>
-          <Text
-            variant="strong"
-            tone={id === 'airClearance' && hitsBridge ? 'danger' : isOver ? 'warning' : undefined}
-          >
+          <Text variant="strong" tone={isOver ? (isAfloat ? 'danger' : 'warning') : undefined}>
             {value}
           </Text>
         </View>

@@ -50,7 +50,7 @@ interface CardsProps {
 }
 
 const PaneCards = memo(function PaneCards({ view, stacked, selectedIndex }: CardsProps): ReactElement {
-  const { units, lowestBridgeFt } = view.job;
+  const { units } = view.job;
   const reports = useMemo(() => reportsOf(stacked, units), [stacked, units]);
   // One known height lets the list open at the 150th card without laying out those above it.
   const height = DRAWING_HEIGHT + Math.ceil(WORDS_HEIGHT * useWindowDimensions().fontScale);
@@ -86,7 +86,7 @@ const PaneCards = memo(function PaneCards({ view, stacked, selectedIndex }: Card
             compact
             report={item}
             units={units}
-            lowestBridgeFt={lowestBridgeFt}
+
             selected={item.load.index === selectedIndex}
             onOpen={showLoad}
           />

@@ -1,10 +1,10 @@
-import { bridgeWarning, loadTitle } from '@truckload/core/drawing';
 import { formatCount, type Job } from '@truckload/core/model';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { dismissStackNotices, useStackNotices } from '@/stores/stacking';
-import { Banner, Button } from '@/ui';
+import type { ReadyJob } from '@/stores/jobs';
+import { dismissStackNotices, runStack, useStackNotices, useStackRun } from '@/stores/stacking';
+import { Banner, Button, confirm } from '@/ui';
 
 /** What the last Stack, search or fill has to say. */
 export function RunNotices({ jobId }: { jobId: string }): ReactElement | null {
@@ -19,13 +19,20 @@ export function RunNotices({ jobId }: { jobId: string }): ReactElement | null {
   );
 }
 
-export function BridgeNotice({ job }: { job: Job }): ReactElement | null {
-  const lines = (job.stacked?.plan.loads ?? []).flatMap((load) => {
-    const warning = bridgeWarning(load, job.lowestBridgeFt, job.units);
-    return warning ? `${loadTitle(load)}: ${warning}` : [];
-  });
-  if (lines.length === 0) return null;
-  return <Banner tone="danger" title="Too high for the lowest bridge" message={lines.join('\n')} />;
+/** The way back from the offer to accept warnings. */
+export function AcceptedWarningsNotice({ view: { job, state } }: { view: ReadyJob }): ReactElement | null {
+  const isRunning = useStackRun(job.id) !== null;
+  if (!job.acceptWarnings || state !== 'stacked' || isRunning) return null;
+  return (
+    <Banner tone="warning" icon="scale-outline" title="Warnings are accepted for this job">
+      <Button
+        variant="secondary"
+        icon="refresh"
+        label="Plan without warnings"
+        onPress={() => runStack(job.id, confirm, { acceptWarnings: false })}
+      />
+    </Banner>
+  );
 }
 
 export function UnassignedNotice({

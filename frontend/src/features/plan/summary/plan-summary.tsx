@@ -7,12 +7,12 @@ import type { ReadyJob } from '@/stores/jobs';
 import { runStack, searchLonger, useStackRun } from '@/stores/stacking';
 import { Button, Card, confirm, Inline, radii, spacing, Text, tones, type Tone } from '@/ui';
 
-import { countGroup, type Group, type PlanContents } from '../list/plan-items';
+import { countSection, type Section, type PlanContents } from '../list/plan-items';
 import { describeBound, describeLastBarge } from './plan-wording';
 import { FillBargesButton } from '../notices/stale-banner';
 
 /** The names are short enough for all five to share one line of a phone. */
-const COUNTS: [Group, string, Tone][] = [
+const COUNTS: [Section, string, Tone][] = [
   ['barge', 'Barges', 'info'],
   ['own', 'Own', 'accent'],
   ['broker', 'Broker', 'neutral'],
@@ -47,11 +47,11 @@ export function PlanSummary({ view, stacked, contents }: Props): ReactElement {
         {isCurrent && <SummaryActions view={view} stacked={stacked} />}
       </View>
       <Inline style={styles.counts}>
-        {COUNTS.map(([group, name, groupTone]) => {
-          const count = countGroup(contents, group, job);
-          const tone = count > 0 ? groupTone : 'neutral';
+        {COUNTS.map(([section, name, sectionTone]) => {
+          const count = countSection(contents, section);
+          const tone = count > 0 ? sectionTone : 'neutral';
           return (
-            <View key={group} accessible style={[styles.count, { backgroundColor: tones[tone].fill }]}>
+            <View key={section} accessible style={[styles.count, { backgroundColor: tones[tone].fill }]}>
               <Text variant="figure" tone={tone}>
                 {formatNumber(count)}
               </Text>

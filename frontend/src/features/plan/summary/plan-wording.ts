@@ -1,6 +1,5 @@
 import { countBarges, isFewestPossible } from '@truckload/core/jobs';
 import { countTrucks, formatCount, type Plan } from '@truckload/core/model';
-import type { LoadReport } from '@truckload/core/rules';
 
 /** The bound covers only the pieces on trucks, so it names them whenever there are others. */
 export function describeBound(plan: Plan): string | null {
@@ -23,11 +22,4 @@ export function describeLastBarge(plan: Plan): string | null {
   const saves = saved > 0 && `saves about ${formatCount(saved, 'truck')}`;
   const carries = onlyAfloat > 0 && `carries ${formatCount(onlyAfloat, 'piece')} that no truck can`;
   return `${barge} ${[saves, carries].filter(Boolean).join(', and ') || 'saves no truck'}.`;
-}
-
-/** What to order, commonest first: "8 × Flatbed 48", "1 × Double drop". */
-export function tallyVehicles(reports: Pick<LoadReport, 'vehicle'>[]): string[] {
-  const counts = new Map<string, number>();
-  for (const { vehicle } of reports) counts.set(vehicle.name, (counts.get(vehicle.name) ?? 0) + 1);
-  return [...counts].sort((a, b) => b[1] - a[1]).map(([name, count]) => `${count} × ${name}`);
 }

@@ -1,0 +1,39 @@
+import type { Stacked } from '@truckload/core/model';
+import type { Advice } from '@truckload/core/planner';
+import { use, useMemo, useState, type ReactElement } from 'react';
+
+import type { ReadyJob } from '@/stores/jobs';
+import { useSuggestions } from '@/stores/stacking';
+import { IsCovered } from '@/ui';
+
+import { reportsOf } from '../reports';
+import { AdviceRow } from './advice-row';
+import { AdviceSheet } from './advice-sheet';
+import { offerOf } from './offer';
+
+const NONE: Advice[] = [];
+
+interface PlanAdvice {
+  advice: Advice[];
+  /** The row goes in the Plan's list, and the sheet that it opens beside that list. */
+  row: ReactElement | false;
+  sheet: ReactElement | false;
+}
+
+export function usePlanAdvice(view: ReadyJob, stacked: Stacked): PlanAdvice {
+  const { job } = view;
+  const { advice, warnedPlan } = useSuggestions(view, !use(IsCovered));
+  const [isOpen, setIsOpen] = useState(false);
+  const offer = useMemo(() => {
+    if (!warnedPlan) return null;
+    const warnedToday = reportsOf(stacked, job.units).filter(({ warnings }) => warnings.length > 0).length;
+    return offerOf(stacked, warnedToday, warnedPlan);
+  }, [stacked, job.units, warnedPlan]);
+  const found = { advice: advice ?? NONE, offer };
+  const isLooking = advice === undefined || warnedPlan === undefined;
+  return {
+    advice: found.advice,
+    row: advice !== null && <AdviceRow {...found} isLooking={isLooking} onOpen={() => setIsOpen(true)} />,
+    sheet: isOpen && <AdviceSheet {...found} job={job} onClose={() => setIsOpen(false)} />,
+  };
+}
