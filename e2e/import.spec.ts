@@ -1,11 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
+import { writeJobFile } from '@truckload/core/jobs';
 
+import { draftJob } from '../core/src/jobs/testing/jobs';
 import { buildWorkbook } from '../core/src/lists/testing/workbook';
 import { download, pickFile } from './support/files';
 import { DESKTOP, expect, expectAccessible, test } from './support/fixtures';
-import { button, stackJob } from './support/jobs';
+import { button, piece, stackJob } from './support/jobs';
 
 const HEADER = 'Mark,Description,Length (in),Width (in),Height (in),Weight (lb),Qty,Stackable';
 const ONE_BAD_WEIGHT = `${HEADER}\nA1,Pump skid,144,72,66,8200,1,no\nA2,Motor,60,40,44,abc,1,no\nA3,Duct,120,48,48,900,1,yes`;
@@ -191,4 +193,82 @@ test("a plan's own workbook imports back as the same pieces", async ({ page }) =
   await button(page, 'Confirm').click();
   await expect(pieceRows(page)).toHaveCount(2);
   expect(await labels()).toEqual(before);
+});
+
+test('edits outlast a change of columns, and leaving asks first', async ({ page }) => {
+  await button(page, 'New job').click();
+  await pickFile(page, 'Open file', 'pumps.csv', ONE_BAD_WEIGHT.replace('Stackable', 'OK'));
+  await button(page, 'Change columns').click();
+  await pick(page, 'Description column', 'No column');
+  await page.getByRole('tab', { name: 'Setup' }).click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Done with columns').click();
+
+  await page.getByRole('button', { name: /^Edit row 4/ }).click();
+  await field(page, 'Weight each').fill('950');
+  await button(page, 'Save piece').click();
+  await page.getByRole('button', { name: /^Edit row 2/ }).click();
+  await button(page, 'Drop this row').click();
+  await button(page, 'Change columns').click();
+  await pick(page, 'Stackable column', 'H: OK');
+  await button(page, 'Done with columns').click();
+  await expect(page.getByRole('button', { name: /^Edit row/ })).toHaveText([/A3.*stackable.*950 lb/]);
+  await button(page, "It's a piece: row 2").click();
+  await expect(page.getByText('2 pieces to add')).toBeVisible();
+});
+
+test('a total that differs is on the Confirm bar, a skipped row can be taken, and groups are offered', async ({
+  page,
+}) => {
+  await startImport(
+    page,
+    'steel.csv',
+    'Mark,Sequence,Qty,L (ft),W (in),H (in),Weight (lb),Remarks\nSPARE GIRDER\nB1,1,2,50,12,24,3200,Top load only\nB2,2,1,40,12,24,2700\nTotal,,4,,,,12000',
+  );
+  await expect(page.getByText("The list's own total is 1 piece more and 2,900 lb more")).toBeInViewport();
+  await button(page, 'Group by Sequence (2 groups)').click();
+  await expect(page.getByRole('button', { name: /^Edit row 3/ })).toContainText('Group 1 · Top load only');
+  await expectAccessible(page);
+  await button(page, "It's a piece: row 2").click();
+  await redRows(page).click();
+  const typed = { Length: '45', Width: '12', Height: '24', 'Weight each': '2900' };
+  for (const [name, text] of Object.entries(typed)) await field(page, name).fill(text);
+  await button(page, 'Save piece').click();
+  await expect(page.getByText("The list's own total agrees")).toBeVisible();
+});
+
+test('lines of an e-mail are pasted as one piece each', async ({ page }) => {
+  await page.goto('/import');
+  await button(page, 'Paste').click();
+  await page
+    .getByRole('textbox', { name: 'Pasted rows' })
+    .fill(`Hi,\nPump skid 20'6" x 8' x 7'4" 12,500 lbs\n2 x Fan 5' x 5' x 6' 900 lbs each`);
+  await button(page, 'Read rows').click();
+  await expect(page.getByText('3 pieces to add')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Pump skid: 20' 6" × 8' 0" × 7' 4", 12,500 lb/ }),
+  ).toBeVisible();
+});
+
+test('the piece form queries a slipped unit, and opens its handling fields on an error', async ({ page }) => {
+  await button(page, 'New job').click();
+  await button(page, 'Type').click();
+  const typed = { Mark: 'EX', Length: '40', Width: '8', Height: '8', 'Weight each': '20,000' };
+  for (const [name, text] of Object.entries(typed)) await field(page, name).fill(text);
+  await button(page, 'Save piece').click();
+  await expect(page.getByText(/Heavier than solid lead/)).toBeVisible();
+  await button(page, 'Keep editing').click();
+  const handling = page.getByRole('button', { name: /^Handling/ });
+  await handling.click();
+  await field(page, 'CG from front').fill('200');
+  await handling.click();
+  await button(page, 'Save piece').click();
+  await expect(page.getByText("CG from front must be within the piece's length")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a job file opens under New job', async ({ page }) => {
+  const job = draftJob([piece('Drum')], { name: 'Kiln move' });
+  await startImport(page, 'kiln.truckload.json', writeJobFile([{ job, setting: null }]));
+  await expect(page.getByRole('heading', { name: 'Kiln move', level: 1 })).toBeVisible();
 });

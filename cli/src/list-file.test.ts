@@ -9,7 +9,7 @@ import { SAMPLE_LISTS } from '../../core/src/lists/testing/lists';
 import { buildWorkbook } from '../../core/src/lists/testing/workbook';
 import { runOnHermes } from './hermes/run-on-hermes';
 import { readListFile } from './list-file';
-import { parseStackOptions } from './stack/options';
+import { listOptionsOf } from './list-flags';
 
 const folder = await mkdtemp(join(tmpdir(), 'truckload-lists-'));
 afterAll(() => rm(folder, { recursive: true }));
@@ -31,11 +31,21 @@ it('names the flags that a list without units needs, and reads it with them', as
 
 it('asks whether a quantity counts cases, and takes --qty-column for the answer', async () => {
   const list = 'Case no,Qty,L in,W in,H in,Gross lb\nC1,240,40,40,30,860';
-  const answered = (column: string) => read(list, parseStackOptions(['list', '--qty-column', column]).list);
+  const answered = (column: string) => read(list, listOptionsOf({ 'qty-column': column }));
   await expect(read(list)).rejects.toThrow('--qty-column B, or --qty-column none');
   expect((await answered('none')).pieces[0].qty).toBe(1);
   expect((await answered('b')).pieces[0].qty).toBe(240);
   await expect(answered('Z')).rejects.toThrow('no column Z');
+});
+
+it('offers a column of groups, says where the total differs, and takes a skipped row as a piece', async () => {
+  const list =
+    'Mark,Lot,L in,W in,H in,lb,Top load only\nA,1,100,50,50,900,x\nB,2,100,50,50,900\nTotal,,,,,2000';
+  expect((await read(list)).notices.join()).toMatch(/2 groups, pass --group-column B.*total is 200 lb more/);
+  expect(await read(list, listOptionsOf({ 'group-column': 'b', 'piece-rows': '4' }))).toMatchObject({
+    pieces: [{ group: '1', tier: 'top', stackable: true }, { group: '2' }],
+    bad: [{ row: 4 }],
+  });
 });
 
 it('says which sheets it left unread, and reads the one that is named', async () => {

@@ -1,10 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
 
 import {
-  type Choices,
   chooseSheet,
   columnLetter,
+  describeDifferences,
   describeQuestions,
+  differencesFrom,
   LENGTH_UNITS,
   ListError,
   MAX_FILE_BYTES,
@@ -17,17 +18,15 @@ import {
   isGoodRow,
   type Sheet,
   tooLarge,
+  totalsOf,
   unreadable,
   WEIGHT_UNITS,
 } from '@truckload/core/lists';
 import type { Piece } from '@truckload/core/model';
 
-export interface ListOptions extends Pick<
-  Choices,
-  'lengthUnit' | 'weightUnit' | 'decimalMark' | 'weightBasis' | 'columns'
-> {
-  sheet?: string;
-}
+import type { ListOptions } from './list-flags';
+
+export type { ListOptions };
 
 interface RowRemark {
   row: number;
@@ -74,6 +73,7 @@ function sheetNamed(sheets: Sheet[], name: string): Sheet {
 function remedyFor(question: Question): string {
   if (question.kind === 'count')
     return `Pass --qty-column ${columnLetter(question.column)}, or --qty-column none for one piece a row.`;
+  if (question.kind === 'runs') return 'Pass --runs several|one, or name a --qty-column.';
   if (!('field' in question))
     return question.kind === 'decimalMark'
       ? 'Pass --decimal-mark point|comma.'
@@ -92,13 +92,17 @@ export async function readListFile(
   const sheets = await openListFile(await readBytes(path));
   const { index, otherLists } = chooseSheet(sheets);
   const sheet = name === undefined ? sheets[index] : sheetNamed(sheets, name);
-  const { mapping, questions, notices, rows, skipped } = readList(sheet, choices);
+  const { mapping, questions, notices, rows, skipped, stated, groupOffers, isMetric } = readList(
+    sheet,
+    choices,
+  );
   if (mapping.headerRow === null) {
     throw new ListError('No header row found', NAME_THE_COLUMNS);
   }
-  const { qty } = mapping.columns;
-  if (qty !== null && qty >= mapping.columnNames.length) {
-    throw new ListError(`The list has no column ${columnLetter(qty)}`, 'Check --qty-column.');
+  for (const field of ['qty', 'group'] as const) {
+    const column = mapping.columns[field];
+    if (column !== null && column >= mapping.columnNames.length)
+      throw new ListError(`The list has no column ${columnLetter(column)}`, `Check --${field}-column.`);
   }
   if (questions.length > 0) {
     throw new ListError(
@@ -114,11 +118,17 @@ export async function readListFile(
     name === undefined && otherLists.length > 0
       ? [`Only the sheet "${sheet.name}" was read. Pass --sheet for: ${otherLists.join(', ')}.`]
       : [];
+  const read = totalsOf(good.map(({ piece }) => piece));
+  const difference = describeDifferences(differencesFrom(stated, read, isMetric ? 'metric' : 'imperial'));
+  const offers = (choices.columns?.group === undefined ? groupOffers : []).map(
+    ({ column, name: heading, groups }) =>
+      `To keep each ${heading} on its own trucks, in ${groups} groups, pass --group-column ${columnLetter(column)}.`,
+  );
   return {
     pieces: good.map(({ piece }, i) => ({ id: `p${i + 1}`, ...piece })),
     bad: held.filter(isBadRow).map(({ row, reason }) => ({ row, reason })),
     skipped: skipped.map(({ row, reason, text }) => ({ row, reason: `${reason}: ${text}` })),
     doubts: good.flatMap(({ row, doubt }) => (doubt ? { row, reason: doubt } : [])),
-    notices: [...unread, ...notices],
+    notices: [...unread, ...notices, ...offers, ...(difference ? [`${difference}.`] : [])],
   };
 }

@@ -26,8 +26,16 @@ export { chooseSheet } from './open/choose-sheet';
 export { openListFile, openPastedList } from './open/open-list';
 export { readWorkbook } from './open/xlsx/read-workbook';
 export { type Mapping, type Reading, readList } from './read-list';
+export type { GroupOffer } from './review/notices';
 export { describeQuestions, type Question } from './review/questions';
-export { holdToPieceLimit, isBadRow, isGoodRow, totalsOf } from './review/totals';
+export {
+  describeDifferences,
+  type Differences,
+  differencesFrom,
+  NO_TOTALS,
+  type StatedTotals,
+} from './review/stated-totals';
+export { holdToPieceLimit, isBadRow, isGoodRow, type ListTotals, totalsOf } from './review/totals';
 export type { GoodRow, ReadRow } from './rows/read-row';
 export type { SkippedRow } from './rows/tables';
 export {
@@ -36,6 +44,7 @@ export {
   ListError,
   MAX_FILE_BYTES,
   noRows,
+  OWN_HEADER_ROW,
   rowText,
   type Sheet,
   tooLarge,

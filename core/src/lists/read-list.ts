@@ -1,18 +1,26 @@
 import { type ColumnUnit, unitsInNotes } from './columns/column-units';
 import type { Columns } from './columns/columns';
 import { findDecimalMark } from './columns/decimal-mark';
-import { type Choices, isMetricLayout, proposeLayout } from './columns/layout';
+import { type Choices, proposeLayout } from './columns/layout';
 import type { DecimalMark } from './figures/numbers';
 import { byMeasure, MEASURE_FIELDS, type MeasureField } from './figures/piece-fields';
 import { isMetric } from './figures/units';
-import { findHeader, type Header, headerEndingAt, holdsNoFigures, repeatsSideways } from './header/header';
-import { noticesFor } from './review/notices';
+import {
+  findHeader,
+  type Header,
+  headerEndingAt,
+  holdsNoFigures,
+  markingHidden,
+  repeatsSideways,
+} from './header/header';
+import { type GroupOffer, groupOffersFor, noticesFor } from './review/notices';
 import { type Question, questionsFor } from './review/questions';
+import { NO_TOTALS, type StatedTotals, statedTotalsOf } from './review/stated-totals';
 import { raggedRowCheck } from './rows/ragged-rows';
 import { readRow, type ReadRow } from './rows/read-row';
 import { type WeightBasis } from './rows/row-cells';
 import { sampleOf, skip, type SkippedRow, splitTables } from './rows/tables';
-import { findWeightBasis, statedWeightOf } from './rows/weight-basis';
+import { findWeightBasis } from './rows/weight-basis';
 import {
   cellAt,
   isFigure,
@@ -43,8 +51,8 @@ export interface Reading {
   notices: string[];
   rows: ReadRow[];
   skipped: SkippedRow[];
-  /** The weight on the list's own last total row. */
-  statedWeightLb: number | null;
+  stated: StatedTotals;
+  groupOffers: GroupOffer[];
   isMetric: boolean;
 }
 
@@ -69,7 +77,7 @@ function countWordyCells(body: SheetRow[], columns: Columns): number {
 /** Reads a sheet's rows as pieces. Every row comes back: as a piece, as a bad row, or as skipped. Throws `ListError`. */
 export function readList(sheet: Sheet, choices: Choices = {}): Reading {
   const header = chosenHeader(sheet.rows, choices.headerRow);
-  const headings = header?.headings ?? [];
+  const headings = markingHidden(header?.headings ?? [], sheet.hiddenColumns);
   const titles = sheet.rows.slice(0, header?.first ?? 0);
   const headerRows = header ? sheet.rows.slice(header.first, header.last + 1) : [];
   const body = sheet.rows.slice(titles.length + headerRows.length);
@@ -81,13 +89,19 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
   if (layout.columns.length !== null && countWordyCells(body, layout.columns) > MAX_WORDY_CELLS)
     throw tooWordy();
   if (repeatsSideways(headings, layout.columns)) throw sideBySide();
-  const hasMetricSizes = isMetricLayout(layout, sample);
+  const { hasMetricSizes } = layout;
   const decimalMark =
     choices.decimalMark ?? findDecimalMark(body, layout, hasMetricSizes || isMetric(layout.units.weight));
   const mark = decimalMark ?? '.';
-  const { tables, skipped } = splitTables(body, { headings, layout }, { notes, choices, mark });
+  const { tables, skipped } = splitTables(
+    body,
+    { headings, layout },
+    { notes, choices, mark, hiddenColumns: sheet.hiddenColumns },
+  );
 
   const [main] = tables;
+  const isPiece = (row: SheetRow): boolean => !!choices.pieceRows?.includes(row.number);
+  main.pieces.unshift(...titles.filter(isPiece));
   const found = findWeightBasis(main, mark);
   const weightBasis = choices.weightBasis ?? found.basis;
   const rows = tables.flatMap((table) => {
@@ -99,7 +113,7 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
       isMarkChosen: !!choices.decimalMark,
       weightBasis: basis ?? 'each',
       totalRow: table.totals.length === 1 ? table.totals[0].number : null,
-      checkShape: raggedRowCheck(sheet, isUnderMainHeader ? headerRows : [], table.pieces),
+      checkShape: raggedRowCheck(sheet, isUnderMainHeader ? headerRows : [], table),
     };
 
     return table.pieces.map((row) => readRow(row, rules));
@@ -120,18 +134,18 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
   };
   return {
     mapping,
-    questions: questionsFor(
-      tables,
-      { decimalMark, weightBasis, isQtyChosen: choices.columns?.qty !== undefined },
-      hasMetricSizes,
-    ),
+    questions: questionsFor(tables, { decimalMark, weightBasis }, choices),
     notices: noticesFor(mapping, main, notes, {
       isBasisInferred: found.isInferred && !choices.weightBasis,
-      hasMetricSizes,
+      isGarbled: sheet.isGarbled,
     }),
     rows: tables.length > 1 ? rows.sort((a, b) => a.row - b.row) : rows,
-    skipped: [...titles.map((row) => skip(row, 'Above the header')), ...skipped],
-    statedWeightLb: tables.length === 1 ? statedWeightOf(main, mark) : null,
+    skipped: [
+      ...titles.filter((row) => !isPiece(row)).map((row) => skip(row, 'Above the header')),
+      ...skipped,
+    ],
+    stated: tables.length === 1 ? statedTotalsOf(main, mark, weightBasis ?? 'each') : NO_TOTALS,
+    groupOffers: groupOffersFor(main),
     isMetric: hasMetricSizes,
   };
 }

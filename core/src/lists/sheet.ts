@@ -9,6 +9,8 @@ export interface SheetRow {
   cells: Cell[];
   /** By column, a number whose format pads it, as in the mark 1.10. */
   shown?: Record<number, string | undefined>;
+  /** By column, what a cell that is merged down from a row above shows. Its own place in `cells` is blank. */
+  merged?: Record<number, Cell>;
   hidden?: boolean;
   /** Most of its cells have a line through them. */
   struckOut?: boolean;
@@ -19,8 +21,11 @@ export interface Sheet {
   hidden: boolean;
   /** Blank rows are left out. */
   rows: SheetRow[];
+  hiddenColumns?: number[];
   /** What parts the cells of a text list. */
   separator?: string;
+  /** Its words were saved in an encoding that the app does not have. */
+  isGarbled?: boolean;
 }
 
 const MB = 1024 * 1024;
@@ -28,6 +33,13 @@ export const MAX_FILE_BYTES = 20 * MB;
 export const MAX_UNZIPPED_BYTES = 100 * MB;
 export const MAX_ROWS = 20_000;
 export const MAX_COLUMNS = 256;
+export const MAX_WORKBOOK_CELLS = 200_000;
+export const MAX_TEXT_CELLS = 2_000_000;
+/** Of the XML that holds a workbook's filled cells, their text and their formats. */
+export const MAX_PARSED_BYTES = 16 * MB;
+/** The number of the header that the app puts over lines of prose. */
+export const OWN_HEADER_ROW = 0;
+export const SAVE_AS_UNICODE = 'Save it as .xlsx, or as “CSV UTF-8”.';
 /** Each is read as a possible heading, which costs far more than a figure. */
 export const MAX_WORDY_CELLS = 100_000;
 const MAX_CELL_LENGTH = 1000;
@@ -55,9 +67,9 @@ export function tooLarge(limit: number, state = ''): ListError {
   return unreadable(`It is larger than ${limit / MB} MB${state}.`);
 }
 
-export function tooManyRows(): ListError {
+export function tooMany(limit: number, things: string): ListError {
   return unreadable(
-    `It has more than ${formatNumber(MAX_ROWS)} rows. Copy this job's rows into a file of their own.`,
+    `It has more than ${formatNumber(limit)} ${things}. Copy this job's rows into a file of their own.`,
   );
 }
 
@@ -106,6 +118,25 @@ const STARTS_AS_FIGURE = /^(?:[~≈(Øø-]|approx\.?|ca\.?|[lwhb] ?[:=]?)? ?[.,]
 
 export function isFigure(cell: Cell): boolean {
   return typeof cell === 'number' || STARTS_AS_FIGURE.test(cell);
+}
+
+const PENDING =
+  /^(\?+|later|pending|unknown|open|offen|folgt|待定)$|\bt\.?b\.?[dac]\b|\bto (follow|come|be (confirmed|advised|determined|measured|weighed))|\bnot (yet )?(measured|weighed|known)/i;
+
+/** Whether the cell says that a figure is still to come. */
+export function isPending(cell: Cell): boolean {
+  return typeof cell === 'string' && PENDING.test(cell);
+}
+
+/** The row with what the cells merged down over it show. */
+export function withMergedCells(row: SheetRow): SheetRow {
+  if (!row.merged) return row;
+  const cells = Object.assign([...row.cells], row.merged);
+  return { ...row, cells: Array.from(cells, (cell: Cell | undefined) => cell ?? '') };
+}
+
+export function isMergedAt(row: SheetRow, column: number | null): boolean {
+  return row.merged?.[column ?? -1] !== undefined;
 }
 
 /** Whether most of a column's filled cells pass the test; false for an empty column. */

@@ -13,7 +13,7 @@ export function columnFigures(
   body: SheetRow[],
 ): number[] {
   const stated = unitIn(headings[column], field === 'weight') ?? (field === 'weight' ? 'lb' : 'in');
-  const unit = stated === 'tons' ? 't' : stated;
+  const unit = stated === 'tons' || stated === 'T' ? 't' : stated;
   const likelier = unit === 'm' || unit === 't' ? Math.min : Math.max;
   return body.map((row) => {
     const readings = (['.', ','] as const)

@@ -64,7 +64,11 @@ function startsWithNumber(heading: Heading): boolean {
 export const qtyRank: Rank = (heading) => {
   if (isMeasure(heading) || says(heading, 'decoy', 'mark', 'description', 'stackable')) return 0;
   const isCount = says(heading, 'qty') || startsWithNumber(heading);
-  if (/(\/|\bper) ?(pkg|pack|crate|case|box|ctn|carton|pallet|bundle|skid|truck|load)/i.test(heading.text))
+  if (
+    /(\/|\bper) ?(pkg|pack|crate|case|box|ctn|carton|pallet|bundle|skid|truck|load)|[整每装]箱数量|每箱/i.test(
+      heading.text,
+    )
+  )
     return 0;
   if (says(heading, 'number') && !isCount) return 0;
   if (says(heading, 'packages') || (isCount && says(heading, 'package'))) return 30 - heading.unknownWords;

@@ -1,16 +1,19 @@
 import { IN_PER_FT } from '../../model';
 import { parseLength, plainPunctuation } from '../figures/measures';
-import { MEASURE_FIELDS, type MeasureField, type Side, SIDES } from '../figures/piece-fields';
+import { MEASURE_FIELDS, type MeasureField, roughCount, type Side, SIDES } from '../figures/piece-fields';
 import {
   isLengthUnit,
   isMetric,
   type Unit,
-  UNIT_WORDS,
+  settleTons,
+  unitWordOf,
   type UnitWord,
   type WeightUnit,
 } from '../figures/units';
 import { type Heading, isAboutSize, readHeading, says, sidesIn, unitIn, unitOfWord } from '../header/heading';
-import { type Cell, cellAt, rowText, type SheetRow } from '../sheet';
+import { type Cell, cellAt, type SheetRow } from '../sheet';
+import { columnFigures } from './column-figures';
+import { weightRank } from './column-ranks';
 import type { Columns } from './columns';
 import { sizeOrderIn } from './size-order';
 
@@ -62,9 +65,25 @@ function unitsInNote(text: string): UnitWord[] {
   });
 }
 
+/** A row may hold several notes side by side. A label keeps its value, and a figure its label and its unit. */
+function notesIn({ cells }: SheetRow): string[] {
+  const notes: string[] = [];
+  let before = '';
+  cells.forEach((cell, column) => {
+    const text = String(cell);
+    if (text === '') return;
+    const isApart = cells[column - 1] === '' && !/(:|\bin)$/i.test(before) && !/^[\d.,]+$/.test(text);
+    const isNew =
+      before === '' || (!unitInCell(text) && (isApart || (!!unitInCell(before) && before !== 'in')));
+    notes.push(isNew ? text : `${notes.pop()} ${text}`);
+    before = text;
+  });
+  return notes;
+}
+
 /** Units given in a title or footnote, such as "All dimensions in mm". Notes that disagree give none. */
 export function unitsInNotes(notes: SheetRow[]): StatedUnits {
-  const texts = notes.map((row) => rowText(row));
+  const texts = notes.flatMap(notesIn);
   const units = texts.flatMap(unitsInNote);
   return {
     length: single(units.filter(isLengthUnit)),
@@ -79,7 +98,7 @@ export function unitsInNotes(notes: SheetRow[]): StatedUnits {
 }
 
 export function unitInCell(cell: Cell): UnitWord | undefined {
-  return UNIT_WORDS.get(plainPunctuation(String(cell)).replace(/\.$/, ''));
+  return unitWordOf(plainPunctuation(String(cell)).replace(/\.$/, ''));
 }
 
 /** The units of a row that holds nothing else under the measures; null for any other row. */
@@ -95,7 +114,8 @@ export function unitsInRow(
     const unit = unitInCell(text);
     // Ditto marks are not inches.
     if (!unit || text === '"' || isLengthUnit(unit) === (field === 'weight')) return null;
-    units[field] = unit === 'tons' ? (tons ?? null) : unit;
+    const isMetricRow = SIDES.some((side) => isMetric(units[side] ?? null));
+    units[field] = unit === 'tons' ? (tons ?? null) : (settleTons(unit, isMetricRow) ?? tons ?? null);
   }
   return Object.keys(units).length > 0 ? units : null;
 }
@@ -164,4 +184,26 @@ export function sharedSideUnit(units: (ColumnUnit | null)[]): ColumnUnit | null 
 export function hasMetricSizes(units: (ColumnUnit | null)[], columns: Columns, body: SheetRow[]): boolean {
   if (units.some(isMetric)) return true;
   return body.some((row) => SIDES.some((side) => /\d ?[mc]?m\b/i.test(String(cellAt(row, columns[side])))));
+}
+
+/** Net against gross, yet short of pounds against kilos. */
+const SAME_UNIT_RATIO = 1.8;
+
+/** "Unit weight" beside "Total weight (kg)" is in kilos too, where their figures bear that out. */
+export function siblingWeightUnit(columns: Columns, headings: Heading[], body: SheetRow[]): UnitWord | null {
+  const { weight, qty } = columns;
+  if (weight === null || !headings[weight]) return null;
+  const units = headings.map((heading, column) => {
+    const unit = weightRank(heading) > 0 && !heading.isHidden ? unitIn(heading, true) : null;
+    if (!unit) return null;
+    const alike = headings.map(() => heading);
+    const [ours, theirs] = [weight, column].map((each) => columnFigures('weight', each, alike, body));
+    const agreeing = body.filter((row, i) => {
+      const count = roughCount(cellAt(row, qty));
+      const ratio = ours[i] / theirs[i];
+      return [ratio, ratio * count, ratio / count].some((each) => Math.max(each, 1 / each) < SAME_UNIT_RATIO);
+    });
+    return agreeing.length > body.length * 0.7 ? unit : null;
+  });
+  return single(units);
 }

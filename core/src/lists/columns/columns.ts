@@ -48,7 +48,7 @@ function largestPeer(column: number, rank: Rank, headings: Heading[], body: Shee
   if (headings[column].unknownWords === 0 || body.length === 0) return column;
   const largestIn = (each: number): number => Math.max(...columnFigures('length', each, headings, body));
   return headings
-    .flatMap((heading, peer) => (rank(heading) === rank(headings[column]) ? peer : []))
+    .flatMap((heading, peer) => (!heading.isHidden && rank(heading) === rank(headings[column]) ? peer : []))
     .reduce((best, peer) => (largestIn(peer) > largestIn(best) * CLEARLY_LARGER ? peer : best), column);
 }
 
@@ -62,7 +62,8 @@ export function findColumns(headings: Heading[], body: SheetRow[]): Columns {
     let bestRank = 0;
     headings.forEach((heading, column) => {
       const stated = taken.has(column) ? 0 : rank(heading);
-      const value = stated > 0 && suits(column) ? stated / (isEmpty(column) ? 1000 : 1) : 0;
+      const value =
+        stated > 0 && suits(column) ? stated / (isEmpty(column) ? 1e6 : heading.isHidden ? 1e3 : 1) : 0;
       if (value > bestRank) [best, bestRank] = [column, value];
     });
     if (best !== null) taken.add(best);
@@ -77,12 +78,15 @@ export function findColumns(headings: Heading[], body: SheetRow[]): Columns {
 
   const columns = { ...NO_COLUMNS };
   const holdsHandling = handlingTests(headings, body);
-  for (const field of HANDLING_COLUMNS) columns[field] = take(() => 1, holdsHandling[field]);
+  for (const field of HANDLING_COLUMNS)
+    columns[field] = take((heading) => Number(!heading.isHidden), holdsHandling[field]);
   columns.weight = take(weightRank, holdsFigures) ?? take(weightRank);
   for (const side of SIDES) columns[side] = takeSide(sideRank(side));
   // The French write L for length and l for width.
   columns.width ??= take((heading) => (heading.words.includes('l') ? sideRank('length')(heading) : 0));
-  const size = SIDES.every((side) => columns[side] !== null) ? null : take(sizeRank, holdsFigures);
+  const size = SIDES.every((side) => columns[side] !== null && !headings[columns[side]].isHidden)
+    ? null
+    : take(sizeRank, holdsFigures);
   const spread = size === null ? [] : spreadSize(size, headings, body);
   const isWholeSize =
     size !== null &&

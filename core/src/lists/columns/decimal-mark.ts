@@ -1,5 +1,5 @@
 import { doubtAboutPiece } from '../../model';
-import { plainPunctuation } from '../figures/measures';
+import { plainFigures } from '../figures/measures';
 import { type DecimalMark, parseNumber, readsTwoWays } from '../figures/numbers';
 import { byMeasure, MEASURE_FIELDS, parseFigure } from '../figures/piece-fields';
 import { type Layout, measuresIn } from '../rows/row-cells';
@@ -32,7 +32,7 @@ export function findDecimalMark(body: SheetRow[], layout: Layout, isMetricList: 
       .filter((cell) => typeof cell === 'string')
       .join(';');
     if (!/[.,]/.test(text)) continue;
-    for (const digits of plainPunctuation(text).match(/\d[\d.,]*\d/g) ?? []) {
+    for (const digits of plainFigures(text).match(/\d[\d.,]*\d/g) ?? []) {
       const fitsPoint = parseNumber(digits, '.') !== null;
       if (fitsPoint !== (parseNumber(digits, ',') !== null)) votes[fitsPoint ? '.' : ',']++;
     }

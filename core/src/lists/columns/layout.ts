@@ -1,21 +1,22 @@
 import type { DecimalMark } from '../figures/numbers';
 import { byMeasure, type MeasureField, type ReachField, SIDES } from '../figures/piece-fields';
-import type { LengthUnit, Unit, UnitWord, WeightUnit } from '../figures/units';
+import { type LengthUnit, settleTons, type Unit, type WeightUnit } from '../figures/units';
 import { type Heading, says, unitIn } from '../header/heading';
 import type { Layout, WeightBasis } from '../rows/row-cells';
 import type { SheetRow } from '../sheet';
-import { respellingUnder } from './cell-spellings';
+import { respellingTons, respellingUnder } from './cell-spellings';
 import {
   type ColumnUnit,
   FEET_AND_INCHES,
   findUnitColumn,
   hasMetricSizes,
   sharedSideUnit,
+  siblingWeightUnit,
   sideUnit,
   type StatedUnits,
 } from './column-units';
 import { type Columns, columnsByPosition, findColumns } from './columns';
-import { provenCountColumn } from './count-columns';
+import { findPackageColumn, settleCountColumn } from './count-columns';
 import { reversalsUnder } from './handling-columns';
 import { columnPastPacking } from './packing-columns';
 import { sizeOrderIn } from './size-order';
@@ -31,14 +32,17 @@ export interface Choices {
   weightUnit?: WeightUnit;
   decimalMark?: DecimalMark;
   weightBasis?: WeightBasis;
+  /** How many packages a row numbered like 1-4 is. */
+  runs?: 'one' | 'several';
+  /** The numbers of rows that are pieces, though the reader would skip them. */
+  pieceRows?: number[];
 }
 
-/** Beside metric sizes, "tons" may be tonnes or short tons, and the user has to say. */
-function settleTons(word: UnitWord | null, isMetricList: boolean): ColumnUnit | null {
-  return word === 'tons' ? (isMetricList ? null : 'ton') : word;
+export function chosenWeightUnit({ units, weightUnit }: Choices): WeightUnit | undefined {
+  return (units?.weight as WeightUnit | undefined) ?? weightUnit;
 }
 
-export function isMetricLayout(layout: Pick<Layout, 'units' | 'columns'>, sample: SheetRow[]): boolean {
+function isMetricLayout(layout: Pick<Layout, 'units' | 'columns'>, sample: SheetRow[]): boolean {
   return hasMetricSizes(
     SIDES.map((side) => layout.units[side]),
     layout.columns,
@@ -50,13 +54,13 @@ export function isMetricLayout(layout: Pick<Layout, 'units' | 'columns'>, sample
 function settleColumns(headings: Heading[], sample: SheetRow[], chosen: Choices['columns']): Columns {
   if (headings.length === 0) return { ...columnsByPosition(sample), ...chosen };
   const headed = findColumns(headings, sample);
-  headed.qty ??= provenCountColumn(headed, headings, sample);
+  headed.qty = settleCountColumn(headed, headings, sample);
   const measures = byMeasure((field) => columnPastPacking(field, headed, headings, sample));
   const columns = { ...headed, ...measures, ...chosen };
   return columns.mark === columns.qty ? { ...columns, mark: null, ...chosen } : columns;
 }
 
-/** A unit comes from the user, else the heading, a unit column, the other sides, or a note; never from a guess. */
+/** A unit comes from the user, else the heading, a unit column, its fellow columns, or a note; never from a guess. */
 export function proposeLayout(
   headings: Heading[],
   sample: SheetRow[],
@@ -87,7 +91,7 @@ export function proposeLayout(
   const noted =
     weightHeading?.weightUnits.length || unitColumns.weight !== null
       ? null
-      : settleTons(notes.weight, isMetricList);
+      : settleTons(notes.weight ?? siblingWeightUnit(columns, headings, sample), isMetricList);
 
   units.weight =
     choices.units?.weight ?? settleTons(weightWord, isMetricList) ?? noted ?? choices.weightUnit ?? null;
@@ -98,15 +102,20 @@ export function proposeLayout(
     return own ?? (units.length === FEET_AND_INCHES ? 'ft' : units.length);
   };
 
-  const mark = headingOf(columns.mark);
+  const qtyHeading = headingOf(columns.qty);
+  const respell = byMeasure((field) => respellingUnder(headingOf(columns[field]), field === 'weight'));
+  respell.weight ??= respellingTons(chosenWeightUnit(choices), isMetricList);
   return {
     columns,
     units,
     unitColumns,
-    respell: byMeasure((field) => respellingUnder(headingOf(columns[field]), field === 'weight')),
+    respell,
+    hasMetricSizes: isMetricList,
     sizeOrder: sizeOrderIn(headingOf(columns.length)) ?? notes.sizeOrder ?? SIDES,
     reachUnits: { cg: reachUnit('cg'), bearing: reachUnit('bearing') },
     reversals: reversalsUnder((field) => headingOf(columns[field])),
-    numbersPackages: mark?.unknownWords === 0 && (says(mark, 'package') || mark.text.includes('箱')),
+    packageColumn: findPackageColumn(columns, headings),
+    countsPackages: !!qtyHeading && says(qtyHeading, 'package', 'packages'),
+    countsRuns: choices.runs === 'several' && columns.qty === null,
   };
 }

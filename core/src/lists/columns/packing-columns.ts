@@ -33,7 +33,7 @@ export function columnPastPacking(
   };
   const rivals = headings
     .map((heading, column) => ({ column, rank: rank(heading), isTotal: Number(says(heading, 'total')) }))
-    .filter((rival) => rival.rank > 0 && dwarfs(rival.column));
+    .filter((rival) => rival.rank > 0 && !headings[rival.column].isHidden && dwarfs(rival.column));
   // Beside the packing's own figure, only a total takes in both.
   return rivals.sort((a, b) => b.isTotal - a.isTotal || b.rank - a.rank)[0]?.column ?? chosen;
 }

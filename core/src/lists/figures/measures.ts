@@ -30,7 +30,10 @@ const FEET_THEN_INCHES =
   /^(\d[\d,]*) ?(?:'|ft\.?|feet|foot)[ ,-]*(\d[\d., /-]*?) ?(?:"|in\.?|ins|inch|inches)?$/;
 const FRACTION = /^(?:(\d+)[ -])?(\d\d?)\/(2|4|8|16|32|64)$/;
 const RANGE = /\d[^\d-]{0,5}(-|~|to|bis) ?\d/;
-const ROUGHLY = /^(~|≈|approx\.?|appr\.?|about|abt\.?|ca\.?|est\.?) ?| ?\(?\b(approx|est|each|ea)\b\.?\)?$/g;
+const ROUGHLY =
+  /^(~|≈|approx\.?|appr\.?|about|abt\.?|ca\.?|est\.?) ?| ?\(?(\/ ?|\bper |\b)(approx|est|each|ea|gross|pc|pce|piece|unit|stk)\b\.?\)?$/g;
+/** A slip of the thumb, as in `1. 25` and `12, 500`. Longer figures than these may be a list of two. */
+const SPACE_AT_MARK = /(^|[^\d.,])(?:\d+ ?\.|\d\d? ?,) ?\d{1,3}(?![\d.,])/g;
 const VULGAR_FRACTIONS = new Map(
   Object.entries({ '¼': '1/4', '½': '1/2', '¾': '3/4', '⅛': '1/8', '⅜': '3/8', '⅝': '5/8', '⅞': '7/8' }),
 );
@@ -47,6 +50,15 @@ export function plainPunctuation(text: string): string {
         .replace(/[‐-―−]/g, '-')
         .replace(/[¼½¾⅛⅜⅝⅞]/g, (fraction) => ` ${VULGAR_FRACTIONS.get(fraction)}`);
   return ascii.replace(/''/g, '"').replace(/\s+/g, ' ').trim();
+}
+
+export function plainFigures(written: string): string {
+  const text = plainPunctuation(written);
+  if (!/\d[.,] \d|\d [.,]/.test(text)) return text;
+  return text.replace(
+    SPACE_AT_MARK,
+    (slip, before: string) => before + slip.slice(before.length).replace(/ /g, ''),
+  );
 }
 
 /** A form has no other figures to settle "2,438" m or "2.150" kg, so the likely slips are refused. */
@@ -98,7 +110,7 @@ function parseMeasure(written: string | number, isLength: boolean, options: Meas
     return options.unit ? { value: Number(written) * UNIT_SIZE[options.unit] } : { error: NO_UNIT };
   }
   if (String(written).length > MAX_MEASURE_LENGTH) return NOT_A_NUMBER;
-  const text = plainPunctuation(String(written)).replace(ROUGHLY, '');
+  const text = plainFigures(String(written)).replace(ROUGHLY, '');
   if (!text) return { error: 'is missing' };
   if (/^- ?[\d.,]/.test(text)) return { error: 'must not be negative' };
 

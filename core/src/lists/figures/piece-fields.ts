@@ -55,8 +55,11 @@ export function byMeasure<T>(valueOf: (field: MeasureField) => T): Record<Measur
 }
 
 export function byFigure<T>(valueOf: (field: FigureField) => T): Record<FigureField, T> {
-  return { ...byMeasure(valueOf), cg: valueOf('cg'), bearing: valueOf('bearing') };
+  return Object.assign(byMeasure(valueOf), { cg: valueOf('cg'), bearing: valueOf('bearing') });
 }
+
+/** The schemas are slow on a phone, so they are spared what is far inside their limits. */
+const PLAINLY_SOUND = { figure: 1e6, count: 99, textLength: 100 };
 
 function check(schema: z.ZodType, value: unknown): { error: string } | null {
   const result = schema.safeParse(value);
@@ -77,6 +80,7 @@ export function parseFigure(
   if ('error' in measure) return measure;
   const rounded = Math.round(measure.value * 1e6) / 1e6;
   const value = Math.abs(rounded - measure.value) < 1e-9 ? rounded : measure.value;
+  if (value > 0 && value < PLAINLY_SOUND.figure) return { value };
   return check(field === 'cg' ? zeroOrMore : aboveZero, value) ?? { value };
 }
 
@@ -86,8 +90,11 @@ export function withinLength(reach: Measure, lengthIn: number): Measure {
   return isOutside ? { error: "must be within the piece's length" } : reach;
 }
 
-const QTY =
-  /^(?:x ?)?(\d[\d.,]*(?:e[+-]?\d+)?) ?(?:x|ea|each|pcs?|pces?|pieces?|nos?|off|units?|sets?|pkgs?|crates?|cases?|stk|st|stück|pz|pzas?|un|uds?|шт|件|台|套)?\.?$/;
+export const PACKAGE_WORD =
+  '(?:(?:wood(?:en)?|steel|plywood) )?(?:pkgs?|packages?|crates?|cases?|pallets?|skids?|box(?:es)?|bundles?|cartons?|ctns?|coll[io]|kolli|colis|kisten?|bultos?|мест[оа]?|箱)';
+export const PIECE_WORD =
+  '(?:ea|each|pcs?|pces?|pieces?|nos?|off|units?|sets?|stk|st|stück|pz|pzas?|un|uds?|шт|件|台|套)';
+const QTY = new RegExp(`^(?:x ?)?(\\d[\\d.,]*(?:e[+-]?\\d+)?) ?(?:x|${PIECE_WORD}|${PACKAGE_WORD})?\\.?$`);
 
 function countIn(text: string): number {
   const digits = /^\d+$/.test(text) ? text : (QTY.exec(plainPunctuation(text))?.[1] ?? '');
@@ -99,6 +106,7 @@ function countIn(text: string): number {
 export function parseQty(written: string | number): Measure {
   if (written === '') return { value: 1 };
   const value = typeof written === 'number' ? written : countIn(written);
+  if (Number.isInteger(value) && value > 0 && value <= PLAINLY_SOUND.count) return { value };
   return check(pieceSchema.shape.qty, value) ?? { value };
 }
 
@@ -109,5 +117,5 @@ export function roughCount(written: string | number): number {
 }
 
 export function checkText(field: 'mark' | 'description' | 'group', text: string): { error: string } | null {
-  return check(pieceSchema.shape[field], text);
+  return text.length < PLAINLY_SOUND.textLength ? null : check(pieceSchema.shape[field], text);
 }

@@ -1,5 +1,5 @@
 import type { Cell } from '../sheet';
-import { plainPunctuation } from './measures';
+import { plainFigures } from './measures';
 import { type Side, SIDES } from './piece-fields';
 
 const TIMES = / ?(?:[x×*х]|\bby\b) ?/;
@@ -12,7 +12,7 @@ const MAX_SIZE_LENGTH = 120;
 /** The three figures of `5.2 x 3.9 x 3.7 m`, by side; null where the cell does not hold three. */
 export function splitSize(cell: Cell, order: readonly Side[] = SIDES): Record<Side, string> | null {
   if (typeof cell === 'number' || cell.length > MAX_SIZE_LENGTH) return null;
-  const labelled = plainPunctuation(cell)
+  const labelled = plainFigures(cell)
     .replace(/^approx\.? ?/, '')
     .split(TIMES);
   if (labelled.length !== SIDES.length) return null;

@@ -37,9 +37,18 @@ export function isLengthUnit(unit: string): unit is LengthUnit {
 }
 
 /** Plain "tons" are short tons in America and tonnes elsewhere, so the word alone settles nothing. */
-export type UnitWord = Unit | 'tons';
+type Spelling = Unit | 'tons';
+/** Nor does a lone "T" in a list. */
+export type UnitWord = Spelling | 'T';
 
-const SPELLINGS: Record<UnitWord, string> = {
+/** "Tons" go with feet and "T" with metres. Beside the other system, the user has to say. */
+export function settleTons(word: UnitWord | null | undefined, hasMetricSizes: boolean): Unit | null {
+  if (word === 'tons') return hasMetricSizes ? null : 'ton';
+  if (word === 'T') return hasMetricSizes ? 't' : null;
+  return word ?? null;
+}
+
+const SPELLINGS: Record<Spelling, string> = {
   in: 'in|ins|inch|inches|"|zoll|pulg|pulgadas|po|pouces|pol|polegadas|英寸',
   ft: "ft|foot|feet|'|pies|pi|pieds|英尺",
   mm: 'mm|mms|millimeter|millimeters|millimetre|millimetres|milimetros|millimetri|мм|毫米',
@@ -55,7 +64,12 @@ const SPELLINGS: Record<UnitWord, string> = {
 };
 
 export const UNIT_WORDS = new Map(
-  (Object.keys(SPELLINGS) as UnitWord[]).flatMap((unit) =>
-    SPELLINGS[unit].split('|').map((word): [string, UnitWord] => [word, unit]),
+  (Object.keys(SPELLINGS) as Spelling[]).flatMap((unit) =>
+    SPELLINGS[unit].split('|').map((word): [string, Spelling] => [word, unit]),
   ),
 );
+
+/** The unit that a list means by a word. */
+export function unitWordOf(word: string): UnitWord | undefined {
+  return word === 't' ? 'T' : UNIT_WORDS.get(word);
+}

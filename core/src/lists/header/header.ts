@@ -1,7 +1,7 @@
 import { memoised } from '../../rules';
 import { type Columns, findColumns } from '../columns/columns';
 import { MEASURE_FIELDS } from '../figures/piece-fields';
-import { isFigure, type SheetRow, widthOf } from '../sheet';
+import { cellAt, isFigure, isPending, type SheetRow, widthOf } from '../sheet';
 import { type Heading, isAboutSize, isAboutWeight, readHeading, says, sidesIn } from './heading';
 
 /** A header of one to three rows, by their places in the sheet's rows. */
@@ -35,6 +35,8 @@ export function holdsNoFigures(row: SheetRow): boolean {
 }
 
 function belongsOver(upper: Heading, lower: Heading, isSpread: boolean): boolean {
+  // "Weight" over "piece" is the weight of one.
+  if (!isSpread && isAboutWeight(upper) && says(lower, 'piece', 'pieces', 'package')) return true;
   if (!isSubheading(lower)) return !isSpread && lower.tags.length === 0;
   if (isSpread && sidesIn(upper).length === 1 && sidesIn(lower).length > 0) return false;
   if (isAboutWeight(upper))
@@ -73,7 +75,14 @@ function isUpperRow(row: SheetRow | undefined, below: SheetRow): row is SheetRow
   if (filled.some((cell) => /:$/.test(String(cell)))) return false;
   const isTitle =
     filled.length === 1 && row.cells.indexOf(filled[0]) <= below.cells.findIndex((cell) => cell !== '');
-  return !isTitle && filled.some((cell) => isSubheading(readHeading(String(cell))));
+  // Over "Description", "Wide hopper" is a piece and no heading.
+  const headsMeasure = (heading: Heading, column: number): boolean => {
+    const lower: Heading | undefined = readCells(below)[column];
+    return (
+      isSubheading(heading) && (!lower || isSubheading(lower) || !says(lower, 'mark', 'description', 'item'))
+    );
+  };
+  return !isTitle && !filled.some(isPending) && readCells(row).some(headsMeasure);
 }
 
 /** The header that ends on this row, with the rows of group headings right above it. */
@@ -108,17 +117,38 @@ export function mayBeHeader(row: SheetRow): boolean {
   return texts.some((cell) => isSubheading(readHeading(String(cell))));
 }
 
+/** A piece's row can pass for a header's last, by a unit in a cell or by an L in its mark. */
+function readsAsPiece(row: SheetRow, columns: Columns): boolean {
+  const own = readCells(row);
+  const measures = MEASURE_FIELDS.flatMap((field) => own[columns[field] ?? -1] ?? []);
+  if (measures.some(({ text, tags }) => isPending(text) || (isFigure(text) && tags.length === 0)))
+    return true;
+  const isNamed = cellAt(row, columns.mark) !== '' || cellAt(row, columns.description) !== '';
+  return isNamed && !measures.some(isSubheading);
+}
+
+export function namesEveryMeasure(header: { score: number } | null): boolean {
+  return !!header && header.score >= MEASURE_FIELDS.length * MEASURE_SCORE;
+}
+
+export function markingHidden(headings: Heading[], hiddenColumns: number[] = []): Heading[] {
+  return headings.map((heading, column) =>
+    hiddenColumns.includes(column) ? { ...heading, isHidden: true } : heading,
+  );
+}
+
 /** The header that names the most fields, measures first; null where no row names a measure and another field. */
 export function findHeader(rows: SheetRow[]): (Header & { score: number }) | null {
   let best: (Header & { score: number }) | null = null;
   for (let last = 0; last < Math.min(rows.length, HEADER_SEARCH_ROWS); last++) {
     // A whole header has been passed; one further down starts a second table.
-    if (best && best.score > MEASURE_FIELDS.length * MEASURE_SCORE - 1 && last > best.last + 1) break;
+    if (best && namesEveryMeasure(best) && last > best.last + 1) break;
     if (!mayBeHeader(rows[last])) continue;
     const header = headerEndingAt(rows, last);
     const columns = findColumns(header.headings, []);
+    if (readsAsPiece(rows[last], columns)) continue;
     const others = Object.values(columns).filter((column) => column !== null).length - countMeasures(columns);
-    const score = countMeasures(columns) * MEASURE_SCORE + others;
+    const score = countMeasures(columns) * MEASURE_SCORE + Math.min(others, MEASURE_SCORE - 1);
     const continuesBest = best !== null && header.first <= best.last && score >= best.score - 1;
     if (score > (best?.score ?? MEASURE_SCORE) || continuesBest) best = { ...header, score };
   }

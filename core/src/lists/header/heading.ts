@@ -1,6 +1,6 @@
 import { plainPunctuation } from '../figures/measures';
 import type { Side } from '../figures/piece-fields';
-import { isLengthUnit, UNIT_WORDS, type UnitWord } from '../figures/units';
+import { isLengthUnit, UNIT_WORDS, type UnitWord, unitWordOf } from '../figures/units';
 import { STEMS, type Tag, TAGS_BY_WORD } from './vocabulary';
 
 /** What a column's heading says. */
@@ -12,6 +12,8 @@ export interface Heading {
   unknownWords: number;
   lengthUnits: UnitWord[];
   weightUnits: UnitWord[];
+  /** Its column is hidden in the sheet. */
+  isHidden?: boolean;
 }
 
 const MAX_HEADING_LENGTH = 300;
@@ -52,7 +54,7 @@ function tagsOf(word: string): Tag[] {
 }
 
 export function unitOfWord(word: string): UnitWord | undefined {
-  return UNIT_WORDS.get(
+  return unitWordOf(
     word < '\u3040' ? word : (UNITS_WITHOUT_SPACES.find((unit) => word.endsWith(unit)) ?? word),
   );
 }
@@ -102,6 +104,8 @@ export function isAboutWeight(heading: Heading): boolean {
 /** The one unit that a heading gives its figures. "mm / in" and "1,000 lb" give none. */
 export function unitIn(heading: Heading, isWeight: boolean): UnitWord | null {
   const units = new Set(isWeight ? heading.weightUnits : heading.lengthUnits);
+  // "Tonnes (t)" explains itself.
+  if (units.has('t') || units.has('ton')) units.delete('T');
   const isScaled = heading.words.some((word) => /00$/.test(word));
   return units.size === 1 && !isScaled ? [...units][0] : null;
 }

@@ -19,9 +19,9 @@ const WORDS = {
   with: 'with incl including mit inkl avec con com',
   final: 'actual final revised weighed measured verified',
   without: 'without excl excluding ohne sans sin sem senza',
-  each: 'each ea per unit single einzel je pro unitaire unitario unitaria unit cad jedn stuk ед единицы 单 單',
+  each: 'each ea per unit single einzel je pro unitaire unitario unitaria unit cad jedn stuk ед единицы одного 单 單',
   total:
-    'total totals tot ttl line lot combined ext extended extension sum subtotal gesamt ges summe totale totaal complessivo calkowita laczna razem celkem общии общая итого всего 总 總 合计',
+    'total totals tot ttl line lot combined ext extended extension sum subtotal gesamt ges summe totale totaal complessivo calkowita laczna razem celkem общии общая итого всего всех общ 总 總 合计',
   qty: 'qty quantity quantities qnty quan quant qt count many reqd required off menge anzahl stuckzahl stueckzahl anz quantite qte nombre nb nbre cantidad cant quantita qta quantidade qtd qtde aantal antal ilosc pocet maara jumlah adet miktar количество кол 個数 数量 數量 수량',
   pieces:
     'pcs pces pieces units nos stuck stueck stk piezas pzas unidades uds pezzi pecas stuks sets szt ks kpl шт',
@@ -30,7 +30,7 @@ const WORDS = {
   piece: 'pc pce piece st pieza pezzo',
   package:
     'pkg package crate case box pallet bundle skid colis bulto collo kolli packstuck kiste caisse места',
-  mark: 'mark marks mk tag marking markierung kennzeichen repere marca marque marcatura merk маркировка 唛头 箱号',
+  mark: 'mark marks mk tag marking markierung kennzeichen repere marca marque marcatura merk маркировка марка 唛头 箱号',
   code: 'id code sku ref reference part serial codigo codice referencia артикул 编号',
   number:
     'no nr num number n nº sn # pos position posicion posizione seq sr sl lp poz № номер поз 序号 番号 번호',

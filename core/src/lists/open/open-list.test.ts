@@ -64,7 +64,23 @@ it('decodes an accent that comes only after pages of plain text', async () => {
   expect(sheet.rows[5000].cells).toEqual(['B', 'Gehäuse']);
 });
 
+it('reads the figures of a list whose names are in a local encoding, and says what is wrong with them', async () => {
+  const [sheet] = await openListFile(textEncode(`${HEADER}\n\xcc\xe0\xf0\xea\xe0,100,50,50,900`, 'latin1'));
+  expect(summarize(sheet)).toMatchObject({
+    good: [{ row: 2 }],
+    notices: [expect.stringMatching(/CSV UTF-8/)],
+  });
+});
+
 describe('a workbook', () => {
+  it('finds its strings among many that no cell uses', async () => {
+    const strings = `<sst><si/>${'<si><t>unused</t></si>'.repeat(5000)}<si><r><t>Pu</t></r><r><t>mp</t></r></si></sst>`;
+    const row = '<row><c t="s"><v>5001</v></c><c t="s"><v>0</v></c><c t="s"><v>6000</v></c></row>';
+    expect(await cellsOf({ List: row }, { 'xl/sharedStrings.xml': strings })).toEqual([
+      ['Pump', '', '#REF!'],
+    ]);
+  });
+
   it('marks a row that is struck out, but not one with a single struck cell', async () => {
     const styles = `<styleSheet><fonts><font><strike val="0"/></font><font><strike/></font></fonts>
       <cellXfs><xf fontId="0"/><xf fontId="1"/></cellXfs></styleSheet>`;
@@ -91,7 +107,7 @@ describe('a workbook', () => {
       <cellXfs>${[164, 165, 166, 167, 14, 4].map((id) => `<xf numFmtId="${id}"/>`).join('')}</cellXfs></styleSheet>`;
     const row = `<row>${[2.438, 7, 4700, 45510, 45510, 45510].map((value, i) => `<c s="${i}"><v>${value}</v></c>`).join('')}</row>`;
     expect(await cellsOf({ List: row }, { 'xl/styles.xml': styles })).toEqual([
-      ['2.4380 m', '007', 4700, '2024-08-06', '2024-08-06', 45510],
+      ['2.4380 m', '007', '4.7 t', '2024-08-06', '2024-08-06', 45510],
     ]);
   });
 
@@ -139,6 +155,19 @@ describe('refuses, with the cause,', () => {
     ['a password', () => latin(compound + [...'EncryptionInfo'].join('\0'))],
     ['a PDF', () => latin('%PDF-1.7')],
     ['a web page', () => latin('<html><table>')],
+    ['a web page', () => latin('\n\n  <head>\n<title>Assemblies</title></head><body><table>')],
+    ['a web page', () => latin('MIME-Version: 1.0\nContent-Type: multipart/related')],
+    ['It is JSON', () => latin('{"pieces": []}')],
+    [
+      'CSV UTF-8',
+      () => latin('\xc6\xb7\xc3\xfb,\xb3\xa4(mm),\xbf\xed(mm),\xb8\xdf(mm),\xd6\xd8(kg)\nA,1,2,3,4'),
+    ],
+    ['CSV UTF-8', () => latin('\xcc\xe0\xf0\xea\xe0;\xc4\xeb\xe8\xed\xe0;\xc2\xe5\xf1\nA;1;2')],
+    [
+      '200,000 filled cells',
+      () => buildWorkbook({ List: `<row>${'<c><v>1</v></c>'.repeat(2560)}</row>`.repeat(79) }),
+    ],
+    ['2,000,000 cells', () => latin(`${'1,'.repeat(2000)}\n`.repeat(1001))],
     ['not a workbook', () => latin('\x89PNG\r\n\x1a\n\0\0\0\rIHDR')],
     ['not an .xlsx', () => new JSZip().file('content.xml', '<a/>').generateAsync({ type: 'uint8array' })],
     ['damaged', async () => (await buildWorkbook({ List: [HEADER] })).slice(0, 400)],

@@ -1,6 +1,15 @@
 import { textDecode } from '@borewit/text-codec';
 
-import { MAX_FILE_BYTES, noRows, type Sheet, tooLarge, trimCell, unreadable } from '../sheet';
+import { findHeader, namesEveryMeasure } from '../header/header';
+import {
+  MAX_FILE_BYTES,
+  noRows,
+  SAVE_AS_UNICODE,
+  type Sheet,
+  tooLarge,
+  trimCell,
+  unreadable,
+} from '../sheet';
 import { decodeText } from './decode-text';
 import { readText } from './read-text';
 import { readWorkbook } from './xlsx/read-workbook';
@@ -11,6 +20,17 @@ const COMPOUND_FILE = '\xd0\xcf\x11\xe0';
 const ENCRYPTION_STREAM = 'EncryptionInfo'.split('').join('\0');
 const SAVE_AS = 'Save it as .xlsx or .csv.';
 const HEAD_LENGTH = 2000;
+/** Programs that "export to Excel" often write one of these under the name .xls. */
+const OTHER_TEXT: [RegExp, string][] = [
+  [
+    /^\s*<[^]*<\/?(\w+:)?(html|head|body|table|tr|workbook)\b|^\s*<(\?xml|!doctype|html|table|meta|style)|^MIME-Version:/i,
+    `a web page or XML, whatever its name. ${SAVE_AS}`,
+  ],
+  [/^\s*\{\\rtf/, 'a word processor document. Copy its table and use Paste.'],
+  [/^\s*(\[\s*)?\{\s*"/, 'JSON, and no packing list. A job file opens as a job of its own, from Jobs.'],
+];
+/** Chinese, Russian and the like, read as Windows-1252. No western word has such a run. */
+const GARBLED = /[\u0081-\u009f\u00a1-\u00ff]{4}/;
 
 function trimmed(sheet: Sheet): Sheet {
   const rows = sheet.rows
@@ -50,6 +70,11 @@ export async function openListFile(bytes: Uint8Array, pause?: () => Promise<void
   const head = text.slice(0, HEAD_LENGTH);
   if (head.includes('\0'))
     throw unreadable(`It is not a workbook, nor text that the app can read. ${SAVE_AS}`);
-  if (/^\s*<(\?xml|!doctype|html|table)/i.test(head)) throw unreadable(`It is a web page or XML. ${SAVE_AS}`);
-  return openPastedList(text);
+  const other = OTHER_TEXT.find(([pattern]) => pattern.test(head));
+  if (other) throw unreadable(`It is ${other[1]}`);
+  const [sheet] = openPastedList(text);
+  if (!GARBLED.test(text)) return [sheet];
+  if (!namesEveryMeasure(findHeader(sheet.rows)))
+    throw unreadable(`Its text is in a local encoding that the app does not have. ${SAVE_AS_UNICODE}`);
+  return [{ ...sheet, isGarbled: true }];
 }

@@ -1,9 +1,11 @@
 import { possibleCountColumn } from '../columns/count-columns';
 import type { DecimalMark } from '../figures/numbers';
+import { packagesIn, runIn } from '../figures/runs';
 import { type Heading, says } from '../header/heading';
-import { roughQty } from '../rows/row-cells';
-import { multiplesIn, showsWholePieces, type Table } from '../rows/weight-basis';
-import { type Cell, cellAt, columnLetter } from '../sheet';
+import { packageOf, roughQty } from '../rows/row-cells';
+import type { Table } from '../rows/tables';
+import { multiplesIn, showsWholePieces, totalBeliesQty } from '../rows/weight-basis';
+import { columnLetter } from '../sheet';
 
 /** Whether a column counts the pieces to be loaded. */
 export interface CountQuestion {
@@ -12,26 +14,26 @@ export interface CountQuestion {
   text: string;
 }
 
-/** How many packages a mark names: four for "5-8", one for "C5", and none for "Crate". */
-function packagesIn(mark: Cell): number {
-  const run = /(\d+) ?(?:-|~|to|bis) ?\D{0,3}(\d+)$/.exec(String(mark));
-  return run ? Math.max(1, Number(run[2]) - Number(run[1]) + 1) : Number(/\d/.test(String(mark)));
+/** Whether a row numbered like 1-4 is that many packages. */
+export interface RunsQuestion {
+  kind: 'runs';
+  text: string;
 }
 
-/** One numbered case with one gross weight and a quantity of 240 is more likely 240 bolts than 240 cases. */
-function mayCountContents(table: Table, column: number, mark: DecimalMark): boolean {
+/** One numbered case with one weight and a quantity of 240 is more likely 240 bolts than 240 cases. */
+function mayCountContents(table: Table, mark: DecimalMark): boolean {
   const { headings, layout, pieces } = table;
+  if (totalBeliesQty(table, mark)) return true;
+  if (layout.packageColumn === null || layout.countsPackages) return false;
   const weightHeading: Heading | undefined = headings[layout.columns.weight ?? -1];
-  return (
-    layout.numbersPackages &&
-    !says(headings[column], 'package', 'packages') &&
-    !!weightHeading &&
-    says(weightHeading, 'gross', 'package') &&
-    multiplesIn(pieces, layout).some(
-      (row) => ![0, roughQty(row, layout)].includes(packagesIn(cellAt(row, layout.columns.mark))),
-    ) &&
-    !showsWholePieces(table, mark)
-  );
+  const isRowACase =
+    layout.packageColumn === layout.columns.mark ||
+    (!!weightHeading && says(weightHeading, 'gross', 'package'));
+  const outnumbersCases = multiplesIn(pieces, layout).some((row) => {
+    const number = packageOf(row, layout);
+    return /\d/.test(number) && packagesIn(number) !== roughQty(row, layout);
+  });
+  return isRowACase && outnumbersCases && !showsWholePieces(table, mark);
 }
 
 export function countQuestionFor(table: Table, mark: DecimalMark): CountQuestion | null {
@@ -41,9 +43,35 @@ export function countQuestionFor(table: Table, mark: DecimalMark): CountQuestion
     return { kind: 'count', column, text: `Column ${columnLetter(column)}${name && ` (${name})`} ${doubt}` };
   };
   const { qty } = layout.columns;
-  if (qty !== null) {
-    return mayCountContents(table, qty, mark) ? ask(qty, 'may count packages, or what is inside one') : null;
-  }
+  if (qty !== null)
+    return mayCountContents(table, mark) ? ask(qty, 'may count packages, or what is inside one') : null;
   const possible = possibleCountColumn(layout.columns, headings, pieces);
   return possible === null ? null : ask(possible, 'may be the quantity');
+}
+
+/** Marks such as 1-1, 1-2 and 2-1 are not runs, which never overlap, and which carry on from one another. */
+export function runsQuestionFor({ layout, pieces }: Table): RunsQuestion | null {
+  if (layout.columns.qty !== null) return null;
+  const marks = pieces.map((row) => packageOf(row, layout));
+  const runs = marks.map(runIn);
+  const written = runs.flatMap((run) => run ?? []);
+  const overlap = written.some(
+    (run, i) =>
+      run.first > run.last ||
+      (i > 0 && run.prefix === written[i - 1].prefix && run.first === written[i - 1].first),
+  );
+  const numberAt = (i: number, pattern: RegExp): number => Number(pattern.exec(marks[i] ?? '')?.[1]);
+  const found = runs.findIndex(
+    (run, i) =>
+      !!run &&
+      run.last > run.first &&
+      (run.repeatsPrefix ||
+        (!overlap &&
+          (layout.packageColumn !== null ||
+            numberAt(i - 1, /(\d+)$/) === run.first - 1 ||
+            numberAt(i + 1, /(\d+)/) === run.last + 1))),
+  );
+  if (found < 0) return null;
+  const text = `The list has no quantity, and the row numbered ${marks[found]} may be ${packagesIn(marks[found])} packages or one`;
+  return { kind: 'runs', text };
 }

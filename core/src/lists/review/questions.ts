@@ -1,56 +1,66 @@
+import { unclearTons } from '../columns/cell-spellings';
+import { type Choices, chosenWeightUnit } from '../columns/layout';
 import { NO_UNIT } from '../figures/measures';
 import type { DecimalMark } from '../figures/numbers';
 import { MEASURE_FIELDS, type MeasureField, parseFigure } from '../figures/piece-fields';
+import { isMetric } from '../figures/units';
 import { measuresIn, type WeightBasis } from '../rows/row-cells';
-import type { Table } from '../rows/weight-basis';
-import { type CountQuestion, countQuestionFor } from './count-question';
+import type { Table } from '../rows/tables';
+import { cellAt } from '../sheet';
+import { type CountQuestion, countQuestionFor, type RunsQuestion, runsQuestionFor } from './count-question';
 
 /** Something that the list does not say, and that no guess may answer. */
 export type Question =
-  { kind: 'column' | 'unit'; field: MeasureField } | { kind: 'decimalMark' | 'weightBasis' } | CountQuestion;
+  | { kind: 'column' | 'unit'; field: MeasureField }
+  | { kind: 'decimalMark' | 'weightBasis' }
+  | CountQuestion
+  | RunsQuestion;
 
 interface Settled {
   decimalMark: DecimalMark | null;
   weightBasis: WeightBasis | null;
-  isQtyChosen: boolean;
 }
 
 const SAMPLE_ROWS = 200;
 
 /** A few bare figures among cells that carry their units are only bad rows. */
-function needsUnit(
-  field: MeasureField,
-  { layout, pieces }: Table,
-  mark: DecimalMark,
-  hasMetricSizes: boolean,
-): boolean {
+function needsUnit(field: MeasureField, { layout, pieces }: Table, mark: DecimalMark): boolean {
   if (layout.units[field] !== null) return false;
-  const written = pieces.slice(0, SAMPLE_ROWS).map((row) => measuresIn(row, layout)[field]);
-  const hasUnclearTons =
-    field === 'weight' &&
-    hasMetricSizes &&
-    written.some(({ cell }) => /\d ?(tons?|tn)\b/i.test(String(cell)));
-  const measures = written.map(({ cell, unit }) => parseFigure(field, cell, unit, mark));
+  const measures = pieces
+    .slice(0, SAMPLE_ROWS)
+    .map((row) => measuresIn(row, layout)[field])
+    .map(({ cell, unit }) => parseFigure(field, cell, unit, mark));
   const bare = measures.filter((measure) => 'error' in measure && measure.error === NO_UNIT).length;
-  return hasUnclearTons || (bare > 0 && bare >= measures.filter((measure) => 'value' in measure).length);
+  return bare > 0 && bare >= measures.filter((measure) => 'value' in measure).length;
+}
+
+/** A weight column in kilos settles "tons" and "T" alike. */
+function hasUnclearTons({ layout, pieces }: Table): boolean {
+  const word = unclearTons(layout.hasMetricSizes);
+  const { weight } = layout.units;
+  const isSettled = layout.hasMetricSizes ? weight !== null : isMetric(weight);
+  return !isSettled && pieces.some((row) => word.test(String(cellAt(row, layout.columns.weight))));
 }
 
 export function questionsFor(
   tables: Table[],
-  { decimalMark: mark, weightBasis, isQtyChosen }: Settled,
-  hasMetricSizes: boolean,
+  { decimalMark: mark, weightBasis }: Settled,
+  choices: Choices,
 ): Question[] {
   const questions = MEASURE_FIELDS.flatMap((field): Question[] => {
     if (tables[0].layout.columns[field] === null) return [{ kind: 'column', field }];
-    return tables.some((table) => needsUnit(field, table, mark ?? '.', hasMetricSizes))
+    const asksTons = field === 'weight' && !chosenWeightUnit(choices) && tables.some(hasUnclearTons);
+    return asksTons || tables.some((table) => needsUnit(field, table, mark ?? '.'))
       ? [{ kind: 'unit', field }]
       : [];
   });
   // Each answer may settle the questions after it.
   if (questions.length > 0) return questions;
   if (mark === null) return [{ kind: 'decimalMark' }];
-  const count = isQtyChosen ? null : countQuestionFor(tables[0], mark);
-  if (count) return [count];
+  const count = choices.columns?.qty === undefined && countQuestionFor(tables[0], mark);
+  const runs = !choices.runs && tables.map(runsQuestionFor).find(Boolean);
+  const first = count || runs;
+  if (first) return [first];
   return weightBasis === null ? [{ kind: 'weightBasis' }] : [];
 }
 
@@ -68,6 +78,6 @@ export function describeQuestions(questions: Question[]): string[] {
       'A figure such as 2.150 may have a decimal mark or a thousands mark',
     questions.some(({ kind }) => kind === 'weightBasis') &&
       "By the list's own sums, a weight may be for one piece or for its whole line",
-    ...questions.map((question) => question.kind === 'count' && question.text),
+    ...questions.map((question) => 'text' in question && question.text),
   ].filter((line): line is string => !!line);
 }

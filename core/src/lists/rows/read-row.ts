@@ -32,11 +32,12 @@ import {
   isSizeInOneCell,
   type Layout,
   measuresIn,
+  qtyIn,
   reachIn,
   type WeightBasis,
   type Written,
 } from './row-cells';
-import { doubtAboutRow } from './row-doubts';
+import { doubtAboutRow, mergeFault } from './row-doubts';
 import { handlingIn } from './row-handling';
 
 export interface RowRules {
@@ -123,7 +124,7 @@ export function readRow(row: SheetRow, rules: RowRules): ReadRow {
       ? NaN
       : accept(field, cell, parseFigure(field, cell, unit, decimalMark));
   });
-  const qtyCell = cellAt(row, columns.qty);
+  const qtyCell = qtyIn(row, layout);
   const qty = accept('qty', qtyCell, parseQty(qtyCell));
   const share = rules.weightBasis === 'line' ? qty : 1;
   figures.weight /= share;
@@ -154,7 +155,8 @@ export function readRow(row: SheetRow, rules: RowRules): ReadRow {
 
   const unlikely = reasons.length === 0 ? doubtAboutPiece(figures) : null;
   const twoWay = unlikely && !rules.isMarkChosen && findTwoWayFigure(written, figures, decimalMark);
-  const fault = rules.checkShape(row, unlikely !== null) ?? twoWay;
+  const fault =
+    rules.checkShape(row, unlikely !== null) ?? mergeFault(row, layout, rules.weightBasis) ?? twoWay;
   if (fault) reasons.unshift(fault);
   if (reasons.length === 0) {
     return {

@@ -11,9 +11,10 @@ import {
   roughCount,
   type Side,
 } from '../figures/piece-fields';
+import { packagesIn } from '../figures/runs';
 import { splitSize } from '../figures/size-cell';
-import type { Unit } from '../figures/units';
-import { type Cell, cellAt, type SheetRow } from '../sheet';
+import { settleTons, type Unit } from '../figures/units';
+import { type Cell, cellAt, type SheetRow, textAt } from '../sheet';
 
 /** Whether a row's weight is that of one piece, or of its whole quantity. */
 export type WeightBasis = 'each' | 'line';
@@ -29,8 +30,13 @@ export interface Layout {
   sizeOrder: readonly Side[];
   reachUnits: Record<ReachField, Unit | null>;
   reversals: Reversals;
-  /** The mark column is headed "Case no." or the like, so other cells may be about a case's contents. */
-  numbersPackages: boolean;
+  hasMetricSizes: boolean;
+  /** The column headed "Case no." or the like. With one, other cells may be about a case's contents. */
+  packageColumn: number | null;
+  /** The quantity's heading says that it counts packages. */
+  countsPackages: boolean;
+  /** A row numbered 1-4 is four packages. */
+  countsRuns: boolean;
 }
 
 export interface Written {
@@ -60,7 +66,7 @@ export function measuresIn(row: SheetRow, layout: Layout): Record<MeasureField, 
       return joinFeetAndInches(cell, cellAt(row, column === null ? null : column + 1));
     if (unitColumns[field] === null) return { cell, unit };
     const rowUnit = unitInCell(cellAt(row, unitColumns[field]));
-    return { cell, unit: rowUnit && rowUnit !== 'tons' ? rowUnit : unit };
+    return { cell, unit: rowUnit === 'tons' ? unit : (settleTons(rowUnit, layout.hasMetricSizes) ?? unit) };
   });
 }
 
@@ -80,6 +86,15 @@ export function roughFigure(row: SheetRow, field: MeasureField, layout: Layout, 
   return 'value' in measure ? measure.value : 0;
 }
 
+/** The number of the row's case, or else its mark. */
+export function packageOf(row: SheetRow, { packageColumn, columns }: Layout): string {
+  return textAt(row, packageColumn ?? columns.mark);
+}
+
+export function qtyIn(row: SheetRow, layout: Layout): Cell {
+  return layout.countsRuns ? packagesIn(packageOf(row, layout)) : cellAt(row, layout.columns.qty);
+}
+
 export function roughQty(row: SheetRow, layout: Layout): number {
-  return roughCount(cellAt(row, layout.columns.qty));
+  return roughCount(qtyIn(row, layout));
 }

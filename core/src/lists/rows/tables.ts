@@ -2,12 +2,26 @@ import { type StatedUnits, unitsInRow } from '../columns/column-units';
 import { findColumns } from '../columns/columns';
 import { type Choices, proposeLayout } from '../columns/layout';
 import type { DecimalMark } from '../figures/numbers';
-import { countMeasures, findHeader, type Header, MAX_HEADER_ROWS } from '../header/header';
+import {
+  countMeasures,
+  findHeader,
+  type Header,
+  markingHidden,
+  MAX_HEADER_ROWS,
+  mayBeHeader,
+} from '../header/header';
 import type { Heading } from '../header/heading';
-import { clipCell, isFigure, rowText, type SheetRow } from '../sheet';
+import { clipCell, isFigure, isPending, rowText, type SheetRow, withMergedCells } from '../sheet';
 import type { Layout } from './row-cells';
-import { type RowKind, RowSorter } from './row-kinds';
-import type { Table } from './weight-basis';
+import { hasSize, type RowKind, RowSorter } from './row-kinds';
+
+/** The rows under one header. */
+export interface Table {
+  headings: Heading[];
+  layout: Layout;
+  pieces: SheetRow[];
+  totals: SheetRow[];
+}
 
 export interface SkippedRow {
   row: number;
@@ -15,10 +29,20 @@ export interface SkippedRow {
   text: string;
 }
 
+interface Context {
+  notes: StatedUnits;
+  choices: Choices;
+  mark: DecimalMark;
+  hiddenColumns?: number[];
+}
+
 const SAMPLE_ROWS = 40;
-const SKIP_REASONS: Partial<Record<RowKind, string>> = {
+const SKIP_REASONS: Record<Exclude<RowKind, 'piece'>, string> = {
   total: 'Total',
+  statistic: 'Largest or average',
+  note: 'Note or title',
   contents: 'Inside the package above',
+  columnNumbers: 'Numbers of the columns',
 };
 
 export function skip(row: SheetRow, reason: string): SkippedRow {
@@ -38,6 +62,8 @@ const wording = (headings: Heading[]): string =>
     .replace(/\|+$/, '');
 
 function headerAt(body: SheetRow[], start: number): Header | null {
+  const { cells } = body[start];
+  if (cells.filter(Boolean).length <= 2 || cells.some(isPending) || !mayBeHeader(body[start])) return null;
   const header = findHeader(body.slice(start, start + MAX_HEADER_ROWS));
   return header?.first === 0 && countMeasures(findColumns(header.headings, [])) >= 3 ? header : null;
 }
@@ -48,50 +74,60 @@ function headerAt(body: SheetRow[], start: number): Header | null {
  */
 export function splitTables(
   body: SheetRow[],
-  first: { headings: Heading[]; layout: Layout },
-  context: { notes: StatedUnits; choices: Choices; mark: DecimalMark },
+  first: Pick<Table, 'headings' | 'layout'>,
+  { notes, choices, mark, hiddenColumns }: Context,
 ): { tables: Table[]; skipped: SkippedRow[] } {
-  const { lengthUnit, weightUnit } = context.choices;
-  const open = (headings: Heading[], layout: Layout): Table & { sorter: RowSorter } => ({
+  const { lengthUnit, weightUnit, runs } = choices;
+  const sampleFrom = (start: number): SheetRow[] => sampleOf(body.slice(start, start + SAMPLE_ROWS));
+  const open = (headings: Heading[], layout: Layout, start: number): Table & { sorter: RowSorter } => ({
     headings,
     layout,
     pieces: [],
     totals: [],
-    sorter: new RowSorter(layout, context.mark),
+    sorter: new RowSorter(layout, sampleFrom(start), mark),
   });
-  let table = open(first.headings, first.layout);
+  const stepTo = (i: number): number => body[i].number - (body[i - 1]?.number ?? -Infinity);
+  // Some lists have a blank row after every row.
+  const usualStep = body.reduce((least, _, i) => Math.min(least, stepTo(i)), Infinity);
+  let lastSized = body.length - 1;
+  while (lastSized >= 0 && !hasSize(body[lastSized], first.layout)) lastSized--;
+
+  let table = open(first.headings, first.layout, 0);
   const tables = new Map([[wording(first.headings), table]]);
   const skipped: SkippedRow[] = [];
   for (let i = 0; i < body.length; i++) {
-    const row = body[i];
-    const kind = table.sorter.kindOf(row);
-    const header = kind === 'header' ? headerAt(body, i) : null;
+    const isPiece = !!choices.pieceRows?.includes(body[i].number);
+    const { layout } = table;
+    // Without a length column every row would be tried as a header.
+    const mayHead = !isPiece && layout.columns.length !== null && !hasSize(body[i], layout);
+    const header = mayHead ? headerAt(body, i) : null;
+    const units = mayHead && !header ? unitsInRow(body[i], layout.columns, weightUnit) : null;
     if (header) {
       const known = tables.get(wording(header.headings));
-      skipped.push(
-        ...body
-          .slice(i, i + header.last + 1)
-          .map((line) => skip(line, known ? 'Repeats the header' : 'Header of another table')),
-      );
+      const reason = known ? 'Repeats the header' : 'Header of another table';
+      skipped.push(...body.slice(i, i + header.last + 1).map((line) => skip(line, reason)));
       i += header.last;
-      const sample = known ? [] : sampleOf(body.slice(i + 1, i + 1 + SAMPLE_ROWS));
+      const headings = markingHidden(header.headings, hiddenColumns);
       table =
         known ??
         open(
-          header.headings,
-          proposeLayout(header.headings, sample, context.notes, { lengthUnit, weightUnit }),
+          headings,
+          proposeLayout(headings, sampleFrom(i + 1), notes, { lengthUnit, weightUnit, runs }),
+          i + 1,
         );
-      tables.set(wording(header.headings), table);
-    } else if (kind === 'piece') {
-      table.pieces.push(row);
+      tables.set(wording(headings), table);
+    } else if (units) {
+      skipped.push(skip(body[i], 'Units of the rows below'));
+      if (table.pieces.length === 0) continue;
+      table = open(table.headings, { ...layout, units: { ...layout.units, ...units } }, i + 1);
+      tables.set(`row ${body[i].number}`, table);
     } else {
+      const row = withMergedCells(body[i]);
+      const place = { followsBlankRow: i > 0 && stepTo(i) > usualStep, isBelowSizes: i > lastSized };
+      const kind = table.sorter.kindOf(row, place, isPiece);
       if (kind === 'total') table.totals.push(row);
-      const units = unitsInRow(row, table.layout.columns, weightUnit);
-      skipped.push(skip(row, units ? 'Units of the rows below' : (SKIP_REASONS[kind] ?? 'Note or title')));
-      if (units && table.pieces.length > 0) {
-        table = open(table.headings, { ...table.layout, units: { ...table.layout.units, ...units } });
-        tables.set(`row ${row.number}`, table);
-      }
+      if (kind === 'piece') table.pieces.push(row);
+      else skipped.push(skip(body[i], SKIP_REASONS[kind]));
     }
   }
   return { tables: [...tables.values()], skipped };

@@ -2,29 +2,24 @@ import { isNear } from '../columns/column-figures';
 import { weightRank } from '../columns/column-ranks';
 import type { DecimalMark } from '../figures/numbers';
 import { parseFigure, SIDES } from '../figures/piece-fields';
-import { type Unit, UNIT_SIZE } from '../figures/units';
+import { settleTons, type Unit, UNIT_SIZE } from '../figures/units';
 import { type Heading, says, unitIn } from '../header/heading';
 import { cellAt, type SheetRow } from '../sheet';
-import { type Layout, measuresIn, roughFigure, roughQty, type WeightBasis } from './row-cells';
-
-export interface Table {
-  headings: Heading[];
-  layout: Layout;
-  pieces: SheetRow[];
-  totals: SheetRow[];
-}
+import { type Layout, roughFigure, roughQty, type WeightBasis } from './row-cells';
+import type { Table } from './tables';
 
 const SAMPLE_ROWS = 30;
 const VOLUME = /vol|cbm|cft|cub|cu\.? ?(ft|m)|(m|ft)[3³]|meas|[体體][积積]|объ/i;
 /** Volumes are rounded more coarsely than weights. */
 const VOLUME_TOLERANCE = 0.05;
 
-function statedBasis(heading: Heading | undefined): WeightBasis | null {
+export function statedBasis(heading: Heading | undefined): WeightBasis | null {
   if (!heading) return null;
   if (says(heading, 'total'))
     return /\b(each|ea|unit|per (piece|pc))\b/i.test(heading.text) ? 'each' : 'line';
   const isPerPiece =
-    says(heading, 'each', 'piece') || /\/ ?(pcs|stk|stück|pkg|package|crate|case)/i.test(heading.text);
+    says(heading, 'each', 'piece', 'pieces') ||
+    /\/ ?(pcs|stk|stück|pkg|package|crate|case)/i.test(heading.text);
   return isPerPiece ? 'each' : null;
 }
 
@@ -32,11 +27,19 @@ export function multiplesIn(pieces: SheetRow[], layout: Layout): SheetRow[] {
   return pieces.filter((row) => roughQty(row, layout) > 1).slice(0, SAMPLE_ROWS);
 }
 
-/** Whether some column, however it is headed, holds the weight times the quantity. */
-function hasLineColumn({ headings, layout, pieces }: Table, mark: DecimalMark): boolean {
-  const multiples = multiplesIn(pieces, layout);
-  return headings.some((_, column) => {
-    const other = { ...layout, columns: { ...layout.columns, weight: column } };
+export function weighingBy(column: number, layout: Layout): Layout {
+  return { ...layout, columns: { ...layout.columns, weight: column } };
+}
+
+/** The columns, however they are headed, that hold the weight times the quantity. */
+export function lineColumns({ headings, layout, pieces }: Table, mark: DecimalMark): number[] {
+  const several = multiplesIn(pieces, layout);
+  const multiples = (several.length > 0 ? several : pieces.slice(0, SAMPLE_ROWS)).filter(
+    (row) => roughFigure(row, 'weight', layout, mark) > 0,
+  );
+  if (multiples.length === 0) return [];
+  return [...headings.keys()].filter((column) => {
+    const other = weighingBy(column, layout);
     return multiples.every((row) =>
       isNear(
         roughFigure(row, 'weight', other, mark),
@@ -44,6 +47,29 @@ function hasLineColumn({ headings, layout, pieces }: Table, mark: DecimalMark): 
       ),
     );
   });
+}
+
+function hasLineColumn(table: Table, mark: DecimalMark): boolean {
+  return multiplesIn(table.pieces, table.layout).length === 0 || lineColumns(table, mark).length > 0;
+}
+
+/** Whether a line's total weight is far below its weight each times its quantity, which then counts something else. */
+export function totalBeliesQty(table: Table, mark: DecimalMark): boolean {
+  const { headings, layout, pieces } = table;
+  const own: Heading | undefined = headings[layout.columns.weight ?? -1];
+  if (statedBasis(own) !== 'each' || hasLineColumn(table, mark)) return false;
+  return headings.some(
+    (heading, column) =>
+      weightRank(heading) > 0 &&
+      statedBasis(heading) === 'line' &&
+      multiplesIn(pieces, layout).every((row) => {
+        const [each, line] = [layout, weighingBy(column, layout)].map((by) =>
+          roughFigure(row, 'weight', by, mark),
+        );
+        const packages = Math.round(line / each);
+        return packages >= 1 && isNear(each * packages, line);
+      }),
+  );
 }
 
 /** The heading of a column that holds each row's volume times its quantity, in cubic metres or feet. */
@@ -74,7 +100,7 @@ function basisBySibling({ headings, layout, pieces }: Table, mark: DecimalMark):
   const sibling: Layout = {
     ...layout,
     columns: { ...layout.columns, weight: column },
-    units: { ...layout.units, weight: unit && unit !== 'tons' ? (unit as Unit) : layout.units.weight },
+    units: { ...layout.units, weight: settleTons(unit, layout.hasMetricSizes) ?? layout.units.weight },
   };
   const isSiblingEach = statedBasis(headings[column]) === 'each';
   const lineRows = multiples.filter((row) => {
@@ -122,22 +148,10 @@ export function findWeightBasis(
   const totalled = basisOfTotal(table, mark);
   const volume = totalled === 'each' ? undefined : lineVolumeHeading(table, mark);
   const signsOfLine = [totalled === 'line', !!volume && !says(volume, 'total')];
+  // Lists give a run of cases its weight either way.
+  if (table.layout.countsRuns && !totalled) return { basis: null, isInferred: true };
   return {
     basis: signsOfLine.every(Boolean) ? 'line' : signsOfLine.some(Boolean) ? null : 'each',
     isInferred: true,
   };
-}
-
-/** The weight on the list's own grand total, in pounds. Subtotals, and a sum of weights each, are not that. */
-export function statedWeightOf(
-  { headings, layout, pieces, totals }: Table,
-  mark: DecimalMark,
-): number | null {
-  const total = totals[totals.length - 1];
-  if (!total || pieces.some((row) => row.number > total.number)) return null;
-  const isEach = statedBasis(headings[layout.columns.weight ?? -1]) === 'each';
-  const isSubtotal = totals.length > 1 && pieces.some((row) => row.number > totals[totals.length - 2].number);
-  const { cell, unit } = measuresIn(total, layout).weight;
-  const weight = parseFigure('weight', cell, unit, mark);
-  return 'value' in weight && !isEach && !isSubtotal ? weight.value : null;
 }

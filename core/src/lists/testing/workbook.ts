@@ -1,5 +1,7 @@
 import JSZip from 'jszip';
 
+import { columnLetter } from '../sheet';
+
 type Cells = (string | number)[][];
 
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
@@ -11,6 +13,7 @@ const relations = (targets: [string, string][]) =>
 export function buildWorkbook(
   sheets: Record<string, Cells | string>,
   parts: Record<string, string | Uint8Array> = {},
+  { hidden = [], merged = [] }: { hidden?: number[]; merged?: string[] } = {},
 ): Promise<Uint8Array> {
   const strings = new Map<string, number>();
   const cellXml = (cell: string | number, reference: string) => {
@@ -23,16 +26,18 @@ export function buildWorkbook(
     rows
       .map(
         (cells, i) =>
-          `<row r="${i + 1}" spans="1:${cells.length}">${cells.map((cell, column) => cellXml(cell, String.fromCharCode(65 + column) + (i + 1))).join('')}</row>`,
+          `<row r="${i + 1}" spans="1:${cells.length}">${cells.map((cell, column) => cellXml(cell, columnLetter(column) + (i + 1))).join('')}</row>`,
       )
       .join('');
 
+  const columns = hidden.map((column) => `<col min="${column + 1}" max="${column + 1}" hidden="1"/>`);
+  const merges = merged.map((range) => `<mergeCell ref="${range}"/>`);
   const zip = new JSZip();
   const names = Object.keys(sheets);
   Object.values(sheets).forEach((rows, i) =>
     zip.file(
       `xl/worksheets/sheet${i}.xml`,
-      `<worksheet><sheetData>${typeof rows === 'string' ? rows : rowsXml(rows)}</sheetData></worksheet>`,
+      `<worksheet><cols>${columns.join('')}</cols><sheetData>${typeof rows === 'string' ? rows : rowsXml(rows)}</sheetData><mergeCells>${merges.join('')}</mergeCells></worksheet>`,
     ),
   );
   const items = [...strings.keys()].map(

@@ -1,5 +1,4 @@
-import type { NewPiece } from '@truckload/core/lists';
-import { countPieces, formatCount } from '@truckload/core/model';
+import { formatCount } from '@truckload/core/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,15 +9,17 @@ import type { RowGroups } from './row-filter';
 interface Props {
   /** Null while the list has open questions. */
   groups: RowGroups | null;
-  pieces: NewPiece[];
+  pieceCount: number;
+  /** From the list's own total. */
+  difference: string | null;
   canConfirm: boolean;
   onConfirm: () => void;
   onShowRows: () => void;
 }
 
-function summaryOf({ red, doubtful, skipped }: RowGroups, pieces: NewPiece[]): string {
+function summaryOf({ red, doubtful, skipped }: RowGroups, pieceCount: number): string {
   return [
-    `${formatCount(countPieces(pieces), 'piece')} to add`,
+    `${formatCount(pieceCount, 'piece')} to add`,
     red.length > 0 && `${formatCount(red.length, 'red row')} left out until fixed`,
     doubtful.length > 0 && `${formatCount(doubtful.length, 'row')} to check`,
     skipped.length > 0 && `${formatCount(skipped.length, 'row')} skipped`,
@@ -28,14 +29,23 @@ function summaryOf({ red, doubtful, skipped }: RowGroups, pieces: NewPiece[]): s
 }
 
 /** Says what Confirm will do, since on a phone the rows themselves may be out of sight. */
-export function ConfirmBar({ groups, pieces, canConfirm, onConfirm, onShowRows }: Props): ReactElement {
-  const needsUser = !groups || groups.red.length + groups.doubtful.length > 0;
+export function ConfirmBar({
+  groups,
+  pieceCount,
+  difference,
+  canConfirm,
+  onConfirm,
+  onShowRows,
+}: Props): ReactElement {
+  const needsUser = !groups || !!difference || groups.red.length + groups.doubtful.length > 0;
   const isShort = useIsShort();
   return (
     <View style={[styles.bar, isShort && styles.line]}>
       <View style={[styles.line, isShort && styles.fill]}>
         <Text role="status" variant="secondary" tone={needsUser ? 'warning' : undefined} style={styles.fill}>
-          {groups ? summaryOf(groups, pieces) : 'Answer the question above to go on'}
+          {groups
+            ? [summaryOf(groups, pieceCount), difference].filter(Boolean).join('. ')
+            : 'Answer the question above to go on'}
         </Text>
         {groups && needsUser && (
           <Button variant="plain" label="Show" accessibilityLabel="Show these rows" onPress={onShowRows} />

@@ -10,6 +10,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { Banner, Dropdown } from '@/ui';
 
+import { GroupOffers } from './group-offers';
 import { MappingCard } from './mapping-card';
 import { QuestionCard } from './question-card';
 import { ReviewScreen, type StepProps } from './review-screen';
@@ -59,6 +60,10 @@ export function ListReview({
       rows={rows}
       reading={reading}
       sheetName={sheet.name}
+      hasInput={index !== proposed.index || Object.keys(choices).length > 0}
+      onTakeRow={(row) =>
+        mappingProps.onChange({ ...choices, pieceRows: [...(choices.pieceRows ?? []), row] })
+      }
     >
       {sheets.length > 1 && (
         <Dropdown
@@ -93,6 +98,7 @@ export function ListReview({
       {rows.length > 0 && questions.length === 0 && notices.length > 0 && (
         <Banner message={notices.join(' ')} />
       )}
+      {questions.length === 0 && <GroupOffers {...mappingProps} offers={reading.groupOffers} />}
     </ReviewScreen>
   );
 }

@@ -1,11 +1,11 @@
-import { type ColumnField, type Mapping, type MeasureField } from '@truckload/core/lists';
+import { type ColumnField, type Mapping, type MeasureField, OWN_HEADER_ROW } from '@truckload/core/lists';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, spacing, Text } from '@/ui';
 
 import { COLUMN_NAMES, MappingFields, type MappingProps, RARE_COLUMNS } from './mapping-fields';
-import { columnLabel } from './mapping-options';
+import { columnLabel, LINE_BY_LINE } from './mapping-options';
 
 function readingOf(mapping: Mapping, field: ColumnField): string {
   const unit = mapping.units[field as MeasureField];
@@ -23,7 +23,11 @@ function MappingSummary({ mapping }: { mapping: Mapping }): ReactElement {
   );
   const unused = columnNames.filter((name, column) => name && !Object.values(columns).includes(column));
   const footnotes = [
-    headerRow === null ? 'No header' : `Header in row ${headerRow}`,
+    headerRow === null
+      ? 'No header'
+      : headerRow === OWN_HEADER_ROW
+        ? LINE_BY_LINE
+        : `Header in row ${headerRow}`,
     decimalMark && `decimal ${decimalMark === '.' ? 'point' : 'comma'}`,
     headerRow !== null && unused.length > 0 && `not used: ${unused.join(', ')}`,
   ];

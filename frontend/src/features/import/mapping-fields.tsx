@@ -16,6 +16,7 @@ import {
   DECIMAL_OPTIONS,
   fromOption,
   headerOptions,
+  RUN_OPTIONS,
   SIDE_OPTIONS,
   toOption,
   WEIGHT_OPTIONS,
@@ -73,7 +74,7 @@ export function MappingFields({ sheet, mapping, choices, onChange }: MappingProp
         label="Header row"
         options={headerOptions(sheet, mapping)}
         value={toOption(mapping.headerRow)}
-        onChange={(value) => onChange({ headerRow: fromOption(value) })}
+        onChange={(value) => onChange({ headerRow: fromOption(value), pieceRows: choices.pieceRows })}
       />
       <FieldRow>
         {columnField('mark')}
@@ -95,6 +96,7 @@ export function MappingFields({ sheet, mapping, choices, onChange }: MappingProp
         {columnField('qty')}
         {columnField('stackable')}
       </FieldRow>
+      {choices.runs && <RunsField mapping={mapping} choices={choices} onChange={onChange} />}
       <WeightBasisField mapping={mapping} choices={choices} onChange={onChange} />
       <DecimalMarkField mapping={mapping} choices={choices} onChange={onChange} />
       <Folded title="Handling columns" summary="Group, tier, turning, cribbing, CG and bearing length">
@@ -130,6 +132,20 @@ export function DecimalMarkField({ mapping, choices, onChange }: Omit<MappingPro
         options={DECIMAL_OPTIONS}
         value={mapping.decimalMark}
         onChange={(decimalMark) => onChange({ ...choices, decimalMark })}
+      />
+    </Field>
+  );
+}
+
+export function RunsField({ choices, onChange }: Omit<MappingProps, 'sheet'>): ReactElement {
+  const label = 'A row numbered like 1-4 is';
+  return (
+    <Field label={label}>
+      <Segmented
+        label={label}
+        options={RUN_OPTIONS}
+        value={choices.runs ?? null}
+        onChange={(runs) => onChange({ ...choices, runs })}
       />
     </Field>
   );

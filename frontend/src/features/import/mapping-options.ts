@@ -4,6 +4,7 @@ import {
   FEET_AND_INCHES,
   LENGTH_UNITS,
   type Mapping,
+  OWN_HEADER_ROW,
   rowText,
   type Sheet,
   WEIGHT_UNITS,
@@ -13,6 +14,7 @@ import type { Option } from '@/ui';
 
 /** A dropdown's value for no column, or no header. */
 const NONE = 'none';
+export const LINE_BY_LINE = 'Read line by line';
 const HEADER_CHOICES = 60;
 const LABEL_LENGTH = 60;
 
@@ -49,6 +51,11 @@ export const BASIS_OPTIONS = [
   { value: 'line', label: 'The whole line' },
 ] as const;
 
+export const RUN_OPTIONS = [
+  { value: 'several', label: 'That many packages' },
+  { value: 'one', label: 'One package' },
+] as const;
+
 export function countOptions(column: number): Option<string>[] {
   return [
     { value: NONE, label: 'One piece' },
@@ -81,7 +88,10 @@ export function headerOptions(sheet: Sheet, { headerRow }: Mapping): Option<stri
     .filter((row, i) => i < HEADER_CHOICES || row.number === headerRow)
     .map((row) => ({
       value: String(row.number),
-      label: `Row ${row.number}: ${rowText(row, ', ').slice(0, LABEL_LENGTH)}`,
+      label:
+        row.number === OWN_HEADER_ROW
+          ? LINE_BY_LINE
+          : `Row ${row.number}: ${rowText(row, ', ').slice(0, LABEL_LENGTH)}`,
     }));
   return [{ value: NONE, label: 'No header' }, ...rows];
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Card, Dropdown, Field, Segmented, Text } from '@/ui';
 
-import { DecimalMarkField, type MappingProps, WeightBasisField } from './mapping-fields';
+import { DecimalMarkField, type MappingProps, RunsField, WeightBasisField } from './mapping-fields';
 import { countOptions, fromOption, LENGTH_OPTIONS, WEIGHT_OPTIONS } from './mapping-options';
 
 const ROWS_SHOWN = 3;
@@ -56,6 +56,7 @@ export function QuestionCard({
           />
         </Field>
       )}
+      {questions.some(({ kind }) => kind === 'runs') && <RunsField {...props} />}
       {questions.some(({ kind }) => kind === 'decimalMark') && <DecimalMarkField {...props} />}
       {questions.some(({ kind }) => kind === 'weightBasis') && <WeightBasisField {...props} />}
     </Card>

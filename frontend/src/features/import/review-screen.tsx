@@ -1,4 +1,13 @@
-import { editOf, isGoodRow, type Reading, type ReadRow, type SkippedRow } from '@truckload/core/lists';
+import {
+  editOf,
+  isGoodRow,
+  type Reading,
+  type ReadRow,
+  NO_TOTALS,
+  totalsOf,
+  differencesFrom,
+  describeDifferences,
+} from '@truckload/core/lists';
 import { countPieces, formatCount } from '@truckload/core/model';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
@@ -21,7 +30,7 @@ import { ConfirmBar } from './confirm-bar';
 import { type Destination, piecesKeptBy, saveRows, unitsOf } from './destination';
 import { DestinationField } from './destination-field';
 import { RowCard, SkippedCard } from './row-card';
-import { type Filter, groupRows, RowFilter } from './row-filter';
+import { type Filter, groupRows, type LeftOut, RowFilter } from './row-filter';
 import { RowSheet } from './row-sheet';
 import { TotalsCard } from './totals-card';
 import { UnitsField } from './units-field';
@@ -40,31 +49,40 @@ interface Props extends StepProps {
   /** Where the rows come from a list. While it has questions, nothing is shown or saved. */
   reading?: Reading;
   sheetName?: string;
-  /** The rows hold typed text that exists nowhere else. */
-  isTyped?: boolean;
+  /** The user has typed rows or made choices that exist nowhere else. */
+  hasInput?: boolean;
+  /** Overrules the reader on a row that it skipped. */
+  onTakeRow?: (row: number) => void;
   /** Shown above the totals. */
   children?: ReactNode;
 }
 
 /** The last step of every source: the rows as they will enter the job, red ones first, and Confirm. */
 export function ReviewScreen(props: Props): ReactElement {
-  const { title, subtitle, rows, reading, isTyped, onStartOver, children } = props;
-  const [destination, setDestination] = useState(props.destination);
+  const { title, subtitle, rows, reading, hasInput, onStartOver, children } = props;
+  const [firstDestination] = useState(props.destination);
+  const [destination, setDestination] = useState(firstDestination);
   const units = unitsOf(destination);
-  const { drafts, isEdited, change } = useDrafts(rows, piecesKeptBy(destination), props.sheetName);
+  const { drafts, dropped, isEdited, change } = useDrafts(rows, piecesKeptBy(destination), props.sheetName);
   const [chosenFilter, setFilter] = useState<Filter>('all');
   const [opened, setOpened] = useState<Draft | null>(null);
-  const list = useRef<FlatList<Draft | SkippedRow>>(null);
+  const list = useRef<FlatList<Draft | LeftOut>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const isDirty = isEdited || (!!isTyped && rows.length > 0);
+  const isDirty = isEdited || !!hasInput || destination !== firstDestination;
   const releaseGuard = useLeaveGuard(isDirty);
 
   const isSettled = !reading?.questions.length;
   const listUnits = reading && (reading.isMetric ? 'metric' : 'imperial');
   const hasOtherUnits =
     isSettled && rows.length > 0 && !!listUnits && listUnits !== unitsOf(props.destination);
-  const groups = useMemo(() => groupRows(drafts, reading?.skipped ?? []), [drafts, reading]);
+  const groups = useMemo(
+    () => groupRows(drafts, dropped, reading?.skipped ?? []),
+    [drafts, dropped, reading],
+  );
   const pieces = useMemo(() => drafts.flatMap(({ row }) => (isGoodRow(row) ? row.piece : [])), [drafts]);
+  const totals = useMemo(() => totalsOf(pieces), [pieces]);
+  const stated = reading?.stated ?? NO_TOTALS;
+  const differences = differencesFrom(stated, totals, listUnits ?? units);
   const filter = groups[chosenFilter].length > 0 ? chosenFilter : 'all';
   const parent = destination.mode === 'new' ? '/' : (`/job/${destination.job.id}` as const);
   const canConfirm = isSettled && (destination.mode === 'mend' ? isEdited : pieces.length > 0);
@@ -112,7 +130,8 @@ export function ReviewScreen(props: Props): ReactElement {
       footer={
         <ConfirmBar
           groups={isSettled ? groups : null}
-          pieces={pieces}
+          pieceCount={totals.pieces}
+          difference={describeDifferences(differences)}
           canConfirm={canConfirm}
           onConfirm={save}
           onShowRows={showRows}
@@ -122,7 +141,7 @@ export function ReviewScreen(props: Props): ReactElement {
       <FlatList
         ref={list}
         data={isSettled ? groups[filter] : []}
-        keyExtractor={(item) => ('key' in item ? item.key : `skipped ${item.row}`)}
+        keyExtractor={(item) => ('key' in item ? item.key : (item.draftKey ?? `skipped ${item.row}`))}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={listContent}
         ListHeaderComponent={
@@ -137,20 +156,26 @@ export function ReviewScreen(props: Props): ReactElement {
             )}
             {isSettled && (
               <TotalsCard
-                pieces={pieces}
+                totals={totals}
+                stated={stated}
+                differences={differences}
                 units={units}
                 listUnits={listUnits}
-                statedWeightLb={reading?.statedWeightLb}
               />
             )}
-            {isSettled && reading && <RowFilter groups={groups} value={filter} onChange={setFilter} />}
+            {isSettled && <RowFilter groups={groups} value={filter} onChange={setFilter} />}
           </View>
         }
         renderItem={({ item }) =>
           'key' in item ? (
             <RowCard row={item.row} units={units} onPress={() => setOpened(item)} />
           ) : (
-            <SkippedCard skipped={item} />
+            <SkippedCard
+              skipped={item}
+              onTake={() =>
+                item.draftKey ? change(item.draftKey, { isDropped: false }) : props.onTakeRow?.(item.row)
+              }
+            />
           )
         }
       />

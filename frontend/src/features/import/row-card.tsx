@@ -3,7 +3,7 @@ import { describeHandling, formatSize, formatWeight, type Units } from '@trucklo
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, ListRow, radii, spacing, Text, tones, Touchable } from '@/ui';
+import { Button, Icon, ListRow, radii, spacing, Text, tones, Touchable } from '@/ui';
 
 interface Props {
   row: ReadRow;
@@ -64,8 +64,21 @@ export function RowCard({ row, units, onPress }: Props): ReactElement {
   );
 }
 
-export function SkippedCard({ skipped }: { skipped: SkippedRow }): ReactElement {
-  return <ListRow title={`Row ${skipped.row} skipped · ${skipped.reason}`} subtitle={skipped.text} />;
+export function SkippedCard({ skipped, onTake }: { skipped: SkippedRow; onTake: () => void }): ReactElement {
+  return (
+    <ListRow
+      title={`Row ${skipped.row} skipped · ${skipped.reason}`}
+      subtitle={skipped.text}
+      trailing={
+        <Button
+          variant="plain"
+          label="It's a piece"
+          accessibilityLabel={`It's a piece: row ${skipped.row}`}
+          onPress={onTake}
+        />
+      }
+    />
+  );
 }
 
 const styles = StyleSheet.create({

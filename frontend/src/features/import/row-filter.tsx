@@ -4,14 +4,27 @@ import type { ReactElement } from 'react';
 
 import { FilterPills } from '@/ui';
 
+import { nameOf } from './row-card';
 import type { Draft } from './use-drafts';
 
 const FILTERS = { all: 'All', red: 'Red', doubtful: 'To check', skipped: 'Skipped' };
 export type Filter = keyof typeof FILTERS;
-export type RowGroups = Record<Filter, (Draft | SkippedRow)[]>;
+/** A row that stays out of the job: skipped by the reader, or with `draftKey` dropped by the user. */
+export type LeftOut = SkippedRow & { draftKey?: string };
+export type RowGroups = Record<Filter, (Draft | LeftOut)[]>;
+
+function leftOut({ key, row }: Draft): LeftOut {
+  return {
+    row: row.row,
+    reason: 'Dropped by you',
+    text: nameOf(isGoodRow(row) ? row.piece : row.cells),
+    draftKey: key,
+  };
+}
 
 /** What needs the user comes first. */
-export function groupRows(drafts: Draft[], skipped: SkippedRow[]): RowGroups {
+export function groupRows(drafts: Draft[], dropped: Draft[], unread: SkippedRow[]): RowGroups {
+  const skipped = [...dropped.map(leftOut), ...unread];
   const red = drafts.filter(({ row }) => isBadRow(row));
   const doubtful = drafts.filter(({ row }) => isGoodRow(row) && row.doubt);
   const sound = drafts.filter(({ row }) => isGoodRow(row) && !row.doubt);

@@ -1,12 +1,26 @@
+import { MAX_JOB_FILE_BYTES } from '@truckload/core/jobs';
 import { ListError, MAX_FILE_BYTES, openListFile, openPastedList } from '@truckload/core/lists';
 import type { Job } from '@truckload/core/model';
+import { router } from 'expo-router';
 import { type Dispatch, type ReactElement, type SetStateAction, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { readClipboard } from '@/platform/clipboard';
 import { pause } from '@/platform/frames';
 import { pickFile, PickFileError } from '@/platform/pick-file';
-import { Banner, Button, Inline, Input, messageOf, Screen, SourceTile, Text, useLeaveGuard } from '@/ui';
+import { addJobsFromFile } from '@/stores/jobs';
+import {
+  Banner,
+  Button,
+  goBack,
+  Inline,
+  Input,
+  messageOf,
+  Screen,
+  SourceTile,
+  Text,
+  useLeaveGuard,
+} from '@/ui';
 
 import type { OpenedList } from './list-review';
 
@@ -40,15 +54,23 @@ export function SourceScreen({ job, pasted, onPastedChange, onOpen, onType }: Pr
   const [isReading, setReading] = useState(false);
   const [pasteHint, setPasteHint] = useState<string>();
 
-  useLeaveGuard(!!pasted);
+  const releaseGuard = useLeaveGuard(!!pasted);
 
   async function openFile(): Promise<void> {
     setTrouble(null);
     try {
-      const file = await pickFile(['list'], MAX_FILE_BYTES);
+      const file = await pickFile(
+        job ? ['list'] : ['list', 'job'],
+        job ? MAX_FILE_BYTES : MAX_JOB_FILE_BYTES,
+      );
       if (!file) return;
       setReading(true);
       await pause();
+      const jobIds = job ? null : addJobsFromFile(file.bytes);
+      if (jobIds) {
+        releaseGuard();
+        return jobIds.length === 1 ? router.replace(`/job/${jobIds[0]}`) : goBack('/');
+      }
       const sheets = await openListFile(file.bytes, pause);
       onOpen({ name: file.name, sheets }, file.name.replace(/\.\w+$/, ''));
     } catch (error) {
@@ -90,7 +112,7 @@ export function SourceScreen({ job, pasted, onPastedChange, onOpen, onType }: Pr
         <SourceTile
           icon="document-text-outline"
           title="Open file"
-          subtitle="An .xlsx or .csv packing list"
+          subtitle={job ? 'An .xlsx or .csv packing list' : 'An .xlsx or .csv list, or a job file'}
           busy={isReading}
           onPress={openFile}
         />
@@ -121,7 +143,7 @@ export function SourceScreen({ job, pasted, onPastedChange, onOpen, onType }: Pr
         <Input
           multiline
           label="Pasted rows"
-          placeholder="Copy the rows with their header"
+          placeholder={`Rows with their header, or lines such as\nPump skid 20'6" x 8' x 7'4" 12,500 lbs`}
           hint={pasted ? undefined : pasteHint}
           autoCapitalize="none"
           autoCorrect={false}

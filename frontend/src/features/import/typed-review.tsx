@@ -12,7 +12,7 @@ export function TypedReview(step: StepProps): ReactElement {
   const [isAdding, setAdding] = useState(true);
   return (
     <>
-      <ReviewScreen {...step} isTyped title="Type pieces" rows={rows}>
+      <ReviewScreen {...step} hasInput={rows.length > 0} title="Type pieces" rows={rows}>
         <Button variant="secondary" icon="add" label="Add piece" onPress={() => setAdding(true)} />
       </ReviewScreen>
       {isAdding && (

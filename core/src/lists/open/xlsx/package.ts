@@ -1,8 +1,9 @@
+import { textDecode } from '@borewit/text-codec';
 import JSZip from 'jszip';
 
 import { MAX_UNZIPPED_BYTES, tooLarge } from '../../sheet';
-import { decodeText } from '../decode-text';
-import { attributesOf, elementsAt, parseXml } from './xml';
+import { Allowance } from './allowance';
+import { attributesOf, elementsAt, parseXml, type XmlNode } from './xml';
 
 /** What JSZip's entries have beyond its type declarations. */
 interface ZipEntry {
@@ -30,6 +31,7 @@ const partKey = (path: string): string => path.replace(/\\/g, '/').replace(/^\//
 
 /** The zip package of a workbook. Only the parts asked for are unpacked, so pictures never are. */
 export class Package {
+  readonly allowance = new Allowance();
   private bytesLeft = MAX_UNZIPPED_BYTES;
 
   private constructor(private readonly entries: Map<string, ZipEntry>) {}
@@ -61,7 +63,12 @@ export class Package {
       });
       stream.accumulate().then(resolve, reject);
     });
-    return decodeText(bytes);
+    // XML is UTF-8 unless it starts with UTF-16's byte order mark.
+    return textDecode(bytes, bytes[0] === 0xff ? 'utf-16le' : 'utf-8');
+  }
+
+  async parse(path: string): Promise<XmlNode[]> {
+    return parseXml(this.allowance.charge(await this.read(path)));
   }
 
   /** What a part points to; '' is the package itself. */
@@ -69,11 +76,9 @@ export class Package {
     const folder = path.slice(0, path.lastIndexOf('/') + 1);
     const relationsPath = `${folder}_rels/${path.slice(folder.length)}.rels`;
     if (!this.has(relationsPath)) return [];
-    return elementsAt(parseXml(await this.read(relationsPath)), 'Relationships', 'Relationship').map(
-      (node) => {
-        const { Id = '', Type = '', Target = '' } = attributesOf(node);
-        return { id: Id, kind: Type.slice(Type.lastIndexOf('/') + 1), path: resolvePath(folder, Target) };
-      },
-    );
+    return elementsAt(await this.parse(relationsPath), 'Relationships', 'Relationship').map((node) => {
+      const { Id = '', Type = '', Target = '' } = attributesOf(node);
+      return { id: Id, kind: Type.slice(Type.lastIndexOf('/') + 1), path: resolvePath(folder, Target) };
+    });
   }
 }

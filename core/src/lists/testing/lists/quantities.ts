@@ -79,4 +79,53 @@ No.,Load,Rev,L cm,W cm,H cm,kg
 2,1,3,200,100,100,700`,
     ['1 200x100x100 500', '2 200x100x100 700'],
   ),
+
+  list(
+    'contents, contents a case, and cases',
+    'cm kg',
+    `
+品名,数量,尺寸(cm),单件毛重(kg),总毛重(kg),整箱数量,件数,箱号
+阀门,30,160*110*100,900,900,30,1,A1
+泵,4,240*120*130,1800,3600,2,2,A2-A3`,
+    ['A1 160x110x100 900', 'A2-A3 240x120x130 1800 q2'],
+  ),
+  list(
+    'a count of packages that the weights prove, under an unknown heading',
+    'm kg',
+    `
+Name,Qty,Kiện,L m,W m,H m,Gross each kg,Total gross kg
+Valves,30,1,2,1,1,900,900
+Pumps,4,2,2,1,1,800,1600`,
+    ['Valves 2x1x1 900', 'Pumps 2x1x1 800 q2'],
+  ),
+  list(
+    'packages counted in the packing column',
+    'm kg',
+    `
+Name,Qty,Packing,L m,W m,H m,kg each
+Valves,30,1 wooden case,2,1,1,900
+Pumps,4,2 crates,2,1,1,800`,
+    ['Valves 2x1x1 900', 'Pumps 2x1x1 800 q2'],
+  ),
+  list(
+    'contents under the number of their case',
+    'm kg',
+    `
+Case no,Contents,L m,W m,H m,Gross kg
+1,Gearbox,3,2,2,4600
+1,Bolts,,,,
+2,Motor,,,,`,
+    ['1 3x2x2 4600'],
+    { skipped: [3], red: [4] },
+  ),
+  list(
+    'months, axles and marks that count nothing',
+    'cm kg',
+    `
+Case No.,L cm,W cm,H cm,kg,Arrival_Month,Lift points,Voltage
+1-1,200,100,100,500,6,4,480
+1-2,200,100,100,700,9,4,480
+2-1,200,100,100,700,9,2,240`,
+    ['1-1 200x100x100 500', '1-2 200x100x100 700', '2-1 200x100x100 700'],
+  ),
 ];

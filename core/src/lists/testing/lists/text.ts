@@ -86,4 +86,54 @@ D,",",50,50,990`,
     ['A 100x50x50 900', 'B 110x50x50 950', 'C 120x50x50 990'],
     { red: [5] },
   ),
+
+  list(
+    'an open quote that an inch mark closes, beside a cell of two lines',
+    'in lb',
+    `
+Mark,Description,L (in),W (in),H (in),Weight (lb)
+A,"Skid, with
+two pumps",100,50,50,900
+B,"A frame,100,50,50,800
+C,Tank,100,50,50,700
+D,Pipe 12",100,50,50,600`,
+    ['A 100x50x50 900', 'B 100x50x50 800', 'C 100x50x50 700', 'D 100x50x50 600'],
+  ),
+  list(
+    'an open quote that the next row closes',
+    'in lb',
+    `
+Mark;L (in);W (in);H (in);Weight (lb);Description
+B;100;50;50;800;"A frame
+D;100;50;50;600;Pipe 12"`,
+    ['B 100x50x50 800', 'D 100x50x50 600'],
+  ),
+  list(
+    'units in the cells, among many columns of text',
+    'in lb',
+    `
+Mark,Length,Width,Height,Weight${',Vendor,Area,Status'.repeat(5)}
+A,100 in,40 in,30 in,1000 lb${',Works,North,Ready'.repeat(5)}
+B,100 in,40 in,30 in,1100 lb${',Works,North,Ready'.repeat(5)}`,
+    ['A 100x40x30 1000', 'B 100x40x30 1100'],
+  ),
+  list(
+    'a space beside a point or a comma',
+    'm kg',
+    `
+No;Size (m);Gross weight (kg)
+1;1.8*1. 25*1 .1;12, 500
+2;2*2*2;1200, 1300`,
+    ['1 1.8x1.25x1.1 12500'],
+    { red: [3] },
+  ),
+  list(
+    'a thousands comma that fills a blank quantity',
+    'in lb',
+    `
+Mark,L (in),W (in),H (in),Weight (lb),Qty
+A,246,96,88,12,500`,
+    [],
+    { red: [2] },
+  ),
 ];

@@ -163,4 +163,44 @@ B,254,127,127,453.59237`,
     ['A 100x50x50 1000', 'B 100x50x50 1000'],
     { skipped: [4] },
   ),
+
+  list(
+    'a weight each and for all under one heading, over numbered columns',
+    'mm kg',
+    `
+Марка;Кол-во;Габариты, мм;;;Масса, кг;;Площадь, м2;
+;;L;H;W;шт.;всех;шт.;всех
+1;2;3;4;5;6;7;8;9
+Ф1;2;11800;1900;300;1450;2900;31,5;63`,
+    ['Ф1 11800x300x1900 1450 q2'],
+    { skipped: [3] },
+  ),
+  list(
+    'notes of units beside other notes',
+    'in lb',
+    `
+,Weight unit:,Pounds (lbs),1=Any side,
+,Length unit:,Inches,,2=Keep upright
+Name,Length,Width,Height,Weight
+Reactor,240,110,140,96000`,
+    ['Reactor 240x110x140 96000'],
+    { skipped: [1, 2] },
+  ),
+  list(
+    'a unit on the total weight alone',
+    'm kg',
+    `
+Mark,Qty,L m,W m,H m,Unit weight,Total weight (kg)
+A,1,2,1,1,3200,3200
+B,2,2,1,1,1100,2200`,
+    ['A 2x1x1 3200', 'B 2x1x1 1100 q2'],
+  ),
+  list(
+    'a unit on the net weight alone',
+    'in lb',
+    `
+Mark,L in,W in,H in,Net (lb),Gross
+A,100,50,50,900,1050`,
+    ['A 100x50x50 1050'],
+  ),
 ];
