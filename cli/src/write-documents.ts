@@ -11,14 +11,16 @@ interface DocumentRequest {
   billsPath?: string;
   /** From a job file: its units, its parties and the id that numbers its bills. */
   job?: Paperwork['job'];
+  /** From a list: the rows that could not be read. */
+  badRows?: Paperwork['job']['badRows'];
 }
 
 /** A bare list has no id, so its bills are numbered after its contents. */
-function jobOfList(name: string, { input }: Stacked): Paperwork['job'] {
+function jobOfList({ name, stacked: { input }, badRows = [] }: DocumentRequest): Paperwork['job'] {
   const id = createHash('sha256')
     .update(JSON.stringify([name, input]))
     .digest('hex');
-  return { id, name, units: 'imperial', shipping: EMPTY_SHIPPING, lowestBridgeFt: null };
+  return { id, name, units: 'imperial', shipping: EMPTY_SHIPPING, badRows, badRowCount: badRows.length };
 }
 
 async function save(path: string, content: string | Uint8Array): Promise<void> {
@@ -32,15 +34,10 @@ async function save(path: string, content: string | Uint8Array): Promise<void> {
   }
 }
 
-export async function writeDocuments({
-  name,
-  stacked,
-  xlsxPath,
-  billsPath,
-  job,
-}: DocumentRequest): Promise<void> {
+export async function writeDocuments(request: DocumentRequest): Promise<void> {
+  const { stacked, xlsxPath, billsPath, job } = request;
   const paperwork: Paperwork = {
-    job: job ?? jobOfList(name, stacked),
+    job: job ?? jobOfList(request),
     stacked,
     isStale: false,
     loadIndexes: null,

@@ -32,7 +32,7 @@ export async function stackCommand(args: string[], engine: Engine = planOnNode):
     sources.map(({ input }) => input),
     options.effort,
   );
-  const [{ name, input, job }] = sources;
-  await writeDocuments({ name, job, stacked: { input, plan: plans[0] }, xlsxPath, billsPath });
+  const [{ name, input, job, bad }] = sources;
+  await writeDocuments({ name, job, badRows: bad, stacked: { input, plan: plans[0] }, xlsxPath, billsPath });
   plans.forEach((plan, i) => console.log(json ? JSON.stringify(plan) : planText(sources[i], plan)));
 }

@@ -14,6 +14,8 @@ export interface JobToPlan {
   job?: Job;
   /** Rows of a list that are not in the job. */
   badRows: number;
+  /** Where the file is a list: those rows, with their reasons. */
+  bad?: ListFile['bad'];
 }
 
 export async function namingFile<Result>(path: string, read: () => Promise<Result>): Promise<Result> {
@@ -53,5 +55,5 @@ export async function readJob(path: string, options: ListOptions): Promise<JobTo
   printRemarks(list);
   if (!list.pieces.length) throw new Error('No row could be read as a piece.');
   const input = parsePlanInput({ equipment: STARTER_EQUIPMENT.filter(isOnByDefault), pieces: list.pieces });
-  return { name, input, badRows: list.bad.length };
+  return { name, input, badRows: list.bad.length, bad: list.bad };
 }

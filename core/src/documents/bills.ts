@@ -1,19 +1,13 @@
-import CRC32 from 'crc-32';
-
-import { driverNotes, loadFigures, loadTitle, type LoadFigure } from '../drawing';
-import { formatNumber, formatWeight, type Piece, type Shipping, type Units } from '../model';
-import { AIR_CLEARANCE_NOTE, formatFigure, type LimitName, type LoadReport } from '../rules';
-import { html, type Content, type Markup } from './html';
-import { letterhead } from './letterhead';
-import { BLANK_LINE, fieldGrid, note, notice, paperDocument, ruledTable, sheet, type Field } from './paper';
-import {
-  bridgeWarnings,
-  chosenReports,
-  documentName,
-  piecesAboard,
-  printStamp,
-  type Paperwork,
-} from './paperwork';
+import { driverNotes, gearNeeded, loadTitle, tieDownsNote } from '../drawing';
+import { formatCount, formatNumber, formatWeight, type Piece, type Shipping, type Units } from '../model';
+import { tieDownsOf, type LoadReport, type TieDowns } from '../rules';
+import { billFigures } from './bill-figures';
+import { billNumbering } from './bill-number';
+import { warningsOf } from './described-load';
+import { forPaper, stationeryOf } from './for-paper';
+import { fieldGrid, heading, note, notice, paperDocument, ruledTable, sheet, together } from './paper';
+import type { Block, Column, Field, Flow } from './paper';
+import { chosenReports, documentName, piecesAboard, type Paperwork } from './paperwork';
 import { pieceColumns } from './piece-columns';
 
 export const SHIPPING_LABELS: Record<keyof Shipping, string> = {
@@ -27,76 +21,55 @@ export const SHIPPING_LABELS: Record<keyof Shipping, string> = {
 
 const NO_BILLS_WHEN_STALE = 'A plan that is out of date prints no bills of lading. Re-stack it first.';
 
-const SIGNING_LINES = html`${BLANK_LINE}<small>Signed</small>${BLANK_LINE}<small>Name and date</small>`;
-const SIGNATURES = [
+const RECEIPT = together(
+  heading('Received the freight on this bill, in apparent good order except as noted.'),
   fieldGrid(
-    ['Shipper', 'Carrier', 'Consignee'].map((party) => [`${party} signature`, SIGNING_LINES]),
+    [
+      ...['Shipper', 'Carrier', 'Consignee'].map((party): Field => [
+        `${party} signature`,
+        '',
+        'With name and date',
+      ]),
+      ['Exceptions noted', ''],
+    ],
     'thirds',
   ),
-  fieldGrid([['Exceptions noted', '']], 'row'),
+);
+
+/** Who sends it and from where, above who gets it and where. */
+const PARTIES: (keyof Shipping)[] = [
+  'shipper',
+  'origin',
+  'shipDate',
+  'consignee',
+  'destination',
+  'reference',
 ];
 
-/** Names its bill, since a long list can push the signatures onto a page of their own. */
-function receipt(number: string): Markup {
-  const line = `Received the freight on bill ${number}, in apparent good order except as noted.`;
-  return html`<div class="receipt">
-    <p>${line}</p>
-    ${SIGNATURES}
-  </div>`;
-}
-
-/** The same on every reprint. Its last part changes with the freight, as Re-stack reuses loads' numbers. */
-function billNumber(jobId: string, { load, boxes }: LoadReport): string {
-  const packages = boxes.map(({ piece }) =>
-    JSON.stringify([
-      piece.mark,
-      piece.description,
-      piece.lengthIn,
-      piece.widthIn,
-      piece.heightIn,
-      piece.weightLb,
-    ]),
-  );
-  const checksum = (CRC32.str(packages.sort().join()) >>> 0).toString(16).padStart(8, '0');
-  return `${jobId.slice(0, 8)}-${String(load.index).padStart(3, '0')}-${checksum.slice(2)}`.toUpperCase();
-}
-
-function parties(shipping: Shipping): Markup {
-  const names = Object.keys(SHIPPING_LABELS) as (keyof Shipping)[];
+function parties(shipping: Shipping): Block {
   return fieldGrid(
-    names.map((name) => [SHIPPING_LABELS[name], shipping[name].trim()]),
-    'halves',
+    PARTIES.map((name) => [SHIPPING_LABELS[name], shipping[name]]),
+    'thirds',
   );
 }
 
-function conveyance({ load, vehicle }: LoadReport, companyName: string): Field[] {
+function conveyance(report: LoadReport, companyName: string): Block {
+  const { load, vehicle } = report;
   const isBarge = vehicle.kind === 'barge';
-  return [
-    ['Carrier', load.carrier === 'own' ? companyName : ''],
-    [isBarge ? 'Barge' : 'Equipment', vehicle.name],
-    [isBarge ? 'Barge no.' : 'Unit no.', ''],
-  ];
+  const gear = gearNeeded(report);
+  return fieldGrid(
+    [
+      ['Carrier', load.carrier === 'own' ? companyName : ''],
+      [isBarge ? 'Barge' : 'Equipment', gear ? `${vehicle.name}, ${gear}` : vehicle.name],
+      [isBarge ? 'Barge no.' : 'Unit no.', ''],
+    ],
+    'thirds',
+  );
 }
 
-function loadedFigures(report: LoadReport, units: Units): Field[] {
-  const { envelope, limits, vehicle, permit } = report;
-  const measured = (name: LimitName): string => formatFigure(name, envelope[name], units, limits[name]);
-  const size: Field[] = [
-    ['Cargo length', measured('lengthIn')],
-    ['Cargo width', measured('widthIn')],
-    [vehicle.kind === 'barge' ? 'Height from floor' : 'Overall height', measured('heightIn')],
-  ];
-  if (vehicle.kind === 'truck') {
-    return [...size, ['Gross weight', measured('grossLb')], ['Permit', permit ? 'REQUIRED' : 'Not needed']];
-  }
-  const afloat: LoadFigure['id'][] = ['gross', 'draft', 'airClearance'];
-  const figures = loadFigures(report, units).filter(({ id }) => afloat.includes(id));
-  return [...size, ...figures.map(({ label, value }): Field => [label, value])];
-}
-
-function freight(number: string, report: LoadReport, units: Units): Content {
+function freight(report: LoadReport, units: Units): Flow {
   return ruledTable<{ piece: Piece }>(
-    `Freight on bill ${number}`,
+    'Freight',
     [
       {
         head: 'Packages',
@@ -107,7 +80,7 @@ function freight(number: string, report: LoadReport, units: Units): Content {
       { head: 'Mark', kind: 'name', cell: ({ piece }) => piece.mark, total: 'Total' },
       ...pieceColumns(units),
       {
-        head: 'Weight',
+        head: 'Weight total',
         kind: 'figure',
         cell: ({ piece }) => formatWeight(piece.weightLb * piece.qty, units),
         total: formatWeight(report.cargoLb, units),
@@ -117,26 +90,68 @@ function freight(number: string, report: LoadReport, units: Units): Content {
   );
 }
 
+/** Lone pieces of one mark that take the same tie-downs share a line. */
+interface TieDownLine extends TieDowns {
+  alike: number;
+}
+
+function tieDownLines(report: LoadReport): TieDownLine[] {
+  const lines = new Map<string, TieDownLine>();
+  for (const stack of tieDownsOf(report)) {
+    const key = stack.pieceCount > 1 ? stack.base.key : `${stack.count} for ${stack.base.piece.id}`;
+    lines.set(key, { ...stack, alike: (lines.get(key)?.alike ?? 0) + 1 });
+  }
+  return [...lines.values()];
+}
+
+function whatIsHeld({ alike, pieceCount }: TieDownLine): string {
+  if (pieceCount > 1) return `The stack: this and the ${formatCount(pieceCount - 1, 'piece')} on it`;
+  return alike > 1 ? `Each of ${formatNumber(alike)} pieces` : 'The piece';
+}
+
+function tieDownColumns(units: Units): Column<TieDownLine>[] {
+  return [
+    { head: 'Mark', kind: 'name', cell: ({ base, alike }) => (alike > 1 ? base.piece.mark : base.label) },
+    { head: 'For', cell: whatIsHeld },
+    { head: 'Weight each', kind: 'figure', cell: ({ weightLb }) => formatWeight(weightLb, units) },
+    { head: 'Least tie-downs', kind: 'figure', cell: ({ count }) => count },
+    {
+      head: 'Total working load limit',
+      kind: 'size',
+      cell: (line) => formatWeight(line.workingLoadLb, units),
+    },
+  ];
+}
+
 /** One bill for each truck and barge, each starting a page. Throws when the plan is stale. */
-export function billsHtml(paperwork: Paperwork): string {
-  const { job, companyName, isStale } = paperwork;
-  if (isStale) throw new Error(NO_BILLS_WHEN_STALE);
-  const { style, issuer } = letterhead(paperwork);
-  const stamp = printStamp(paperwork);
+export function billsHtml(asTyped: Paperwork): string {
+  if (asTyped.isStale) throw new Error(NO_BILLS_WHEN_STALE);
+  const paperwork = forPaper(asTyped);
+  const { job, companyName } = paperwork;
+  const { units } = job;
+  const numberOf = billNumbering(paperwork);
   const partiesBox = parties(job.shipping);
+  const securing = { columns: tieDownColumns(units), note: note(tieDownsNote(units)) };
 
   const bills = chosenReports(paperwork).map((report) => {
-    const number = billNumber(job.id, report);
-    const subtitle = `No. ${number} · ${stamp}\n${job.name} · ${loadTitle(report.load)}`;
-    return sheet({ issuer, title: 'Bill of lading', subtitle }, [
+    const subtitle = `No. ${numberOf(report)}\n${job.name} · ${loadTitle(report.load)}`;
+    const tieDowns = tieDownLines(report);
+    return sheet({ issuer: companyName, title: 'Bill of lading', subtitle }, [
       partiesBox,
-      fieldGrid(conveyance(report, companyName), 'thirds'),
-      fieldGrid(loadedFigures(report, job.units), 'row'),
-      report.vehicle.kind === 'barge' && note(AIR_CLEARANCE_NOTE),
-      notice([...bridgeWarnings(report, job), ...report.permitReasons, ...driverNotes(report, job.units)]),
-      freight(number, report, job.units),
-      receipt(number),
+      conveyance(report, companyName),
+      billFigures(report, units),
+      notice([
+        ...report.permitReasons,
+        ...warningsOf(report, paperwork).map((warning) => `Warning: ${warning}`),
+        ...driverNotes(report, units),
+      ]),
+      freight(report, units),
+      tieDowns.length > 0 && [ruledTable('Tie-downs', securing.columns, tieDowns), securing.note],
+      RECEIPT,
     ]);
   });
-  return paperDocument(documentName(paperwork, 'bills of lading'), [style, bills]);
+  return paperDocument(documentName(asTyped, 'bills of lading'), bills, {
+    ...stationeryOf(paperwork),
+    isLooseLeaf: true,
+  });
 }

@@ -1,5 +1,5 @@
 export { billsHtml, SHIPPING_LABELS } from './bills';
-export { PAGE_MARGIN_PT } from './paper-style';
+export { PAGE_MARGIN_PT } from './paper';
 export { documentName, type Paperwork } from './paperwork';
 export { planHtml } from './plan-document';
 export {

@@ -1,13 +1,14 @@
-import dayjs from 'dayjs';
-
-import { bridgeWarning } from '../drawing';
-import { unitLabel, type Job, type Piece, type Stacked, type UnitRef } from '../model';
+import { formatCount, formatNumber, unitLabel } from '../model';
+import type { BadRow, Job, Piece, Stacked, UnitRef } from '../model';
 import { explainUnassigned } from '../planner';
 import { inspectLoad, rulesOf, unplannedUnits, type LoadReport } from '../rules';
 
+/** A row of the list that failed its import. The command line keeps no cells. */
+export type UnreadRow = Pick<BadRow, 'row' | 'reason'> & Partial<BadRow>;
+
 /** All that a document is made from. */
 export interface Paperwork {
-  job: Pick<Job, 'id' | 'name' | 'units' | 'shipping' | 'lowestBridgeFt'>;
+  job: Pick<Job, 'id' | 'name' | 'units' | 'shipping' | 'badRowCount'> & { badRows: readonly UnreadRow[] };
   stacked: Stacked;
   isStale: boolean;
   /** The numbers of the chosen loads; null for the whole plan. */
@@ -25,12 +26,6 @@ export function chosenReports({ stacked, loadIndexes, job }: Paperwork): LoadRep
   return stacked.plan.loads
     .filter((load) => chosen?.has(load.index) ?? true)
     .map((load) => inspectLoad(stacked.input, load, job.units));
-}
-
-/** The load's warning of the job's lowest bridge, if it has one. */
-export function bridgeWarnings({ load }: LoadReport, job: Paperwork['job']): string[] {
-  const warning = bridgeWarning(load, job.lowestBridgeFt, job.units);
-  return warning ? [warning] : [];
 }
 
 /** Each list row on these loads, with how many of it they carry as its quantity. */
@@ -63,12 +58,44 @@ export function strandedUnits({ stacked: { input, plan }, loadIndexes, job }: Pa
   ];
 }
 
-/** With the time, since a plan may be printed several times in a day. */
-export function printStamp({ printedAt }: Paperwork): string {
-  return dayjs(printedAt).format('MMM D, YYYY HH:mm');
+interface UnreadRows {
+  /** For the first page or sheet. */
+  caution: string;
+  rows: readonly UnreadRow[];
+  /** Where the job did not keep them all. */
+  more: string | null;
+}
+
+/** Null if there are none, and in a document of chosen loads. */
+export function unreadRows({ job: { badRows, badRowCount }, loadIndexes }: Paperwork): UnreadRows | null {
+  if (loadIndexes || badRowCount === 0) return null;
+  const unkept = badRowCount - badRows.length;
+  return {
+    caution: `INCOMPLETE. ${formatCount(badRowCount, 'row')} of the list could not be read, and ${badRowCount === 1 ? 'is' : 'are'} on no load.`,
+    rows: badRows,
+    more: unkept > 0 ? `And ${formatCount(unkept, 'more row')}: see the packing list.` : null,
+  };
+}
+
+/** The end of a file's name is kept only if it is short. */
+const LONGEST_LIST = 14;
+
+/** "loads 1, 3-5 only", or their count where that would be long. Null for the whole plan. */
+export function chosenLoadsLabel({ loadIndexes, stacked }: Paperwork): string | null {
+  if (!loadIndexes) return null;
+  const runs: [first: number, last: number][] = [];
+  for (const index of [...loadIndexes].sort((a, b) => a - b)) {
+    const run = runs[runs.length - 1];
+    if (run?.[1] === index - 1) run[1] = index;
+    else runs.push([index, index]);
+  }
+  const list = runs.map(([first, last]) => (first === last ? first : `${first}-${last}`)).join(', ');
+  if (list.length <= LONGEST_LIST) return `${loadIndexes.length === 1 ? 'load' : 'loads'} ${list} only`;
+  return `${formatNumber(loadIndexes.length)} of ${formatNumber(stacked.plan.loads.length)} loads only`;
 }
 
 /** A document's name, for its file and its title. */
-export function documentName({ job, isStale }: Paperwork, kind: 'load plan' | 'bills of lading'): string {
-  return `${job.name} ${kind}${isStale ? ' (out of date)' : ''}`;
+export function documentName(paperwork: Paperwork, kind: 'load plan' | 'bills of lading'): string {
+  const cautions = [chosenLoadsLabel(paperwork), paperwork.isStale && 'out of date'].filter(Boolean);
+  return `${paperwork.job.name} ${kind}${cautions.length > 0 ? ` (${cautions.join(', ')})` : ''}`;
 }

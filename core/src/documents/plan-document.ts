@@ -1,69 +1,73 @@
-import { loadTitle, vehicleLine } from '../drawing';
-import { formatNumber, type Piece, type Units } from '../model';
-import { trusted, type Content, type Markup } from './html';
-import { letterhead } from './letterhead';
+import { bookingLine, isolate, loadTitle } from '../drawing';
+import { formatNumber, groupLabel, type Piece } from '../model';
+import { groupOfLoad } from '../rules';
+import { describeLoad, type DescribedLoad } from './described-load';
+import { forPaper, stationeryOf } from './for-paper';
 import { loadPage } from './load-page';
-import { notice, paperDocument, ruledTable, sheet } from './paper';
-import { chosenReports, documentName, OUT_OF_DATE, printStamp, strandedUnits } from './paperwork';
-import type { Paperwork, StrandedUnit } from './paperwork';
+import { note, paperDocument, ruledTable, sheet, type Column, type Flow, type Sheet } from './paper';
+import { chosenReports, documentName, strandedUnits, unreadRows } from './paperwork';
+import type { Paperwork, StrandedUnit, UnreadRow } from './paperwork';
 import { pieceColumns } from './piece-columns';
-import { describeLoad, planSummary } from './plan-summary';
+import { planSummary } from './plan-summary';
 
-/** A printer that lacks page margin boxes leaves them out. */
-const PAGE_NUMBERS = trusted(
-  `<style>@page { @bottom-right { content: counter(page) " of " counter(pages); font: 8pt sans-serif; } }</style>`,
-);
+const UNREAD_COLUMNS: Column<UnreadRow>[] = [
+  { head: 'Row', kind: 'figure', cell: ({ row }) => row },
+  { head: 'Mark', kind: 'name', cell: ({ cells }) => isolate(cells?.mark ?? '') },
+  { head: 'Description', cell: ({ cells }) => isolate(cells?.description ?? '') },
+  { head: 'Reason', cell: ({ reason }) => reason },
+];
 
-function notCarried(stranded: StrandedUnit[], leftOut: Piece[], units: Units): Content {
+/** Null if the loads carry the whole list. */
+function notCarried(stranded: StrandedUnit[], paperwork: Paperwork): Flow {
+  const { job, stacked, loadIndexes } = paperwork;
+  const leftOut = loadIndexes ? [] : stacked.input.pieces.filter((piece) => !piece.included);
+  const unread = unreadRows(paperwork);
+  if (stranded.length + leftOut.length === 0 && !unread) return null;
   return [
-    stranded.length > 0 &&
-      ruledTable<StrandedUnit>(
-        'Unassigned',
-        [
-          { head: 'Mark', kind: 'name', cell: ({ label }) => label },
-          ...pieceColumns(units),
-          { head: 'Reason', cell: ({ reason }) => reason },
-        ],
-        stranded,
-      ),
-    leftOut.length > 0 &&
-      ruledTable<{ piece: Piece }>(
-        'Left out',
-        [
-          { head: 'Mark', kind: 'name', cell: ({ piece }) => piece.mark },
-          ...pieceColumns(units),
-          { head: 'Qty', kind: 'figure', cell: ({ piece }) => piece.qty },
-        ],
-        leftOut.map((piece) => ({ piece })),
-      ),
+    ruledTable<StrandedUnit>(
+      'Unassigned',
+      [
+        { head: 'Mark', kind: 'name', cell: ({ label }) => label },
+        ...pieceColumns(job.units),
+        { head: 'Reason', cell: ({ reason }) => reason },
+      ],
+      stranded,
+    ),
+    unread && ruledTable('Rows of the list that could not be read', UNREAD_COLUMNS, unread.rows),
+    !!unread?.more && note(unread.more),
+    ruledTable<{ piece: Piece }>(
+      'Left out',
+      [
+        { head: 'Mark', kind: 'name', cell: ({ piece }) => piece.mark },
+        ...pieceColumns(job.units),
+        { head: 'Qty', kind: 'figure', cell: ({ piece }) => piece.qty },
+      ],
+      leftOut.map((piece) => ({ piece })),
+    ),
   ];
 }
 
-/** A summary, then a page a load, then what no load carries. */
-export function planHtml(paperwork: Paperwork): string {
-  const { job, stacked, loadIndexes, isStale } = paperwork;
-  const { style, issuer } = letterhead(paperwork);
-  const page = (title: string, subtitle: string, body: Content): Markup =>
-    sheet({ issuer, title, subtitle }, [isStale && notice([OUT_OF_DATE]), body]);
+/** A summary, then each load, then what no load carries. */
+export function planHtml(asTyped: Paperwork): string {
+  const paperwork = forPaper(asTyped);
+  const { job, stacked, loadIndexes, companyName: issuer } = paperwork;
+  const jobLine = [job.name, job.shipping.reference].filter(Boolean).join(' · ');
+  const loadSheet = (described: DescribedLoad): Sheet => {
+    const { report } = described;
+    const group = groupOfLoad(stacked.input, report.load);
+    const subtitle = `${bookingLine(report)}${group ? ` · ${isolate(groupLabel(group))}` : ''}\n${jobLine}`;
+    return sheet({ issuer, title: loadTitle(report.load), subtitle }, loadPage(described, job.units));
+  };
 
   const loads = chosenReports(paperwork).map((report) => describeLoad(report, paperwork));
   const stranded = strandedUnits(paperwork);
-  const leftOut = loadIndexes ? [] : stacked.input.pieces.filter((piece) => !piece.included);
+  const rest = notCarried(stranded, paperwork);
   const share = `, ${formatNumber(loads.length)} of ${formatNumber(stacked.plan.loads.length)} loads`;
-  const dateline = [job.name, job.shipping.reference, printStamp(paperwork)].filter(Boolean).join(' · ');
-
-  return paperDocument(documentName(paperwork, 'load plan'), [
-    style,
-    PAGE_NUMBERS,
-    page(`Load plan${loadIndexes ? share : ''}`, dateline, planSummary(loads, stranded.length, paperwork)),
-    loads.map((load) =>
-      page(
-        loadTitle(load.report.load),
-        `${vehicleLine(load.report)}\n${dateline}`,
-        loadPage(load, paperwork),
-      ),
-    ),
-    stranded.length + leftOut.length > 0 &&
-      page('Pieces with no load', dateline, notCarried(stranded, leftOut, job.units)),
-  ]);
+  const title = `Load plan${loadIndexes ? share : ''}`;
+  const sheets = [
+    sheet({ issuer, title, subtitle: jobLine }, planSummary(loads, stranded.length, paperwork)),
+    ...loads.map(loadSheet),
+    ...(rest ? [sheet({ issuer, title: 'Pieces with no load', subtitle: jobLine }, rest)] : []),
+  ];
+  return paperDocument(documentName(asTyped, 'load plan'), sheets, stationeryOf(paperwork));
 }

@@ -1,21 +1,9 @@
-import { loadFigures, permitFlag, vehicleLine, type LoadFigure } from '../drawing';
-import { formatFeet, formatLength, formatNumber, formatWeight, type Carrier } from '../model';
+import { bookingLine, formatOverhang, permitFlag, type LoadFigure } from '../drawing';
+import { formatFeet, formatLength, formatNumber, formatWeight, type Carrier, type Units } from '../model';
 import type { LoadReport } from '../rules';
-import { html, type Content } from './html';
-import { fieldGrid, ruledTable, type Field } from './paper';
-import { bridgeWarnings, type Paperwork } from './paperwork';
-
-/** A load with the words that both the summary and its own page use. */
-export interface DescribedLoad {
-  report: LoadReport;
-  figures: LoadFigure[];
-  warnings: string[];
-}
-
-export function describeLoad(report: LoadReport, { job }: Paperwork): DescribedLoad {
-  const warnings = [...bridgeWarnings(report, job), ...report.warningNotes];
-  return { report, figures: loadFigures(report, job.units), warnings };
-}
+import type { DescribedLoad } from './described-load';
+import { fieldGrid, heading, notice, ruledTable, together, type Field, type Flow } from './paper';
+import { unreadRows, type Paperwork } from './paperwork';
 
 function totals(reports: LoadReport[], strandedCount: number, { job, loadIndexes }: Paperwork): Field[] {
   const sum = (figure: (report: LoadReport) => number): number =>
@@ -29,7 +17,7 @@ function totals(reports: LoadReport[], strandedCount: number, { job, loadIndexes
     ['Permit loads', formatNumber(sum(({ permit }) => Number(permit !== null)))],
     ['Pieces loaded', formatNumber(sum(({ boxes }) => boxes.length))],
     [
-      'Cargo weight',
+      'Cargo weight, total',
       formatWeight(
         sum(({ cargoLb }) => cargoLb),
         job.units,
@@ -40,10 +28,10 @@ function totals(reports: LoadReport[], strandedCount: number, { job, loadIndexes
 }
 
 /** How many of each truck and barge the plan takes, which is what the planner has to book. */
-function equipmentToOrder(reports: LoadReport[]): Content {
+function equipmentToOrder(reports: LoadReport[]): Flow {
   const byLine = new Map<string, { line: string; loads: number; permits: number }>();
   for (const report of reports) {
-    const line = vehicleLine(report);
+    const line = bookingLine(report);
     const { loads = 0, permits = 0 } = byLine.get(line) ?? {};
     byLine.set(line, { line, loads: loads + 1, permits: permits + Number(report.permit !== null) });
   }
@@ -62,53 +50,58 @@ function equipmentToOrder(reports: LoadReport[]): Content {
   );
 }
 
-function settings({ stacked, job: { units, lowestBridgeFt } }: Paperwork): Field[] {
-  const { limits, clearance } = stacked.input;
+function settings({ stacked, job: { units } }: Paperwork): Field[] {
+  const { limits, clearance, barges, lowestBridgeFt, deepestDraftFt } = stacked.input;
   const fields: Field[] = [
     ['Legal width', formatLength(limits.widthIn, units)],
     ['Legal height', formatLength(limits.heightIn, units)],
-    ['Legal cargo length', formatLength(limits.lengthIn, units)],
+    ['Legal length', formatLength(limits.lengthIn, units)],
     ['Legal gross', formatWeight(limits.grossLb, units)],
     ['Cribbing on trucks', formatLength(clearance.truckCribIn, units)],
     ['Air on trucks', formatLength(clearance.truckAirIn, units)],
     ['Cribbing on barges', formatLength(clearance.bargeCribIn, units)],
     ['Air on barges', formatLength(clearance.bargeAirIn, units)],
   ];
-  return lowestBridgeFt ? [...fields, ['Lowest bridge', formatFeet(lowestBridgeFt, units)]] : fields;
+  if (barges.length === 0) return fields;
+  fields.push(['Highest stack on barges', formatLength(limits.bargeStackIn, units)]);
+  if (lowestBridgeFt) fields.push(['Lowest bridge', formatFeet(lowestBridgeFt, units)]);
+  if (deepestDraftFt) fields.push(['Deepest draft', formatFeet(deepestDraftFt, units)]);
+  return fields;
 }
 
 function figureOf({ figures }: DescribedLoad, id: LoadFigure['id']): string {
   return figures.find((figure) => figure.id === id)?.value ?? '';
 }
 
-function remarks(load: DescribedLoad): string {
+function remarks(load: DescribedLoad, units: Units): string {
   const standing =
     load.report.vehicle.kind === 'barge'
       ? `Draft ${figureOf(load, 'draft')}, air clearance ${figureOf(load, 'airClearance')}`
       : (permitFlag(load.report) ?? 'Legal');
-  return load.warnings.length ? `${standing}; see its warning` : standing;
+  const overhang = load.report.overhangIn > 0 ? `; overhang ${formatOverhang(load.report, units)}` : '';
+  return `${standing}${overhang}${load.warnings.length > 0 ? '; see its warning' : ''}`;
 }
 
-export function planSummary(loads: DescribedLoad[], strandedCount: number, paperwork: Paperwork): Content {
+export function planSummary(loads: DescribedLoad[], strandedCount: number, paperwork: Paperwork): Flow {
   const reports = loads.map(({ report }) => report);
+  const unread = unreadRows(paperwork);
   return [
+    unread && notice([`${unread.caution} See the last pages.`]),
     fieldGrid(totals(reports, strandedCount, paperwork), 'quarters'),
     equipmentToOrder(reports),
-    html`<h2>Limits and clearances used</h2>`,
-    fieldGrid(settings(paperwork), 'quarters'),
-    loads.length > 0 &&
-      ruledTable<DescribedLoad>(
-        'Loads',
-        [
-          { head: 'Load', kind: 'figure', cell: ({ report }) => report.load.index },
-          { head: 'Carried by', cell: ({ report }) => vehicleLine(report) },
-          { head: 'Pieces', kind: 'figure', cell: (load) => figureOf(load, 'pieces') },
-          { head: 'Gross', kind: 'figure', cell: (load) => figureOf(load, 'gross') },
-          { head: 'Height', kind: 'figure', cell: (load) => figureOf(load, 'height') },
-          { head: 'Width', kind: 'figure', cell: (load) => figureOf(load, 'width') },
-          { head: 'Remarks', cell: remarks },
-        ],
-        loads,
-      ),
+    together(heading('Limits and clearances used'), fieldGrid(settings(paperwork), 'quarters')),
+    ruledTable<DescribedLoad>(
+      'Loads',
+      [
+        { head: 'Load', kind: 'figure', cell: ({ report }) => report.load.index },
+        { head: 'Carried by', cell: ({ report }) => bookingLine(report) },
+        { head: 'Pieces', kind: 'figure', cell: (load) => figureOf(load, 'pieces') },
+        { head: 'Gross', kind: 'figure', cell: (load) => figureOf(load, 'gross') },
+        { head: 'Height', kind: 'figure', cell: (load) => figureOf(load, 'height') },
+        { head: 'Width', kind: 'figure', cell: (load) => figureOf(load, 'width') },
+        { head: 'Remarks', cell: (load) => remarks(load, paperwork.job.units) },
+      ],
+      loads,
+    ),
   ];
 }

@@ -5,7 +5,7 @@ import { SAMPLES } from '../catalog';
 import { chooseSheet, openListFile, readList } from '../lists';
 import type { Piece, Units } from '../model';
 import type { Paperwork } from './paperwork';
-import { paperworkWith, piece, unplanned } from './testing/paperwork';
+import { paperworkWith, piece, unplanned, WITH_BAD_ROWS } from './testing/paperwork';
 import { planWorkbook } from './workbook';
 
 async function expectToImportBack(paperwork: Paperwork) {
@@ -21,6 +21,8 @@ async function expectToImportBack(paperwork: Paperwork) {
       widthIn: expect.closeTo(original.widthIn, 6),
       heightIn: expect.closeTo(original.heightIn, 6),
       weightLb: expect.closeTo(original.weightLb, 6),
+      ...('cgIn' in original && { cgIn: expect.closeTo(original.cgIn, 6) }),
+      ...('bearingIn' in original && { bearingIn: expect.closeTo(original.bearingIn, 6) }),
     })),
   );
 }
@@ -30,6 +32,8 @@ const listOf = (pieces: Piece[], units: Units) => paperworkWith({ stacked: unpla
 it.each([false, true])('finds the list among the sheets of a plan (stale: %s)', (isStale) =>
   expectToImportBack(paperworkWith({ isStale })),
 );
+
+it('finds it beside the rows that were not read', () => expectToImportBack(paperworkWith({}, WITH_BAD_ROWS)));
 
 it.each(SAMPLES)('imports $name back unchanged', ({ pieces, units }) =>
   expectToImportBack(listOf(pieces, units)),
@@ -52,17 +56,29 @@ it('imports any list back unchanged, in either units', async () => {
     .oneof(awkward, fc.string({ unit: 'grapheme', minLength: 1 }))
     .map((typed) => typed.trim() || 'X');
   const figure = fc.double({ min: 0.01, max: 1e6, noNaN: true });
-  const row = fc.record({
-    mark: text,
-    description: fc.oneof(text, fc.constant('')),
-    lengthIn: figure,
-    widthIn: figure,
-    heightIn: figure,
-    weightLb: figure,
-    qty: fc.integer({ min: 1, max: 99 }),
-    stackable: fc.boolean(),
-    included: fc.boolean(),
-  });
+  const row = fc
+    .record({
+      mark: text,
+      description: fc.oneof(text, fc.constant('')),
+      lengthIn: figure,
+      widthIn: figure,
+      heightIn: figure,
+      weightLb: figure,
+      qty: fc.integer({ min: 1, max: 99 }),
+      stackable: fc.boolean(),
+      included: fc.boolean(),
+      tier: fc.constantFrom(null, 'bottom', 'top'),
+      mayTurn: fc.boolean(),
+      cribbed: fc.boolean(),
+      cgIn: fc.constantFrom(null, 0, 0.3, 1),
+      bearingIn: fc.constantFrom(null, 0.4, 1),
+      group: fc.oneof(text, fc.constant('')),
+    })
+    .map(({ cgIn, bearingIn, ...fields }) => ({
+      ...fields,
+      cgIn: cgIn && cgIn * fields.lengthIn,
+      bearingIn: bearingIn && bearingIn * fields.lengthIn,
+    }));
   await fc.assert(
     fc.asyncProperty(
       fc.array(row, { minLength: 1, maxLength: 10 }),

@@ -4,7 +4,15 @@ import readXlsx from 'read-excel-file/node';
 import { describe, expect, it } from 'vitest';
 
 import type { Paperwork } from './paperwork';
-import { paperworkWith, piece, unplanned } from './testing/paperwork';
+import {
+  at,
+  handMadePlan,
+  oneLoad,
+  paperworkWith,
+  piece,
+  unplanned,
+  WITH_BAD_ROWS,
+} from './testing/paperwork';
 import { planWorkbook } from './workbook';
 
 /** Read by a library that shares no code with ours. */
@@ -42,6 +50,46 @@ describe('the workbook', () => {
     ]);
   });
 
+  it('gives a truck its axles and a barge its stability', async () => {
+    expect(records((await sheetsOf(paperworkWith())).Loads)).toMatchObject([
+      {
+        'Steer axle, estimated (lb)': null,
+        // A share of 1 - 1.6 / 2.1 at 9.8 ft above the keel makes KG 6.905 ft, and GM 1.05 + 48.611 - 6.905.
+        'GM (ft)': 42.75,
+        'Freeboard (ft)': 9.9,
+        'Heaviest bearing (lb/sq ft)': 306,
+        Basis: expect.stringContaining('no survey'),
+      },
+      {
+        'Cargo length (in)': 240,
+        'Steer axle, estimated (lb)': 11_384,
+        'Drive axles, estimated (lb)': 20_789,
+        'Trailer axles, estimated (lb)': 19_828,
+        'Trailer limit (lb)': 40_000,
+        'GM (ft)': null,
+      },
+      {},
+    ]);
+  });
+
+  it("gives a load's overhang and group, and each piece's handling", async () => {
+    const beam = piece('B', [630, 30, 30], 9000, { mayTurn: false, group: '007' });
+    const stacked = oneLoad('starter-flatbed-48', [beam], [at('B', 0, 36, 4, { reversed: true })]);
+    const { Loads, Placements } = await sheetsOf(paperworkWith({ stacked }));
+    expect(records(Loads)).toMatchObject([
+      { 'Rear overhang (in)': 54, Group: '007', 'For the driver': expect.stringContaining('flags') },
+    ]);
+    expect(records(Placements)).toMatchObject([
+      { 'Weight each (lb)': 9000, 'End for end': 'Yes', Group: '007', Handling: 'Do not turn' },
+    ]);
+  });
+
+  it('names the rows that failed import, and says so on every sheet', async () => {
+    const sheets = await sheetsOf(paperworkWith({}, WITH_BAD_ROWS));
+    for (const [[notice]] of Object.values(sheets)) expect(notice).toMatch(/^INCOMPLETE\. 2 rows/);
+    expect(sheets['Rows not read'][2]).toEqual([7, 'TK-9', 'Tank', 'Weight "TBD" is not a number']);
+  });
+
   it('places each unit, and keeps marks that look like numbers or formulas as text', async () => {
     expect(records((await sheetsOf(paperworkWith())).Placements)).toMatchObject([
       { Load: 1, Mark: 'VESSEL', 'From front (in)': 690 },
@@ -59,8 +107,10 @@ describe('the workbook', () => {
   });
 
   it('warns of a bridge that is too low for a barge', async () => {
-    const [barge] = records((await sheetsOf(paperworkWith({}, { lowestBridgeFt: 14 }))).Loads);
-    expect(barge.Warnings).toContain(`the lowest bridge gives 14' 0"`);
+    const [barge] = records(
+      (await sheetsOf(paperworkWith({ stacked: handMadePlan({ lowestBridgeFt: 14 }) }))).Loads,
+    );
+    expect(barge.Warnings).toContain(`lowest bridge is 14' 0"`);
   });
 
   it('converts to metric, rounding up', async () => {
@@ -72,8 +122,9 @@ describe('the workbook', () => {
   it('holds only what the chosen loads carry', async () => {
     const sheets = await sheetsOf(paperworkWith({ loadIndexes: [2] }));
     expect(Object.keys(sheets)).toEqual(['Loads', 'Placements', 'Pieces']);
-    expect(records(sheets.Loads)).toMatchObject([{ Load: 2 }]);
-    expect(records(sheets.Pieces)).toMatchObject([{ Mark: '007', Qty: 2 }]);
+    expect(records(sheets.Loads.slice(1))).toMatchObject([{ Load: 2 }]);
+    expect(records(sheets.Pieces.slice(1))).toMatchObject([{ Mark: '007', Qty: 2 }]);
+    for (const [[notice]] of Object.values(sheets)) expect(notice).toBe('PART OF THE PLAN: load 2 only.');
   });
 
   it('says on every sheet that a stale plan is out of date', async () => {

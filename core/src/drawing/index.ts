@@ -13,7 +13,7 @@ export { READING_SIZE } from './shapes';
 export type { Drawing, Palette, Shape, Span, ViewOptions } from './shapes';
 export { drawSideView } from './side-view';
 export { bearingPressure, surveyFigures } from './survey';
-export { drawingToSvg } from './svg';
+export { drawingToSvg, SVG_STYLE } from './svg';
 export { isolate, ISOLATE_END, ISOLATE_START, isolatedLabel } from './text-direction';
 export { textWidth, WIDEST_LETTER } from './text-width';
 export { drawOverview, drawThumbnail } from './thumbnail';

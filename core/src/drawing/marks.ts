@@ -1,7 +1,8 @@
 import { formatNumber, IN_PER_FT, MM_PER_IN, type Units } from '../model';
-import { CG_BAND, type LoadReport } from '../rules';
+import type { LoadReport } from '../rules';
 import type { Projection } from './projection';
 import { rectAround } from './rects';
+import { sceneOf } from './scene';
 import type { Rect, Role } from './shapes';
 import { circlePath, linePath, type Sheet } from './sheet';
 
@@ -57,8 +58,11 @@ export function drawRuler(
   const step = roundStep((LEAST_TICK_GAP * sheet.fontSize) / (projection.scale * unitIn));
   const y = top + BAND_THICKNESS + 2;
   const textY = y + TICK + sheet.rowHeight / 2;
-  const [bandLeft, bandRight] = [CG_BAND.from, CG_BAND.to].map((share) => projection.x(share * lengthIn));
-  sheet.rect('band', { left: bandLeft, right: bandRight, top: y - BAND_THICKNESS, bottom: y });
+  const { fromIn, toIn } = sceneOf(report).balanced;
+  const left = projection.x(Math.max(0, fromIn));
+  const right = projection.x(Math.min(lengthIn, toIn));
+  if (fromIn <= toIn)
+    sheet.rect('band', { left, right: Math.max(right, left + 1), top: y - BAND_THICKNESS, bottom: y });
 
   let ticks = linePath([projection.x(0), y, projection.x(lengthIn), y]);
   const first = Math.max(0, Math.ceil(-projection.x(0) / (projection.scale * unitIn * step)));
@@ -69,9 +73,9 @@ export function drawRuler(
   ) {
     const x = projection.x(at * unitIn);
     const text = at ? formatNumber(at) + sign : '0';
-    const { left, right } = sheet.textBounds(text, x, textY, 'middle');
+    const half = sheet.textWidth(text) / 2;
     ticks += linePath([x, y, x, y + TICK]);
-    if (left >= 0 && right <= sheet.width) sheet.text('note', text, x, textY);
+    if (x >= half && x + half <= sheet.width) sheet.text('note', text, x, textY);
   }
   sheet.path('dimension', ticks);
   const cgX = projection.x(report.cgFromFrontIn);

@@ -1,4 +1,4 @@
-import { memoised, type Box, type LoadReport, type Vehicle } from '../rules';
+import { cgWindowOf, memoised, type Box, type CgWindow, type LoadReport, type Vehicle } from '../rules';
 import { bargeOutline } from './barge-outline';
 import type { Outline, Profile } from './outline';
 import type { Span } from './shapes';
@@ -33,6 +33,8 @@ export interface Scene {
   /** Of the vehicle, or of the cargo if that passes it. */
   tailIn: number;
   axleGroupsIn: Outline['axleGroupsIn'];
+  /** Where the centre of gravity raises no warning. */
+  balanced: CgWindow;
   top: Elevation;
   side: Elevation;
 }
@@ -56,7 +58,7 @@ function outlineOf(vehicle: Vehicle): Outline {
   return outline;
 }
 
-function buildScene({ vehicle, boxes, overhangIn }: LoadReport): Scene {
+function buildScene({ vehicle, boxes, overhangIn, cargoLb, cgAboveFloorIn }: LoadReport): Scene {
   const outline = outlineOf(vehicle);
   const top = withCargo(
     outline.top,
@@ -92,7 +94,8 @@ function buildScene({ vehicle, boxes, overhangIn }: LoadReport): Scene {
   );
   const fromIn = (outline.fromIn + tailIn - lengthIn) / 2;
   const whole = { fromIn: fromIn - lengthIn * FRONT_MARGIN, toIn: fromIn + lengthIn * (1 + REAR_MARGIN) };
-  return { whole, tailIn, axleGroupsIn: outline.axleGroupsIn, top, side };
+  const balanced = cgWindowOf(vehicle, cargoLb, cgAboveFloorIn);
+  return { whole, tailIn, axleGroupsIn: outline.axleGroupsIn, balanced, top, side };
 }
 
 /** Remembered, since zooming and panning draw the same report many times a second. */

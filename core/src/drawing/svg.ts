@@ -1,10 +1,7 @@
 import { escape } from 'html-escaper';
 
-import { memoised } from '../rules';
 import type { Drawing, Ink, Palette, Shape } from './shapes';
 import { pixels } from './sheet';
-
-const SVG_FONT = 'Helvetica, Arial, sans-serif';
 
 const BLACK = '#000';
 const WHITE = '#fff';
@@ -48,30 +45,34 @@ const PAPER: Palette = {
   selectedText: { fill: WHITE, bold: true },
 };
 
-function inkAttributes({ fill = 'none', stroke, strokeWidth, dash, bold }: Ink): string {
+function inkRules({ fill = 'none', stroke, strokeWidth, dash, bold }: Ink): string {
   return (
-    `fill="${fill}"` +
-    (stroke ? ` stroke="${stroke}"` : '') +
-    (strokeWidth ? ` stroke-width="${strokeWidth}"` : '') +
-    (dash ? ` stroke-dasharray="${dash}"` : '') +
-    (bold ? ' font-weight="700"' : '')
+    `fill: ${fill};` +
+    (stroke ? ` stroke: ${stroke};` : '') +
+    (strokeWidth ? ` stroke-width: ${strokeWidth};` : '') +
+    (dash ? ` stroke-dasharray: ${dash};` : '') +
+    (bold ? ' font-weight: 700;' : '')
   );
 }
 
-const attributesOf = memoised(inkAttributes);
+/** For the page that holds the drawings. Inks on each shape would be a third of a long plan's markup. */
+export const SVG_STYLE = Object.entries(PAPER)
+  .map(([role, ink]) => `svg .${role} { ${inkRules(ink)} }\n`)
+  .join('');
 
 function shapeToSvg(shape: Shape): string {
-  const ink = attributesOf(PAPER[shape.role]);
-  if (shape.kind === 'path') return `<path d="${shape.d}" ${ink}/>`;
-  const place = `x="${pixels(shape.x)}" y="${pixels(shape.baseline)}" text-anchor="${shape.anchor}"`;
-  return `<text ${place} ${ink}>${escape(shape.text)}</text>`;
+  if (shape.kind === 'path') return `<path class="${shape.role}" d="${shape.d}"/>`;
+  const anchor = shape.anchor === 'middle' ? '' : ` text-anchor="${shape.anchor}"`;
+  const place = `x="${pixels(shape.x)}" y="${pixels(shape.baseline)}"${anchor}`;
+  return `<text class="${shape.role}" ${place}>${escape(shape.text)}</text>`;
 }
 
-export function drawingToSvg(drawing: Drawing): string {
+/** It shrinks to `shownHeight`, and takes its typeface from the page. */
+export function drawingToSvg(drawing: Drawing, shownHeight = drawing.height): string {
   const { width, height, fontSize, description, shapes } = drawing;
   return (
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"` +
-    ` role="img" aria-label="${escape(description)}" font-family="${SVG_FONT}" font-size="${fontSize}">` +
+    `<svg width="${pixels((width * shownHeight) / height)}" height="${shownHeight}" viewBox="0 0 ${width} ${height}" role="img"` +
+    ` aria-label="${escape(description)}" font-size="${fontSize}" text-anchor="middle">` +
     `${shapes.map(shapeToSvg).join('')}</svg>`
   );
 }

@@ -1,5 +1,5 @@
 import { clamp, formatLength, isOver, type Units } from '../model';
-import { MAX_SIDE_OFFSET, type LoadReport } from '../rules';
+import type { LoadReport } from '../rules';
 import { drawCallouts } from './callouts';
 import { drawFrontMark } from './front-mark';
 import { labelPieces } from './labels';
@@ -16,8 +16,11 @@ const LANE_GAP = 3;
 /** The sideways twin of the ruler's band, behind the tail. */
 function drawSideBand(sheet: Sheet, projection: Projection, report: LoadReport): void {
   const { widthIn } = report.vehicle;
-  const x = projection.x(sceneOf(report).tailIn) + LANE_GAP;
-  const [top, bottom] = [1, -1].map((side) => projection.y(widthIn * (0.5 + side * MAX_SIDE_OFFSET)));
+  const { tailIn, balanced } = sceneOf(report);
+  const x = projection.x(tailIn) + LANE_GAP;
+  const sideIn = clamp(balanced.sideIn, 0, widthIn / 2);
+  const top = projection.y(widthIn / 2 + sideIn);
+  const bottom = projection.y(widthIn / 2 - sideIn);
   const y = projection.y(report.cgFromLeftIn);
   sheet.rect('band', { left: x, right: x + BAND_THICKNESS, top, bottom });
   sheet.line('dimension', x, projection.y(widthIn), x, projection.y(0));

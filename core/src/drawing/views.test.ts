@@ -36,6 +36,17 @@ describe('the top view', () => {
     expect(band.right - deck.left).toBeCloseTo(403.2);
   });
 
+  it('narrows the band to where no axle is overloaded', () => {
+    // The drives have room for 22,512 lb on the kingpin and the spread for 31,488 lb, 456 in behind it.
+    const full = reportOf('starter-flatbed-48', [
+      { mark: 'A', size: [99, 99, 60], at: [250, 1], weightLb: 48_000 },
+    ]);
+    const drawing = drawTopView(full, LIFE_SIZE);
+    const band = extentsOf(drawing, 'band').find((rect) => widthOf(rect) > heightOf(rect))!;
+    expect(band.left - 200).toBeCloseTo(30 + (456 * (48_000 - 22_512)) / 48_000, 0);
+    expect(band.right - 200).toBeCloseTo(30 + (456 * 31_488) / 48_000, 0);
+  });
+
   it('marks what overhangs each side', () => {
     const wide = reportOf('starter-flatbed-48', [{ mark: 'DRUM', size: [300, 140, 60], at: [100, -19] }]);
     const drawing = drawTopView(wide, LIFE_SIZE);

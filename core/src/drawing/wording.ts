@@ -69,6 +69,8 @@ export interface LoadingRow {
   fromFront: string;
   fromLeft: string;
   restsOn: string;
+  /** The number of the piece below. */
+  baseNumber: number | undefined;
   /** Its length runs across the deck. */
   turned: boolean;
   /** How it lies, then its group and handling rules; a few words each. */
@@ -119,6 +121,7 @@ export function loadingRows(report: LoadReport, units: Units): LoadingRow[] {
     restsOn: box.base
       ? `No. ${numbers.get(box.base.key)} (${isolatedLabel(box.base)})`
       : floorName(report, box),
+    baseNumber: box.base ? numbers.get(box.base.key) : undefined,
     turned: box.placement.rotated,
     remarks: remarksOn(box, units),
     tieDowns: tieDowns.get(box) ?? null,

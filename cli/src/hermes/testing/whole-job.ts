@@ -16,7 +16,7 @@ export async function doWholeJob(file: number[]) {
   });
   const plan = stack(input);
   const paperwork: Paperwork = {
-    job: { id: 'job', name: 'Kiln', units: 'metric', shipping: EMPTY_SHIPPING, lowestBridgeFt: null },
+    job: { id: 'job', name: 'Kiln', units: 'metric', shipping: EMPTY_SHIPPING, badRows: [], badRowCount: 0 },
     stacked: { input, plan },
     isStale: false,
     loadIndexes: null,

@@ -1,5 +1,12 @@
 import { BUILTIN_BARGES, STARTER_EQUIPMENT } from '../../catalog';
-import { EMPTY_SHIPPING, parsePlanInput, type Piece, type Placement, type Stacked } from '../../model';
+import {
+  EMPTY_SHIPPING,
+  parsePlanInput,
+  type Piece,
+  type Placement,
+  type PlanInput,
+  type Stacked,
+} from '../../model';
 import { loadOf, vehicleOf } from '../../rules';
 import type { Paperwork } from '../paperwork';
 
@@ -13,12 +20,12 @@ export function piece(
   return { id: mark, mark, description: '', lengthIn, widthIn, heightIn, weightLb, ...flags, ...more };
 }
 
-function at(pieceId: string, xIn: number, yIn: number, zIn: number, more = {}): Placement {
+export function at(pieceId: string, xIn: number, yIn: number, zIn: number, more = {}): Placement {
   return { pieceId, unitNo: 1, xIn, yIn, zIn, rotated: false, onTopOf: null, ...more };
 }
 
 /** Laid out by hand: a barge, an own flatbed with a stack, a wide broker load, one Unassigned and one left out. */
-function handMadePlan(): Stacked {
+export function handMadePlan(changes: Partial<PlanInput> = {}): Stacked {
   const flatbed = STARTER_EQUIPMENT[0];
   const input = parsePlanInput({
     equipment: [{ ...flatbed, id: 'own', ownership: 'own', description: 'Unit 12', unitCount: 1 }, flatbed],
@@ -30,6 +37,7 @@ function handMadePlan(): Stacked {
       piece('HUGE', [3000, 400, 200], 900_000),
       piece('SPARE', [48, 40, 30], 500, { included: false, qty: 3 }),
     ],
+    ...changes,
   });
   const stack = [at('007', 168, 3, 4), at('007', 168, 3, 28, { unitNo: 2, onTopOf: '007#1' })];
   const loads = [
@@ -51,7 +59,8 @@ export function paperworkWith(
       name: 'Mill move',
       units: 'imperial',
       shipping: EMPTY_SHIPPING,
-      lowestBridgeFt: null,
+      badRows: [],
+      badRowCount: 0,
       ...jobChanges,
     },
     stacked: handMadePlan(),
@@ -63,6 +72,20 @@ export function paperworkWith(
     ...changes,
   };
 }
+
+/** These pieces on one starter truck or built-in barge, laid out by hand. */
+export function oneLoad(vehicleId: string, pieces: Piece[], placements: Placement[]): Stacked {
+  const barges = BUILTIN_BARGES.filter(({ id }) => id === vehicleId);
+  const input = parsePlanInput({ equipment: STARTER_EQUIPMENT, barges, pieces });
+  const loads = [loadOf(input, vehicleOf(input, vehicleId, barges.length > 0), placements, 1)];
+  return { input, plan: { loads, unassigned: [], truckLowerBound: 0, elapsedMs: 0 } };
+}
+
+/** A list of which two rows failed their import, and the job kept one. */
+export const WITH_BAD_ROWS = {
+  badRowCount: 2,
+  badRows: [{ row: 7, reason: 'Weight "TBD" is not a number', cells: { mark: 'TK-9', description: 'Tank' } }],
+} as Partial<Paperwork['job']>;
 
 /** A list that no load carries, for tests of the Pieces sheet. */
 export function unplanned(pieces: Piece[]): Stacked {

@@ -1,6 +1,6 @@
 import { unescape } from 'html-escaper';
 
-/** The words of each sheet, without its drawings. */
+/** The words of each page, without its drawings. */
 export function sheetTexts(html: string): string[] {
   return html
     .split('<section class="sheet">')

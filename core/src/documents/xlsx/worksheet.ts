@@ -8,12 +8,13 @@ export interface Worksheet {
   name: string;
   /** A line in bold above the heads. */
   notice: string | null;
-  /** At most 26. */
+  /** At most 52. */
   heads: string[];
   rows: Cell[][];
 }
 
-const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'.split('');
+const COLUMN_NAMES = [...LETTERS, ...LETTERS.map((letter) => `A${letter}`)];
 const NARROWEST = 9;
 const WIDEST = 60;
 
@@ -22,7 +23,7 @@ function rowXml(cells: Cell[], rowNo: number, textStyles: number[], strings: Sha
   for (let i = 0; i < cells.length; i++) {
     const cell = cells[i];
     if (cell === null || cell === '') continue;
-    xml += '<c r="' + COLUMN_LETTERS[i] + rowNo;
+    xml += '<c r="' + COLUMN_NAMES[i] + rowNo;
     xml +=
       typeof cell === 'number'
         ? '"><v>' + cell
