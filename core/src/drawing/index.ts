@@ -19,7 +19,6 @@ export { textWidth, WIDEST_LETTER } from './text-width';
 export { drawOverview, drawThumbnail } from './thumbnail';
 export { drawTopView } from './top-view';
 export {
-  bridgeWarning,
   handlingOf,
   loadingRows,
   loadTitle,

@@ -2,11 +2,9 @@ import {
   CARRIER_NAMES,
   describeHandling,
   formatCount,
-  formatFeet,
   formatLength,
   formatSize,
   formatWeight,
-  IN_PER_FT,
   isOver,
   type Load,
   type Piece,
@@ -29,16 +27,6 @@ export function permitFlag({ permit }: Pick<LoadReport, 'permit'>): string | nul
   if (!permit) return null;
   const limits = permit.broken.map((limit) => LIMIT_WORDS[limit]).join(', ');
   return `${permit.superload ? 'Superload permit' : 'Permit'}: ${limits}`;
-}
-
-/** Null unless the load is a barge that needs more height than the job's lowest bridge gives. */
-export function bridgeWarning(load: Load, lowestBridgeFt: number | null, units: Units): string | null {
-  if (load.airDraftFt === null || lowestBridgeFt === null) return null;
-  const neededIn = load.airDraftFt * IN_PER_FT;
-  const bridgeIn = lowestBridgeFt * IN_PER_FT;
-  if (!isOver(neededIn, bridgeIn)) return null;
-  const needed = formatLength(neededIn, units, bridgeIn);
-  return `Needs ${needed} above the water, but the lowest bridge gives ${formatFeet(lowestBridgeFt, units)}.`;
 }
 
 export function describeView(name: string, { load, vehicle, boxes }: LoadReport): string {
