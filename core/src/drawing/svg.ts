@@ -26,6 +26,10 @@ const PAPER: Palette = {
   otherTier: { stroke: '#999', dash: '2 2' },
   selectedPiece: { fill: BLACK },
   selectedEdge: { stroke: BLACK, strokeWidth: 2 },
+  // Only a screen holds a pile.
+  faultyPiece: {},
+  faultyEdge: {},
+  guide: {},
   excess: { fill: '#aaa', stroke: BLACK },
   selectedExcess: { fill: GREY },
   limit: { stroke: BLACK, dash: '6 3' },

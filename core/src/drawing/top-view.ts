@@ -13,6 +13,10 @@ import { describeView, sideOverhangOf } from './wording';
 
 const LANE_GAP = 3;
 
+export interface TopView extends Drawing {
+  projection: Projection;
+}
+
 /** The sideways twin of the ruler's band, behind the tail. */
 function drawSideBand(sheet: Sheet, projection: Projection, report: LoadReport): void {
   const { widthIn } = report.vehicle;
@@ -47,7 +51,7 @@ function drawOverhang(
 }
 
 /** The deck from above with its front at the left, which puts the vehicle's left side at the foot. */
-export function drawTopView(report: LoadReport, options: ViewOptions, heading = 'TOP VIEW'): Drawing {
+export function drawTopView(report: LoadReport, options: ViewOptions, heading = 'TOP VIEW'): TopView {
   const { units, width } = options;
   const { top: view, whole } = sceneOf(report);
   const { vehicle, envelope, limits } = report;
@@ -88,5 +92,5 @@ export function drawTopView(report: LoadReport, options: ViewOptions, heading = 
   const solids = pieces.filter((piece) => piece.role !== 'otherTier');
   const unnumbered = drawCallouts(sheet, labelPieces(sheet, solids, obstacles, 'above'), lanesY);
   const height = drawRuler(sheet, projection, report, units, foot);
-  return sheet.finish(height, describeView('Top view', report), unnumbered);
+  return { ...sheet.finish(height, describeView('Top view', report), unnumbered), projection };
 }

@@ -3,9 +3,7 @@ import { dequal } from 'dequal';
 import { isNamedHull } from '../catalog';
 import { formatCount, type Load, type PlanInput, type Stacked, type Units } from '../model';
 import { checkLoad, describeViolation, inspectLoad, unplannedUnits } from '../rules';
-import { isSamePiece } from './piece-fields';
-import { sameRows } from './rows';
-import { changedSettings } from './setting-changes';
+import { describeChangedInputs } from './changed-inputs';
 import { keepsTheRules } from './staleness';
 import { stoppedTow } from './stopped-tow';
 
@@ -43,11 +41,9 @@ function explainRepeatedHull({ barges }: PlanInput, today: PlanInput): string | 
 export function explainStale(stacked: Stacked, today: PlanInput, units: Units): string {
   const { input, plan } = stacked;
   const repeatedHull = explainRepeatedHull(input, today);
-  const changed = changedSettings(repeatedHull ? { ...input, barges: today.barges } : input, today);
-  if (!sameRows(input.pieces, today.pieces, isSamePiece)) changed.unshift('the pieces');
   const unplanned = unplannedUnits(input, plan).length;
   const causes = [
-    changed.length > 0 && `Changed since this plan was made: ${changed.join(', ')}.`,
+    describeChangedInputs(repeatedHull ? { ...input, barges: today.barges } : input, today),
     repeatedHull,
     ...explainBrokenLoads(stacked, units),
     unplanned > 0 && `${formatCount(unplanned, 'piece is', 'pieces are')} not planned yet.`,

@@ -1,3 +1,4 @@
+export { describeChangedInputs } from './changed-inputs';
 export { checkEdit } from './check-edit';
 export { explainStale } from './explain-stale';
 export { jobsInFile, MAX_JOB_FILE_BYTES, planInputOfFile, readJobFile, writeJobFile } from './job-file';

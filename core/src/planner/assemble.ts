@@ -1,5 +1,5 @@
-import { compareNaturally, type Carrier, type Load, type Placement, type PlanInput } from '../model';
-import { carrierOf, evaluateLoad, groupOfLoad, loadOf, rulesOf, unitsLeft } from '../rules';
+import { compareNaturally, type Carrier, type Load, type PlanInput } from '../model';
+import { carrierOf, evaluateLoad, groupOfLoad, rulesOf, unitsLeft } from '../rules';
 import type { Evaluation, Vehicle } from '../rules';
 import { truckLowerBound } from './bound/lower-bound';
 
@@ -11,16 +11,6 @@ function byCarrier(a: Load, b: Load): number {
 
 export function inPlanOrder(loads: readonly Load[]): Load[] {
   return [...loads].sort((a, b) => byCarrier(a, b) || a.index - b.index);
-}
-
-/** The same load with other cargo; it keeps its number and its flags. */
-export function reloaded(
-  input: PlanInput,
-  load: Load,
-  vehicle: Vehicle,
-  placements: readonly Placement[],
-): Load {
-  return { ...load, ...loadOf(input, vehicle, placements, load.index) };
 }
 
 /**

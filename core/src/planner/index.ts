@@ -1,5 +1,4 @@
-export * from './adjust/fill-barges';
-export * from './adjust/move';
+export * from './adjust';
 export { improvement } from './aims';
 export * from './stack';
 export * from './advice/advise';

@@ -1,17 +1,14 @@
-import { unitKey, type Placement, type PlanInput, type UnitRef } from '../model';
+import type { Placement, PlanInput, UnitRef } from '../model';
 import { evaluateLoad, groupFault, rulesOf, type Evaluation, type Vehicle } from '../rules';
-import { addAt, isAcceptable } from './balance/accept';
 import { arrange, evaluateLayout, isSound } from './balance/arrange';
-import { layoutOf } from './balance/layout';
-import { levelSlots } from './balance/level-slots';
-import { liesInWindow, windowOf } from './balance/settle';
 import { contextOf, rigsForAll, withWarnings, type Context } from './context';
 import { runToEnd, startEffort } from './effort';
-import { itemsByKey, type Item } from './packing/item';
-import { findSlot, slot } from './packing/place';
+import { itemsByKey } from './packing/item';
 import { stowageOf } from './packing/restow';
 import type { Stowage } from './packing/stowage';
-import { bestLoad, LOW_STYLE } from './trucks/finish';
+import { bestLoad } from './trucks/finish';
+
+export { idealCgIn, isSound } from './balance/arrange';
 
 // One load at a time, for changes by hand. Each result keeps every rule; it may have warnings.
 
@@ -19,8 +16,6 @@ import { bestLoad, LOW_STYLE } from './trucks/finish';
 export const WORK_TO_FIT = 2000;
 /** For one load that the user has asked for. */
 export const WORK_TO_BALANCE = 60_000;
-/** Places tried for one piece. */
-const LEVEL_TRIES = 6;
 
 function contextOn(input: PlanInput, vehicle: Vehicle, units: readonly UnitRef[]): Context | null {
   const { pieces } = rulesOf(input);
@@ -82,43 +77,4 @@ export function rebalanced(
   if (slid && !slid.warnings.length) return slid;
   const repacked = bestOn(context, null, work);
   return repacked && (!slid || repacked.warnings.length < slid.warnings.length) ? repacked : slid;
-}
-
-function isLevelAsItLies(context: Context, load: Stowage): boolean {
-  return liesInWindow(load, windowOf(load)) && isAcceptable(context, load);
-}
-
-/** Adds the item where the load then has no warning, with nothing else moved. */
-export function addBeside(context: Context, load: Stowage, item: Item): boolean {
-  const slots = levelSlots(context, load, item).slice(0, LEVEL_TRIES);
-  return slots.some((candidate) => addAt(context, load, item, candidate, isLevelAsItLies));
-}
-
-/** The arrivals added where they balance best, with nothing that is aboard moved. Null if they do not all fit so. */
-export function stowBeside(
-  input: PlanInput,
-  vehicle: Vehicle,
-  aboard: readonly Placement[],
-  arrivals: readonly UnitRef[],
-): Evaluation | null {
-  const context = contextOn(input, vehicle, [...aboard, ...arrivals]);
-  const asItLies = evaluateLoad(input, vehicle, aboard);
-  if (!context || asItLies.faults.length) return null;
-  const items = itemsByKey(context.items);
-  const anyhow = (): boolean => true;
-  const arrives = (load: Stowage, item: Item): boolean => {
-    if (addBeside(context, load, item)) return true;
-    load.isCareful = false;
-    load.spareWeight = load.rig.payload - load.cargoWeight;
-    const [best] = levelSlots(context, load, item);
-    return best
-      ? addAt(context, load, item, best, anyhow)
-      : findSlot(load, item, LOW_STYLE, 1) && addAt(context, load, item, slot, anyhow);
-  };
-  for (const load of stowagesOf(context, asItLies)) {
-    if (!arrivals.every((unit) => arrives(load, items.get(unitKey(unit)) as Item))) continue;
-    const evaluation = evaluateLayout(context, layoutOf(load, context.effort));
-    if (isSound(evaluation)) return evaluation;
-  }
-  return null;
 }

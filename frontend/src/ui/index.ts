@@ -46,4 +46,6 @@ export { DialogHost } from './overlays/dialog-host';
 export { choose, confirm, confirmDiscard, inform } from './overlays/dialogs';
 export { Sheet } from './overlays/sheet';
 export { toast, ToastHost } from './overlays/toast';
+export { PickerList, type PickerRow } from './picker/picker-list';
+export { useSliced } from './picker/use-sliced';
 export * from './theme';

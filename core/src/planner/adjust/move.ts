@@ -1,118 +1,66 @@
-import {
-  loadCarrying,
-  unitKey,
-  type Carrier,
-  type Load,
-  type Plan,
-  type Stacked,
-  type UnitRef,
-  type Units,
-} from '../../model';
-import {
-  carrierOf,
-  describeViolation,
-  evaluateLoad,
-  loadFrom,
-  lowestFirst,
-  remaining,
-  rulesOf,
-  unitsLeft,
-  vehicleOf,
-  vehicleUnder,
-  type Evaluation,
-  type Permit,
-  type Vehicle,
-} from '../../rules';
-import { inPlanOrder, truckLowerBoundOf } from '../assemble';
-import { refit } from './refit';
-import { packingRefusal, plainRefusal } from './refusal';
+import { loadCarrying, unitKey, type Carrier, type Stacked, type UnitRef } from '../../model';
+import { carrierOf, findVehicle, rulesOf, unitsLeft, vehicleUnder } from '../../rules';
+import { allowed, lastIndexOf, refused, shiftedUnits, type LoadChange, type Outcome } from './change';
+import { liftPile, loosePile, placementsIn, type Pile } from './pile';
+import { leftBehind, withPile } from './refit';
+import { breachesOf, type Refusal } from './refusal';
 
 export type MoveTarget =
   { kind: 'load'; index: number } | { kind: 'new'; carrier: Carrier; equipmentId: string };
 
-export interface MoveOption {
-  target: MoveTarget;
-  /** The rule that the move would break, in figures; null if it is allowed. */
-  refusal: string | null;
-  /** What the target would need once the move is made. */
-  permit: Permit | null;
-}
-
-type Refusal = { refusal: string };
+export type MoveOption = Outcome & { target: MoveTarget };
 
 /** A unit taken off its load with whatever rests on it. */
 interface Lift {
-  source: Load | undefined;
-  arrivals: UnitRef[];
-  /** What stays on the source; null if nothing does. */
-  remains: Evaluation | null;
+  pile: Pile;
+  /** Null for a unit that was on no load. */
+  source: LoadChange | null;
 }
 
-function lift({ input, plan }: Stacked, unit: UnitRef, units: Units): Lift | Refusal {
-  const key = unitKey(unit);
-  const source = loadCarrying(plan.loads, key);
-  if (!source) {
+function lift({ input, plan }: Stacked, unit: UnitRef): Lift | Refusal {
+  const before = loadCarrying(plan.loads, unitKey(unit));
+  if (!before) {
     const piece = rulesOf(input).pieces.get(unit.pieceId);
     const isPlanned = piece?.included && unit.unitNo >= 1 && unit.unitNo <= piece.qty;
-    return isPlanned
-      ? { source, arrivals: [unit], remains: null }
-      : { refusal: 'That piece is not in this plan' };
+    return isPlanned ? { pile: loosePile(unit), source: null } : { rule: 'notInPlan' };
   }
-  if (source.locked) return { refusal: `Load ${source.index} is locked` };
-  const staying = remaining(source.placements, (other) => other !== key);
-  const arrivals = lowestFirst(source.placements).filter((placement) => !staying.includes(placement));
-  if (!staying.length) return { source, arrivals, remains: null };
-  const vehicle = vehicleUnder(input, source);
-  const remains = refit(input, vehicle, staying, []);
-  if (remains) return { source, arrivals, remains };
-  const [fault = 'The rest no longer fits'] = evaluateLoad(input, vehicle, staying).faults.map((broken) =>
-    describeViolation(input, broken, units),
-  );
-  return { refusal: `Without it, load ${source.index} breaks a rule: ${fault}` };
+  const { index } = before;
+  if (before.locked) return { rule: 'locked', index };
+  const { pile, rest } = liftPile(before.placements, unitKey(unit));
+  if (!rest.length) return { pile, source: { index, before, after: null, shifted: [] } };
+  const after = leftBehind(input, vehicleUnder(input, before), rest);
+  const [breach] = breachesOf(after);
+  if (breach) return { rule: 'leftBehind', index, breach };
+  return { pile, source: { index, before, after, shifted: shiftedUnits(rest, placementsIn(after)) } };
 }
 
-interface Landing {
-  vehicle: Vehicle;
-  load: Load | undefined;
-  fit: Evaluation;
-}
-
-function land(
-  { input, plan }: Stacked,
-  { source, arrivals, remains }: Lift,
-  target: MoveTarget,
-  units: Units,
-): Landing | Refusal {
-  const load = target.kind === 'load' ? plan.loads.find(({ index }) => index === target.index) : undefined;
-  if (target.kind === 'load' && (!load || load === source)) return { refusal: 'Choose another load' };
-  if (load?.locked) return { refusal: `Load ${load.index} is locked` };
+function land({ input, plan }: Stacked, { pile, source }: Lift, target: MoveTarget): Outcome {
+  const before = target.kind === 'load' ? plan.loads.find(({ index }) => index === target.index) : undefined;
   const vehicle =
     target.kind === 'new'
-      ? vehicleOf(input, target.equipmentId, target.carrier === 'barge')
-      : vehicleUnder(input, load as Load);
-  if (
-    !load &&
-    unitsLeft(
-      vehicle,
-      plan.loads.filter((other) => remains || other !== source),
-    ) <= 0
-  ) {
-    return {
-      refusal:
-        vehicle.kind === 'barge' ? 'This barge already has a load' : `Every own ${vehicle.name} is in use`,
-    };
+      ? findVehicle(input, target.equipmentId, target.carrier === 'barge')
+      : before && vehicleUnder(input, before);
+  if (!vehicle || (before && before === source?.before)) return refused({ rule: 'notInPlan' });
+  if (before?.locked) return refused({ rule: 'locked', index: before.index });
+  if (!before) {
+    const staying = plan.loads.filter((load) => load !== source?.before || source.after);
+    if (unitsLeft(vehicle, staying) <= 0) return refused({ rule: 'allInUse', vehicle });
   }
-  const aboard = load?.placements ?? [];
-  const refusal = plainRefusal(input, vehicle, aboard, arrivals, units);
-  if (refusal) return { refusal };
-  const fit = refit(input, vehicle, aboard, arrivals);
-  return fit
-    ? { vehicle, load, fit }
-    : { refusal: packingRefusal(input, vehicle, aboard, arrivals[0], units) };
+
+  const aboard = before?.placements ?? [];
+  const after = withPile(input, vehicle, aboard, pile);
+  if ('rule' in after) return refused(after);
+  const placements = placementsIn(after);
+  const shifted = [
+    ...shiftedUnits(aboard, placements),
+    ...shiftedUnits(pile.slice(1), placements, (a, b) => a.onTopOf === b.onTopOf),
+  ];
+  const taker = { index: before?.index ?? lastIndexOf(plan) + 1, before: before ?? null, after, shifted };
+  return source ? allowed(taker, source) : allowed(taker);
 }
 
 /** Every other load, then a new one on each truck and unused barge. One at a time, so that a screen can pause. */
-export function* moveOptions(stacked: Stacked, unit: UnitRef, units: Units): Generator<MoveOption, void> {
+export function* moveOptions(stacked: Stacked, unit: UnitRef): Generator<MoveOption, void> {
   const { input, plan } = stacked;
   const { trucks, hulls } = rulesOf(input);
   const source = loadCarrying(plan.loads, unitKey(unit));
@@ -124,40 +72,14 @@ export function* moveOptions(stacked: Stacked, unit: UnitRef, units: Units): Gen
       equipmentId: vehicle.id,
     })),
   ];
-  const lifted = lift(stacked, unit, units);
+  const lifted = lift(stacked, unit);
   for (const target of targets) {
-    const outcome = 'refusal' in lifted ? lifted : land(stacked, lifted, target, units);
-    yield 'refusal' in outcome
-      ? { target, refusal: outcome.refusal, permit: null }
-      : { target, refusal: null, permit: outcome.fit.permit };
+    yield { target, ...('rule' in lifted ? refused(lifted) : land(stacked, lifted, target)) };
   }
 }
 
 /** Moves a unit, with whatever rests on it, from its load or from no load. Both loads pass the same check as Stack's. */
-export function moveUnit(
-  stacked: Stacked,
-  unit: UnitRef,
-  target: MoveTarget,
-  units: Units,
-): { plan: Plan } | Refusal {
-  const { input, plan } = stacked;
-  const lifted = lift(stacked, unit, units);
-  if ('refusal' in lifted) return lifted;
-  const landing = land(stacked, lifted, target, units);
-  if ('refusal' in landing) return landing;
-
-  const { source, remains } = lifted;
-  const { vehicle, load, fit } = landing;
-  const index = load?.index ?? Math.max(0, ...plan.loads.map((other) => other.index)) + 1;
-  const changed = [loadFrom(fit, index)];
-  if (source && remains) changed.push({ ...source, ...loadFrom(remains, source.index) });
-  const loads = inPlanOrder([
-    ...plan.loads.filter((other) => other !== source && other !== load),
-    ...changed.map((other) => ({ ...other, adjusted: true })),
-  ]);
-  if (source && source.carrier !== 'barge' && vehicle.kind === 'truck') return { plan: { ...plan, loads } };
-  const unassigned = plan.unassigned.filter((entry) => unitKey(entry) !== unitKey(unit));
-  return {
-    plan: { loads, unassigned, truckLowerBound: truckLowerBoundOf(input, loads), elapsedMs: plan.elapsedMs },
-  };
+export function moveUnit(stacked: Stacked, unit: UnitRef, target: MoveTarget): Outcome {
+  const lifted = lift(stacked, unit);
+  return 'rule' in lifted ? refused(lifted) : land(stacked, lifted, target);
 }

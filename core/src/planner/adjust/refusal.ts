@@ -1,106 +1,102 @@
+import { formatLength, formatSize, isOver, unitLabel } from '../../model';
+import type { PlanInput, UnitRef, Units } from '../../model';
 import {
-  formatLength,
-  formatSize,
-  isOver,
-  unitLabel,
-  type Piece,
-  type Placement,
-  type PlanInput,
-  type UnitRef,
-  type Units,
-} from '../../model';
-import {
-  allowanceOf,
-  boxesOf,
-  brokenLimits,
-  envelopeOf,
+  cribUnder,
   describeViolation,
   doorFault,
   fitsEmpty,
-  formatFigure,
-  LIMIT_WORDS,
+  groupFault,
+  isOutOfLevel,
+  longestSegmentIn,
   payloadFault,
-  rulesOf,
-  type LimitName,
-  type Vehicle,
+  traitsOf,
+  violation,
 } from '../../rules';
+import type { Evaluation, Vehicle, Violation } from '../../rules';
+import { pieceOf } from './pile';
 
-function pieceOf(input: PlanInput, unit: UnitRef): Piece {
-  return rulesOf(input).pieces.get(unit.pieceId) as Piece;
+/** Why a change by hand is not made: a rule of the load where there is one, and otherwise one of the plan. */
+export type Refusal =
+  | Violation
+  | { rule: 'locked'; index: number }
+  | { rule: 'notInPlan' }
+  | { rule: 'allInUse'; vehicle: Vehicle }
+  | { rule: 'tooLarge'; unit: UnitRef; vehicle: Vehicle }
+  /** With no unit, there is none for the load as a whole. `barredBy` is the handling rule that closes a free spot. */
+  | { rule: 'noRoom'; unit: UnitRef | null; barredBy?: Violation }
+  | { rule: 'leftBehind'; index: number; breach: Violation };
+
+/** What keeps a load out of a plan: its faults, or else a list or trim that only a lone piece may cause. */
+export function breachesOf(evaluation: Evaluation): Violation[] {
+  if (evaluation.faults.length || !isOutOfLevel(evaluation)) return evaluation.faults;
+  return evaluation.warnings.filter(({ rule }) => rule === 'list' || rule === 'trim');
 }
 
-function whyNotOnDeck(input: PlanInput, vehicle: Vehicle, unit: UnitRef, units: Units): string {
+function misfitOf(input: PlanInput, vehicle: Vehicle, unit: UnitRef): Refusal {
   const piece = pieceOf(input, unit);
-  const label = unitLabel(piece, unit.unitNo);
-  const door = doorFault(vehicle, { placement: unit }, vehicle.cribIn + piece.heightIn);
-  if (door) return describeViolation(input, door, units);
-  const deckIn = Math.max(...vehicle.segments.map(({ startIn, endIn }) => endIn - startIn));
-  const longIn = Math.max(piece.lengthIn, piece.widthIn) + 2 * vehicle.airIn;
-  if (isOver(longIn, deckIn)) {
-    return `${label} needs ${formatLength(longIn, units, deckIn)} of deck, over the ${formatLength(deckIn, units)} here`;
-  }
-  const shortIn = Math.min(piece.lengthIn, piece.widthIn) + 2 * vehicle.airIn;
-  const width = formatLength(shortIn, units, vehicle.widthIn);
-  return `${label} needs ${width} of width, over the ${formatLength(vehicle.widthIn, units)} here`;
+  const door = doorFault(vehicle, { placement: unit }, cribUnder(piece, vehicle) + piece.heightIn);
+  if (door) return door;
+  const wouldFitTurned = fitsEmpty({ ...piece, mayTurn: true }, vehicle);
+  return wouldFitTurned ? violation('turned', [{ placement: unit }]) : { rule: 'tooLarge', unit, vehicle };
 }
 
-/** The rule that stops the units going aboard however they are packed, in figures; null if only packing can tell. */
+/** The rule that stops the units going aboard however they are packed; null if only packing can tell. */
 export function plainRefusal(
   input: PlanInput,
   vehicle: Vehicle,
   aboard: readonly UnitRef[],
   arrivals: readonly UnitRef[],
-  units: Units,
-): string | null {
-  const cargoLb = [...aboard, ...arrivals].reduce(
-    (weight, unit) => weight + pieceOf(input, unit).weightLb,
-    0,
-  );
-  const payload = payloadFault(vehicle, cargoLb);
-  if (payload) return describeViolation(input, payload, units);
+): Refusal | null {
+  const cargo = [...aboard, ...arrivals].map((placement) => ({
+    piece: pieceOf(input, placement),
+    placement,
+  }));
+  const cargoLb = cargo.reduce((weight, { piece }) => weight + piece.weightLb, 0);
+  const fault = groupFault(vehicle, cargo) ?? payloadFault(vehicle, cargoLb);
+  if (fault) return fault;
   const misfit = arrivals.find((unit) => !fitsEmpty(pieceOf(input, unit), vehicle));
-  if (misfit) return whyNotOnDeck(input, vehicle, misfit, units);
+  if (misfit) return misfitOf(input, vehicle, misfit);
   const grossLb = vehicle.tareLb + cargoLb;
-  const isShared = aboard.length + arrivals.length > 1;
-  if (vehicle.kind === 'barge' || !isShared || !isOver(grossLb, input.limits.grossLb)) return null;
-  return `A gross weight of ${formatFigure('grossLb', grossLb, units, input.limits.grossLb)} is over the legal ${formatFigure('grossLb', input.limits.grossLb, units)}, and an overweight load is one piece`;
+  // An overweight load is one piece.
+  const isOverweight = vehicle.kind === 'truck' && cargo.length > 1 && isOver(grossLb, input.limits.grossLb);
+  return isOverweight ? violation('permitGross', [], grossLb, input.limits.grossLb) : null;
 }
 
-/** Why no packing was found: a permit that the load may not have, or else want of room. */
-export function packingRefusal(
-  input: PlanInput,
-  vehicle: Vehicle,
-  aboard: readonly Placement[],
-  arrival: UnitRef,
-  units: Units,
-): string {
-  const rules = rulesOf(input);
-  const piece = pieceOf(input, arrival);
-  const label = unitLabel(piece, arrival.unitNo);
-  const boxes = boxesOf(vehicle, aboard, rules.pieces);
-  const allowed = boxes.length ? allowanceOf(envelopeOf(vehicle, boxes), input.limits) : input.limits;
-  const seats =
-    vehicle.kind === 'truck' ? rules.seats(piece).filter((seat) => seat.truck.id === vehicle.id) : [];
-  const [mildest] = seats.sort((a, b) => a.excess - b.excess);
-  const noRoom = `There is no room for ${label} (${formatSize(piece, units)}) within the deck and the legal size`;
-  if (!mildest || seats.some((seat) => !brokenLimits(seat, allowed).length)) {
-    return vehicle.kind === 'barge' ? `There is no room for ${label} (${formatSize(piece, units)})` : noRoom;
+function describeMisfit(input: PlanInput, unit: UnitRef, vehicle: Vehicle, units: Units): string {
+  const piece = pieceOf(input, unit);
+  const [lengthwise] = [...traitsOf(piece).poses].sort((a, b) => b.alongIn - a.alongIn);
+  const [alongIn, deckIn] = [lengthwise.alongIn + 2 * vehicle.airIn, longestSegmentIn(vehicle)];
+  const [neededIn, hereIn, what] = isOver(alongIn, deckIn)
+    ? [alongIn, deckIn, 'deck']
+    : [lengthwise.acrossIn + 2 * vehicle.airIn, vehicle.widthIn, 'width'];
+  const needs = `needs ${formatLength(neededIn, units, hereIn)} of ${what}`;
+  return `${unitLabel(piece, unit.unitNo)} ${needs}, over the ${formatLength(hereIn, units)} here`;
+}
+
+/** A sentence with no full stop. */
+export function describeRefusal(input: PlanInput, refusal: Refusal, units: Units): string {
+  switch (refusal.rule) {
+    case 'locked':
+      return `Load ${refusal.index} is locked`;
+    case 'notInPlan':
+      return 'That piece or load is no longer in this plan';
+    case 'allInUse':
+      return refusal.vehicle.kind === 'barge'
+        ? 'This barge already has a load'
+        : `Every own ${refusal.vehicle.name} is in use`;
+    case 'tooLarge':
+      return describeMisfit(input, refusal.unit, refusal.vehicle, units);
+    case 'noRoom': {
+      if (!refusal.unit)
+        return 'No way was found to fit all of its pieces within the deck and the legal size';
+      const piece = pieceOf(input, refusal.unit);
+      const noRoom = `There is no room for ${unitLabel(piece, refusal.unit.unitNo)} (${formatSize(piece, units)})`;
+      if (!refusal.barredBy) return noRoom;
+      return `${noRoom}, but where a handling rule bars it: ${describeViolation(input, refusal.barredBy, units)}`;
+    }
+    case 'leftBehind':
+      return `Without it, load ${refusal.index} breaks a rule. ${describeViolation(input, refusal.breach, units)}`;
+    default:
+      return describeViolation(input, refusal, units);
   }
-  const broken = brokenLimits(mildest, allowed);
-  const excess = (name: LimitName): string =>
-    `${label} would make the ${LIMIT_WORDS[name]} ${formatFigure(name, mildest[name], units, allowed[name])}, over ${formatFigure(name, allowed[name], units)}`;
-  const proper = rules.properSeats(piece).filter((seat) => seat.truck.id === vehicle.id);
-  if (!proper.length) {
-    const spared = broken.find((name) =>
-      rules.properSeats(piece).some((seat) => !isOver(seat[name], input.limits[name])),
-    );
-    return spared
-      ? `${excess(spared)}, and another truck spares it that permit`
-      : `${excess(broken.includes('heightIn') ? 'heightIn' : broken[0])}, and another truck carries it with less`;
-  }
-  const envelope = envelopeOf(vehicle, boxes);
-  const clashes = proper.every(
-    (seat) => brokenLimits({ ...envelope, lengthIn: 0 }, allowanceOf(seat, input.limits)).length,
-  );
-  return clashes ? `${excess(broken[0])}, and no one piece would need all of that permit` : noRoom;
 }

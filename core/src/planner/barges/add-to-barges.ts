@@ -1,126 +1,140 @@
-import { unitKey, type Load, type PlanInput, type UnitRef } from '../../model';
-import { evaluateLoad, loadFrom, loadOf, unitsLeft, vehicleUnder, type Hull } from '../../rules';
-import { numbered } from '../assemble';
-import { isAcceptable } from '../balance/accept';
+import { unitKey, type PlanInput, type UnitRef } from '../../model';
+import type { Evaluation, Hull } from '../../rules';
+import { addAt, isAcceptable } from '../balance/accept';
 import { arrange, evaluateLayout, isSound } from '../balance/arrange';
-import { layoutOf, placementsOf } from '../balance/layout';
+import { layoutOf } from '../balance/layout';
+import { levelSlots } from '../balance/level-slots';
+import { liesInWindow, windowOf } from '../balance/settle';
 import { contextOf, type Context } from '../context';
 import { isSpent, runToEnd, shareOf, startEffort } from '../effort';
 import { itemsByKey, unitOf, type Item } from '../packing/item';
 import { stowageOf } from '../packing/restow';
-import { itemsAboard, type Stowage } from '../packing/stowage';
+import { admits } from '../packing/rig';
+import type { Stowage } from '../packing/stowage';
 import { attempt } from '../search/attempt';
-import { addBeside } from '../stow';
-import { bestLoad } from '../trucks/finish';
 import { placeAboard } from './aboard';
 import { bargeStage, hasHope } from './barge-stage';
 import { hardestFirst } from './ranking';
 
 const SHARE_PER_PIECE = 0.3;
+/** With no more kinds of piece waiting than this, each is searched for even on a barge that looks full. */
+const FEW_KINDS = 3;
+/** Places tried for one piece with nothing else moved. */
+const LEVEL_TRIES = 6;
 
 /** A barge of the plan that may take more. */
-interface Berth {
-  load: Load;
+interface OpenBarge {
+  before: Evaluation;
   stowage: Stowage;
-  /** Whether pieces that were aboard have moved. */
+  /** Whether pieces that were aboard may have moved. */
   isRestowed: boolean;
 }
 
-function restowWith(context: Context, berth: Berth, item: Item, until: number): boolean {
-  const loads = [berth.stowage];
+function isLevelAsItLies(context: Context, load: Stowage): boolean {
+  return liesInWindow(load, windowOf(load)) && isAcceptable(context, load);
+}
+
+function addBeside(context: Context, { stowage, isRestowed }: OpenBarge, item: Item): boolean {
+  const slots = isRestowed ? [] : levelSlots(context, stowage, item).slice(0, LEVEL_TRIES);
+  return slots.some((slot) => addAt(context, stowage, item, slot, isLevelAsItLies));
+}
+
+function mayTake({ spareWeight, rig }: Stowage, item: Item): boolean {
+  return item.weight <= spareWeight && admits(rig, item);
+}
+
+function restowWith(
+  context: Context,
+  barge: OpenBarge,
+  item: Item,
+  until: number,
+  isThorough: boolean,
+): boolean {
+  const loads = [barge.stowage];
   const isAboard =
     placeAboard(context, loads, item) ||
     (!isSpent(context.effort, until) &&
-      hasHope(loads, item) &&
+      (isThorough ? mayTake(barge.stowage, item) : hasHope(loads, item)) &&
       runToEnd(attempt(context, loads, { pool: [item] }, until)));
-  berth.stowage = loads[0];
-  berth.isRestowed ||= isAboard;
+  barge.stowage = loads[0];
+  barge.isRestowed ||= isAboard;
   return isAboard;
 }
 
-/** A barge that lost a piece may have been left out of level. */
-function relevel(context: Context, berth: Berth, until: number): void {
-  const { stowage } = berth;
-  const level = isAcceptable(context, stowage)
-    ? stowage
-    : runToEnd(bestLoad(context, itemsAboard(stowage), [stowage.rig], null, until));
-  if (!level) return;
-  berth.stowage = level;
-  berth.isRestowed = true;
+/** Returns the items that stay ashore. */
+function addInOrder(context: Context, barges: OpenBarge[], items: readonly Item[], until: number): Item[] {
+  const { effort } = context;
+  const ashore: Item[] = [];
+  const isThorough = new Set(items.map(({ kind }) => kind)).size <= FEW_KINDS;
+  items.forEach((item, at) => {
+    const limit = shareOf(effort, until, Math.max(SHARE_PER_PIECE, 1 / (items.length - at)));
+    const isAboard =
+      item.kind !== ashore[ashore.length - 1]?.kind &&
+      (barges.some((barge) => addBeside(context, barge, item)) ||
+        barges.some((barge, i) =>
+          restowWith(context, barge, item, shareOf(effort, limit, 1 / (barges.length - i)), isThorough),
+        ));
+    if (!isAboard) ashore.push(item);
+  });
+  return ashore;
 }
 
-function loadAt(context: Context, { load, stowage, isRestowed }: Berth): Load {
-  if (!isRestowed && stowage.count === load.placements.length) return load;
+function stowed(context: Context, { before, stowage, isRestowed }: OpenBarge): Evaluation {
+  if (stowage.count === before.boxes.length) return before;
   const layout = isRestowed ? arrange(context, stowage).layout : layoutOf(stowage, context.effort);
-  return { ...load, ...loadOf(context.input, stowage.rig.supply.vehicle, placementsOf(layout), load.index) };
+  const after = evaluateLayout(context, layout);
+  // The rules have the last word over the packer's sums.
+  return isSound(after) ? after : before;
 }
 
-/**
- * Adds units to the `open` barges of `loads`, hardest first, and then to the hulls that are unused. Nothing aboard moves
- * unless that makes room or levels the barge, and nothing changes barge. The open loads must keep the rules.
- */
-export function addToBarges(
+function addToOpen(
   input: PlanInput,
-  hulls: readonly Hull[],
-  loads: readonly Load[],
-  open: readonly Load[],
+  open: readonly Evaluation[],
   units: readonly UnitRef[],
   work: number,
-): { loads: Load[]; restowed: number[] } {
-  const context = contextOf(
-    input,
-    hulls,
-    [...open.flatMap((load) => load.placements), ...units],
-    loads,
-    startEffort(),
-  );
-  const { effort } = context;
+): { filled: Evaluation[]; ashore: readonly UnitRef[] } {
+  if (!open.length) return { filled: [], ashore: units };
+  const aboard = open.flatMap(({ boxes }) => boxes.map((box) => box.placement));
+  const hulls = open.map(({ vehicle }) => vehicle);
+  const context = contextOf(input, hulls, [...aboard, ...units], [], startEffort());
   // No load may change hull, so none is free while the open ones are restowed.
   for (const supply of context.supplies) supply.left = 0;
   const items = itemsByKey(context.items);
-  const isLevel = new Set<Berth>();
-  const berths = open.flatMap((load): Berth[] => {
-    const evaluation = evaluateLoad(input, vehicleUnder(input, load), load.placements);
-    const rig = context.allRigs.find(({ supply }) => supply.vehicle === evaluation.vehicle);
+  const barges = open.flatMap((before): OpenBarge | [] => {
+    const rig = context.allRigs.find(({ supply }) => supply.vehicle === before.vehicle);
     const isCareful =
-      context.warnings === 'avoided' && !evaluation.warnings.some(({ rule }) => rule === 'unsteady');
-    const stowage = rig && stowageOf(rig, evaluation.boxes, items, isCareful, context.minSide);
-    if (!stowage) return [];
-    const berth = { load, stowage, isRestowed: false };
-    if (isSound(evaluation)) isLevel.add(berth);
-    return [berth];
+      context.warnings === 'avoided' && !before.warnings.some(({ rule }) => rule === 'unsteady');
+    const stowage = rig && stowageOf(rig, before.boxes, items, isCareful, context.minSide);
+    return stowage ? { before, stowage, isRestowed: false } : [];
   });
 
   const waiting = new Set(units.map((unit) => items.get(unitKey(unit))));
-  const ashore: Item[] = [];
-  for (const item of runToEnd(hardestFirst(context)).filter((other) => waiting.has(other))) {
-    const until = shareOf(effort, work, waiting.size === 1 ? 1 : SHARE_PER_PIECE);
-    const isAboard =
-      item.kind !== ashore[ashore.length - 1]?.kind &&
-      (berths.some((berth) => !berth.isRestowed && addBeside(context, berth.stowage, item)) ||
-        berths.some((berth, i) =>
-          restowWith(context, berth, item, shareOf(effort, until, 1 / (berths.length - i))),
-        ));
-    if (!isAboard) ashore.push(item);
-  }
-  for (const berth of berths) {
-    const isUntouched = berth.stowage.count === berth.load.placements.length;
-    if (isUntouched && !isLevel.has(berth)) relevel(context, berth, effort.work + work / 2);
-  }
+  const ranking = runToEnd(
+    hardestFirst({ ...context, items: context.items.filter((item) => waiting.has(item)) }),
+  );
+  const until = context.effort.work + work;
+  let ashore = addInOrder(context, barges, ranking, until);
+  // Easier pieces may be the ballast that brings a tall one under the bridge, or steadies the barge for it.
+  if (ashore.length < ranking.length) ashore = addInOrder(context, barges, ashore, until);
+  const after = new Map(barges.map((barge) => [barge.before, stowed(context, barge)]));
+  return { filled: open.map((before) => after.get(before) ?? before), ashore: ashore.map(unitOf) };
+}
 
-  const changed = new Map(berths.map((berth) => [berth.load, loadAt(context, berth)]));
-  const filled = loads.map((load) => changed.get(load) ?? load);
-  const restowed = berths.filter((berth) => berth.isRestowed).map(({ load }) => load.index);
-  const unused = hulls.filter((hull) => unitsLeft(hull, loads) > 0);
-  if (!unused.length || !ashore.length) return { loads: filled, restowed };
-  const fresh = contextOf(input, unused, ashore.map(unitOf), [], startEffort());
+/**
+ * Adds units to the `open` barges, which must be sound, hardest first, and then to the `unused` hulls. Nothing aboard
+ * moves unless that makes room, and nothing changes barge. A barge that takes nothing comes back as the same object.
+ */
+export function addToBarges(
+  input: PlanInput,
+  open: readonly Evaluation[],
+  unused: readonly Hull[],
+  units: readonly UnitRef[],
+  work: number,
+): Evaluation[] {
+  if (!units.length) return [...open];
+  const { filled, ashore } = addToOpen(input, open, units, work);
+  if (!unused.length || !ashore.length) return filled;
+  const fresh = contextOf(input, unused, ashore, [], startEffort());
   const { layouts } = runToEnd(bargeStage(fresh, work));
-  return {
-    loads: numbered(
-      input,
-      filled,
-      layouts.map((layout) => loadFrom(evaluateLayout(fresh, layout), 0)),
-    ),
-    restowed,
-  };
+  return [...filled, ...layouts.map((layout) => evaluateLayout(fresh, layout)).filter(isSound)];
 }

@@ -1,6 +1,6 @@
 import type { LoadingRow } from '@truckload/core/drawing';
 import type { LoadReport } from '@truckload/core/rules';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, spacing, Text, Touchable } from '@/ui';
@@ -16,13 +16,19 @@ interface Props {
   onShowDrawing?: () => void;
   onMove: (row: LoadingRow) => void;
   onClose: () => void;
+  /** Above the piece's line. */
+  note: ReactNode;
+  /** Beside the piece's line, or under it on a phone. */
+  tools: ReactNode;
 }
 
 /** The lit piece, pinned in view, since on a phone its row and its drawing are seldom on screen together. */
-export function SelectionBar({ report, row, onShowDrawing, onMove, onClose }: Props): ReactElement {
+export function SelectionBar(props: Props): ReactElement {
+  const { report, row, onShowDrawing, onMove, onClose } = props;
   const { key, label } = row.box;
   return (
     <View role="region" aria-label="Selected piece" aria-live="polite" style={styles.bar}>
+      {props.note}
       {onShowDrawing && (
         <Touchable aria-label={`Show ${label} in the drawing`} onPress={onShowDrawing} style={styles.locator}>
           <PieceLocator report={report} pieceKey={key} />
@@ -35,11 +41,13 @@ export function SelectionBar({ report, row, onShowDrawing, onMove, onClose }: Pr
             {label} · {row.weight}
           </Text>
           <View style={styles.position}>
-            {describePosition(row).map((measure) => (
-              <Text key={measure} variant="secondary" numberOfLines={1}>
-                {measure}
-              </Text>
-            ))}
+            {[...describePosition(row), ...(row.box.placement.reversed ? ['End for end'] : [])].map(
+              (measure) => (
+                <Text key={measure} variant="secondary" numberOfLines={1}>
+                  {measure}
+                </Text>
+              ),
+            )}
           </View>
         </View>
         <Button
@@ -49,6 +57,7 @@ export function SelectionBar({ report, row, onShowDrawing, onMove, onClose }: Pr
         />
         <IconButton variant="plain" icon="close" label="Clear the selection" onPress={onClose} />
       </View>
+      {props.tools}
     </View>
   );
 }

@@ -1,13 +1,5 @@
 import { withLock } from '@truckload/core/jobs';
-import {
-  loadCarrying,
-  unitKey,
-  type Job,
-  type Load,
-  type Stacked,
-  type UnitRef,
-} from '@truckload/core/model';
-import { moveUnit, type MoveTarget } from '@truckload/core/planner';
+import type { Job, Stacked } from '@truckload/core/model';
 
 import { requireOpen, saveEdit } from './edits';
 
@@ -22,19 +14,6 @@ export function replacePlan(id: string, action: string, stacked: Stacked, settin
     ? [...history, { action, stacked: job.stacked, settings: before }].slice(-UNDO_DEPTH)
     : history;
   saveEdit(entry, { ...job, ...settings, stacked }, steps);
-}
-
-export type MoveResult = { loadIndex: number } | { refusal: string };
-
-/** Answers with the load that took the piece, or with the rule that refuses it, in figures. */
-export function movePiece(id: string, unit: UnitRef, target: MoveTarget): MoveResult {
-  const { stacked, units } = requireOpen(id).job;
-  if (!stacked) return { refusal: 'This job has no plan yet' };
-  const result = moveUnit(stacked, unit, target, units);
-  if ('refusal' in result) return result;
-  replacePlan(id, 'move', { ...stacked, plan: result.plan });
-  const taker = loadCarrying(result.plan.loads, unitKey(unit)) as Load;
-  return { loadIndex: taker.index };
 }
 
 export function setLocked(id: string, loadIndex: number, locked: boolean): void {

@@ -1,5 +1,12 @@
 export { runFillBarges } from './fill-barges';
-export { dismissStackNotices, endRunFirst, stopStack, useStackNotices, useStackRun } from './runs';
+export {
+  dismissStackNotices,
+  endRunFirst,
+  stopStack,
+  useStacking,
+  useStackNotices,
+  useStackRun,
+} from './runs';
 export type { JobSettings, StackRun } from './runs';
 export { runStack, searchLonger } from './search';
 export { acceptWarnedPlan, applySetting, useAdviceOptions, useSuggestions } from './suggestions';

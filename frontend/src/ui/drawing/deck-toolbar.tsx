@@ -11,7 +11,14 @@ import type { Viewport } from './use-viewport';
 
 const ZOOM_STEP = 1.6;
 
-export function DeckToolbar({ report, viewport }: { report: LoadReport; viewport: Viewport }): ReactElement {
+interface Props {
+  report: LoadReport;
+  viewport: Viewport;
+  /** Shown where there are no tiers to choose. */
+  hint?: string;
+}
+
+export function DeckToolbar({ report, viewport, hint }: Props): ReactElement {
   const { span, tier, moveTo, showTier } = viewport;
   const isWhole = spanLength(span) >= spanLength(wholeSpan(report));
   const isClosest = spanLength(zoomSpan(report, span, ZOOM_STEP)) > 0.99 * spanLength(span);
@@ -30,7 +37,7 @@ export function DeckToolbar({ report, viewport }: { report: LoadReport; viewport
             onChange={(value) => showTier(value === 'all' ? null : Number(value))}
           />
         ) : (
-          <Text variant="secondary">Tap a piece for its position.</Text>
+          <Text variant="secondary">{hint}</Text>
         )}
       </View>
       <IconButton

@@ -6,13 +6,15 @@ import {
   pieceAt,
   READING_SIZE,
   spanLength,
+  tierCount,
   wholeSpan,
   zoomSpan,
   type Drawing,
+  type TopView,
 } from '@truckload/core/drawing';
 import { formatCount, type Units } from '@truckload/core/model';
 import type { LoadReport } from '@truckload/core/rules';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -34,6 +36,10 @@ interface Props {
   units: Units;
   selectedKey: string | null;
   onSelect: (key: string | null) => void;
+  /** Says what can be done with the pieces. */
+  hint?: string;
+  /** What to lay over the two views, from their top left. */
+  layer?: (top: TopView) => ReactNode;
 }
 
 const Picture = memo(function Picture({ drawing }: { drawing: Drawing }): ReactElement {
@@ -78,15 +84,17 @@ function SizedDeckView(props: Props & { width: number }): ReactElement {
 
   return (
     <View style={styles.stack}>
-      <DeckToolbar report={report} viewport={viewport} />
+      <DeckToolbar report={report} viewport={viewport} hint={props.hint} />
       {isZoomed && <DeckOverview report={report} viewport={viewport} width={width} />}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.stack}>
           <Picture drawing={top} />
           <Picture drawing={side} />
+          {props.layer?.(top)}
         </View>
       </GestureDetector>
       <Picture drawing={legend} />
+      {tierCount(report) > 1 && <Text variant="secondary">{props.hint}</Text>}
       {top.unnumbered.length > 0 && (
         <Text variant="caption">Zoom in for {formatCount(top.unnumbered.length, 'more number')}.</Text>
       )}

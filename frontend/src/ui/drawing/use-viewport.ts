@@ -1,4 +1,6 @@
-import { openingSpan, spanLength, spanShowing, type Span, type ViewOptions } from '@truckload/core/drawing';
+import { openingSpan, spanLength, spanShowing, wholeSpan } from '@truckload/core/drawing';
+import type { Span, ViewOptions } from '@truckload/core/drawing';
+import type { Placement } from '@truckload/core/model';
 import type { LoadReport } from '@truckload/core/rules';
 import { useState } from 'react';
 
@@ -14,14 +16,19 @@ export interface Viewport {
 
 /** What part of the load is on show. It opens close enough to number every piece, and follows the selection. */
 export function useViewport(report: LoadReport, options: ViewOptions): Viewport {
-  const [span, moveTo] = useState(() => openingSpan(report, options));
+  const whole = wholeSpan(report);
+  /** Null is the whole vehicle, which grows when a piece is dragged past its tail. */
+  const ifZoomed = (span: Span): Span | null => (spanLength(span) < spanLength(whole) ? span : null);
+  const [zoomed, setZoomed] = useState(() => ifZoomed(openingSpan(report, options)));
+  const span = (zoomed && ifZoomed(zoomed)) ?? whole;
+  const moveTo: Viewport['moveTo'] = (next) => setZoomed((now) => ifZoomed(next(now ?? whole)));
   const [chosenTier, showTier] = useState<number | null>(null);
-  const [followedKey, setFollowedKey] = useState<ViewOptions['selectedKey']>(null);
+  const [followed, setFollowed] = useState<Placement>();
   const box = report.boxes.find(({ key }) => key === options.selectedKey);
 
-  if (options.selectedKey !== followedKey) {
-    setFollowedKey(options.selectedKey);
-    if (box) moveTo(spanShowing(report, span, box));
+  if (box?.placement !== followed) {
+    setFollowed(box?.placement);
+    if (box) setZoomed(ifZoomed(spanShowing(report, span, box)));
     if (box && chosenTier !== null) showTier(box.tier);
   }
   // A move can take away the last piece of the chosen tier.

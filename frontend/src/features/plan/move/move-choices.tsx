@@ -1,117 +1,81 @@
-import { formatCount, type Stacked, type UnitRef, type Units } from '@truckload/core/model';
-import type { MoveTarget } from '@truckload/core/planner';
-import { memo, useMemo, useState, type ReactElement } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { formatCount, unitKey, type Stacked, type UnitRef, type Units } from '@truckload/core/model';
+import { describeConsequences, moveOptions, type MoveOption } from '@truckload/core/planner';
+import { vehicleOf, type Box, type LoadReport, type Vehicle } from '@truckload/core/rules';
+import { useCallback, type ReactElement } from 'react';
 
-import {
-  Banner,
-  carrierTones,
-  Chip,
-  FilterPills,
-  Heading,
-  listContent,
-  ListRow,
-  LoadingState,
-  spacing,
-  Text,
-} from '@/ui';
+import { Banner, PickerList, useSliced, type PickerRow } from '@/ui';
 
-import { moveSections, ridersOf, type MoveChoice } from './move-items';
-import { CARRIER_ICONS } from '../reports';
-import { useMoveOptions } from './use-move-options';
-
-/** Past this many choices, a section can lie screens below the top. */
-const LONG_LIST = 20;
-const ALL = 'All';
+import { reportsOf } from '../reports';
+import { byPreference, loadNaming, optionRow, vehicleNaming } from './option-rows';
 
 interface Props {
   stacked: Stacked;
   unit: UnitRef;
   units: Units;
-  onChoose: (target: MoveTarget) => void;
+  onChoose: (option: MoveOption) => void;
+}
+
+/** The marks of the pieces that rest on the unit, at any tier. */
+function ridersOf(reports: LoadReport[], unit: UnitRef): string[] {
+  const key = unitKey(unit);
+  const restsOnUnit = ({ base }: Box): boolean => base !== null && (base.key === key || restsOnUnit(base));
+  return reports.flatMap(({ boxes }) => boxes.filter(restsOnUnit).map(({ label }) => label));
 }
 
 /** Where a unit can go, and the rule that stops it going anywhere else. */
 export function MoveChoices({ stacked, unit, units, onChoose }: Props): ReactElement {
-  const options = useMoveOptions(stacked, unit, units);
-  const sections = useMemo(() => moveSections(stacked, options ?? [], units), [stacked, options, units]);
-  const [only, setOnly] = useState(ALL);
-  const riders = ridersOf(stacked, unit, units);
-  const isRefusedEverywhere = options?.every(({ refusal }) => refusal !== null);
+  const { input } = stacked;
+  const options = useSliced(useCallback(() => moveOptions(stacked, unit), [stacked, unit]));
+  const reports = reportsOf(stacked, units);
+  const open = options?.filter(({ refusal }) => !refusal) ?? [];
+
+  const reportOf = (index: number): LoadReport =>
+    reports.find(({ load }) => load.index === index) as LoadReport;
+  const vehicleFor = ({ target }: MoveOption): Vehicle =>
+    target.kind === 'new'
+      ? vehicleOf(input, target.equipmentId, target.carrier === 'barge')
+      : reportOf(target.index).vehicle;
+  const rowOf = (option: MoveOption): PickerRow => {
+    const { target } = option;
+    if (target.kind === 'load')
+      return optionRow(input, loadNaming(reportOf(target.index), units), option, units);
+    const naming = vehicleNaming(vehicleFor(option), units);
+    return optionRow(input, { ...naming, title: `New ${naming.title}`, icon: 'add' }, option, units);
+  };
+
+  const riders = ridersOf(reports, unit);
+  // What becomes of the load that it leaves is the same wherever it goes.
+  const source = open[0]?.changes?.[1];
+  const notes = [
+    riders.length > 0 &&
+      `${formatCount(riders.length, 'piece rests', 'pieces rest')} on it and will move too: ${riders.join(', ')}.`,
+    ...(source ? describeConsequences(input, source, units) : []),
+  ].filter(Boolean);
 
   return (
-    <>
-      {options && options.length > LONG_LIST && (
-        <View style={styles.pills}>
-          <FilterPills
-            label="Show"
-            value={only}
-            onChange={setOnly}
-            options={[
-              { value: ALL, label: ALL },
-              ...sections.map(({ title, data }) => ({ value: title, label: `${title} ${data.length}` })),
-            ]}
-          />
-        </View>
-      )}
-      <SectionList
-        tabIndex={0}
-        sections={sections.filter(({ title }) => only === ALL || title === only)}
-        initialNumToRender={11}
-        windowSize={3}
-        stickySectionHeadersEnabled={false}
-        ListEmptyComponent={options ? null : <LoadingState label="Trying each load" />}
-        contentContainerStyle={listContent}
-        ListHeaderComponent={
-          isRefusedEverywhere ? (
-            <Banner tone="warning" message="Nothing else can take this piece. Each line says why." />
-          ) : riders.length > 0 ? (
-            <Banner
-              message={`${formatCount(riders.length, 'piece rests', 'pieces rest')} on it and will move too: ${riders.join(', ')}.`}
-            />
-          ) : null
-        }
-        renderSectionHeader={({ section }) => <Heading style={styles.heading}>{section.title}</Heading>}
-        renderItem={({ item }) => <ChoiceRow choice={item} onChoose={onChoose} />}
-      />
-    </>
-  );
-}
-
-const ChoiceRow = memo(function ChoiceRow(props: {
-  choice: MoveChoice;
-  onChoose: (target: MoveTarget) => void;
-}): ReactElement {
-  const { title, subtitle, carrier, permit, refusal, target } = props.choice;
-  if (refusal !== null) {
-    return (
-      <ListRow
-        icon="ban"
-        tone="neutral"
-        title={title}
-        subtitle={subtitle}
-        meta={
-          <Text tone="danger" style={styles.refusal}>
-            {refusal}.
-          </Text>
-        }
-      />
-    );
-  }
-  return (
-    <ListRow
-      icon={target.kind === 'new' ? 'add' : CARRIER_ICONS[carrier]}
-      tone={carrierTones[carrier]}
-      title={title}
-      subtitle={subtitle}
-      meta={permit && <Chip tone="warning" icon="warning" label={permit} />}
-      onPress={() => props.onChoose(target)}
+    <PickerList
+      sections={
+        options && [
+          { title: 'Can take it', data: open.filter(({ target }) => target.kind === 'load') },
+          {
+            title: 'On a new load',
+            data: open
+              .filter(({ target }) => target.kind === 'new')
+              .sort((a, b) => byPreference(vehicleFor(a), vehicleFor(b))),
+          },
+          { title: 'Cannot take it', data: options.filter(({ refusal }) => refusal) },
+        ]
+      }
+      rowOf={rowOf}
+      loadingLabel="Trying each load"
+      header={
+        options && open.length === 0 ? (
+          <Banner tone="warning" message="Nothing else can take this piece. Each line says why." />
+        ) : notes.length > 0 ? (
+          <Banner message={notes.join('\n')} />
+        ) : null
+      }
+      onChoose={onChoose}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  pills: { paddingHorizontal: spacing.lg },
-  heading: { marginTop: spacing.xs },
-  refusal: { flex: 1 },
-});
+}

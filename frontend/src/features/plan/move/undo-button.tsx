@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { undo, useUndoAction } from '@/stores/jobs';
-import { dismissStackNotices } from '@/stores/stacking';
-import { IconButton, toast } from '@/ui';
+import { dismissStackNotices, endRunFirst } from '@/stores/stacking';
+import { confirm, IconButton, toast } from '@/ui';
 
 export function UndoButton({ jobId }: { jobId: string }): ReactElement | null {
   const action = useUndoAction(jobId);
@@ -11,7 +11,8 @@ export function UndoButton({ jobId }: { jobId: string }): ReactElement | null {
     <IconButton
       icon="arrow-undo"
       label={`Undo ${action}`}
-      onPress={() => {
+      onPress={async () => {
+        if (!(await endRunFirst(jobId, confirm))) return;
         undo(jobId);
         dismissStackNotices(jobId);
         toast(`Undone: ${action}.`);

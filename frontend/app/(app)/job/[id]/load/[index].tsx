@@ -3,34 +3,47 @@ import { memo, useState, type ReactElement } from 'react';
 
 import { JobGate } from '@/features/jobs/job-gate';
 import { LoadScreen } from '@/features/load/load-screen';
-import { MovePicker, PlanPane, StaleBanner, UndoButton } from '@/features/plan';
+import { MovePicker, PlanPane, StaleBanner, TrailerPicker, UndoButton } from '@/features/plan';
 import type { ReadyJob } from '@/stores/jobs';
-import { RedrawsLater, SplitPane } from '@/ui';
+import { endRunFirst } from '@/stores/stacking';
+import { confirm, RedrawsLater, SplitPane } from '@/ui';
 
-const Panes = memo(function Panes(props: { view: ReadyJob; onMove: (unit: UnitRef) => void }): ReactElement {
-  const { view, onMove } = props;
+/** A piece to move, or a load to put on another trailer. */
+type Picking = { unit?: UnitRef; loadIndex?: number };
+
+const Panes = memo(function Panes(props: {
+  view: ReadyJob;
+  onPick: (picking: Picking) => void;
+}): ReactElement {
+  const { view, onPick } = props;
+  const pick = async (picking: Picking): Promise<void> => {
+    if (await endRunFirst(view.job.id, confirm)) onPick(picking);
+  };
   return (
     <SplitPane list={<PlanPane view={view} />}>
       <LoadScreen
-        job={view.job}
+        view={view}
         banner={<StaleBanner view={view} />}
         undoButton={<UndoButton jobId={view.job.id} />}
-        onMove={onMove}
+        onMove={(unit) => void pick({ unit })}
+        onChangeTrailer={(loadIndex) => void pick({ loadIndex })}
       />
     </SplitPane>
   );
 });
 
 export default function LoadRoute(): ReactElement {
-  const [moving, setMoving] = useState<UnitRef | null>(null);
+  const [{ unit = null, loadIndex = null }, setPicking] = useState<Picking>({});
+  const close = (): void => setPicking({});
   return (
     <JobGate>
       {(view) => (
         <>
           <RedrawsLater>
-            <Panes view={view} onMove={setMoving} />
+            <Panes view={view} onPick={setPicking} />
           </RedrawsLater>
-          <MovePicker view={view} unit={moving} onClose={() => setMoving(null)} />
+          <MovePicker view={view} unit={unit} onClose={close} />
+          <TrailerPicker view={view} loadIndex={loadIndex} onClose={close} />
         </>
       )}
     </JobGate>

@@ -1,0 +1,49 @@
+import { includedUnits, unitKey, type Load, type PlanInput, type Stacked } from '../../../model';
+import { evaluateLoad, findVehicle, remaining, unplannedUnits, vehicleUnder } from '../../../rules';
+import { lastIndexOf, restated } from '../change';
+import { offerFor, type FillOffer } from './offer';
+import { filledWith, keysAfloat, withBargesFilled, type Filled } from './load-barges';
+
+export interface Fill extends Filled {
+  added: number;
+  /** Included pieces that a barge had to give up, to stay upright, level, under the bridge and within its draft. */
+  putAshore: number;
+  offer: FillOffer | null;
+}
+
+/** Today's input, plus any vehicle that a load is on and today's lacks, so that the load can still be drawn. */
+function snapshotFor(today: PlanInput, previous: Stacked, loads: readonly Load[]): PlanInput {
+  const isMissing = (id: string, isBarge: boolean): boolean =>
+    !findVehicle(today, id, isBarge) &&
+    loads.some((load) => load.equipmentId === id && (load.carrier === 'barge') === isBarge);
+  const equipment = previous.input.equipment.filter(({ id }) => isMissing(id, false));
+  const barges = previous.input.barges.filter(({ id }) => isMissing(id, true));
+  if (!equipment.length && !barges.length) return today;
+  return { ...today, equipment: [...today.equipment, ...equipment], barges: [...today.barges, ...barges] };
+}
+
+/** The previous plan on today's inputs, without the pieces that are left out and what rested on them. */
+function trimmed(today: PlanInput, previous: Stacked | null): Stacked {
+  const empty = { loads: [], unassigned: [], truckLowerBound: 0, elapsedMs: 0 };
+  if (!previous) return { input: today, plan: empty };
+  const included = new Set(includedUnits(today.pieces).map(unitKey));
+  const kept = previous.plan.loads
+    .map((load) => ({ ...load, placements: remaining(load.placements, (key) => included.has(key)) }))
+    .filter((load) => load.placements.length);
+  const input = snapshotFor(today, previous, kept);
+  const loads = kept.map((load) =>
+    restated(load, evaluateLoad(input, vehicleUnder(input, load), load.placements)),
+  );
+  return { input, plan: { ...previous.plan, loads, lastLoadIndex: lastIndexOf(previous.plan) } };
+}
+
+/** Takes left-out pieces off every load, then adds units that have no place to the barges, hardest first. */
+export function fillBarges(today: PlanInput, previous: Stacked | null): Fill {
+  const start = trimmed(today, previous);
+  const waiting = unplannedUnits(start.input, { loads: start.plan.loads, unassigned: [] });
+  const filled = filledWith(start, withBargesFilled(today, start, waiting));
+  const [before, after] = [start, filled.stacked].map(({ plan }) => keysAfloat(plan.loads));
+  const added = [...after].filter((key) => !before.has(key)).length;
+  const putAshore = before.size + added - after.size;
+  return { ...filled, added, putAshore, offer: offerFor(today, filled.stacked) };
+}

@@ -1,0 +1,12 @@
+export { balancedChanges, balanceLoad } from './balance-load';
+export { newPermit, newWarnings, withChanges, type LoadChange, type Outcome } from './change';
+export { changeTrailer, trailerOptions, type TrailerOption } from './change-trailer';
+export { describeConsequences } from './consequences';
+export { dragTo, type DragStep, type Pull } from './drag';
+export { fillBarges, type Fill } from './fill/fill-barges';
+export type { FillOffer } from './fill/offer';
+export { moveOptions, moveUnit, type MoveOption, type MoveTarget } from './move';
+export type { Spot } from './pile';
+export { baseOptions, gripOf, outcomeOf, tryAt, tryEndForEnd, tryOn, tryTurned } from './place';
+export type { BaseOption, Grip, Trial } from './place';
+export { describeRefusal, type Refusal } from './refusal';
