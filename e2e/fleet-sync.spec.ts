@@ -1,7 +1,11 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
 import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
 
 import { addMember, API_CALLS, field, fill, openSection } from './support/company';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { pickFile } from './support/files';
+import { expect, expectAccessible, signIn, test } from './support/fixtures';
 import {
   addOwnTruck,
   announceNetwork,
@@ -11,7 +15,8 @@ import {
   saveForm,
   serverTruck,
 } from './support/fleet';
-import { button } from './support/jobs';
+import { addJob, button, goToJobs, piece, stackJob } from './support/jobs';
+import { printedPdf } from './support/paper';
 
 test('a trailer added offline reaches a second device after reconnecting, and no other company', async ({
   page,
@@ -62,6 +67,141 @@ test('after a 5xx, the queue outlives a restart and is sent again by itself', as
   expect(await serverTruck(server, company, 'Yard flatbed')).toBeDefined();
 });
 
+async function saveFlatbed(page: Page, figures: Record<string, string>) {
+  await fleetRow(page, 'Flatbed 48').click();
+  await fill(page, figures);
+  await saveForm(page);
+}
+
+/** Opens the broker trucks on a device that will hear nothing more until `reconnect`. */
+async function cutOff(page: Page) {
+  await openBrokerTab(page);
+  await expect(fleetRow(page, 'Flatbed 48')).toBeVisible();
+  await page.context().setOffline(true);
+}
+
+async function reconnect(page: Page) {
+  await page.context().setOffline(false);
+  await announceNetwork(page);
+  await expect(page.getByText(/ · synced$/)).toBeVisible();
+}
+
+test("one keeper's scale weight and another's payload both hold", async ({
+  page,
+  server,
+  company,
+  newDevice,
+}) => {
+  const colleague = await newDevice(await addMember(server, company));
+  await cutOff(colleague);
+  await openBrokerTab(page);
+  await saveFlatbed(page, { 'Empty weight': '31,260' });
+  await expect.poll(() => serverTruck(server, company, 'Flatbed 48')).toMatchObject({ tareLb: 31_260 });
+  await saveFlatbed(colleague, { Payload: '46,500' });
+
+  for (const device of [colleague, page]) {
+    await reconnect(device);
+    await expect(fleetRow(device, 'Flatbed 48')).toContainText(/31,260\slb.*46,500\slb/);
+    await expect(button(device, 'Dismiss')).toHaveCount(0);
+  }
+});
+
+test('whoever saved first and is overwritten unseen is told, wherever they are in the app', async ({
+  page,
+  server,
+  company,
+  newDevice,
+}) => {
+  const colleague = await newDevice(await addMember(server, company));
+  await cutOff(colleague);
+  await openBrokerTab(page);
+  await saveFlatbed(page, { 'Empty weight': '31,260' });
+  await expect.poll(() => serverTruck(server, company, 'Flatbed 48')).toMatchObject({ tareLb: 31_260 });
+  await saveFlatbed(colleague, { 'Empty weight': '30,900' });
+  await reconnect(colleague);
+
+  await page.goto('/');
+  await expect(page.getByText('The fleet did not keep 1 edit of yours')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Review').click();
+  await expect(page.getByText('Empty weight: yours 31,260 lb, now 30,900 lb')).toBeVisible();
+  await button(page, 'Dismiss').click();
+  await page.goto('/');
+  await expect(page.getByText('No jobs yet')).toBeVisible();
+  await expect(button(page, 'Review')).toBeHidden();
+});
+
+test('a deleted trailer stays deleted, and whoever edited it unawares is told', async ({
+  page,
+  server,
+  company,
+}) => {
+  await cutOff(page);
+  await editOnServer(server, company, 'Flatbed 48', { deleted: true });
+  await saveFlatbed(page, { Payload: '46,500' });
+  await reconnect(page);
+  await expect(page.getByText('A colleague deleted Flatbed 48')).toBeVisible();
+  await expect(fleetRow(page, 'Flatbed 48')).toHaveCount(0);
+  expect(await serverTruck(server, company, 'Flatbed 48')).toMatchObject({ deleted: true });
+
+  await button(page, 'Open my version').click();
+  await saveForm(page);
+  await expect
+    .poll(() => serverTruck(server, company, 'Flatbed 48'))
+    .toMatchObject({ deleted: false, maxPayloadLb: 46_500 });
+});
+
+test("someone who stays in a job stacks and prints with today's trailer and logo", async ({
+  page,
+  server,
+  company,
+  newDevice,
+}) => {
+  const planner = await newDevice();
+  await planner.clock.install();
+  await signIn(planner, await addMember(server, company));
+  await addJob(planner, 'Kiln shell', [piece('K1')]);
+  await editOnServer(server, company, 'Flatbed 48', { tareLb: 30_000, description: 'Weighed flatbed' });
+  const pulled = planner.waitForResponse(
+    async (reply) => /\/fleet\?/.test(reply.url()) && (await reply.text()).includes('Weighed'),
+  );
+  await planner.clock.fastForward(30_000);
+  await pulled;
+  await stackJob(planner);
+
+  // No timer runs out here: opening Share is what fetches the logo.
+  await openSection(page, 'Setup');
+  await pickFile(page, 'Upload logo', 'logo.png', await readFile('frontend/assets/icon.png'));
+  await expect(page.getByRole('img', { name: 'Company logo' })).toBeVisible();
+  await button(planner, 'Share').click();
+  await expect.poll(() => planner.evaluate(() => JSON.stringify(localStorage))).toContain('data:image/png');
+  const { pages, imagePages } = await printedPdf(planner, 'Bills of lading');
+  expect([pages, imagePages]).toEqual([[expect.stringContaining('Weighed flatbed')], [1]]);
+});
+
+test('Stack does not wait for a server that never answers', async ({ page }) => {
+  await openBrokerTab(page);
+  await expect(fleetRow(page, 'Flatbed 48')).toBeVisible();
+  await page.route(API_CALLS, () => undefined);
+  await goToJobs(page);
+  await addJob(page, 'Kiln shell', [piece('K1')]);
+  await button(page, 'Stack').click();
+  await expect(button(page, 'Share')).toBeVisible({ timeout: 8000 });
+});
+
+test("a server's full disk is named, and the edit waits for room", async ({ page, server, company }) => {
+  const full = { status: 507, json: { message: "The server's disk is full." } };
+  await page.route('**/sync', (route) => route.fulfill(full));
+  await openSection(page, 'Fleet');
+  await addOwnTruck(page, 'Yard flatbed');
+  await expect(page.getByText(full.json.message)).toBeVisible();
+  await openSection(page, 'Setup');
+  await expect(page.getByText('Server full', { exact: true })).toBeVisible();
+  await page.unroute('**/sync');
+  await announceNetwork(page);
+  await expect.poll(() => serverTruck(server, company, 'Yard flatbed')).toBeDefined();
+});
+
 test("a colleague's later edit wins, and the lost one can be reopened", async ({ page, server, company }) => {
   await openBrokerTab(page);
   await fleetRow(page, 'Flatbed 48').click();
@@ -71,6 +211,7 @@ test("a colleague's later edit wins, and the lost one can be reopened", async ({
   await editOnServer(server, company, 'Flatbed 48', { tareLb: 30_900 });
   await page.context().setOffline(false);
   await expect(page.getByText('A colleague changed Flatbed 48 after you')).toBeVisible();
+  await expect(page.getByText('Empty weight: yours 30,100 lb, now 30,900 lb')).toBeVisible();
   await expect(fleetRow(page, 'Flatbed 48')).toContainText('30,900 lb');
   await expectAccessible(page);
 

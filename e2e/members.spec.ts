@@ -69,11 +69,37 @@ test("a forgotten password is reset with the admin's code", async ({ page, serve
 
   const colleague = await newDevice();
   await colleague.goto('/');
+  await fill(colleague, { 'E-mail': EMAIL, Password: 'a-wrong-guess' });
+  await button(colleague, 'Sign in').click();
+  await expect(colleague.getByRole('alert')).toContainText('Wrong e-mail or password.');
   await button(colleague, 'Forgot password?').click();
   await button(colleague, 'I have a code').click();
+  await expect(field(colleague, 'New password')).toHaveValue('');
+  await expect(field(colleague, 'E-mail')).toHaveValue(EMAIL);
   await join(colleague, await page.getByText(CODE).innerText());
   await expect(colleague.getByText('No jobs yet')).toBeVisible();
   await expect(server.call('POST', '/auth/login', { body: member })).rejects.toThrow('401');
+});
+
+test('Join and a password change each recover from a lost reply', async ({ page, newDevice }) => {
+  const code = await invite(page);
+  const colleague = await newDevice();
+  for (const path of ['**/auth/join', '**/auth/password']) {
+    await colleague.route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  }
+  await colleague.goto('/');
+  await button(colleague, 'Join with a code').click();
+  await join(colleague, code);
+  await expect(colleague.getByRole('alert')).toContainText("Can't reach the server");
+  await button(colleague, 'Join').click();
+
+  await openSection(colleague, 'Setup');
+  await button(colleague, 'Change password').click();
+  await fill(colleague, { 'Current password': 'a-newer-password', 'New password': 'the-newest-password' });
+  await button(colleague, 'Save password').click();
+  await expect(colleague.getByRole('alert')).toContainText("Can't reach the server");
+  await button(colleague, 'Save password').click();
+  await expect(colleague.getByText('Password changed')).toBeVisible();
 });
 
 test('a member is removed after a question', async ({ page, server, company }) => {

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page, Route } from '@playwright/test';
 
 import { addMember, API_CALLS, field, fill, openSection, signOut } from './support/company';
+import { download } from './support/files';
 import { expect, expectAccessible, signIn, test } from './support/fixtures';
 import { addOwnTruck, announceNetwork, fleetRow, openBrokerTab, serverTruck } from './support/fleet';
 import { addJob, button, goToJobs, jobRow, piece } from './support/jobs';
@@ -71,9 +72,38 @@ test('a removed member is sent to Sign in, even from a half-filled form, and can
   await signIn(page, await server.signUp({ email: member.email, companyName: 'Other Haulage' }));
   await expect(page.getByText('No jobs yet')).toBeVisible();
   await signOut(page);
-  const download = page.waitForEvent('download');
-  await button(page, 'Export 1 job').click();
-  expect(await readFile(await (await download).path(), 'utf8')).toContain('Kiln shell');
+  expect(await readFile((await download(page, 'Export 1 job')).path, 'utf8')).toContain('Kiln shell');
+});
+
+test('a member who signed out and was then removed is offered their jobs, for their password alone', async ({
+  server,
+  company,
+  newDevice,
+}) => {
+  const member = await addMember(server, company);
+  const page = await newDevice(member);
+  await addJob(page, 'Kiln shell', [piece('K1')]);
+  await signOut(page);
+  await server.call('DELETE', `/company/members/${member.id}`, { token: company.token });
+  await signIn(page, await server.signUp({ email: 'office@example.com', companyName: 'Other Haulage' }));
+  await signOut(page);
+
+  await fill(page, { 'E-mail': member.email, Password: 'not-the-one' });
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText('Wrong e-mail or password.');
+  await expect(button(page, 'Export 1 job')).toBeHidden();
+
+  await fill(page, { Password: member.password });
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText(
+    `You are no longer a member of ${company.companyName}.`,
+  );
+  await expectAccessible(page);
+  expect(await readFile((await download(page, 'Export 1 job')).path, 'utf8')).toContain('Kiln shell');
+
+  await signIn(page, await server.signUp({ ...member, companyName: 'Own Haulage' }));
+  await openSection(page, 'Setup');
+  expect(await readFile((await download(page, 'Export 1 job')).path, 'utf8')).toContain('Kiln shell');
 });
 
 test('Setup follows the loss and the return of the signal while it is open', async ({ page }) => {

@@ -1,6 +1,5 @@
-import { formatNumber } from '@truckload/core/model';
 import pLimit from 'p-limit';
-import sharp, { type Metadata } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 
 import { Refusal } from './refusal';
 import type { Logo } from './store/logos';
@@ -8,9 +7,9 @@ import type { Logo } from './store/logos';
 /** Sharp in the head of a printed page, and small enough to keep on a device. */
 const LARGEST = { width: 640, height: 320 };
 const MAX_MEGAPIXELS = 64;
-/** Past a phone's panorama. The decoder keeps hundreds of whole rows. */
-const MAX_SIDE = 20_000;
-const MAX_DECODED_BYTES = 160e6;
+/** What narrowing a PNG costs, in rows. Measured, with what the allocator keeps of it for each thread. */
+const ROWS_IN_A_STRIP = 2000;
+const MAX_DECODING_BYTES = 75e6;
 
 // An upload reaches no other decoder. SVG's, for one, follows references to other files.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -21,28 +20,42 @@ sharp.concurrency(1);
 
 const oneAtATime = pLimit(1);
 
-/** An interlaced PNG or a progressive JPEG is decoded whole. Any other is read a strip at a time. */
-function wholePictureBytes(picture: Metadata): number {
+/** A picture is read a strip at a time, unless it is interlaced or progressive: then it is held whole. */
+function decodingBytes(picture: Metadata): number {
   const { isProgressive, width, height, channels, format, depth, chromaSubsampling } = picture;
-  if (!isProgressive) return 0;
-  if (format === 'png') return width * height * channels * (depth === 'ushort' ? 2 : 1);
-  // Two bytes a sample. Subsampled colour has from half to two thirds of the samples.
+  if (format === 'png') {
+    const rowBytes = width * channels * (depth === 'ushort' ? 2 : 1);
+    return rowBytes * (ROWS_IN_A_STRIP + (isProgressive ? height : 0));
+  }
+  // A JPEG shrinks as it is read. Held whole, it takes two bytes a sample, and has fewer samples of colour.
   const samples = chromaSubsampling === '4:2:0' ? 2 : channels;
-  return width * height * samples * 2;
+  return isProgressive ? width * height * samples * 2 : 0;
+}
+
+/** Scaled both ways at once, a large PNG is held thousands of rows at a time. So its rows are shortened first. */
+function narrowed(picture: Sharp, { width, height }: Metadata, factor: number): Promise<Buffer> {
+  return picture
+    .resize(Math.ceil(width * factor), height, { fit: 'fill' })
+    .keepExif()
+    .png({ compressionLevel: 1 })
+    .toBuffer();
 }
 
 async function scale(upload: Buffer): Promise<Logo> {
-  const picture = sharp(upload, { autoOrient: true, limitInputPixels: MAX_MEGAPIXELS * 1e6 });
+  const picture = sharp(upload, { limitInputPixels: MAX_MEGAPIXELS * 1e6 });
   const header = await picture.metadata();
-  if (Math.max(header.width, header.height) > MAX_SIDE) {
-    throw new Refusal(413, `The logo must be at most ${formatNumber(MAX_SIDE)} pixels on a side.`);
+  if (decodingBytes(header) > MAX_DECODING_BYTES) {
+    throw new Refusal(
+      413,
+      'This logo has too many pixels to scale. Save it smaller, or as an ordinary JPEG.',
+    );
   }
-  if (wholePictureBytes(header) > MAX_DECODED_BYTES) {
-    const advice = 'Save it smaller, or without interlacing.';
-    throw new Refusal(413, `This logo is too large for an interlaced or progressive picture. ${advice}`);
-  }
-  const { data, info } = await picture
-    .resize({ ...LARGEST, fit: 'inside', withoutEnlargement: true })
+  const { width, height } = header.autoOrient;
+  const factor = Math.min(1, LARGEST.width / width, LARGEST.height / height);
+  const scaled = (side: number): number => Math.max(1, Math.round(side * factor));
+  const source = header.format === 'png' ? await narrowed(picture, header, factor) : upload;
+  const { data, info } = await sharp(source, { autoOrient: true })
+    .resize(scaled(width), scaled(height), { fit: 'fill' })
     .toBuffer({ resolveWithObject: true });
   return { mimeType: `image/${info.format}`, image: data };
 }

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
+import { indexById } from '@truckload/core/model';
 import Sqlite from 'better-sqlite3';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -18,15 +19,23 @@ async function emptyDatabase(engine: Engine) {
   return location;
 }
 
+async function firstRelease(engine: Engine, ending: string) {
+  const location = await emptyDatabase(engine);
+  const dump = readFileSync(
+    new URL(`../testing/first-release/${engine.toLowerCase()}${ending}`, import.meta.url),
+    'utf8',
+  );
+  if (location.databaseUrl) await runOnPostgres(location.databaseUrl, dump);
+  else new Sqlite(sqlitePath(location.dataDir)).exec(dump).close();
+  return location;
+}
+
+/** The fleet's stamp in each edited dump. */
+const LAST_STAMPS = { SQLite: 1_799_625_446_982, PostgreSQL: 1_799_625_447_436 };
+
 describe.each(ENGINES)('a database on %s', (engine) => {
   test('from the first release opens, with its accounts, tokens, codes, fleet and logo', async () => {
-    const location = await emptyDatabase(engine);
-    const dump = readFileSync(
-      new URL(`../testing/first-release/${engine.toLowerCase()}.sql`, import.meta.url),
-      'utf8',
-    );
-    if (location.databaseUrl) await runOnPostgres(location.databaseUrl, dump);
-    else new Sqlite(sqlitePath(location.dataDir)).exec(dump).close();
+    const location = await firstRelease(engine, '.sql');
     // The day of the dump, when its token and code were live.
     vi.setSystemTime('2027-01-06T12:00:00Z');
 
@@ -41,6 +50,35 @@ describe.each(ENGINES)('a database on %s', (engine) => {
     expect(equipment).toHaveLength(15);
     expect(equipment).toContainEqual(expect.objectContaining({ description: 'Unit 7', deleted: false }));
     expect(barges).toMatchObject([{ name: 'Hopper 1' }]);
+  });
+
+  test('from the first release gains spread axles on unedited starters, under a stamp that devices pull', async () => {
+    const guest = await serverForTest(await firstRelease(engine, '-edited.sql'));
+    const keeper = await guest.logIn('keeper@example.com');
+    const pulled = await keeper.pull(new Date(LAST_STAMPS[engine]).toISOString());
+    expect(pulled.restored).toBeUndefined();
+    expect(Object.fromEntries(pulled.equipment.map(({ id, axles }) => [id, axles]))).toEqual({
+      'starter-flatbed-48': { trailerLimitLb: 40_000 },
+      'starter-flatbed-53': { trailerLimitLb: 40_000, trailerAxlesIn: 516 },
+    });
+
+    const rows = indexById((await keeper.pull(null)).equipment);
+    const stepDeck = rows.get('starter-step-deck-53')!;
+    expect([rows.size, stepDeck.tareLb, stepDeck.axles]).toEqual([15, 34_900, undefined]);
+    expect(rows.get('starter-van-53')?.deleted).toBe(true);
+
+    // Its rows and answers take part in the merge by field.
+    const edit = (updatedAt: string) => ({
+      ...opFor({ ...stepDeck, tareLb: 1, levellers: true, updatedAt }),
+      changed: ['levellers'],
+    });
+    const { results } = await keeper.push([
+      { ...edit(stepDeck.updatedAt), id: 'lost-op' },
+      edit('2027-01-01T00:00:00.000Z'),
+      edit(stepDeck.updatedAt),
+    ]);
+    expect(results.map(({ status }) => status)).toEqual(['superseded', 'superseded', 'applied']);
+    expect((await keeper.pull(pulled.since)).equipment).toEqual([{ ...stepDeck, levellers: true }]);
   });
 
   test('is swept of what has expired, and of nothing else', async () => {

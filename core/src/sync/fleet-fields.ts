@@ -1,5 +1,3 @@
-import { dequal } from 'dequal';
-
 import { fleetEntrySchema, type Entity, type FleetEntry, type FleetRow, type UnmergedOp } from './fleet-wire';
 
 export type Fields = Record<string, unknown>;
@@ -80,14 +78,17 @@ export function withGroupMates(entity: Entity, fields: readonly string[]): strin
   return fieldsOfGroups(entity, groupsOf(entity, fields));
 }
 
-function isBlank(value: unknown): boolean {
-  return value === undefined || value === null || value === false || dequal(value, {});
-}
-
 /** A figure that has been through another unit and back is the same figure, and all blanks are alike. */
 export function sameValue(a: unknown, b: unknown): boolean {
   if (typeof a === 'number' && typeof b === 'number') return Math.abs(a - b) <= Math.abs(a) * 1e-12;
-  return dequal(a, b) || (isBlank(a) && isBlank(b));
+  if (a === b) return true;
+  // False and null are blank, as are axles with no entry. Lists and axles are compared entry by entry.
+  if ([a, b].some((value) => typeof value !== 'object' && value !== undefined && value !== false))
+    return false;
+  const [left, right] = [fieldsIn(a), fieldsIn(b)];
+  if (!a || !b)
+    return Object.values({ ...left, ...right }).every((value) => value === undefined || value === null);
+  return Object.keys({ ...left, ...right }).every((key) => sameValue(left[key], right[key]));
 }
 
 export function differingFields(fields: readonly string[], a: Fields, b: Fields): string[] {

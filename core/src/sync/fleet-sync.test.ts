@@ -289,3 +289,14 @@ test('a starter entry is missing only if the company never had it, deleted or no
   await yard.fleet.edit({ entity: 'equipment', op: 'upsert', row: absent, onlyIfNew: true });
   expect(yard.state).toMatchObject({ missingStarters: [], waiting: [{ changed: [] }] });
 });
+
+test("a form's own way of writing blanks is no edit, and no sign of an unseen one", async () => {
+  const [yard, desk] = await pulledDevices();
+  await saveFlatbed(yard, { axles: { kingpinIn: 24 } });
+  await desk.fleet.sync();
+  const opened = { ...flatbed(desk), levellers: false, axles: { kingpinIn: 24, steerLimitLb: null } };
+  await saveFlatbed(desk, { axles: { kingpinIn: 36 }, levellers: null }, opened);
+  await yard.fleet.sync();
+  expect([flatbed(yard)?.axles, yard.state.notices]).toEqual([{ kingpinIn: 36 }, []]);
+  expect(flatbed(yard)).not.toHaveProperty('levellers');
+});

@@ -1,5 +1,5 @@
 export * from './account-wire';
-export { differingFields, sameValue, type EditedField } from './fleet-fields';
+export { sameValue, type EditedField } from './fleet-fields';
 export * from './fleet-sync';
 export * from './fleet-wire';
 export * from './in-turn';

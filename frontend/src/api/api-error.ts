@@ -1,8 +1,8 @@
-import { errorReplySchema } from '@truckload/core/sync';
+import { DISK_FULL_STATUS, errorReplySchema, type FormerCompany } from '@truckload/core/sync';
 import { isAxiosError } from 'axios';
 
-/** `unauthorized` and `refused` are the backend's own answers. The rest mean that it gave none. */
-type ApiFailure = 'unauthorized' | 'refused' | NoAnswer;
+/** The first three are the backend's own answers. The rest mean that it gave none. */
+type ApiFailure = 'unauthorized' | 'refused' | 'server-full' | NoAnswer;
 type NoAnswer = 'no-address' | 'unreachable' | 'timeout' | 'server' | 'foreign-reply';
 
 const NO_ANSWER_MESSAGES: Record<NoAnswer, string> = {
@@ -20,6 +20,8 @@ export class ApiError extends Error {
     message: string,
     /** The part of the request at fault, where the backend names one. */
     readonly field?: string,
+    /** The companies that the e-mail and password were once good for. */
+    readonly removedFrom: FormerCompany[] = [],
   ) {
     super(message);
   }
@@ -34,11 +36,13 @@ export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return noAnswer('unreachable');
   if (!error.response) return noAnswer(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
   const { status, data } = error.response;
+  const refusal = errorReplySchema.safeParse(data).data;
+  if (refusal && status === DISK_FULL_STATUS) return new ApiError('server-full', refusal.message);
   if (status >= 500) return noAnswer('server');
   // A captive portal may answer 401 too, and that must not end the session.
-  const refusal = errorReplySchema.safeParse(data);
-  if (!refusal.success) return noAnswer('foreign-reply');
-  return new ApiError(status === 401 ? 'unauthorized' : 'refused', refusal.data.message, refusal.data.field);
+  if (!refusal) return noAnswer('foreign-reply');
+  const { message, field, removedFrom } = refusal;
+  return new ApiError(status === 401 ? 'unauthorized' : 'refused', message, field, removedFrom);
 }
 
 export function isUnauthorized(error: unknown): boolean {

@@ -57,3 +57,21 @@ test('a sent edit stays queued if the rows that hold it cannot be saved', async 
   await expect(storage.write(merged)).rejects.toThrow('full');
   expect(await queuedIds()).toEqual(['kept']);
 });
+
+test("the device's name, and what is left of a notice, outlast a restart", async () => {
+  const storage = new FleetStorage('north');
+  const { queue, ...replica } = withEdit(await storage.read(), 'lost');
+  const noticeOf = (changed: string[]) => ({
+    op: { ...queue[0], changed },
+    status: 'superseded' as const,
+    message: '',
+  });
+  for (const changed of [['description', 'maxPayloadLb'], ['description']]) {
+    await storage.read();
+    await storage.write({ ...replica, queue: [], device: 'yard', notices: [noticeOf(changed)] });
+  }
+  expect(await new FleetStorage('north').read()).toMatchObject({
+    device: 'yard',
+    notices: [noticeOf(['description'])],
+  });
+});

@@ -4,6 +4,7 @@ import { FleetSync, INITIAL_FLEET_STATE, type FleetEdit, type FleetState } from 
 import { dequal } from 'dequal';
 import { create } from 'zustand';
 
+import { ApiError } from '@/api/api-error';
 import { fleetApi } from '@/api/fleet';
 import { newId } from '@/platform/ids';
 import { onChanceToSync } from '@/platform/network';
@@ -25,9 +26,10 @@ const NO_FLEET: Fleet = { ...INITIAL_FLEET_STATE, barges: [...BUILTIN_BARGES], u
 export const useFleet = create<Fleet>(() => NO_FLEET);
 
 /** What stopped the last sync; null after one that worked. */
-export function syncTrouble({ failure }: Fleet): 'storage' | 'offline' | null {
+export function syncTrouble({ failure }: Fleet): 'storage' | 'server-full' | 'offline' | null {
   if (failure === null) return null;
-  return failure instanceof DeviceStorageError ? 'storage' : 'offline';
+  if (failure instanceof DeviceStorageError) return 'storage';
+  return failure instanceof ApiError && failure.kind === 'server-full' ? 'server-full' : 'offline';
 }
 
 let current: { sync: FleetSync; storage: FleetStorage } | null = null;

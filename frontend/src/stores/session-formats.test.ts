@@ -1,5 +1,6 @@
 import {
   addTruck,
+  backend,
   goOffline,
   goOnline,
   mockFiles,
@@ -12,39 +13,67 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
 import { DEFAULT_LIMITS } from '@truckload/core/model';
+import { MemoryRemote } from '@truckload/core/sync';
 
 import { discardUnreadableEdits, syncFleet, useFleet } from './fleet';
 import { useLogo } from './logo';
 import { useSession } from './session';
 import { useSettings } from './settings';
-import firstFormat from './testing/account-format-1.json';
+import releaseOne from './testing/release-1-device.json';
 
-test('everything stored in the first format is read', async () => {
-  goOffline();
-  await AsyncStorage.multiSet(
-    Object.entries(firstFormat).map(([key, value]) => [key, JSON.stringify(value)]),
-  );
-  mockFiles.set(
-    'documents/logo-north.json',
-    '{"version":1,"logoUrl":"/company/logo?v=1","dataUri":"data:image/png;base64,AAAA"}',
-  );
-  await relaunch();
+describe('what release 1 wrote on a device', () => {
+  const truck = (id: string) => useFleet.getState().equipment.find((row) => row.id === id);
 
-  expect(useSession.getState().session.member.email).toBe('dispatch@example.com');
-  expect(useSettings.getState()).toMatchObject({
-    units: 'metric',
-    limits: { grossLb: 105_500 },
-    clearance: { bargeAirIn: 18 },
+  beforeEach(async () => {
+    goOffline();
+    await AsyncStorage.multiSet(
+      Object.entries(releaseOne.stored).map(([key, value]) => [key, JSON.stringify(value)]),
+    );
+    for (const [path, text] of Object.entries(releaseOne.files)) mockFiles.set(path, text);
+    await relaunch();
   });
-  expect(useFleet.getState()).toMatchObject({
-    hasPulled: true,
-    unreadableEdits: 0,
-    equipment: [{ description: 'Step deck 7', unitCount: 2 }],
-    waiting: [{ id: 'op-2' }],
-    notices: [{ status: 'superseded', op: { payload: { unitCount: 3 } } }],
+
+  test('opens whole with no signal, and unedited starter entries have their spread axles', async () => {
+    expect(useSession.getState().session.member.email).toBe('north@example.com');
+    expect(useSettings.getState()).toMatchObject({
+      unreadable: false,
+      units: 'metric',
+      limits: { grossLb: 105_500 },
+      clearance: { bargeAirIn: 18 },
+    });
+    expect(useFleet.getState()).toMatchObject({
+      hasPulled: true,
+      unreadableEdits: 0,
+      waiting: [{ op: 'upsert' }, { op: 'delete' }, { entity: 'barge' }],
+      notices: [{ status: 'superseded', op: { payload: { tareLb: 34_100 } }, kept: { tareLb: 34_900 } }],
+    });
+    expect(truck('unit-7')).toMatchObject({ description: 'Unit 7', unitCount: 2, tareLb: 34_200 });
+    expect(truck('starter-flatbed-48').maxPayloadLb).toBe(47_500);
+    expect(truck('starter-flatbed-53').axles).toEqual({ trailerLimitLb: 40_000, trailerAxlesIn: 516 });
+    expect([truck('starter-step-deck-53').axles, truck('starter-van-53')]).toEqual([undefined, undefined]);
+    expect(useFleet.getState().barges[0].name).toBe('NH 140');
+    await waitFor(() => expect(useLogo.getState().dataUri).toBe('data:image/png;base64,AAAA'));
   });
-  expect(useFleet.getState().barges[0].name).toBe('NH 140');
-  await waitFor(() => expect(useLogo.getState().dataUri).toBe('data:image/png;base64,AAAA'));
+
+  test('is sent without erasing newer fields, and gains those that release 1 pulled and dropped', async () => {
+    const { session } = useSession.getState();
+    const { since } = releaseOne.stored['truckload/company/north/fleet/rows'].rows;
+    // The server's rows are no later than the device's stamp, so a pull from that stamp would not bring them.
+    const server = new MemoryRemote('north', () => Date.parse(since));
+    backend.fleets.set('north', server);
+    backend.sessions.set(session.token, session);
+    goOnline();
+    await syncFleet();
+
+    expect(useFleet.getState()).toMatchObject({ waiting: [], failure: null });
+    const { equipment, barges } = await server.pull(since);
+    expect([...equipment, ...barges]).toMatchObject([
+      { id: 'starter-flatbed-48', maxPayloadLb: 47_500, axles: { trailerLimitLb: 40_000 } },
+      { id: 'starter-van-53', deleted: true },
+      { name: 'NH 140' },
+    ]);
+    expect(truck('starter-step-deck-53').axles).toEqual({ trailerLimitLb: 40_000 });
+  });
 });
 
 describe.each([

@@ -8,6 +8,7 @@ import { Card, Chip, IconBadge, Text } from '@/ui';
 const STATUSES = {
   live: { label: 'Live', tone: 'accent' },
   offline: { label: 'Offline', tone: 'warning' },
+  'server-full': { label: 'Server full', tone: 'danger' },
   storage: { label: "Can't save", tone: 'danger' },
 } as const;
 

@@ -15,6 +15,7 @@ import { AccountCard } from './account-card';
 import { CodeSheet } from './code-sheet';
 import { CompanyCard } from './company-card';
 import { DeleteAccountSheet } from './delete-account-sheet';
+import { FormerJobs } from './former-jobs';
 import { IdentityCard } from './identity-card';
 import { InviteSheet } from './invite-sheet';
 import { MembersCard } from './members-card';
@@ -44,6 +45,7 @@ export function SetupScreen(): ReactElement | null {
   return (
     <Screen title="Setup">
       <IdentityCard session={session} />
+      <FormerJobs />
       <CompanyCard company={company} isAdmin={member.isAdmin} onRename={() => setSheet('rename')} />
       <MembersCard me={member} onInvite={() => setSheet('invite')} onIssued={setSheet} />
       {areSettingsReady && (

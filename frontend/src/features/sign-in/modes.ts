@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { createCompany, joinCompany, signIn } from '@/stores/session';
 
-/** The modes share one form, so that what was typed stays when the mode changes. */
+/** The modes share one form, so that the e-mail stays when the mode changes. */
 const everyField = z.object({
   email: z.string(),
   password: z.string(),

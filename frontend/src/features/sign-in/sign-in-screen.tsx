@@ -1,14 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { FormerCompany } from '@truckload/core/sync';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { ApiError } from '@/api/api-error';
 import { useSession } from '@/stores/session';
 import {
   Button,
   Card,
   choose,
+  FormScroll,
   Heading,
   IconBadge,
   Inline,
@@ -21,7 +24,7 @@ import {
 } from '@/ui';
 
 import { EndedSessionNotice } from './ended-session-notice';
-import { MODES, type ModeName } from './modes';
+import { MODES, type ModeName, type SignInValues } from './modes';
 import { SignInFields } from './sign-in-fields';
 
 const CARD_WIDTH = 440;
@@ -36,11 +39,22 @@ export function SignInScreen(): ReactElement {
     resolver: zodResolver(mode.schema),
     defaultValues: { email: ended?.email ?? '', password: '', companyName: '', code: '' },
   });
-  const submission = useSubmit(form, mode.submit);
+  // Kept only while this screen is open: the next person at the device has not given that password.
+  const [removedFrom, setRemovedFrom] = useState<FormerCompany[]>([]);
+  const formerCompanies = removedFrom.length > 0 || !ended ? removedFrom : [ended];
+  const submission = useSubmit(form, submit);
+
+  async function submit(values: SignInValues): Promise<void> {
+    await mode.submit(values).catch((error: unknown) => {
+      setRemovedFrom(error instanceof ApiError ? error.removedFrom : []);
+      throw error;
+    });
+  }
 
   function switchTo(name: ModeName): void {
     if (submission.isBusy) return;
-    form.reset(undefined, { keepValues: true });
+    // A wrong guess, hidden behind dots, must not become someone's new password.
+    form.reset({ ...form.getValues(), password: '' });
     setModeName(name);
   }
 
@@ -60,7 +74,7 @@ export function SignInScreen(): ReactElement {
     <SafeAreaView style={styles.screen}>
       <PageTitle title={mode.title} />
       <Card style={[styles.card, isShort && styles.wideCard]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <FormScroll contentContainerStyle={styles.fields}>
           {!isShort && (
             <View style={styles.brand}>
               <IconBadge name="layers" size={44} />
@@ -71,11 +85,9 @@ export function SignInScreen(): ReactElement {
             </View>
           )}
           <View style={styles.sideBySide}>
-            {ended && (
-              <View style={styles.notice}>
-                <EndedSessionNotice ended={ended} />
-              </View>
-            )}
+            {formerCompanies.map((company) => (
+              <EndedSessionNotice key={company.companyId} company={company} wasRemoved={company !== ended} />
+            ))}
             <View style={[styles.fields, styles.form]}>
               <View style={styles.intro}>
                 <Heading level={1} variant="hero">
@@ -94,7 +106,7 @@ export function SignInScreen(): ReactElement {
               )}
             </View>
           </View>
-        </ScrollView>
+        </FormScroll>
         <SubmitBar label={mode.action} submission={submission} />
       </Card>
       <Inline style={styles.otherModes}>
@@ -115,7 +127,6 @@ const styles = StyleSheet.create({
   fields: { gap: spacing.md },
   // Only the wide card has room for the notice beside the form.
   sideBySide: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  notice: { flexBasis: 260, flexGrow: 1, flexShrink: 1 },
   form: { flexBasis: 460, flexGrow: 1, flexShrink: 1 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: spacing.sm },
   brandWords: { flex: 1 },

@@ -22,7 +22,7 @@ import {
 
 import { FleetGate } from '../fleet-gate';
 import { NEW_ID, TAB_ROUTES, type FleetTab } from '../fleet-tabs';
-import { SyncStatus, syncSummary } from '../sync-status';
+import { SyncStatus, syncSummary } from '../sync/sync-status';
 import { groupsOn, itemsOf, type FleetFilter, type FleetItem } from './fleet-items';
 import { BargeListRow, EquipmentListRow } from './fleet-rows';
 import { NewStarters } from './new-starters';

@@ -1,56 +1,19 @@
 import { formatCount } from '@truckload/core/model';
-import type { SyncNotice } from '@truckload/core/sync';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import {
-  discardUnreadableEdits,
-  dismissNotice,
-  syncFleet,
-  syncTrouble,
-  useFleet,
-  type Fleet,
-} from '@/stores/fleet';
+import { discardUnreadableEdits, syncFleet, syncTrouble, useFleet, type Fleet } from '@/stores/fleet';
 import { attempt, Banner, Button, confirm, messageOf } from '@/ui';
 
-import { rowName } from './wording';
+import { LostEdit } from './lost-edit';
 
 export function syncSummary(fleet: Fleet): string {
   const { waiting, hasPulled } = fleet;
   const trouble = syncTrouble(fleet);
   if (trouble === 'storage') return "can't save";
+  if (trouble === 'server-full') return 'server full';
   if (waiting.length > 0) return `${formatCount(waiting.length, 'edit')} waiting`;
   if (trouble) return 'offline';
   return hasPulled ? 'synced' : 'syncing';
-}
-
-function Notice({ notice: { op, status, message } }: { notice: SyncNotice }): ReactElement {
-  const name = rowName(op.payload);
-  const change = op.op === 'delete' ? 'deletion' : 'edit';
-  const pathname = op.entity === 'barge' ? '/barge/[id]/edit' : '/equipment/[id]';
-  const wording =
-    status === 'rejected'
-      ? { title: `Your ${change} of ${name} was rejected`, message: `The server said: ${message}` }
-      : {
-          title: `A colleague changed ${name} after you`,
-          message: `Their later edit was kept, and your ${change} was not.`,
-        };
-  return (
-    <Banner tone={status === 'rejected' ? 'danger' : 'warning'} {...wording}>
-      {op.op === 'upsert' && (
-        <Button
-          variant="secondary"
-          label="Open my version"
-          onPress={() => router.push({ pathname, params: { id: op.payload.id, notice: op.id } })}
-        />
-      )}
-      <Button
-        variant="plain"
-        label="Dismiss"
-        onPress={() => attempt("Can't dismiss this", () => dismissNotice(op.id))}
-      />
-    </Banner>
-  );
 }
 
 async function askAndDiscardUnreadable(): Promise<void> {
@@ -74,9 +37,10 @@ export function SyncStatus(): ReactElement {
           {retry}
         </Banner>
       )}
-      {trouble === 'offline' && waiting.length > 0 && (
+      {trouble && trouble !== 'storage' && waiting.length > 0 && (
         <Banner
-          icon="cloud-offline"
+          tone={trouble === 'offline' ? 'info' : 'warning'}
+          icon={trouble === 'offline' ? 'cloud-offline' : undefined}
           title={`${formatCount(waiting.length, 'edit')} saved here, not yet sent`}
           message={`Plans on this device already use your edits, and the app sends them as soon as it can. ${messageOf(failure)}`}
         >
@@ -93,7 +57,7 @@ export function SyncStatus(): ReactElement {
         </Banner>
       )}
       {notices.map((notice) => (
-        <Notice key={notice.op.id} notice={notice} />
+        <LostEdit key={notice.op.id} notice={notice} />
       ))}
       {unreadableEdits > 0 && (
         <Banner
