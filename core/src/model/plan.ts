@@ -72,6 +72,8 @@ export const planSchema = z.object({
   lastBargeOnlyPieces: z.int().optional(),
   /** The highest number given to a load that a move has since emptied, so that no number is used twice. */
   lastLoadIndex: z.int().optional(),
+  /** The barges as they lay before Fill barges took left-out pieces off, so that it can always take them back. */
+  fullerBarges: z.array(loadSchema.pick({ equipmentId: true, placements: true })).optional(),
   elapsedMs: z.number(),
 });
 export type Plan = z.infer<typeof planSchema>;

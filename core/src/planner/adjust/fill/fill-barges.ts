@@ -2,6 +2,7 @@ import { includedUnits, unitKey, type Load, type PlanInput, type Stacked } from 
 import { evaluateLoad, findVehicle, remaining, unplannedUnits, vehicleUnder } from '../../../rules';
 import { lastIndexOf, restated } from '../change';
 import { offerFor, type FillOffer } from './offer';
+import { orAsRemembered, stowagesToRemember } from './fuller-barges';
 import { filledWith, keysAfloat, withBargesFilled, type Filled } from './load-barges';
 
 export interface Fill extends Filled {
@@ -34,14 +35,17 @@ function trimmed(today: PlanInput, previous: Stacked | null): Stacked {
   const loads = kept.map((load) =>
     restated(load, evaluateLoad(input, vehicleUnder(input, load), load.placements)),
   );
-  return { input, plan: { ...previous.plan, loads, lastLoadIndex: lastIndexOf(previous.plan) } };
+  const { plan } = previous;
+  const fullerBarges = stowagesToRemember(today, plan);
+  return { input, plan: { ...plan, loads, lastLoadIndex: lastIndexOf(plan), fullerBarges } };
 }
 
 /** Takes left-out pieces off every load, then adds units that have no place to the barges, hardest first. */
 export function fillBarges(today: PlanInput, previous: Stacked | null): Fill {
   const start = trimmed(today, previous);
   const waiting = unplannedUnits(start.input, { loads: start.plan.loads, unassigned: [] });
-  const filled = filledWith(start, withBargesFilled(today, start, waiting));
+  const loads = withBargesFilled(today, start, waiting);
+  const filled = filledWith(start, orAsRemembered(today, start, loads, previous?.plan.fullerBarges));
   const [before, after] = [start, filled.stacked].map(({ plan }) => keysAfloat(plan.loads));
   const added = [...after].filter((key) => !before.has(key)).length;
   const putAshore = before.size + added - after.size;

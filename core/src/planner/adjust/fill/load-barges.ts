@@ -1,4 +1,4 @@
-import { unitKey, type Load, type PlanInput, type Stacked, type UnitRef } from '../../../model';
+import { unitKey, type Load, type Plan, type PlanInput, type Stacked, type UnitRef } from '../../../model';
 import { findVehicle, loadFrom, rulesOf, unitsLeft, unplannedUnits } from '../../../rules';
 import { withReasons } from '../../advice/unassigned';
 import { inPlanOrder, truckLowerBoundOf } from '../../assemble';
@@ -51,6 +51,20 @@ export function withBargesFilled(
   return inPlanOrder([...plan.loads.filter((load) => !unlocked.includes(load)), ...barges]);
 }
 
+/** Those on which a piece that stays afloat lies elsewhere, or has come from another barge. */
+function restowedBarges(before: readonly Load[], after: readonly Load[]): number[] {
+  const wereAfloat = keysAfloat(before);
+  const isRestowed = (load: Load): boolean => {
+    const old = before.find(({ index }) => index === load.index)?.placements ?? [];
+    const were = new Set(old.map(unitKey));
+    const hasCome = (key: string): boolean => wereAfloat.has(key) && !were.has(key);
+    return shiftedUnits(old, load.placements).length > 0 || load.placements.map(unitKey).some(hasCome);
+  };
+  return after
+    .filter((load) => load.carrier === 'barge' && !before.includes(load) && isRestowed(load))
+    .map(({ index }) => index);
+}
+
 /** The plan of these loads, which follows `before`. */
 export function filledWith({ input, plan: before }: Stacked, loads: Load[]): Filled {
   const rules = rulesOf(input);
@@ -65,15 +79,8 @@ export function filledWith({ input, plan: before }: Stacked, loads: Load[]): Fil
   };
   const waiting = unplannedUnits(input, { loads, unassigned: [] }).filter(isStillUnassigned);
   const unassigned = runToEnd(withReasons(input, loads, waiting));
-  const plan = { loads, unassigned, truckLowerBound: truckLowerBoundOf(input, loads), elapsedMs: 0 };
-  const lastLoadIndex = lastIndexOf(before);
-  const isRestowed = (load: Load): boolean =>
-    before.loads.some(
-      (old) =>
-        old !== load && old.index === load.index && shiftedUnits(old.placements, load.placements).length,
-    );
-  return {
-    stacked: { input, plan: lastLoadIndex > lastIndexOf(plan) ? { ...plan, lastLoadIndex } : plan },
-    restowed: loads.filter((load) => load.carrier === 'barge' && isRestowed(load)).map(({ index }) => index),
-  };
+  const plan: Plan = { loads, unassigned, truckLowerBound: truckLowerBoundOf(input, loads), elapsedMs: 0 };
+  if (lastIndexOf(before) > lastIndexOf(plan)) plan.lastLoadIndex = lastIndexOf(before);
+  if (before.fullerBarges) plan.fullerBarges = before.fullerBarges;
+  return { stacked: { input, plan }, restowed: restowedBarges(before.loads, loads) };
 }
