@@ -46,7 +46,15 @@ describe('a job with every field', () => {
   const input = today(draft, fleetWith({ axles: { kingpinIn: 24 }, maxOverhangIn: 48, levellers: true }));
   const full: Job = {
     ...draft,
-    stacked: { input, plan: { ...job.stacked.plan, loads: [load], lastLoadIndex: 9, fullerBarges: [{ equipmentId: 'barge-1', placements: load.placements }] } },
+    stacked: {
+      input,
+      plan: {
+        ...job.stacked.plan,
+        loads: [load],
+        lastLoadIndex: 9,
+        fullerBarges: [{ equipmentId: 'barge-1', placements: load.placements }],
+      },
+    },
   };
   const file = writeJobFile([{ job: full, setting: planSettingOf(job, FLEET, DEFAULT_LIMITS) }]);
 

@@ -38,6 +38,7 @@ const COLUMNS_FROM = 620;
 export interface Slots {
   banner: ReactNode;
   undoButton: ReactNode;
+  advice: (load: Load) => ReactNode;
   onMove: (unit: UnitRef) => void;
   onChangeTrailer: (loadIndex: number) => void;
 }
@@ -98,6 +99,7 @@ export const LoadDetail = memo(function LoadDetail(props: Props): ReactElement {
         </Card>
       </View>
       <WholeLoadButtons jobId={job.id} report={report} onChangeTrailer={props.onChangeTrailer} />
+      {props.advice(load)}
       {isShort && figures}
       <SurveyCard report={report} units={units} />
       <SectionHead title="Loading order" action={<LockButton jobId={job.id} load={load} />} />
@@ -107,7 +109,6 @@ export const LoadDetail = memo(function LoadDetail(props: Props): ReactElement {
 
   return (
     <View style={styles.fill}>
-      {' '}
       <Screen
         title={loadTitle(load)}
         subtitle={[vehicleLine(report), load.locked && 'Locked', load.adjusted && 'Adjusted']

@@ -21,16 +21,11 @@ export function setLocked(id: string, loadIndex: number, locked: boolean): void 
   if (stacked) replacePlan(id, locked ? 'lock' : 'unlock', withLock(stacked, loadIndex, locked));
 }
 
-/**
- * Brings back the previous plan with its own snapshot, so it reads as stale if the job has changed since.
- * Where the step began or ceased to accept warnings, the job's switch goes back with it.
- */
+/** Brings back the previous plan with its own snapshot, so it reads as stale if the job has changed since. */
 export function undo(id: string): void {
   const entry = requireOpen(id);
   const { job, history } = entry;
   const step = history[history.length - 1];
   if (!step) return;
-  const [before, after] = [step.stacked, job.stacked].map((stacked) => !!stacked?.input.acceptWarnings);
-  const acceptWarnings = before === after ? job.acceptWarnings : before;
-  saveEdit(entry, { ...job, ...step.settings, acceptWarnings, stacked: step.stacked }, history.slice(0, -1));
+  saveEdit(entry, { ...job, ...step.settings, stacked: step.stacked }, history.slice(0, -1));
 }

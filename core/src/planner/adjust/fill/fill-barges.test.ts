@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { unitKey, type Stacked } from '../../../model';
+import { DEFAULT_CLEARANCE, unitKey, type Stacked } from '../../../model';
 import { unplannedUnits } from '../../../rules';
 import { barges, job, type Row } from '../../testing/jobs';
 import { at, flatbed, isSound, laidOut, stackable, stacked, without } from '../testing/by-hand';
@@ -105,6 +105,33 @@ describe('Fill barges', () => {
     expect([off.putAshore, off.stacked.plan.loads]).toEqual([1, []]);
     const on = fillBarges(input, off.stacked);
     expect([aboard(on.stacked), isSound(on.stacked)]).toEqual([['A#1', 'B#1'], true]);
+  });
+
+  it('takes back a piece whose room its rider has taken, on a deck too tight to pack again', () => {
+    // Four lanes, each cut into six crates that fill it to the inch.
+    const lanes = [
+      [0, 61],
+      [61, 134],
+      [134, 219],
+      [219, 312],
+    ];
+    const tiles = lanes.flatMap(([left, right], lane) => {
+      const cuts = [0, 1, 2, 3, 4, 5, 6].map((i) => 210 * i + (i % 6 && (37 * i * i + 53 * lane * i) % 90));
+      return cuts
+        .slice(1)
+        .map((rear, i) => ({ x: cuts[i], y: left, along: rear - cuts[i], across: right - left }));
+    });
+    const crates = tiles.map(({ along, across }, i): Row => [along, across, 40, 900, { stackable: i === 0 }]);
+    const clearance = { ...DEFAULT_CLEARANCE, bargeAirIn: 0 };
+    const input = job([...crates, [50, 50, 40, 100, { stackable }]], { barges: [deck], clearance });
+    const onDeck = tiles.map(({ x, y }, i) => at(input.pieces[i].id, x, y, 12));
+    const before = laidOut(input, [deck.id, ...onDeck, at('Y', 0, 0, 64, 'A')]);
+
+    const off = fillBarges(without(input, 'A'), before);
+    expect([isSound(before), off.added]).toEqual([true, 1]);
+    const on = fillBarges(input, off.stacked);
+    expect([on.stacked.plan.loads, on.restowed]).toEqual([before.plan.loads, [1]]);
+    expect(on.stacked.plan.fullerBarges).toBeUndefined();
   });
 
   it('gives a new barge a number that no load has had', () => {

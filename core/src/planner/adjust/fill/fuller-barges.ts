@@ -12,19 +12,28 @@ function unitsIn(stowages: Stowages): UnitRef[] {
 }
 
 /** What the next plan must remember of this one: the fullest stowage that holds a piece which is left out today. */
-export function stowagesToRemember(today: PlanInput, { loads, fullerBarges = [] }: Plan): Stowages | undefined {
+export function stowagesToRemember(
+  today: PlanInput,
+  { loads, fullerBarges = [] }: Plan,
+): Stowages | undefined {
   const remembered = new Set(unitsIn(fullerBarges).map(unitKey));
   const stowages = [...keysAfloat(loads)].every((key) => remembered.has(key))
     ? fullerBarges
-    : loads.flatMap(({ carrier, equipmentId, placements }) => (carrier === 'barge' ? { equipmentId, placements } : []));
+    : loads.flatMap(({ carrier, equipmentId, placements }) =>
+        carrier === 'barge' ? { equipmentId, placements } : [],
+      );
   const { pieces } = rulesOf(today);
-  return unitsIn(stowages).some(({ pieceId }) => pieces.get(pieceId)?.included === false) ? stowages : undefined;
+  return unitsIn(stowages).some(({ pieceId }) => pieces.get(pieceId)?.included === false)
+    ? stowages
+    : undefined;
 }
 
 /** The plan with each unlocked barge as it is remembered, but for the pieces that are left out or on other loads now. */
 function asRemembered(today: PlanInput, { input, plan }: Stacked, stowages: Stowages): Stacked {
   const isOpen = (load: Load): boolean =>
-    load.carrier === 'barge' && !load.locked && stowages.some(({ equipmentId }) => equipmentId === load.equipmentId);
+    load.carrier === 'barge' &&
+    !load.locked &&
+    stowages.some(({ equipmentId }) => equipmentId === load.equipmentId);
   const loads = plan.loads.filter((load) => !isOpen(load));
   const free = new Set(unplannedUnits(input, { loads, unassigned: [] }).map(unitKey));
   let lastIndex = lastIndexOf(plan);
@@ -40,7 +49,12 @@ function asRemembered(today: PlanInput, { input, plan }: Stacked, stowages: Stow
 }
 
 /** `filled`, or the remembered stowage where that takes all of its pieces and more. */
-export function orAsRemembered(today: PlanInput, start: Stacked, filled: Load[], stowages: Stowages = []): Load[] {
+export function orAsRemembered(
+  today: PlanInput,
+  start: Stacked,
+  filled: Load[],
+  stowages: Stowages = [],
+): Load[] {
   if (!stowages.length) return filled;
   const unplannedIn = (loads: Load[]): UnitRef[] => unplannedUnits(start.input, { loads, unassigned: [] });
   const ashore = new Set(unplannedIn(filled).map(unitKey));

@@ -3,7 +3,7 @@ import { memo, useState, type ReactElement } from 'react';
 
 import { JobGate } from '@/features/jobs/job-gate';
 import { LoadScreen } from '@/features/load/load-screen';
-import { MovePicker, PlanPane, StaleBanner, TrailerPicker, UndoButton } from '@/features/plan';
+import { LoadAdvice, MovePicker, PlanPane, StaleBanner, TrailerPicker, UndoButton } from '@/features/plan';
 import type { ReadyJob } from '@/stores/jobs';
 import { endRunFirst } from '@/stores/stacking';
 import { confirm, RedrawsLater, SplitPane } from '@/ui';
@@ -25,6 +25,7 @@ const Panes = memo(function Panes(props: {
         view={view}
         banner={<StaleBanner view={view} />}
         undoButton={<UndoButton jobId={view.job.id} />}
+        advice={(load) => <LoadAdvice view={view} load={load} />}
         onMove={(unit) => void pick({ unit })}
         onChangeTrailer={(loadIndex) => void pick({ loadIndex })}
       />
