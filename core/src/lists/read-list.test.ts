@@ -77,6 +77,11 @@ describe('asks, and never guesses,', () => {
       'Name,Qty,L m,W m,H m,Unit kg,Total kg\nValves,30,2,1,1,900,900\nPumps,4,2,1,1,800,1600',
       ['count'],
     ],
+    [
+      'about a number of things that it does not know',
+      'Mark,No. of vessels,L m,W m,H m,kg\nV,3,6,2,2,4000',
+      ['count'],
+    ],
     ['about a run of cases', 'Case no,L m,W m,H m,kg\n1-4,6,2,2,4000', ['runs']],
     ['about a run of marks', 'Mark,L m,W m,H m,kg\nB1 to B4,6,2,2,4000', ['runs']],
     ['about numbers that run on', 'No.,L m,W m,H m,kg\n1,6,2,2,4000\n2~5,6,2,2,4000', ['runs']],
@@ -166,6 +171,13 @@ it('takes a skipped row as a piece when the user says so', () => {
     bad: [{ row: 1 }],
     skipped: [],
   });
+});
+
+it('points out a case whose number and figures come twice', () => {
+  const { good } = summarize(
+    'Case No,Contents,L m,W m,H m,kg\n1,Bolts,1,1,1,620\n1,Nuts,1,1,1,620\n2,Nuts,1,1,1,620',
+  );
+  expect(good.map(({ doubt }) => doubt)).toEqual([null, expect.stringMatching(/repeat the row above/), null]);
 });
 
 it('offers the columns that could group the pieces, and applies one only when it is chosen', () => {

@@ -68,6 +68,11 @@ function footnotesIn(body: SheetRow[]): SheetRow[] {
   return body.filter((row) => row.cells.filter(Boolean).length <= 2 && holdsNoFigures(row)).slice(-MAX_NOTES);
 }
 
+/** A header's row may end in a note such as "Units: in, lb". */
+function notesBeside(row: SheetRow): SheetRow {
+  return { ...row, cells: row.cells.filter((cell) => /^(units? ?:|all )/i.test(String(cell))) };
+}
+
 function countWordyCells(body: SheetRow[], columns: Columns): number {
   return body
     .filter((row) => !MEASURE_FIELDS.some((field) => isFigure(cellAt(row, columns[field]))))
@@ -83,7 +88,7 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
   const body = sheet.rows.slice(titles.length + headerRows.length);
   const sample = sampleOf(body);
 
-  const notes = unitsInNotes([...titles, ...footnotesIn(body)]);
+  const notes = unitsInNotes([...titles, ...headerRows.map(notesBeside), ...footnotesIn(body)]);
   const layout = proposeLayout(headings, sample, notes, choices);
   // Without a length column no row is tried as a header, and the user still has to map the columns.
   if (layout.columns.length !== null && countWordyCells(body, layout.columns) > MAX_WORDY_CELLS)
@@ -116,7 +121,7 @@ export function readList(sheet: Sheet, choices: Choices = {}): Reading {
       checkShape: raggedRowCheck(sheet, isUnderMainHeader ? headerRows : [], table),
     };
 
-    return table.pieces.map((row) => readRow(row, rules));
+    return table.pieces.map((row, i) => readRow(row, rules, table.pieces[i - 1]));
   });
 
   const columnNames = Array.from({ length: Math.max(headings.length, widthOf(sample)) }, (_, column) =>

@@ -53,16 +53,23 @@ export const weightRank: Rank = (heading) => {
   return measureRank(heading, 100 + basis + (heading.weightUnits.length > 0 ? 1 : 0) - (isNamed ? 0 : 1));
 };
 
+export const isNumberOf = ({ tags, words }: Heading): boolean =>
+  tags[0] === 'number' && (words.includes('of') || words.includes('de'));
+
+/** What a piece has several of. */
+export const FITTINGS = /\b(axle|lug|point|hole|sling|leg|wheel|nozzle)s?\b/i;
+
 /** "No. of crates" and "# pcs" count things; "Crate no." names one. */
 function startsWithNumber(heading: Heading): boolean {
   const isOfSeveral =
-    says(heading, 'pieces', 'packages') || heading.words.includes('of') || heading.words.includes('de');
+    says(heading, 'pieces', 'packages') || (isNumberOf(heading) && heading.unknownWords === 0);
   return heading.tags[0] === 'number' && isOfSeveral;
 }
 
 /** The count of packages beats the count of what is in them: the sizes are the packages'. */
 export const qtyRank: Rank = (heading) => {
   if (isMeasure(heading) || says(heading, 'decoy', 'mark', 'description', 'stackable')) return 0;
+  if (FITTINGS.test(heading.text)) return 0;
   const isCount = says(heading, 'qty') || startsWithNumber(heading);
   if (
     /(\/|\bper) ?(pkg|pack|crate|case|box|ctn|carton|pallet|bundle|skid|truck|load)|[整每装]箱数量|每箱/i.test(

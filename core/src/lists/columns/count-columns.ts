@@ -2,7 +2,7 @@ import { PACKAGE_WORD, parseQty, roughCount } from '../figures/piece-fields';
 import { type Heading, isAboutSize, says } from '../header/heading';
 import { cellAt, mostly, type SheetRow } from '../sheet';
 import { columnFigures, isNear } from './column-figures';
-import { isMeasure, qtyRank, weightRank } from './column-ranks';
+import { FITTINGS, isMeasure, isNumberOf, qtyRank, weightRank } from './column-ranks';
 import type { Columns } from './columns';
 
 /** Small whole numbers under these sort, date or describe the pieces. */
@@ -11,7 +11,7 @@ const NOT_A_COUNT = new RegExp(
     'prio|load|truck|trailer|container|shipment|lot|batch|phase|stage|zone|level|floor|group|rev|page|sheet|line|seq|pos|class|order|tier|lkw',
     'drop|stop|dest|area|bay|building|site|plant|system|release|status|type|categ|grade|version|drawing|dwg|job|project|contract|invoice|po$',
     'year|month|week|day|date|hour|time|quarter|arriv|deliver|eta$|etd$|due$|monat|woche|jahr|mes$|mois|.*[月年日]',
-    'axle|pole|volt|power|hp$|kw$|kva$|rpm|amp|pressure|temp|gauge|rating|lug|point|hole|haz|imo$|handling|stack|percent',
+    'crew|volt|power|hp$|kw$|kva$|rpm|amp|pressure|temp|gauge|rating|haz|imo$|handling|stack|percent',
   ].join('|')})`,
 );
 const COUNTED_PACKAGES = new RegExp(`^\\d+ ?${PACKAGE_WORD}\\.?$`, 'i');
@@ -37,11 +37,12 @@ function mayHeadCounts(heading: Heading): boolean {
   if (heading.words.join() === 'amount') return true;
   const isOtherwise =
     heading.isHidden ||
+    FITTINGS.test(heading.text) ||
     isMeasure(heading) ||
     isAboutSize(heading) ||
     heading.lengthUnits.length > 0 ||
     says(heading, 'decoy', 'mark', 'code', 'item', 'stackable') ||
-    (says(heading, 'number') && heading.words.length > 1);
+    (says(heading, 'number') && heading.words.length > 1 && !isNumberOf(heading));
   return !isOtherwise && !heading.words.some((word) => NOT_A_COUNT.test(word));
 }
 
@@ -67,7 +68,7 @@ export function possibleCountColumn(columns: Columns, headings: Heading[], body:
     says(heading, 'package') && body.length > 1 && body.every((row) => String(cellAt(row, column)) === '1');
   if (headings.some(isOneEach)) return null;
   const possible = countLikeColumns(columns, headings, body).find(
-    ({ column, counts }) => !isNumbering(counts, headings[column]),
+    ({ column, counts }) => isNumberOf(headings[column]) || !isNumbering(counts, headings[column]),
   );
   return possible?.column ?? null;
 }

@@ -13,6 +13,7 @@ export interface Header {
 
 const HEADER_SEARCH_ROWS = 100;
 export const MAX_HEADER_ROWS = 3;
+const FIGURE_WITH_UNIT = /\b\d+ ?(['"]|(ft|in|[mc]?m|lbs?|kgs?)\b)/i;
 const MEASURE_SCORE = 10;
 
 const hasUnit = (heading: Heading): boolean => heading.lengthUnits.length + heading.weightUnits.length > 0;
@@ -123,6 +124,7 @@ function readsAsPiece(row: SheetRow, columns: Columns): boolean {
   const measures = MEASURE_FIELDS.flatMap((field) => own[columns[field] ?? -1] ?? []);
   if (measures.some(({ text, tags }) => isPending(text) || (isFigure(text) && tags.length === 0)))
     return true;
+  if (new Set(measures.filter(({ text }) => FIGURE_WITH_UNIT.test(text))).size > 1) return true;
   const isNamed = cellAt(row, columns.mark) !== '' || cellAt(row, columns.description) !== '';
   return isNamed && !measures.some(isSubheading);
 }

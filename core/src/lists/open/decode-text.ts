@@ -1,7 +1,7 @@
 import { textDecode } from '@borewit/text-codec';
 import Encoding from 'encoding-japanese';
 
-const CODECS = { UTF16LE: 'utf-16le', UTF8: 'utf-8', UNICODE: 'windows-1252' } as const;
+const CODECS = { UTF8: 'utf-8', UTF16LE: 'utf-16le', UNICODE: 'windows-1252' } as const;
 type Name = keyof typeof CODECS;
 
 /** The library names the first of these that the bytes fit. Its "UNICODE" fits any. */

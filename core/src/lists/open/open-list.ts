@@ -68,13 +68,16 @@ export async function openListFile(bytes: Uint8Array, pause?: () => Promise<void
 
   const text = decodeText(bytes);
   const head = text.slice(0, HEAD_LENGTH);
-  if (head.includes('\0'))
-    throw unreadable(`It is not a workbook, nor text that the app can read. ${SAVE_AS}`);
   const other = OTHER_TEXT.find(([pattern]) => pattern.test(head));
   if (other) throw unreadable(`It is ${other[1]}`);
   const [sheet] = openPastedList(text);
-  if (!GARBLED.test(text)) return [sheet];
-  if (!namesEveryMeasure(findHeader(sheet.rows)))
-    throw unreadable(`Its text is in a local encoding that the app does not have. ${SAVE_AS_UNICODE}`);
-  return [{ ...sheet, isGarbled: true }];
+  const [isBinary, isGarbled] = [head.includes('\0'), GARBLED.test(text)];
+  if ((isBinary || isGarbled) && !namesEveryMeasure(findHeader(sheet.rows))) {
+    throw unreadable(
+      isBinary
+        ? `It is not a workbook, nor text that the app can read. ${SAVE_AS}`
+        : `Its text is in a local encoding that the app does not have. ${SAVE_AS_UNICODE}`,
+    );
+  }
+  return [{ ...sheet, isGarbled }];
 }

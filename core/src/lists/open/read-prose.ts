@@ -26,6 +26,10 @@ const COUNTS = [
 const BULLET = /^(?:[>\-–•*·]+|\d+[.)])\s+/;
 const SIDE_WORD =
   /(\d ?(?:[^\s\d]{1,6})?) (l(?=ong)|w(?=ide)|h(?=igh)|t(?=all))[a-z]{3}\b(?:,? (?:x |by |and )?(?=\d+[^#]{0,12}\b(?:long|wide|high|tall)\b)())?/gi;
+const LABELLED_SIDE = new RegExp(
+  `\\b([lwh][ :=]*${AMOUNT}(?: ?(?:${INCHES}|${FEET}|${METRIC}))?)[,; ]+(?=[lwh][ :=]*\\d)`,
+  'gi',
+);
 const LABELS = /\b(?:dim(?:ension)?s?|size|weight|wt|weighs|weighing|approx|about|at)\b\W*(?=\t|$)|@/gi;
 const STACKABLE = /\b(?:not? |non-? ?)?stackable\b/i;
 const MAX_LINE_LENGTH = 400;
@@ -64,15 +68,20 @@ function weightIn(text: string, isOnePiece: boolean): string {
     .join(', ');
 }
 
-function readLine(written: string): Line {
-  const text = written
-    .replace(/\s+/g, ' ')
-    .replace(BULLET, '')
+/** "20' long, 8' wide" and "Length 20', width 8'" as sides with an x between them. */
+function withTimes(line: string): string {
+  return line
     .replace(
       SIDE_WORD,
       (_, figure, letter, goesOn) =>
         `${figure} ${letter.replace(/t/i, 'h')}${goesOn === undefined ? '' : ' x '}`,
-    );
+    )
+    .replace(/\b(?:(l)ength|(w)idth|(h)eight)[ :=]*(?=\d)/gi, '$1$2$3 ')
+    .replace(LABELLED_SIDE, '$1 x ');
+}
+
+function readLine(written: string): Line {
+  const text = withTimes(written.replace(/\s+/g, ' ').replace(BULLET, ''));
   const found = text.length > MAX_LINE_LENGTH ? null : SIZE.exec(text);
   const line = {
     name: written,
@@ -110,7 +119,9 @@ function readLine(written: string): Line {
 
 /** Whether the text gives its pieces as an e-mail does: `Pump skid 20'6" x 8' x 7'4" 12,500 lbs`. */
 export function isProse(sample: string): boolean {
-  const sized = sample.split('\n').filter((line) => line.length <= MAX_LINE_LENGTH && SIZE.test(line));
+  const sized = sample
+    .split('\n')
+    .filter((line) => line.length <= MAX_LINE_LENGTH && SIZE.test(withTimes(line)));
   const isCells = (line: string): boolean => line.split(/[\t;|]|,(?=\D)(?! )|\D,(?=\d)/).length > 2;
   return sized.filter((line) => !isCells(line)).length * 2 > sized.length;
 }

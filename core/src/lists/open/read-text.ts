@@ -82,7 +82,7 @@ function findSeparator(sample: string): { separator: string; hasHeader: boolean 
 /** Reads pasted cells or lines, or the text of a .csv or .txt file. */
 export function readText(written: string): Sheet {
   if (written.length > MAX_FILE_BYTES) throw tooLarge(MAX_FILE_BYTES);
-  const blocks = blocksOf(written.replace(/\r\n?/g, '\n').replace(/[\ufeff\u200b]/g, ''));
+  const blocks = blocksOf(written.replace(/\r\n?/g, '\n').replace(/[\0\ufeff\u200b]/g, ''));
   const whole = blocks.map(({ text }) => text).join('\n');
   // Lines may be blank or lie within a cell, so this only spares the parser what is far past the limit.
   if (countOf('\n', whole) > MAX_LINES) throw tooMany(MAX_ROWS, 'rows');

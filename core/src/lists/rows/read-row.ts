@@ -37,7 +37,7 @@ import {
   type WeightBasis,
   type Written,
 } from './row-cells';
-import { doubtAboutRow, mergeFault } from './row-doubts';
+import { doubtAboutRepeat, doubtAboutRow, mergeFault } from './row-doubts';
 import { handlingIn } from './row-handling';
 
 export interface RowRules {
@@ -94,7 +94,7 @@ function findTwoWayFigure(
 }
 
 /** One row as a piece, or as a bad row with every reason. */
-export function readRow(row: SheetRow, rules: RowRules): ReadRow {
+export function readRow(row: SheetRow, rules: RowRules, above?: SheetRow): ReadRow {
   const { layout, decimalMark } = rules;
   const { columns } = layout;
   const reasons: string[] = [];
@@ -163,7 +163,11 @@ export function readRow(row: SheetRow, rules: RowRules): ReadRow {
       row: row.number,
       piece,
       units,
-      doubt: unlikely ?? doubtAboutRow(row, columns, rules.totalRow) ?? unread,
+      doubt:
+        unlikely ??
+        doubtAboutRow(row, columns, rules.totalRow) ??
+        doubtAboutRepeat(row, above, layout) ??
+        unread,
     };
   }
   const cells = withoutUnsaid({

@@ -1,4 +1,5 @@
 import type { Columns } from '../columns/columns';
+import { MEASURE_FIELDS } from '../figures/piece-fields';
 import { cellAt, isMergedAt, type SheetRow } from '../sheet';
 import type { Layout, WeightBasis } from './row-cells';
 import { WITH_TOTAL } from './row-labels';
@@ -26,6 +27,19 @@ export function doubtAboutRow(row: SheetRow, columns: Columns, totalRow: number 
     columns.qty === null &&
     [columns.mark, columns.description].some((column) => COUNT_IN_NAME.test(String(cellAt(row, column))));
   return hasCountInName ? 'Its name gives a count: check the quantity' : null;
+}
+
+/** An export may give a case's figures again beside each thing that is in it. */
+export function doubtAboutRepeat(
+  row: SheetRow,
+  above: SheetRow | undefined,
+  { columns, packageColumn }: Layout,
+): string | null {
+  if (!above || packageColumn === null || !/\d/.test(String(cellAt(row, packageColumn)))) return null;
+  const repeated = [packageColumn, ...MEASURE_FIELDS.map((field) => columns[field])];
+  return repeated.every((column) => cellAt(row, column) === cellAt(above, column))
+    ? 'Its case number and figures repeat the row above: check that it is another package'
+    : null;
 }
 
 /** A size merged down serves each row under it, unless the rows may be one package or share one weight. */

@@ -40,6 +40,8 @@ export function hasSize(row: SheetRow, { columns }: Layout): boolean {
 export class RowSorter {
   private readonly sums: RunningSums;
   private readonly markShapes: Set<string>;
+  /** A "Pkg" that is 1 on every row counts packages, and does not number them. */
+  private readonly numbersDiffer: boolean;
   /** A blank row, a total or a note has come since the last piece. */
   private isSetOff = false;
   /** The table opened with a heading, so a name alone on a row is another. */
@@ -52,6 +54,7 @@ export class RowSorter {
   ) {
     this.sums = new RunningSums(layout, mark);
     const marks = sample.filter((row) => hasSize(row, layout)).map((row) => textAt(row, layout.columns.mark));
+    this.numbersDiffer = sample.length < 2 || sample.some((row) => textAt(row, layout.packageColumn) !== '1');
     this.markShapes = new Set(marks.filter((each) => /\d/.test(each)).map(shapeOf));
   }
 
@@ -63,7 +66,7 @@ export class RowSorter {
       : this.isInPackageAbove(row)
         ? 'contents'
         : hasSize(row, this.layout)
-          ? this.kindWithSize(row)
+          ? this.kindWithSize(row, place.isBelowSizes)
           : this.kindWithoutSize(row, this.isSetOff && place.isBelowSizes);
     if (kind === 'piece') this.sums.pieces.push(row);
     if (kind === 'total') this.sums.endSection();
@@ -72,7 +75,7 @@ export class RowSorter {
   }
 
   /** Some totals give sizes too: their sums, or the largest. */
-  private kindWithSize(row: SheetRow): RowKind {
+  private kindWithSize(row: SheetRow, isLast: boolean): RowKind {
     const { sums, layout } = this;
     const previous = sums.pieces[sums.pieces.length - 1];
     const isNumbering = !previous && row.cells.length >= FEWEST_COLUMN_NUMBERS;
@@ -92,6 +95,7 @@ export class RowSorter {
     }
     const hasAllSides = SIDES.every((side) => isFigure(cellAt(row, layout.columns[side])));
     if (NOTE_LABEL.test(label) && !hasAllSides && !isFigure(cellAt(row, weight))) return 'note';
+    if (isLast && sums.addsUpEverywhere(row)) return 'total';
     const isCalledTotal = WITH_TOTAL.test(`${label} ${names[1] ?? ''}`);
     const losesName = names.length === 0 && !!previous && this.namesOf(previous).length > 0;
     if (!isCalledTotal && !losesName && !WHOLE_LIST_LABEL.test(label) && !COUNT_LABEL.test(label))
@@ -139,7 +143,9 @@ export class RowSorter {
     // A line of totals leaves the column of weights each blank.
     const countsOnly = countsAll && !isFigure(cellAt(row, this.layout.columns.weight));
     return isUnnamed || speaksOfAll
-      ? weighsAll || countsOnly || names.some((name) => WHOLE_LIST_LABEL.test(name))
+      ? weighsAll ||
+          countsOnly ||
+          names.some((name) => WHOLE_LIST_LABEL.test(name) && /weight|wt|p[a-z]+es/i.test(name))
       : weighsAll && countsAll && names.length < 2;
   }
 
@@ -164,22 +170,19 @@ export class RowSorter {
 
   /** A row that shares the case above it, and has no size, weight or count of packages of its own. */
   private isInPackageAbove(row: SheetRow): boolean {
-    const { columns, packageColumn } = this.layout;
-    if (packageColumn === null && !row.merged) return false;
+    const { columns, packageColumn, countsPackages } = this.layout;
+    if (packageColumn === null && !countsPackages && !row.merged) return false;
     const previous = this.sums.pieces[this.sums.pieces.length - 1];
     const isOwn = (column: number | null): boolean => cellAt(row, column) !== '' && !isMergedAt(row, column);
     if (!previous || this.isSetOff || MEASURE_FIELDS.some((field) => isOwn(columns[field]))) return false;
-    if (this.layout.countsPackages && isOwn(columns.qty)) return false;
+    if (countsPackages && isOwn(columns.qty)) return false;
     if (row.cells.some((cell) => isPending(cell) || WITH_TOTAL.test(String(cell)))) return false;
     const number = textAt(row, packageColumn);
-    if (number !== '') return number === textAt(previous, packageColumn);
+    if (number !== '') return this.numbersDiffer && number === textAt(previous, packageColumn);
     if (isMergedAt(row, columns.length)) return packageColumn !== null || isMergedAt(row, columns.mark);
-    return (
-      packageColumn !== null &&
-      packageColumn === columns.mark &&
-      isOwn(columns.description) &&
-      row.cells.some(isFigure)
-    );
+    const lacksNumber =
+      columns.mark !== null && !isOwn(columns.mark) && (countsPackages || packageColumn === columns.mark);
+    return lacksNumber && isOwn(columns.description) && row.cells.some(isFigure);
   }
 
   private isPieceMark(mark: string): boolean {

@@ -16,8 +16,8 @@ export const STATISTIC_LABEL = /^(?:max|maximum|average)\s*[:.]?$/i;
 /** "3 pieces", "2 cases". */
 export const COUNT_LABEL = new RegExp(`(?:^|[\\s:(])(\\d+) ?(?:${PIECE_WORD}|${PACKAGE_WORD})(?![a-z])`, 'i');
 export const WHOLE_LIST_LABEL =
-  /^(?:(?:gross|net|shipping|shipment|cargo|overall|combined|all|weight|wt|pieces|packages)\W*)+$/i;
-export const NOTE_LABEL = /:$|^(\*|notes?\b|remarks?\b|n\.b\.|[-=_:]{3})/i;
+  /^(?:(?:gross|net|shipping|shipment|cargo|overall|combined|all|weight|wt|(?:number|no\.?) of|pieces|packages)\W*)+$/i;
+export const NOTE_LABEL = /:$|^(\*|notes?\b|remarks?\b|n\.b\.|[-=_:`~#]{3})/i;
 /** Words that stand alone on a row without naming a piece. */
 export const HEADING_OR_SENTENCE =
-  /^(?:page|section|area|phase|lot|group|zone|shipment|truck|load|container|end|continued|cont'd|all|see|please|hi|hello|dear|thanks?|regards|best|signed|signature|prepared|checked|approved)\b|[:,!?]$|:\s|\b(?:is|are|may|must|shall|will)\b|^(?:\S+ ){7}|\b(?:dim(?:ension)?s|sizes|weights)\b/i;
+  /^(?:page|section|area|phase|lot|group|zone|shipment|truck|load|container|end|continued|cont'd|all|see|please|hi|hello|dear|thanks?|regards|best|signed|prepared|checked|approved)\b|signature|^(?:date|driver|carrier|shipper|consignee)$|[:,!?]$|:\s|\b(?:is|are|may|must|shall|will)\b|^(?:\S+ ){7}|\b(?:dim(?:ension)?s|sizes|weights)\b/i;

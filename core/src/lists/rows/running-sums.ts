@@ -1,6 +1,6 @@
 import { isNear } from '../columns/column-figures';
 import type { DecimalMark } from '../figures/numbers';
-import { byMeasure, type MeasureField } from '../figures/piece-fields';
+import { byMeasure, type MeasureField, SIDES } from '../figures/piece-fields';
 import { cellAt, isFigure, type SheetRow } from '../sheet';
 import { type Layout, roughFigure, roughQty } from './row-cells';
 
@@ -33,6 +33,18 @@ export class RunningSums {
         stated > 0 &&
         this.pieces.length - start >= fewestPieces &&
         keys.some((key) => isNear(stated, all[key] - this.sums[start][key])),
+    );
+  }
+
+  /** Whether its sizes, and its quantity or else its weight, are all sums. No piece's are, whatever it is called. */
+  addsUpEverywhere(row: SheetRow): boolean {
+    const last = this.pieces[this.pieces.length - 1];
+    const fields = [...SIDES, this.figureOf(row, 'qty') > 0 ? 'qty' : 'weight'] as const;
+    // The first test spares most lists their sums.
+    return (
+      !!last &&
+      fields.every((field) => this.figureOf(row, field) > this.figureOf(last, field)) &&
+      fields.every((field) => this.addsUp(row, field))
     );
   }
 

@@ -123,7 +123,7 @@ export function splitTables(
       tables.set(`row ${body[i].number}`, table);
     } else {
       const row = withMergedCells(body[i]);
-      const place = { followsBlankRow: i > 0 && stepTo(i) > usualStep, isBelowSizes: i > lastSized };
+      const place = { followsBlankRow: i > 0 && stepTo(i) > usualStep, isBelowSizes: i >= lastSized };
       const kind = table.sorter.kindOf(row, place, isPiece);
       if (kind === 'total') table.totals.push(row);
       if (kind === 'piece') table.pieces.push(row);

@@ -55,4 +55,12 @@ Pump skid, 20'6", 8', 7'4", 12,500, 2
 Fan, 5', 5', 5', 9,000`,
     ['Pump skid 246x96x88 12500 q2', 'Fan 60x60x60 9000'],
   ),
+  list(
+    'sides named one by one',
+    'in lb',
+    `
+Excavator 320 - L 31'3" W 10'5" H 9'11" - 49,600 lbs
+Dozer D6: Length 18 ft, Width 10 ft, Height 10.5 ft, Weight 48,000 lb`,
+    ['Excavator 320 375x125x119 49600', 'Dozer D6 216x120x126 48000'],
+  ),
 ];

@@ -128,4 +128,22 @@ Case No.,L cm,W cm,H cm,kg,Arrival_Month,Lift points,Voltage
 2-1,200,100,100,700,9,2,240`,
     ['1-1 200x100x100 500', '1-2 200x100x100 700', '2-1 200x100x100 700'],
   ),
+  list(
+    'contents below a count of packages',
+    'm kg',
+    `
+Item,Description,Qty,No. of Pkgs,L m,W m,H m,Net kg,Gross kg
+1,Bolts,500,1,1,1,1,400,640
+,Nuts,500,,,,,200,`,
+    ['1 1x1x1 640'],
+    { skipped: [3] },
+  ),
+  list(
+    'counts of what a piece has',
+    'm kg',
+    `
+Mark,L m,W m,H m,kg,No. of lift points,Axle count
+A,6,2,2,900,4,3`,
+    ['A 6x2x2 900'],
+  ),
 ];

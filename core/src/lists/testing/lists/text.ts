@@ -136,4 +136,11 @@ A,246,96,88,12,500`,
     [],
     { red: [2] },
   ),
+  list(
+    'a code fence, and padding by NUL',
+    'in lb',
+    '```\nMark,L in,W in,H in,lb\nA\0\0,100,50,50,900\n```',
+    ['A 100x50x50 900'],
+    { skipped: [1, 4] },
+  ),
 ];

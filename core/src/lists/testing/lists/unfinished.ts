@@ -99,7 +99,7 @@ A2,Motor,,,,,
     ['A1 6x2x2 4000'],
     { red: [6, 7], skipped: [3, 5] },
   ),
-  ...['Total shipment', 'Crane total', 'Overall', ''].map((label) =>
+  ...['Total shipment', 'Crane total', 'Overall', 'Tổng cộng', ''].map((label) =>
     list(
       `a total of every column, called "${label}"`,
       'm kg',

@@ -203,4 +203,12 @@ Mark,L in,W in,H in,Net (lb),Gross
 A,100,50,50,900,1050`,
     ['A 100x50x50 1050'],
   ),
+  list(
+    'a note of units beside the header',
+    'in lb',
+    `
+Mark,L,W,H,Weight,,Units: inches / pounds
+A,100,50,50,900`,
+    ['A 100x50x50 900'],
+  ),
 ];
