@@ -17,6 +17,8 @@ const TOKEN = /"[^"]*"|\\.|\[[^\]]*\]|[_*].|general|e[+-]|\/\d+|./gi;
 const PATTERN_TOKEN = /^([0#?.,%@]|\/\d*|e[+-]|general)$/i;
 const DIGIT = /^([0#?]|general)$/i;
 const CONDITION = /\[(<=|>=|<>|<|>|=)(-?[\d.]+)\]/;
+/** On a size or a weight, it is a format carried over by mistake. */
+const CURRENCY = /[$€£¥]/g;
 const BUILT_IN: Record<number, string | undefined> = { 2: '0.00', 4: '#,##0.00', 9: '0%', 10: '0.00%' };
 
 /** Excel turns a typed 8-6 into a date. As text it comes out red; as its day number it would pass for a size. */
@@ -66,7 +68,8 @@ function sectionOf(code: string): NumberFormat {
     tokens
       .slice(...range)
       .map(literalOf)
-      .join(''),
+      .join('')
+      .replace(CURRENCY, ''),
   );
   const pattern = tokens.filter((token) => PATTERN_TOKEN.test(token)).join('');
   const decimals = /\.(0*)/.exec(pattern)?.[1].length ?? 0;
