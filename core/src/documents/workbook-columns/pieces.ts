@@ -1,4 +1,4 @@
-import { TIER_WORDS } from '../../lists';
+import { TIER_WORDS } from '../../lists/figures/handling-words';
 import { HANDLING_FIELDS, type Handling, type Piece, type Units } from '../../model';
 import type { StrandedUnit, UnreadRow } from '../paperwork';
 import { exact, measuresIn, yesNo, type Column, type Measures } from './measures';
