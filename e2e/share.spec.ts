@@ -82,7 +82,7 @@ test("the crane's plan draws each barge and lists all 65 pieces", async ({ page 
   await stackAndShare(page);
   const { pages, imagePages } = await printedPdf(page, 'Plan PDF');
 
-  expect(pages[0]).toMatch(/Load plan.*LIMITS AND CLEARANCES USED/);
+  expect(pages[0]).toMatch(/Load plan.*Limits and clearances used/);
   expect(pages.filter((text) => /TOP VIEW.*SIDE VIEW/.test(text))).toHaveLength(2);
   const rows = SAMPLES[0].pieces.flatMap((row) =>
     Array.from({ length: row.qty }, (_, i) => `${unitLabel(row, i + 1)} ${row.description.split(' ')[0]}`),
@@ -91,7 +91,7 @@ test("the crane's plan draws each barge and lists all 65 pieces", async ({ page 
   expect(imagePages).toEqual([]);
 });
 
-test('the tables of a 1,000-piece job repeat their heads on every page', async ({ page }) => {
+test('the tables of a 1,000-piece job have their heads and a number on every page', async ({ page }) => {
   test.slow();
   const size = { lengthIn: 30, widthIn: 20, heightIn: 20, weightLb: 400 };
   const crates = Array.from({ length: 1000 }, (_, i) => piece(`K${i}`, { ...size, description: 'Crate' }));
@@ -99,13 +99,35 @@ test('the tables of a 1,000-piece job repeat their heads on every page', async (
   await stackAndShare(page);
 
   for (const [document, heads] of [
-    ['Plan PDF', /Load \d: pieces in loading order No\. Mark Description/],
-    ['Bills of lading', /Freight on bill \w+-00\d-\w+ Packages Mark Description/],
+    ['Plan PDF', /Load \d: pieces in loading order(, continued)? .*No\. Mark Description/],
+    ['Bills of lading', /No\. \w+-00\d-.* Freight(, continued)? .*Packages Mark Description/],
   ] as const) {
-    const listing = (await printedPdf(page, document)).pages.filter((text) => /K\d+ Crate/.test(text));
+    const { pages } = await printedPdf(page, document);
+    expect(pages.filter((text) => !/Page \d+ of \d+/.test(text))).toEqual([]);
+    const listing = pages.filter((text) => /K\d+ Crate/.test(text));
     expect(listing.length).toBeGreaterThan(10);
     expect(listing.filter((text) => heads.test(text)).length).toBe(listing.length);
     expect(new Set(listing.join().match(/K\d+ Crate/g)).size).toBe(1000);
+  }
+});
+
+test('long marks print whole beside long descriptions, and no page runs over', async ({ page }) => {
+  const marks = ['4500123456-PKG-0012-A', 'CONVEYORDRIVE0012A'];
+  const words = 'Drive section with GEARBOX, coupling guards and loose anchor bolts packed inside. ';
+  const size = { lengthIn: 60, widthIn: 40, heightIn: 30, weightLb: 900, stackable: true };
+  const pieces = Array.from({ length: 40 }, (_, i) =>
+    piece(`p${i}`, { ...size, mark: marks[i % 2], description: words.repeat(1 + (i % 6)), group: 'Denver' }),
+  );
+  await addJob(page, 'مصنع جدة', pieces);
+  await stackAndShare(page);
+  await field(page, 'Reference').fill('4500-12');
+
+  for (const document of ['Plan PDF', 'Bills of lading']) {
+    const { pages } = await printedPdf(page, document);
+    expect(pages.length).toBeGreaterThan(3);
+    expect(pages.filter((text) => !/Page \d+ of \d+/.test(text))).toEqual([]);
+    for (const mark of marks) expect(pages.join().split(mark).length - 1).toBeGreaterThanOrEqual(20);
+    expect(pages[0]).toContain('4500-12');
   }
 });
 
@@ -138,6 +160,8 @@ test('only the chosen loads are printed', async ({ page }) => {
 
   const { pages } = await printedPdf(page, 'Bills of lading');
   expect(pages.map((text) => /Load \d/.exec(text)[0])).toEqual(['Load 1', 'Load 3']);
+  expect(pages).toEqual(Array(2).fill(expect.stringContaining('Printed for loads 1, 3 only')));
+  expect((await download(page, 'Excel workbook')).name).toBe('Mill move load plan (loads 1, 3 only).xlsx');
 });
 
 test('a stale plan prints no bills, and its documents say that it is out of date', async ({ page }) => {

@@ -1,6 +1,6 @@
 import CRC32 from 'crc-32';
 
-import type { LoadReport } from '../rules';
+import { carrierOf, memoised, type LoadReport, type Vehicle } from '../rules';
 import type { Paperwork } from './paperwork';
 
 function checksum(text: string, digits: number): string {
@@ -12,7 +12,12 @@ function checksum(text: string, digits: number): string {
  * every reprint, and never the same for another shipment, though Re-stack reuses loads' numbers.
  */
 export function billNumbering({ job, companyName }: Paperwork): (report: LoadReport) => string {
-  const parties = checksum(JSON.stringify(Object.entries(job.shipping).sort()), 8);
+  const parties = JSON.stringify(Object.entries(job.shipping).sort());
+  const revisionOf = memoised((vehicle: Vehicle) => {
+    const carrier = carrierOf(vehicle) === 'own' ? companyName : '';
+    // A barge's id is that of its slot in the tow, which says nothing of the barge.
+    return checksum([parties, carrier, vehicle.name, vehicle.kind === 'truck' && vehicle.id].join('\n'), 4);
+  });
   return ({ load, boxes, vehicle }) => {
     const packages = boxes.map(({ piece }) =>
       JSON.stringify([
@@ -24,10 +29,7 @@ export function billNumbering({ job, companyName }: Paperwork): (report: LoadRep
         piece.weightLb,
       ]),
     );
-    const carrier = load.carrier === 'own' ? companyName : load.carrier;
-    // A barge's id is that of its slot in the tow, which says nothing of the barge.
-    const conveyance = [parties, carrier, vehicle.name, vehicle.kind === 'truck' && vehicle.id].join('\n');
     const index = String(load.index).padStart(3, '0');
-    return `${job.id.slice(0, 8)}-${index}-${checksum(packages.sort().join(), 6)}-${checksum(conveyance, 4)}`.toUpperCase();
+    return `${job.id.slice(0, 8)}-${index}-${checksum(packages.sort().join(), 6)}-${revisionOf(vehicle)}`.toUpperCase();
   };
 }

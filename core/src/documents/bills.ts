@@ -1,13 +1,13 @@
 import { driverNotes, gearNeeded, loadTitle, tieDownsNote } from '../drawing';
-import { formatCount, formatNumber, formatWeight, type Piece, type Shipping, type Units } from '../model';
+import { formatCount, formatNumber, formatWeight, type Shipping, type Units } from '../model';
 import { tieDownsOf, type LoadReport, type TieDowns } from '../rules';
 import { billFigures } from './bill-figures';
 import { billNumbering } from './bill-number';
 import { warningsOf } from './described-load';
 import { forPaper, stationeryOf } from './for-paper';
 import { fieldGrid, heading, note, notice, paperDocument, ruledTable, sheet, together } from './paper';
-import type { Block, Column, Field, Flow } from './paper';
-import { chosenReports, documentName, piecesAboard, type Paperwork } from './paperwork';
+import type { Block, Column, Field } from './paper';
+import { chosenReports, documentName, piecesAboard, type Aboard, type Paperwork } from './paperwork';
 import { pieceColumns } from './piece-columns';
 
 export const SHIPPING_LABELS: Record<keyof Shipping, string> = {
@@ -67,31 +67,33 @@ function conveyance(report: LoadReport, companyName: string): Block {
   );
 }
 
-function freight(report: LoadReport, units: Units): Flow {
-  return ruledTable<{ piece: Piece }>(
-    'Freight',
-    [
-      {
-        head: 'Packages',
-        kind: 'figure',
-        cell: ({ piece }) => piece.qty,
-        total: formatNumber(report.boxes.length),
-      },
-      { head: 'Mark', kind: 'name', cell: ({ piece }) => piece.mark, total: 'Total' },
-      ...pieceColumns(units),
-      {
-        head: 'Weight total',
-        kind: 'figure',
-        cell: ({ piece }) => formatWeight(piece.weightLb * piece.qty, units),
-        total: formatWeight(report.cargoLb, units),
-      },
-    ],
-    piecesAboard([report]).map((piece) => ({ piece })),
-  );
+function freightColumns(units: Units): Column<Aboard>[] {
+  const weightOf = ({ piece, qty }: Aboard): number => piece.weightLb * qty;
+  return [
+    {
+      head: 'Packages',
+      kind: 'figure',
+      cell: ({ qty }) => qty,
+      total: (rows) => formatNumber(rows.reduce((count, { qty }) => count + qty, 0)),
+    },
+    { head: 'Mark', kind: 'name', cell: ({ piece }) => piece.mark, total: () => 'Total' },
+    ...pieceColumns(units),
+    {
+      head: 'Weight total',
+      kind: 'figure',
+      cell: (row) => formatWeight(weightOf(row), units),
+      total: (rows) =>
+        formatWeight(
+          rows.reduce((sum, row) => sum + weightOf(row), 0),
+          units,
+        ),
+    },
+  ];
 }
 
 /** Lone pieces of one mark that take the same tie-downs share a line. */
-interface TieDownLine extends TieDowns {
+interface TieDownLine {
+  stack: TieDowns;
   alike: number;
 }
 
@@ -99,26 +101,30 @@ function tieDownLines(report: LoadReport): TieDownLine[] {
   const lines = new Map<string, TieDownLine>();
   for (const stack of tieDownsOf(report)) {
     const key = stack.pieceCount > 1 ? stack.base.key : `${stack.count} for ${stack.base.piece.id}`;
-    lines.set(key, { ...stack, alike: (lines.get(key)?.alike ?? 0) + 1 });
+    lines.set(key, { stack, alike: (lines.get(key)?.alike ?? 0) + 1 });
   }
-  return [...lines.values()];
+  return Array.from(lines.values());
 }
 
-function whatIsHeld({ alike, pieceCount }: TieDownLine): string {
+function whatIsHeld({ alike, stack: { pieceCount } }: TieDownLine): string {
   if (pieceCount > 1) return `The stack: this and the ${formatCount(pieceCount - 1, 'piece')} on it`;
   return alike > 1 ? `Each of ${formatNumber(alike)} pieces` : 'The piece';
 }
 
 function tieDownColumns(units: Units): Column<TieDownLine>[] {
   return [
-    { head: 'Mark', kind: 'name', cell: ({ base, alike }) => (alike > 1 ? base.piece.mark : base.label) },
+    {
+      head: 'Mark',
+      kind: 'name',
+      cell: ({ stack: { base }, alike }) => (alike > 1 ? base.piece.mark : base.label),
+    },
     { head: 'For', cell: whatIsHeld },
-    { head: 'Weight each', kind: 'figure', cell: ({ weightLb }) => formatWeight(weightLb, units) },
-    { head: 'Least tie-downs', kind: 'figure', cell: ({ count }) => count },
+    { head: 'Weight each', kind: 'figure', cell: ({ stack }) => formatWeight(stack.weightLb, units) },
+    { head: 'Least tie-downs', kind: 'figure', cell: ({ stack }) => stack.count },
     {
       head: 'Total working load limit',
       kind: 'size',
-      cell: (line) => formatWeight(line.workingLoadLb, units),
+      cell: ({ stack }) => formatWeight(stack.workingLoadLb, units),
     },
   ];
 }
@@ -131,6 +137,7 @@ export function billsHtml(asTyped: Paperwork): string {
   const { units } = job;
   const numberOf = billNumbering(paperwork);
   const partiesBox = parties(job.shipping);
+  const freight = freightColumns(units);
   const securing = { columns: tieDownColumns(units), note: note(tieDownsNote(units)) };
 
   const bills = chosenReports(paperwork).map((report) => {
@@ -145,7 +152,7 @@ export function billsHtml(asTyped: Paperwork): string {
         ...warningsOf(report, paperwork).map((warning) => `Warning: ${warning}`),
         ...driverNotes(report, units),
       ]),
-      freight(report, units),
+      ruledTable('Freight', freight, piecesAboard([report])),
       tieDowns.length > 0 && [ruledTable('Tie-downs', securing.columns, tieDowns), securing.note],
       RECEIPT,
     ]);

@@ -1,18 +1,9 @@
 import { axleFigures, drawForPaper, driverNotes, loadingRows, loadTitle, permitFlag } from '../drawing';
-import { positionsNote, surveyFigures, type LoadingRow } from '../drawing';
+import { positionsNote, surveyFigures, type LoadingRow, type ViewOptions } from '../drawing';
 import type { Units } from '../model';
-import { AIR_CLEARANCE_NOTE, AXLE_ESTIMATE_NOTE, STABILITY_NOTE, type LoadReport } from '../rules';
+import { AIR_CLEARANCE_NOTE, STABILITY_NOTE, type LoadReport } from '../rules';
 import { asField, type DescribedLoad } from './described-load';
-import {
-  CONTENT_WIDTH_PX,
-  fieldGrid,
-  note,
-  notice,
-  picture,
-  ruledTable,
-  type Column,
-  type Flow,
-} from './paper';
+import { fieldGrid, note, notice, picture, ruledTable, type Column, type Flow } from './paper';
 import { SIZE_HEAD } from './piece-columns';
 
 const LOADING_COLUMNS: Column<LoadingRow>[] = [
@@ -37,12 +28,13 @@ function howItRides(report: LoadReport, units: Units): Flow {
   const axles = axleFigures(report, units).map(
     ({ label, value, limit }) => `${label} ${value} of ${limit}. `,
   );
-  return axles.length > 0 && note(axles.join('') + AXLE_ESTIMATE_NOTE);
+  return axles.length > 0 && note(`${axles.join('')}Estimates, not a scale ticket.`);
 }
 
-export function loadPage({ report, figures, warnings }: DescribedLoad, units: Units): Flow {
+export function loadPage({ report, figures, warnings }: DescribedLoad, view: ViewOptions): Flow {
+  const { units } = view;
   const flag = permitFlag(report);
-  const [top, side, key, ...stretches] = drawForPaper(report, { units, width: CONTENT_WIDTH_PX });
+  const [top, side, key, ...stretches] = drawForPaper(report, view);
   const heading = (part: string): string => `${loadTitle(report.load)}: ${part}`;
   return [
     fieldGrid(figures.map(asField), 'row'),
@@ -52,6 +44,6 @@ export function loadPage({ report, figures, warnings }: DescribedLoad, units: Un
     [picture(top), picture(side), picture(key)],
     stretches.map((drawing, i) => picture(drawing, heading(`stretch ${i + 1} of ${stretches.length}`))),
     note(positionsNote(report, units)),
-    ruledTable(heading('pieces in loading order'), LOADING_COLUMNS, loadingRows(report, units)),
+    ruledTable(heading('pieces in loading order'), LOADING_COLUMNS, loadingRows(report, units, [])),
   ];
 }

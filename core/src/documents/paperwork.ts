@@ -28,13 +28,18 @@ export function chosenReports({ stacked, loadIndexes, job }: Paperwork): LoadRep
     .map((load) => inspectLoad(stacked.input, load, job.units));
 }
 
-/** Each list row on these loads, with how many of it they carry as its quantity. */
-export function piecesAboard(reports: readonly LoadReport[]): Piece[] {
-  const counts = new Map<Piece, number>();
+/** A row of the list, with how many of it some loads carry. */
+export interface Aboard {
+  piece: Piece;
+  qty: number;
+}
+
+export function piecesAboard(reports: readonly LoadReport[]): Aboard[] {
+  const rows = new Map<Piece, Aboard>();
   for (const { boxes } of reports) {
-    for (const { piece } of boxes) counts.set(piece, (counts.get(piece) ?? 0) + 1);
+    for (const { piece } of boxes) rows.set(piece, { piece, qty: (rows.get(piece)?.qty ?? 0) + 1 });
   }
-  return [...counts].map(([piece, qty]) => ({ ...piece, qty }));
+  return Array.from(rows.values());
 }
 
 export interface StrandedUnit {

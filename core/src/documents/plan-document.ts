@@ -4,7 +4,16 @@ import { groupOfLoad } from '../rules';
 import { describeLoad, type DescribedLoad } from './described-load';
 import { forPaper, stationeryOf } from './for-paper';
 import { loadPage } from './load-page';
-import { note, paperDocument, ruledTable, sheet, type Column, type Flow, type Sheet } from './paper';
+import {
+  CONTENT_WIDTH_PX,
+  note,
+  paperDocument,
+  ruledTable,
+  sheet,
+  type Column,
+  type Flow,
+  type Sheet,
+} from './paper';
 import { chosenReports, documentName, strandedUnits, unreadRows } from './paperwork';
 import type { Paperwork, StrandedUnit, UnreadRow } from './paperwork';
 import { pieceColumns } from './piece-columns';
@@ -52,11 +61,12 @@ export function planHtml(asTyped: Paperwork): string {
   const paperwork = forPaper(asTyped);
   const { job, stacked, loadIndexes, companyName: issuer } = paperwork;
   const jobLine = [job.name, job.shipping.reference].filter(Boolean).join(' · ');
+  const view = { units: job.units, width: CONTENT_WIDTH_PX };
   const loadSheet = (described: DescribedLoad): Sheet => {
     const { report } = described;
     const group = groupOfLoad(stacked.input, report.load);
     const subtitle = `${bookingLine(report)}${group ? ` · ${isolate(groupLabel(group))}` : ''}\n${jobLine}`;
-    return sheet({ issuer, title: loadTitle(report.load), subtitle }, loadPage(described, job.units));
+    return sheet({ issuer, title: loadTitle(report.load), subtitle }, loadPage(described, view));
   };
 
   const loads = chosenReports(paperwork).map((report) => describeLoad(report, paperwork));

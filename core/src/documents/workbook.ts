@@ -36,7 +36,9 @@ export function planWorkbook(paperwork: Paperwork): Promise<Uint8Array> {
   const placed = reports.flatMap(({ load, boxes }) =>
     boxes.map((box, i) => ({ index: load.index, order: i + 1, box })),
   );
-  const pieces = loadIndexes ? piecesAboard(reports) : stacked.input.pieces;
+  const pieces = loadIndexes
+    ? piecesAboard(reports).map(({ piece, qty }) => ({ ...piece, qty }))
+    : stacked.input.pieces;
   const stranded = strandedUnits(paperwork);
   return writeXlsx([
     sheet('Loads', loadColumns(paperwork), reports),

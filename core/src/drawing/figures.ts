@@ -1,6 +1,13 @@
 import { axleGroupOf, formatFeet, formatLength, formatNumber, formatTons, formatWeight } from '../model';
 import { IN_PER_FT, isOver, type Units } from '../model';
-import { formatFigure, type LimitName, type LoadReport, type Violation } from '../rules';
+import {
+  formatFigure,
+  memoised,
+  type LimitName,
+  type LoadReport,
+  type Truck,
+  type Violation,
+} from '../rules';
 
 export interface Figure {
   label: string;
@@ -89,6 +96,13 @@ export function loadFigures(report: LoadReport, units: Units): LoadFigure[] {
 
 const TRAILER_LABELS = { tandem: 'Trailer axles', spread: 'Trailer spread', tridem: 'Trailer tridem' };
 
+/** Many loads of a plan ride on one vehicle. */
+const axleLimitsOf = memoised(({ axles }: Truck) => {
+  const inUnits = (units: Units): string[] =>
+    [axles.steerLimitLb, axles.driveLimitLb, axles.trailerLimitLb].map((lb) => formatWeight(lb, units));
+  return { imperial: inUnits('imperial'), metric: inUnits('metric') };
+});
+
 export interface AxleFigure extends Figure {
   limit: string;
 }
@@ -98,15 +112,23 @@ export function axleFigures(report: LoadReport, units: Units): AxleFigure[] {
   const { axles, vehicle } = report;
   if (!axles || vehicle.kind !== 'truck') return [];
   const { steerLimitLb, driveLimitLb, trailerLimitLb } = vehicle.axles;
-  const group = (label: string, weightLb: number, limitLb: number, isOver: boolean): AxleFigure => {
-    const limit = formatWeight(limitLb, units);
+  const limits = axleLimitsOf(vehicle)[units];
+  const group = (
+    at: number,
+    label: string,
+    weightLb: number,
+    limitLb: number,
+    isOver: boolean,
+  ): AxleFigure => {
+    const limit = limits[at];
     const value = formatWeight(weightLb, units, isOver ? limitLb : undefined);
     return { label, value, limit, caption: `limit ${limit}`, isOver };
   };
   return [
-    group('Steer axle', axles.steerLb, steerLimitLb, isOver(axles.steerLb, Math.ceil(steerLimitLb))),
-    group('Drive axles', axles.driveLb, driveLimitLb, breaks(report, 'driveAxles')),
+    group(0, 'Steer axle', axles.steerLb, steerLimitLb, isOver(axles.steerLb, Math.ceil(steerLimitLb))),
+    group(1, 'Drive axles', axles.driveLb, driveLimitLb, breaks(report, 'driveAxles')),
     group(
+      2,
       TRAILER_LABELS[axleGroupOf(vehicle.equipment)],
       axles.trailerLb,
       trailerLimitLb,

@@ -94,9 +94,8 @@ export function labelPieces(
     const { left, top, right, bottom } = piece.rect;
     const inView = { left: Math.max(0, left), top, right: Math.min(sheet.width, right), bottom };
     const width = sheet.textWidth(text) + 2 * PADDING;
-    const covers = rects.slice(i + 1);
-    if (piece.notch) covers.push(piece.notch);
-    const parts = uncoveredParts(inView, covers, width, sheet.fontSize + PADDING);
+    const covers = piece.notch ? rects.concat(piece.notch) : rects;
+    const parts = uncoveredParts(inView, covers, i + 1, width, sheet.fontSize + PADDING);
     if (parts.length > 0) writeLabel(sheet, piece, text, parts);
     else if (bases.has(piece.box) && piece.role !== 'selectedPiece') handedUp.set(piece.box, stack);
     else unlabelled.push({ piece, text, keys: stack.map(({ box }) => box.key) });

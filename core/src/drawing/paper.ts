@@ -16,7 +16,7 @@ export function drawForPaper(report: LoadReport, options: ViewOptions): Drawing[
   );
   return [
     top,
-    drawSideView(report, options),
+    drawSideView(report, { ...options, withoutRuler: true }),
     drawKey(report, options),
     ...stretches.map((span) => drawTopView(report, { ...options, span }, 'TOP VIEW, ENLARGED')),
   ];

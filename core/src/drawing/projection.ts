@@ -117,14 +117,33 @@ export function ruleDown(x: number): Rect {
   return { left: x - HAIRLINE, right: x + HAIRLINE, top: 0, bottom: Infinity };
 }
 
+interface PartsDrawn {
+  projection: Projection;
+  paths: { role: Role; d: string }[];
+}
+
 /** Page after page of a plan shows the same truck in the same place. */
-const lastDrawn = new WeakMap<Part[], { projection: Projection; paths: string[] }>();
+const lastDrawn = new WeakMap<Part[], PartsDrawn>();
+
+/** Parts of these roles never overlap, so that neighbours can be one shape. */
+const JOINED_ROLES: Role[] = ['wheel', 'hub', 'hold'];
+
+function pathsOf(parts: Part[], projection: Projection): PartsDrawn['paths'] {
+  const paths: PartsDrawn['paths'] = [];
+  for (const part of parts) {
+    const last = paths[paths.length - 1];
+    const d = projection.partPath(part);
+    if (last?.role === part.role && JOINED_ROLES.includes(part.role)) last.d += d;
+    else paths.push({ role: part.role, d });
+  }
+  return paths;
+}
 
 export function drawParts(sheet: Sheet, projection: Projection, parts: Part[]): void {
-  const last = lastDrawn.get(parts);
-  const paths = last?.projection.equals(projection)
-    ? last.paths
-    : parts.map((part) => projection.partPath(part));
-  lastDrawn.set(parts, { projection, paths });
-  parts.forEach((part, i) => sheet.path(part.role, paths[i]));
+  let drawn = lastDrawn.get(parts);
+  if (!drawn?.projection.equals(projection)) {
+    drawn = { projection, paths: pathsOf(parts, projection) };
+    lastDrawn.set(parts, drawn);
+  }
+  for (const { role, d } of drawn.paths) sheet.path(role, d);
 }

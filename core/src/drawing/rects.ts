@@ -45,25 +45,30 @@ function contains(outer: Rect, inner: Rect): boolean {
   );
 }
 
-/** The largest rectangles within `rect` that no cover touches and that are at least of the size given. */
-export function uncoveredParts(rect: Rect, covers: Rect[], width: number, height: number): Rect[] {
-  const isRoomy = (part: Rect): boolean => widthOf(part) >= width && heightOf(part) >= height;
-  let parts = [rect].filter(isRoomy);
-  for (let i = 0; i < covers.length && parts.length > 0; i++) {
+/** The largest rectangles within `rect` that no cover from `first` on touches, and that are at least of the size given. */
+export function uncoveredParts(
+  rect: Rect,
+  covers: Rect[],
+  first: number,
+  width: number,
+  height: number,
+): Rect[] {
+  let parts = widthOf(rect) >= width && heightOf(rect) >= height ? [rect] : [];
+  for (let i = first; i < covers.length && parts.length > 0; i++) {
     const cover = covers[i];
     if (!overlaps(rect, cover)) continue;
-    const cut = parts
-      .flatMap((part) =>
-        overlaps(part, cover)
-          ? [
-              { ...part, right: cover.left },
-              { ...part, left: cover.right },
-              { ...part, bottom: cover.top },
-              { ...part, top: cover.bottom },
-            ]
-          : [part],
-      )
-      .filter(isRoomy);
+    const cut: Rect[] = [];
+    for (const part of parts) {
+      const { left, top, right, bottom } = part;
+      if (!overlaps(part, cover)) {
+        cut.push(part);
+        continue;
+      }
+      if (cover.left - left >= width) cut.push({ left, top, right: cover.left, bottom });
+      if (right - cover.right >= width) cut.push({ left: cover.right, top, right, bottom });
+      if (cover.top - top >= height) cut.push({ left, top, right, bottom: cover.top });
+      if (bottom - cover.bottom >= height) cut.push({ left, top: cover.bottom, right, bottom });
+    }
     parts = cut.filter(
       (part, at) => !cut.some((other, i) => contains(other, part) && (i < at || !contains(part, other))),
     );

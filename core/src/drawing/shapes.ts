@@ -111,6 +111,8 @@ export interface ViewOptions {
   selectedKey?: string | null;
   /** Writes a truck's estimated axle weights and their limits under its wheels. */
   withAxleWeights?: boolean;
+  /** For a side view that stands under a top view, and can share its scale. */
+  withoutRuler?: boolean;
   fontSize?: number;
 }
 

@@ -116,6 +116,6 @@ export function drawSideView(report: LoadReport, options: ViewOptions): Drawing 
   }
   const unnumbered = labelPieces(sheet, solids, obstacles, 'the side').flatMap(({ keys }) => keys);
   const rulerTop = options.withAxleWeights ? drawAxleWeights(sheet, projection, report, units, foot) : foot;
-  const height = drawRuler(sheet, projection, report, units, rulerTop);
+  const height = options.withoutRuler ? rulerTop : drawRuler(sheet, projection, report, units, rulerTop);
   return sheet.finish(height, describeView('Side view', report), unnumbered);
 }

@@ -64,11 +64,14 @@ export const SVG_STYLE = Object.entries(PAPER)
   .map(([role, ink]) => `svg .${role} { ${inkRules(ink)} }\n`)
   .join('');
 
+/** Most text has only the quotes of feet and inches, which may stay. */
+const NEEDS_ESCAPE = /[&<>]/;
+
 function shapeToSvg(shape: Shape): string {
   if (shape.kind === 'path') return `<path class="${shape.role}" d="${shape.d}"/>`;
   const anchor = shape.anchor === 'middle' ? '' : ` text-anchor="${shape.anchor}"`;
   const place = `x="${pixels(shape.x)}" y="${pixels(shape.baseline)}"${anchor}`;
-  return `<text class="${shape.role}" ${place}>${escape(shape.text)}</text>`;
+  return `<text class="${shape.role}" ${place}>${NEEDS_ESCAPE.test(shape.text) ? escape(shape.text) : shape.text}</text>`;
 }
 
 /** It shrinks to `shownHeight`, and takes its typeface from the page. */

@@ -5,6 +5,7 @@ import {
   formatLength,
   formatSize,
   formatWeight,
+  HANDLING_FIELDS,
   isOver,
   type Load,
   type Piece,
@@ -79,7 +80,7 @@ function floorName({ vehicle }: LoadReport, box: Box): string {
 
 /** A piece's group and handling rules. */
 export function handlingOf(piece: Piece, units: Units): string[] {
-  return describeHandling(piece, units).map(isolate);
+  return HANDLING_FIELDS.some((field) => field in piece) ? describeHandling(piece, units).map(isolate) : [];
 }
 
 function remarksOn({ pose, piece }: Box, units: Units): string[] {
@@ -95,9 +96,9 @@ function describeTieDowns({ count, workingLoadLb, pieceCount }: TieDowns, units:
   return `At least ${least}, ${formatWeight(workingLoadLb, units)} total working load limit`;
 }
 
-export function loadingRows(report: LoadReport, units: Units): LoadingRow[] {
+export function loadingRows(report: LoadReport, units: Units, stacks = tieDownsOf(report)): LoadingRow[] {
   const numbers = new Map(report.boxes.map((box, i) => [box.key, i + 1]));
-  const tieDowns = new Map(tieDownsOf(report).map((stack) => [stack.base, describeTieDowns(stack, units)]));
+  const tieDowns = new Map(stacks.map((stack) => [stack.base, describeTieDowns(stack, units)]));
   return report.boxes.map((box, i) => ({
     number: i + 1,
     box,

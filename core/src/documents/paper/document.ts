@@ -87,7 +87,9 @@ export function paperDocument(
     if (isLooseLeaf) pageNo = 0;
     for (const body of bodies) {
       const number = `Page ${++pageNo} of ${isLooseLeaf ? bodies.length : pageCount}`;
-      parts.push(opening, number, '</div></header>', caution.markup, body, '</section>');
+      parts.push(opening, number, '</div></header>', caution.markup);
+      for (const markup of body) parts.push(markup);
+      parts.push('</section>');
     }
   }
   parts.push('</body></html>');

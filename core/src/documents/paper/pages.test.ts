@@ -4,9 +4,10 @@ import { billsHtml } from '../bills';
 import { planHtml } from '../plan-document';
 import { at, oneLoad, paperworkWith, piece } from '../testing/paperwork';
 import { sheetTexts } from '../testing/read-html';
-import type { Block, Run } from './blocks';
+import type { Block, Flow, Run } from './blocks';
 import { paginate } from './pages';
 
+const pagesOf = (flow: Flow, room: number) => paginate(flow, room).map((blocks) => blocks.join(''));
 const block = (markup: string, height: number): Block => ({ markup, height });
 const run = (...heights: number[]): Run => ({
   open: (isContinued) => block(isContinued ? '[again ' : '[', 10),
@@ -15,7 +16,7 @@ const run = (...heights: number[]): Run => ({
 });
 
 it('fills each page, and opens a run again on the next', () => {
-  expect(paginate([block('A', 30), run(30, 30, 30, 30), block('B', 31)], 100)).toEqual([
+  expect(pagesOf([block('A', 30), run(30, 30, 30, 30), block('B', 31)], 100)).toEqual([
     'A[01]',
     '[again 23]',
     'B',
@@ -23,8 +24,8 @@ it('fills each page, and opens a run again on the next', () => {
 });
 
 it('leaves no head without a line, no empty page and no line behind', () => {
-  expect(paginate([block('A', 70), run(30), run()], 100)).toEqual(['A', '[0]']);
-  expect(paginate([block('A', 500), run(500, 1)], 100)).toEqual(['A', '[0]', '[again 1]']);
+  expect(pagesOf([block('A', 70), run(30), run()], 100)).toEqual(['A', '[0]']);
+  expect(pagesOf([block('A', 500), run(500, 1)], 100)).toEqual(['A', '[0]', '[again 1]']);
 });
 
 const crates = Array.from({ length: 150 }, (_, i) =>

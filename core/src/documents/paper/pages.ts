@@ -2,7 +2,7 @@ import type { Block, Flow, Run } from './blocks';
 
 /** Fills pages from the top, and starts another when the next block or line would not fit. */
 class Pages {
-  readonly bodies = [''];
+  readonly bodies: string[][] = [[]];
   private readonly room: number;
   private left: number;
 
@@ -20,13 +20,13 @@ class Pages {
 
   private makeRoom(height: number): void {
     if (height <= this.left || this.left === this.room) return;
-    this.bodies.push('');
+    this.bodies.push([]);
     this.left = this.room;
   }
 
   private addBlock({ markup, height }: Block): void {
     this.makeRoom(height);
-    this.bodies[this.bodies.length - 1] += markup;
+    this.bodies[this.bodies.length - 1].push(markup);
     this.left -= height;
   }
 
@@ -44,10 +44,10 @@ class Pages {
 }
 
 /**
- * The markup of each page, where a page has `room` pixels under its head. WebKit, which prints on iOS, repeats no
+ * The markup of each page's blocks, where a page has `room` pixels under its head. WebKit, which prints on iOS, repeats no
  * table's head and numbers no page, so no break is left to the printer.
  */
-export function paginate(flow: Flow, room: number): string[] {
+export function paginate(flow: Flow, room: number): string[][] {
   const pages = new Pages(room);
   pages.add(flow);
   return pages.bodies;

@@ -1,3 +1,4 @@
+import { memoised } from '../../rules';
 import { heading, together, type Block, type Run } from './blocks';
 import { CONTENT_WIDTH_PX, FONTS, SPACE, type Font } from './style';
 import { heightIn, markupOf, widthIn } from './text';
@@ -9,7 +10,7 @@ export interface Column<Row> {
   detail?: (row: Row) => string;
   /** Figures and sizes are right-aligned. Figures and names stay whole; sizes and plain text may wrap. */
   kind?: 'figure' | 'size' | 'name';
-  total?: string;
+  total?: (rows: readonly Row[]) => string;
 }
 
 const PADDING = SPACE.cellSides;
@@ -21,6 +22,7 @@ const SURE_WIDTHS = { figure: 110, name: 230, size: 90, text: 90 };
 interface Sized {
   cells: string[];
   details: string[] | undefined;
+  total: string;
   /** With nothing wrapped. */
   natural: number;
   width: number;
@@ -35,7 +37,12 @@ function widest(font: Font, texts: readonly string[], details?: readonly string[
   return most;
 }
 
-function sizeOf<Row>({ head, cell, detail, kind, total }: Column<Row>, rows: readonly Row[]): Sized {
+/** A head may wrap between its words. */
+const headWidthOf = memoised(({ head }: { head: string }) => widest(FONTS.label, head.split(' ')));
+
+function sizeOf<Row>(column: Column<Row>, rows: readonly Row[]): Sized {
+  const { cell, detail, kind } = column;
+  const total = column.total?.(rows) ?? '';
   const cells = rows.map((row) => String(cell(row)));
   const details = detail && rows.map(detail);
   const natural = Math.ceil(
@@ -44,16 +51,16 @@ function sizeOf<Row>({ head, cell, detail, kind, total }: Column<Row>, rows: rea
         widest(FONTS.cell, cells, details),
 
         total ? widthIn(FONTS.boldCell, total) : 0,
-        widest(FONTS.label, head.split(' ')),
+        headWidthOf(column),
       ),
   );
-  return { cells, details, natural, width: Math.min(natural, SURE_WIDTHS[kind ?? 'text']) };
+  return { cells, details, total, natural, width: Math.min(natural, SURE_WIDTHS[kind ?? 'text']) };
 }
 
 /** Shares out the spare width, serving first the columns that lack least. All shrink if there is none. */
 function fitToPage(columns: Sized[]): void {
   let spare = columns.reduce((left, { width }) => left - width, CONTENT_WIDTH_PX);
-  const lacking = columns.filter(({ natural, width }) => natural > width && spare > 0);
+  const lacking = spare > 0 ? columns.filter(({ natural, width }) => natural > width) : [];
   lacking.sort((a, b) => a.natural - a.width - (b.natural - b.width));
   lacking.forEach((column, i) => {
     const more = Math.min(column.natural - column.width, Math.floor(spare / (lacking.length - i)));
@@ -87,18 +94,23 @@ function bodyRow(index: number, sized: Sized[], tags: string[]): Block {
   return { markup: `${markup}</tr>`, height: tallest + ROW_SPACE };
 }
 
-function rowOf(
-  opening: string,
-  font: Font,
-  texts: string[],
-  sized: Sized[],
-  cell: (text: string, i: number) => string,
-): Block {
-  const height = Math.max(...texts.map((text, i) => heightIn(font, text, sized[i].width - PADDING)));
-  return {
-    markup: `${opening}${texts.map((text, i) => cell(markupOf(text), i)).join('')}</tr>`,
-    height: height + ROW_SPACE,
-  };
+function totalRow(sized: Sized[], tags: string[]): Block {
+  let markup = '<tr class="total">';
+  for (let i = 0; i < sized.length; i++) markup += `${tags[i]}${markupOf(sized[i].total)}</td>`;
+  return { markup: `${markup}</tr>`, height: FONTS.boldCell.line + ROW_SPACE };
+}
+
+function headRow<Row>(columns: readonly Column<Row>[], sized: Sized[]): Block {
+  let markup = '<table><tr>';
+  let tallest = 0;
+  for (let i = 0; i < sized.length; i++) {
+    const { head, kind } = columns[i];
+    const { width } = sized[i];
+    markup += `<th${kind ? ` class="${CLASSES[kind]}"` : ''} width="${width}">${markupOf(head)}</th>`;
+    const height = heightIn(FONTS.label, head, width - PADDING);
+    if (height > tallest) tallest = height;
+  }
+  return { markup: `${markup}</tr>`, height: tallest + ROW_SPACE };
 }
 
 /** Each page that it runs onto has the caption and the heads again. The total stays with the last row. */
@@ -108,26 +120,9 @@ export function ruledTable<Row>(caption: string, columns: readonly Column<Row>[]
   const tags = columns.map((column, i) => cellTag(column, sized[i]));
   const lines = rows.map((_, index) => bodyRow(index, sized, tags));
   if (lines.length > 0 && columns.some(({ total }) => total)) {
-    const totals = columns.map(({ total }) => total ?? '');
-    const total = rowOf(
-      '<tr class="total">',
-      FONTS.boldCell,
-      totals,
-      sized,
-      (text, i) => `${tags[i]}${text}</td>`,
-    );
-    lines.push(together(lines.pop() as Block, total));
+    lines.push(together(lines.pop() as Block, totalRow(sized, tags)));
   }
-  const heads = rowOf(
-    '<table><tr>',
-    FONTS.label,
-    columns.map(({ head }) => head),
-    sized,
-    (text, i) => {
-      const { kind } = columns[i];
-      return `<th${kind ? ` class="${CLASSES[kind]}"` : ''} width="${sized[i].width}">${text}</th>`;
-    },
-  );
+  const heads = headRow(columns, sized);
   return {
     open: (isContinued) => together(heading(isContinued ? `${caption}, continued` : caption), heads),
     lines,

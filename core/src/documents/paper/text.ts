@@ -21,8 +21,8 @@ export function widthIn(font: Font, text: string): number {
 
 /** Breaks only at spaces and within a word too long for a line, so a browser takes no more lines than this. */
 function countLines(font: Font, text: string, width: number): number {
+  if (widthIn(font, text) <= width) return 1;
   const widest = WIDEST_LETTER * font.size * BOLD_WIDTH;
-  if (text.length * widest <= width || widthIn(font, text) <= width) return 1;
   const space = widthIn(font, ' ');
   let lines = 0;
   let left = 0;
@@ -42,11 +42,13 @@ function countLines(font: Font, text: string, width: number): number {
 
 /** The height of the text when it is wrapped to `width`, taking a line break as a space. */
 export function heightIn(font: Font, text: string, width: number): number {
-  return font.line * countLines(font, text, width);
+  const surelyFits = text.length * WIDEST_LETTER * font.size * BOLD_WIDTH <= width;
+  return surelyFits ? font.line : font.line * countLines(font, text, width);
 }
 
 /** The same, where line breaks are kept. */
 export function heightOfLines(font: Font, text: string, width: number): number {
+  if (!text.includes('\n')) return heightIn(font, text, width);
   let height = 0;
   for (const line of text.split('\n')) height += heightIn(font, line, width);
   return height;

@@ -1,6 +1,6 @@
 import { bearingPressure, driverNotes } from '../../drawing';
-import { CARRIER_NAMES, describeHandling, RULE_FIELDS, type AxleLayout, type Units } from '../../model';
-import { AXLE_ESTIMATE_NOTE, groupOfLoad, STABILITY_NOTE, traitsOf } from '../../rules';
+import { CARRIER_NAMES, describeHandling, RULE_FIELDS, type Units } from '../../model';
+import { groupOfLoad, STABILITY_NOTE, traitsOf } from '../../rules';
 import type { Box, LoadReport } from '../../rules';
 import { warningsOf } from '../described-load';
 import type { Paperwork } from '../paperwork';
@@ -11,8 +11,6 @@ export function loadColumns(paperwork: Paperwork): Column<LoadReport>[] {
   const { inches, feet, pounds } = measuresIn(units, roundedUp);
   const margin = measuresIn(units, roundedDown).feet;
   const [pressureUnit, pressureScale] = bearingPressure(units);
-  const limitsOf = ({ vehicle, axles }: LoadReport): AxleLayout | null =>
-    axles && vehicle.kind === 'truck' ? vehicle.axles : null;
   return [
     ['Load', ({ load }) => load.index],
     ['Carrier', ({ load }) => CARRIER_NAMES[load.carrier]],
@@ -36,9 +34,6 @@ export function loadColumns(paperwork: Paperwork): Column<LoadReport>[] {
     pounds('Steer axle, estimated', ({ axles }) => axles?.steerLb),
     pounds('Drive axles, estimated', ({ axles }) => axles?.driveLb),
     pounds('Trailer axles, estimated', ({ axles }) => axles?.trailerLb),
-    pounds('Steer limit', (report) => limitsOf(report)?.steerLimitLb),
-    pounds('Drive limit', (report) => limitsOf(report)?.driveLimitLb),
-    pounds('Trailer limit', (report) => limitsOf(report)?.trailerLimitLb),
     inches('CG above floor', ({ flotation, cgAboveFloorIn }) => flotation && cgAboveFloorIn),
     margin('GM', ({ flotation }) => flotation?.gmFt),
     ['List to the right (°)', ({ flotation }) => flotation && roundedOut(flotation.listDeg)],
@@ -48,7 +43,7 @@ export function loadColumns(paperwork: Paperwork): Column<LoadReport>[] {
       `Heaviest bearing (${pressureUnit})`,
       ({ flotation, heaviestBearing }) => flotation && roundedUp(heaviestBearing.lbPerSqFt * pressureScale),
     ],
-    ['Basis', ({ flotation, axles }) => (flotation ? STABILITY_NOTE : axles && AXLE_ESTIMATE_NOTE)],
+    ['Stability note', ({ flotation }) => flotation && STABILITY_NOTE],
   ];
 }
 

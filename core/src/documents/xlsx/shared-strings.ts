@@ -1,4 +1,6 @@
-import { SPREADSHEET_NS, xmlPart } from './xml';
+import { escape } from 'html-escaper';
+
+import { SPREADSHEET_NS, XML_DECLARATION } from './xml';
 
 /** What XML can't hold or would alter, and an underscore that Excel would read as an escape. */
 const NEEDS_ESCAPE = /[^\t\n\x20-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]|_(?=x[\da-fA-F]{4})/gu;
@@ -20,12 +22,12 @@ export class SharedStrings {
     return index;
   }
 
+  /** Written out, since the builder is slow on Hermes. */
   toXml(): string {
-    const si = [...this.indexes.keys()].map((text) => ({
-      t: /^\s|\s$|\n/.test(text)
-        ? { '$xml:space': 'preserve', '#text': escapeForExcel(text) }
-        : escapeForExcel(text),
-    }));
-    return xmlPart({ sst: { $xmlns: SPREADSHEET_NS, si } });
+    const items = [...this.indexes.keys()].map((text) => {
+      const space = /^\s|\s$|\n/.test(text) ? ' xml:space="preserve"' : '';
+      return `<si><t${space}>${escape(escapeForExcel(text))}</t></si>`;
+    });
+    return `${XML_DECLARATION}<sst xmlns="${SPREADSHEET_NS}">${items.join('')}</sst>`;
   }
 }

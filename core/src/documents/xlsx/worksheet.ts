@@ -19,11 +19,12 @@ const NARROWEST = 9;
 const WIDEST = 60;
 
 function rowXml(cells: Cell[], rowNo: number, textStyles: number[], strings: SharedStrings): string {
-  let xml = `<row r="${rowNo}">`;
+  const row = String(rowNo);
+  let xml = `<row r="${row}">`;
   for (let i = 0; i < cells.length; i++) {
     const cell = cells[i];
     if (cell === null || cell === '') continue;
-    xml += '<c r="' + COLUMN_NAMES[i] + rowNo;
+    xml += '<c r="' + COLUMN_NAMES[i] + row;
     xml +=
       typeof cell === 'number'
         ? '"><v>' + cell

@@ -68,11 +68,13 @@ export function writeXlsx(sheets: Worksheet[]): Promise<Uint8Array> {
   ];
 
   const zip = new JSZip();
-  const add = (path: string, xml: string): JSZip => zip.file(path, xml, { createFolders: false });
+  // A worksheet is all ASCII, since its text is in the shared strings. So it needs no encoding, which is slow on Hermes.
+  const add = (path: string, xml: string, binary = false): JSZip =>
+    zip.file(path, xml, { createFolders: false, binary });
   add('[Content_Types].xml', contentTypesXml(parts));
   add('_rels/.rels', relationshipsXml([{ kind: 'officeDocument', path: 'xl/workbook.xml' }]));
   add('xl/workbook.xml', workbookXml(sheets));
   add('xl/_rels/workbook.xml.rels', relationshipsXml(parts));
-  for (const { path, xml } of parts) add(`xl/${path}`, xml);
+  for (const { kind, path, xml } of parts) add(`xl/${path}`, xml, kind === 'worksheet');
   return zip.generateAsync({ type: 'uint8array', compression: 'DEFLATE', compressionOptions: { level: 1 } });
 }

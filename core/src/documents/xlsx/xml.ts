@@ -2,6 +2,8 @@ import { XMLBuilder } from 'fast-xml-parser';
 
 export const SPREADSHEET_NS = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 
+export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
+
 /** `sheetData` arrives as ready markup: it holds only numbers, and the builder is slow on Hermes. */
 const builder = new XMLBuilder({
   ignoreAttributes: false,
@@ -12,5 +14,5 @@ const builder = new XMLBuilder({
 
 /** Keys that start with `$` are attributes. */
 export function xmlPart(root: object): string {
-  return `<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n${builder.build(root)}`;
+  return XML_DECLARATION + builder.build(root);
 }
