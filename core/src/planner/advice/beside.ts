@@ -1,5 +1,5 @@
 import type { Load, Piece, PlanInput, UnitRef } from '../../model';
-import { findVehicle, rulesOf, vehicleUnder, type Vehicle } from '../../rules';
+import { findVehicle, rulesOf, vehicleUnder, type Evaluation, type Vehicle } from '../../rules';
 import { stowAfresh } from '../stow';
 import { changedPiece, supposing, type Change } from './change';
 import type { Taker } from './cures';
@@ -9,17 +9,17 @@ import { perSituation, piecesOf, type Situation } from './situation';
 const PIECES_IN_TRIALS = 100;
 const LOADS_PER_PIECE = 2;
 
-/** Whether the units can all be packed on that vehicle, under the change. */
-export function packsIf(
+/** The units packed on that vehicle under the change, if a way is found. */
+export function packedIf(
   input: PlanInput,
   change: Change,
   on: Vehicle,
   units: readonly UnitRef[],
-): Vehicle | null {
+): Evaluation | null {
   const pieces = piecesOf(input, units).map((piece) => changedPiece(piece, change));
   const supposed = { ...supposing(input, change), pieces };
   const vehicle = findVehicle(supposed, on.id, on.kind === 'barge');
-  return vehicle && stowAfresh(supposed, vehicle, units) ? vehicle : null;
+  return vehicle ? stowAfresh(supposed, vehicle, units) : null;
 }
 
 interface Room {
@@ -83,8 +83,8 @@ export const trialsOf = perSituation(({ input, plan }): Map<string, Trial> => {
 /** The first of the trial's loads that would take its unit beside what it carries. */
 export function loadFor({ input }: Situation, { unit, loads }: Trial, change: Change): Taker | null {
   for (const load of loads) {
-    const vehicle = packsIf(input, change, vehicleUnder(input, load), [...load.placements, unit]);
-    if (vehicle) return { vehicle, load };
+    const packed = packedIf(input, change, vehicleUnder(input, load), [...load.placements, unit]);
+    if (packed) return { vehicle: packed.vehicle, load };
   }
   return null;
 }

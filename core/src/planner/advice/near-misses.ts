@@ -2,7 +2,7 @@ import { formatLength, formatWeight, isOver } from '../../model';
 import type { Equipment, LegalLimits, Load, Piece, Units } from '../../model';
 import { brokenLimits, carrierOf, rulesOf, SUPERLOAD, vehicleUnder } from '../../rules';
 import type { LimitName, Seat, Truck } from '../../rules';
-import { packsIf } from './beside';
+import { packedIf } from './beside';
 import { curesFor, describeCures, type Cure, type Lever } from './cures';
 import { clearanceLevers, handlingLevers, reachLevers, switchLevers, trimLevers } from './levers';
 import { isSafe } from './settings';
@@ -85,7 +85,7 @@ function isSpecial({ equipment, lengthIn }: Truck, limits: LegalLimits): boolean
   );
 }
 
-/** What would let a load leave the special trailer hired for this piece, for a lighter one and no more permit. */
+/** What would let a load leave the special trailer hired for this piece, for one that Stack would rather use. */
 export function trailerMiss(at: Case): NearMiss | null {
   const { situation, load, piece } = at;
   const { input } = situation;
@@ -95,11 +95,13 @@ export function trailerMiss(at: Case): NearMiss | null {
   const today = seats.find(({ truck }) => truck === hired);
   if (!today) return null;
   const highestIn = Math.max(input.limits.heightIn, load.overallHeightIn);
-  const isPlainer = ({ truck, breaks, heightIn }: Seat): boolean =>
-    !truck.roof && truck.tareLb < hired.tareLb && !(breaks & ~today.breaks) && !isOver(heightIn, highestIn);
+  const isPlainer = ({ truck, breaks, heightIn, reach }: Seat): boolean =>
+    !truck.roof && (!reach || !!today.reach) && truck.tareLb < hired.tareLb && !(breaks & ~today.breaks) && !isOver(heightIn, highestIn);
   if (seats.some(isPlainer)) return null;
-  const cures = curesTo(at, isPlainer).filter(({ change, vehicle }) =>
-    packsIf(input, change, vehicle, load.placements),
+  const cures = curesTo(at, isPlainer).filter(({ change, vehicle }) => {
+ const packed = packedIf(input, change, vehicle, load.placements);
+ return packed !== null && (input.acceptWarnings || !packed.warnings.length);
+},
   );
   return cures.length
     ? { text: `Needs the ${hired.name}, but would ride ${describeCures(cures)}.`, cures }

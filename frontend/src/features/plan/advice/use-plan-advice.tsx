@@ -9,7 +9,7 @@ import { IsCovered } from '@/ui';
 import { reportsOf } from '../reports';
 import { AdviceRow } from './advice-row';
 import { AdviceSheet } from './advice-sheet';
-import { offerOf } from './offer';
+import { offerOf, type Offer } from './offer';
 
 const NONE: Advice[] = [];
 
@@ -23,7 +23,8 @@ interface PlanAdvice {
 export function usePlanAdvice(view: ReadyJob, stacked: Stacked): PlanAdvice {
   const { job } = view;
   const { advice, warnedPlan } = useSuggestions(view, !use(IsCovered));
-  const [isOpen, setIsOpen] = useState(false);
+  // The sheet keeps what it opened with, so that a late offer puts no button under a finger.
+  const [opened, setOpened] = useState<{ advice: Advice[]; offer: Offer | null } | null>(null);
   const offer = useMemo(() => {
     if (!warnedPlan) return null;
     const warnedToday = reportsOf(stacked, job.units).filter(({ warnings }) => warnings.length > 0).length;
@@ -33,7 +34,7 @@ export function usePlanAdvice(view: ReadyJob, stacked: Stacked): PlanAdvice {
   const isLooking = advice === undefined || warnedPlan === undefined;
   return {
     advice: found.advice,
-    row: advice !== null && <AdviceRow {...found} isLooking={isLooking} onOpen={() => setIsOpen(true)} />,
-    sheet: isOpen && <AdviceSheet {...found} job={job} onClose={() => setIsOpen(false)} />,
+    row: advice !== null && <AdviceRow {...found} isLooking={isLooking} onOpen={() => setOpened(found)} />,
+    sheet: opened !== null && opened.advice === advice && <AdviceSheet {...opened} job={job} onClose={() => setOpened(null)} />,
   };
 }
