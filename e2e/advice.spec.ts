@@ -7,13 +7,17 @@ import { loadCards, shown } from './support/plan';
 
 const adviceRow = (page: Page) => page.getByRole('button', { name: /^Advice/ });
 
-test('advice that is only a setting saves the permit in a tap, and Undo takes both back', async ({ page }) => {
+test('advice that is only a setting saves the permit in a tap, and Undo takes both back', async ({
+  page,
+}) => {
   await addJob(page, 'Mill', [piece('Tank', { lengthIn: 240, heightIn: 138, weightLb: 20_000 })]);
   await stackJob(page);
   await expect(loadCards(page)).toHaveText([/Permit: height/]);
 
   await adviceRow(page).click();
-  await expect(page.getByRole('dialog')).toContainText('2" too high: legal on the Double drop with 2" of cribbing');
+  await expect(page.getByRole('dialog')).toContainText(
+    '2" too high: legal on the Double drop with 2" of cribbing',
+  );
   await expectAccessible(page);
   await button(page, 'Use 2" of cribbing, and re-stack').click();
   await expect(loadCards(page)).toHaveText([/No permit/]);
@@ -21,6 +25,12 @@ test('advice that is only a setting saves the permit in a tap, and Undo takes bo
   await button(page, 'Undo Re-stack').click();
   await expect(loadCards(page)).toHaveText([/Permit: height/]);
   await expect(shown(page, 'This plan is out of date')).toBeHidden();
+
+  await loadCards(page).click();
+  await expect(shown(page, /^2" too high: legal/)).toBeVisible();
+  await button(page, 'Use 2" of cribbing, and re-stack').click();
+  await expect(shown(page, /^2" too high: legal/)).toBeHidden();
+  await expect(shown(page, 'Permit: height')).toBeHidden();
 });
 
 test('an Unassigned piece is placed by the truck that was switched off', async ({ page }) => {
@@ -32,7 +42,10 @@ test('an Unassigned piece is placed by the truck that was switched off', async (
 });
 
 test('the Plan offers fewer trucks with warnings, names them, and has a way back', async ({ page }) => {
-  const pieces = [piece('Girder', { lengthIn: 480, weightLb: 10_000 }), piece('Press', { lengthIn: 90, weightLb: 36_000 })];
+  const pieces = [
+    piece('Girder', { lengthIn: 480, weightLb: 10_000 }),
+    piece('Press', { lengthIn: 90, weightLb: 36_000 }),
+  ];
   await addJob(page, 'Mill', pieces);
   await stackJob(page);
   await expect(loadCards(page)).toHaveCount(2);
@@ -54,5 +67,7 @@ test('a piece on a truck says that the bridge keeps it off the barge', async ({ 
   await addJob(page, 'River', pieces, { bargeIds: [BUILTIN_BARGES[0].id], lowestBridgeFt: 15 });
   await stackJob(page);
   await adviceRow(page).click();
-  await expect(page.getByRole('dialog')).toContainText(/The lowest bridge keeps Tower off the .* and has 15' 0"/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /The lowest bridge keeps Tower off the .* and has 15' 0"/,
+  );
 });

@@ -69,13 +69,13 @@ test('Fill barges on a draft loads what it can, and what it leaves can be placed
   await addJob(page, 'River', pieces, { bargeIds: [hopper.id] });
   await button(page, 'Fill barges').click();
 
-  
   await expect(loadCards(page)).toHaveText([/Barge.*1 piece/]);
   await expect(shown(page, 'This plan is out of date')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Not planned yet · 1' })).toBeVisible();
 
   await button(page, 'Move Pad').click();
   await page.getByRole('button', { name: /^New Flatbed 48/ }).click();
+  await button(page, 'Move it').click();
   await expect(loadCards(page)).toHaveCount(2);
   await expect(shown(page, 'This plan is out of date')).toBeHidden();
   await button(page, 'Undo move').click();

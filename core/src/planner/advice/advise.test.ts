@@ -97,6 +97,13 @@ it('says nothing of a legal load, or of a miss that is not near', () => {
   ).toEqual([]);
 });
 
+it('says nothing of a load that is locked', () => {
+  const input = job([[240, 96, 138, 20_000]]);
+  const plan = stack(input);
+  plan.loads[0].locked = true;
+  expect(advise({ input, plan }, { units: 'imperial' })).toEqual([]);
+});
+
 it('does not advise an own truck that would leave pieces Unassigned', () => {
   const tall = (qty: number) => job([[240, 96, 125, 30_000, { qty }]], noLowDeck);
   expect(adviceOn(tall(1), [own('Double drop')])).toHaveLength(1);

@@ -82,11 +82,12 @@ export function* advising(situation: Situation, options: AdviceOptions): Steps<A
     for (const piece of piecesOf(input, load.placements)) {
       const count = counts.get(piece.id) ?? 0;
       const at = { situation, load, piece, units, switchedOff };
-      if (!findings.has(cargo + piece.id)) {
+      // A locked load is booked, and Re-stack would keep it as it is.
+      if (!load.locked && !findings.has(cargo + piece.id)) {
         const permit = load.needsPermit ? findingOf('permit', permitMiss(at)) : null;
         findings.set(cargo + piece.id, permit ?? findingOf('trailer', trailerMiss(at)));
       }
-      const finding = findings.get(cargo + piece.id);
+      const finding = !load.locked && findings.get(cargo + piece.id);
       if (finding) note(all, `${piece.id} ${finding.text}`, finding, piece, count, load);
 
       if (!hindrances.has(piece)) hindrances.set(piece, hindranceOf(situation, piece));

@@ -96,13 +96,16 @@ export function trailerMiss(at: Case): NearMiss | null {
   if (!today) return null;
   const highestIn = Math.max(input.limits.heightIn, load.overallHeightIn);
   const isPlainer = ({ truck, breaks, heightIn, reach }: Seat): boolean =>
-    !truck.roof && (!reach || !!today.reach) && truck.tareLb < hired.tareLb && !(breaks & ~today.breaks) && !isOver(heightIn, highestIn);
+    !truck.roof &&
+    (!reach || !!today.reach) &&
+    truck.tareLb < hired.tareLb &&
+    !(breaks & ~today.breaks) &&
+    !isOver(heightIn, highestIn);
   if (seats.some(isPlainer)) return null;
   const cures = curesTo(at, isPlainer).filter(({ change, vehicle }) => {
- const packed = packedIf(input, change, vehicle, load.placements);
- return packed !== null && (input.acceptWarnings || !packed.warnings.length);
-},
-  );
+    const packed = packedIf(input, change, vehicle, load.placements);
+    return packed !== null && (input.acceptWarnings || !packed.warnings.length);
+  });
   return cures.length
     ? { text: `Needs the ${hired.name}, but would ride ${describeCures(cures)}.`, cures }
     : null;

@@ -155,6 +155,15 @@ it('takes a setting together with the plan made with it, and Undo takes back bot
   expect(await opened(id)).toMatchObject({ state: 'stacked', job: { clearance: { truckCribIn: 4 } } });
 });
 
+it('asks before a setting unlocks a load', async () => {
+  const id = await stacked();
+  await perform(() => setLocked(id, 1, true));
+  const clearance = { ...(await opened(id)).job.clearance, truckCribIn: 2 };
+  expect(await perform(() => runStack(id, no, { clearance }))).toBe(false);
+  expect(no).toHaveBeenCalledWith(expect.objectContaining({ title: 'Unlock load 1?' }));
+  expect((await planOf(id)).loads[0].locked).toBe(true);
+});
+
 it('fills barges with new pieces, and with truck pieces only when asked to', async () => {
   const id = await stacked([piece('A')]);
   await perform(() => updateJob(id, (job) => withBargeCount(withPiece(job, piece('New')), 1)));
@@ -172,6 +181,16 @@ it('leaves a current plan alone when Fill barges has nothing to add', async () =
   await perform(() => runFillBarges(id, yes));
   expect(noticesOf(id)).toEqual(['No piece was added to the barges.']);
   expect((await planOf(id)).lastBargeSavesTrucks).toBe(1);
+});
+
+it('says when Fill barges restows a barge to make room', async () => {
+  const vessel = (mark: string) => piece(mark, { lengthIn: 800, widthIn: 280 });
+  const id = await stacked([vessel('A')]);
+  await perform(() => updateJob(id, (job) => withBargeCount(job, 1)));
+  await perform(() => runStack(id, yes));
+  await edit(id, vessel('B'));
+  await perform(() => runFillBarges(id, yes));
+  expect(noticesOf(id)).toEqual(['Added 1 piece to the barges. Restowed load 1.']);
 });
 
 it('counts the permits that moving pieces aboard saves', async () => {

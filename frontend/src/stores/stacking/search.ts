@@ -5,7 +5,7 @@ import { stackInSlices, type SlicedStackOptions } from '@truckload/core/planner'
 import { pause } from '@/platform/frames';
 
 import { startRun, updateRun, useStacking, type Ask, type JobSettings } from './runs';
-import { mayDiscardMoves, requirePlannable, startOf, unlockNotices } from './start';
+import { mayDiscardMoves, mayUnlock, requirePlannable, startOf, unlockNotices } from './start';
 
 /** How many longer searches each Stack's inputs have had. */
 const rounds = new WeakMap<PlanInput, number>();
@@ -26,10 +26,11 @@ function search(
 
 /**
  * Stack or Re-stack. The job takes any `settings` together with the new plan.
- * Resolves with true once it has started, or with false if the user keeps their moves.
+ * Resolves with true once it has started, or with false if the user keeps their moves or locks.
  */
 export async function runStack(id: string, ask: Ask, settings?: JobSettings): Promise<boolean> {
   const { job, input, locks } = await startOf(id, settings);
+  if (settings && !(await mayUnlock(locks, ask))) return false;
   if (!(await mayDiscardMoves(locks?.stacked, 'Re-stack', ask))) return false;
   await startRun(job, job.stacked ? 'Re-stack' : 'Stack', async () => ({
     stacked: { input, plan: await search(input, { locked: locks?.kept }) },

@@ -49,6 +49,17 @@ export async function mayDiscardMoves(
   });
 }
 
+/** A plan that was current has no banner to say that a new setting breaks its locks. */
+export async function mayUnlock(locks: LockReview | null, ask: Ask): Promise<boolean> {
+  if (!locks?.broken.length) return true;
+  return ask({
+    title: `Unlock ${nameLoads(locks.broken.map(({ index }) => index))}?`,
+    message: 'A load cannot stay locked as it is with this setting, so its pieces would be planned again.',
+    confirmLabel: 'Unlock and re-stack',
+    cancelLabel: 'Keep it locked',
+  });
+}
+
 export function requirePlannable(input: PlanInput): void {
   if (isFleetMissing(useFleet.getState())) throw new Error(FLEET_MISSING);
   if (useSettings.getState().unreadable) {

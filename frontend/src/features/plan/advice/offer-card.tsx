@@ -21,7 +21,9 @@ function warningLines({ stacked, warned }: Offer, units: Units): string[] {
     const words = warnings.map((warning) => `${describeViolation(stacked.input, warning, units)}.`).join(' ');
     loads.set(words, [...(loads.get(words) ?? []), index]);
   }
-  return [...loads].map(([words, numbers]) => `${numbers.length > 1 ? 'Loads' : 'Load'} ${numbers.join(', ')}: ${words}`);
+  return [...loads].map(
+    ([words, numbers]) => `${numbers.length > 1 ? 'Loads' : 'Load'} ${numbers.join(', ')}: ${words}`,
+  );
 }
 
 export function OfferCard({ offer, units, onAccept }: Props): ReactElement {

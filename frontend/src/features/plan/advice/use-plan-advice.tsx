@@ -35,6 +35,8 @@ export function usePlanAdvice(view: ReadyJob, stacked: Stacked): PlanAdvice {
   return {
     advice: found.advice,
     row: advice !== null && <AdviceRow {...found} isLooking={isLooking} onOpen={() => setOpened(found)} />,
-    sheet: opened !== null && opened.advice === advice && <AdviceSheet {...opened} job={job} onClose={() => setOpened(null)} />,
+    sheet: opened !== null && opened.advice === advice && (
+      <AdviceSheet {...opened} job={job} onClose={() => setOpened(null)} />
+    ),
   };
 }
