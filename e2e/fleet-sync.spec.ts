@@ -17,6 +17,7 @@ import {
 } from './support/fleet';
 import { addJob, button, goToJobs, piece, stackJob } from './support/jobs';
 import { printedPdf } from './support/paper';
+import type { Company, TestServer } from './support/server';
 
 test('a trailer added offline reaches a second device after reconnecting, and no other company', async ({
   page,
@@ -80,6 +81,13 @@ async function cutOff(page: Page) {
   await page.context().setOffline(true);
 }
 
+async function weighUnseenBy(colleague: Page, page: Page, server: TestServer, company: Company) {
+  await cutOff(colleague);
+  await openBrokerTab(page);
+  await saveFlatbed(page, { 'Empty weight': '31,260' });
+  await expect.poll(() => serverTruck(server, company, 'Flatbed 48')).toMatchObject({ tareLb: 31_260 });
+}
+
 async function reconnect(page: Page) {
   await page.context().setOffline(false);
   await announceNetwork(page);
@@ -93,10 +101,7 @@ test("one keeper's scale weight and another's payload both hold", async ({
   newDevice,
 }) => {
   const colleague = await newDevice(await addMember(server, company));
-  await cutOff(colleague);
-  await openBrokerTab(page);
-  await saveFlatbed(page, { 'Empty weight': '31,260' });
-  await expect.poll(() => serverTruck(server, company, 'Flatbed 48')).toMatchObject({ tareLb: 31_260 });
+  await weighUnseenBy(colleague, page, server, company);
   await saveFlatbed(colleague, { Payload: '46,500' });
 
   for (const device of [colleague, page]) {
@@ -113,10 +118,7 @@ test('whoever saved first and is overwritten unseen is told, wherever they are i
   newDevice,
 }) => {
   const colleague = await newDevice(await addMember(server, company));
-  await cutOff(colleague);
-  await openBrokerTab(page);
-  await saveFlatbed(page, { 'Empty weight': '31,260' });
-  await expect.poll(() => serverTruck(server, company, 'Flatbed 48')).toMatchObject({ tareLb: 31_260 });
+  await weighUnseenBy(colleague, page, server, company);
   await saveFlatbed(colleague, { 'Empty weight': '30,900' });
   await reconnect(colleague);
 

@@ -73,8 +73,8 @@ function liveRows<Row extends FleetRow>(pulled: Row[], ops: QueuedOp[]): Row[] {
 }
 
 function byTypeThenTare(a: FleetEquipment, b: FleetEquipment): number {
-  const byType = EQUIPMENT_TYPES.indexOf(a.type) - EQUIPMENT_TYPES.indexOf(b.type);
-  return byType || a.tareLb - b.tareLb || byId(a, b);
+  if (a.type !== b.type) return EQUIPMENT_TYPES.indexOf(a.type) - EQUIPMENT_TYPES.indexOf(b.type);
+  return a.tareLb - b.tareLb || byId(a, b);
 }
 
 function byName(a: FleetBarge, b: FleetBarge): number {
