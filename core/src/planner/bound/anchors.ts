@@ -7,7 +7,7 @@ const LOOKS = { fixed: 1500, perPiece: 90, perWeighing: 0.3 };
 /** It also ends after this many pieces in a row that can share with an anchor. */
 const MOST_MISSES = 25;
 /** An anchor that can share with more kinds than this is taken to fill its truck. */
-const MOST_COMPANIONS = 8;
+const MOST_COMPANIONS = 16;
 
 /** Units that each need a truck of their own, since no two anchors can share one. */
 export interface Anchor {

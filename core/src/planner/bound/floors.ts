@@ -40,3 +40,9 @@ export function floorsOf({ decks }: Fleet, rigs: readonly Rig[]): Floor[] {
   }
   return floors;
 }
+
+/** Those that can be had as often as needed; failing that, all. */
+export function commonFloors(floors: readonly Floor[]): readonly Floor[] {
+  const common = floors.filter((floor) => floor.isCommon);
+  return common.length ? common : floors;
+}

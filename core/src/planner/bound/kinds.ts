@@ -103,3 +103,19 @@ export function kindsOf(input: PlanInput, units: readonly UnitRef[], fleet: Flee
   limitTurns(kinds, fleet.widestIn);
   return kinds;
 }
+
+function mayRestOn(upper: Kind, base: Kind): boolean {
+  // The weight that a base bears has the same tolerance, tier by tier, as its edges.
+  if (!upper.rests || !base.carries || upper.weightLb > base.weightLb + upper.playIn) return false;
+  const alongIn = base.alongIn + base.playIn;
+  const acrossIn = base.acrossIn + base.playIn;
+  return (
+    (upper.alongIn <= alongIn && upper.acrossIn <= acrossIn) ||
+    (upper.alongIn <= acrossIn && upper.acrossIn <= alongIn)
+  );
+}
+
+/** Whether one could be over the other, directly or not. */
+export function mayStack(a: Kind, b: Kind, roomIn: number): boolean {
+  return a.heightIn + b.heightIn <= roomIn && (mayRestOn(a, b) || mayRestOn(b, a));
+}

@@ -20,6 +20,7 @@ describe('meets the best plan, by', () => {
     ['floor', [[100, 100, 60, 100, { qty: 13 }]], 3],
     ['lanes', [[150, 55, 60, 1000, { qty: 20 }]], 5],
     ['tiers', [[150, 100, 45, 1000, { qty: 24, stackable: true }]], 4, FLATBED],
+    ['stacks that the payload keeps low', [[300, 100, 90, 2000, { qty: 9, stackable: true }], [310, 90, 20, 25_000, { qty: 5, stackable: true }]], 7],
     ['pieces that only carry', [[150, 100, 20, 1000, { qty: 12, stackable: true, tier: 'bottom' }]], 3],
     ['the low decks that tall pieces need', [[170, 100, 130, 5000, { qty: 8 }]], 4],
     ['overweight pieces', [[50, 50, 50, 60_000, { qty: 2 }], [50, 50, 50, 500]], 3],

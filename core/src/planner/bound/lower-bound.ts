@@ -38,7 +38,7 @@ export function truckLowerBound(input: PlanInput, units: readonly UnitRef[]): nu
 
   const byWeight = weightTariffs(kinds, fleet, rigs);
   const weights = byWeight[0].prices;
-  const bySpace = spaceTariffs(kinds, floorsOf(fleet, rigs), fleet, worthOf(weights, kinds));
+  const bySpace = spaceTariffs(kinds, floorsOf(fleet, rigs), fleet, sharing.mostLb, worthOf(weights, kinds));
   const anchors = anchorsOf(kinds, bulkOf(weights, bySpace), rigs, sharing);
   return loneUnits + loadsProven(kinds, anchors, fleet, rigs, [...byWeight, ...bySpace]);
 }

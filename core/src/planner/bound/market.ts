@@ -57,8 +57,8 @@ function marginOf(
   worth: number,
 ): { full: number; extra: number; most: number } {
   const offers = supplies
-    .map(({ deckIndexes, loads }) => ({ capacity: mostOf(capacities, deckIndexes), loads }))
-    .sort((a, b) => b.capacity - a.capacity);
+    .map(({ deckIndexes, loads }, place) => ({ capacity: mostOf(capacities, deckIndexes), loads, place }))
+    .sort((a, b) => b.capacity - a.capacity || a.place - b.place);
   let full = 0;
   let offered = 0;
   let taken = 0;

@@ -20,6 +20,7 @@ export interface Step {
 /** Keeps sizes that a step has put exactly on an edge from being rounded up together by the next. */
 const SHRINK = 1 - 1e-9;
 const HAIR = 1e-6;
+/** A room that earlier steps left this near to 1 is 1. */
 const NOISE = 1e-12;
 /** In loads. */
 export const LEAST_GAIN = 0.03;

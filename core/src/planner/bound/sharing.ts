@@ -1,6 +1,6 @@
 import { SLACK } from './fleet';
 import { floorsUnder, type Floor } from './floors';
-import type { Kind } from './kinds';
+import { mayStack, type Kind } from './kinds';
 import type { Rig } from './rigs';
 
 /** With more governing pieces than this, a rig is taken to have one that leaves room. */
@@ -63,17 +63,6 @@ function floorsFor(kind: Kind, { rig, widthIn, floors }: Room): number {
   return bits;
 }
 
-function mayRestOn(upper: Kind, base: Kind): boolean {
-  // The weight that a base bears has the same tolerance, tier by tier, as its edges.
-  if (!upper.rests || !base.carries || upper.weightLb > base.weightLb + upper.playIn) return false;
-  const alongIn = base.alongIn + base.playIn;
-  const acrossIn = base.acrossIn + base.playIn;
-  return (
-    (upper.alongIn <= alongIn && upper.acrossIn <= acrossIn) ||
-    (upper.alongIn <= acrossIn && upper.acrossIn <= alongIn)
-  );
-}
-
 export function sharingOf(rigs: readonly Rig[], kinds: readonly Kind[]): Sharing {
   const rooms = rigs.map(roomOf);
   const riders = new Map<Kind, Rider>();
@@ -90,7 +79,7 @@ export function sharingOf(rigs: readonly Rig[], kinds: readonly Kind[]): Sharing
       abreastIn <= room.rig.deck.widthIn ||
       (a.turns ? a.acrossIn : a.alongIn) + (b.turns ? b.acrossIn : b.alongIn) <= floor.lengthIn ||
       (a.rests && b.rests && abreastIn <= widestBaseIn) ||
-      (a.heightIn + b.heightIn <= floor.stackRoomIn && (mayRestOn(a, b) || mayRestOn(b, a)))
+      mayStack(a, b, floor.stackRoomIn)
     );
   }
 

@@ -1,16 +1,17 @@
+import { byHeight, upright, withDenseByWeight } from './columns';
 import type { Fleet } from './fleet';
 import type { Floor } from './floors';
 import type { Kind } from './kinds';
 import { LEAST_GAIN, promisingSteps, stepped, type Step } from './scales';
-import { capacitiesOf, spaceTariff, uprightSpace, volumesOf, wholeSpace, type Space } from './space';
+import { capacitiesOf, spaceOf, spaceTariff, volumesOf, type Space } from './space';
 import type { Tariff } from './tariff';
 
 type Direction = 'across' | 'along' | 'up';
 
-const WHOLE_TURNS: readonly Direction[] = ['across', 'along', 'up', 'across'];
-const UPRIGHT_TURNS: readonly Direction[] = ['across', 'along'];
+const ALL_TURNS: readonly Direction[] = ['across', 'along', 'up', 'across'];
+const FLAT_TURNS: readonly Direction[] = ['across', 'along', 'across'];
 /** Rounding seldom lifts a view that proves less than this share of the best to the best. */
-const WORTH_ROUNDING = 0.6;
+const WORTH_ROUNDING = 0.5;
 
 /** The loads that the room taken proves, if all were on the best common deck. */
 function roughLoads(space: Space): number {
@@ -91,6 +92,7 @@ export function spaceTariffs(
   kinds: readonly Kind[],
   floors: readonly Floor[],
   fleet: Fleet,
+  payloadLb: number,
   toBeat: number,
 ): Tariff[] {
   const spaces: Space[] = [];
@@ -102,16 +104,20 @@ export function spaceTariffs(
     if (best.space !== spaces[0]) spaces.push(best.space);
     if (best.loads > mostLoads) mostLoads = best.loads;
   };
-  const whole = wholeSpace(kinds, floors, fleet);
-  spaces.push(whole);
-  const stacks = kinds.some((kind) => kind.rests);
-  addRounded(whole, stacks ? WHOLE_TURNS : WHOLE_TURNS.filter((direction) => direction !== 'up'));
-  if (stacks) addRounded(uprightSpace(kinds, floors, fleet, -Infinity), UPRIGHT_TURNS);
+  const whole = byHeight(kinds, floors, fleet);
+  spaces.push(spaceOf(kinds, floors, fleet, whole));
+  if (kinds.some((kind) => kind.rests)) {
+    addRounded(spaces[0], ALL_TURNS);
+    const standing = upright(kinds, fleet, -Infinity);
+    addRounded(spaceOf(kinds, floors, fleet, standing), FLAT_TURNS);
+    const dense = withDenseByWeight(standing, kinds, fleet, payloadLb);
+    if (dense) addRounded(spaceOf(kinds, floors, fleet, dense), ALL_TURNS);
+  } else addRounded(spaces[0], FLAT_TURNS);
   const ceilings = new Set(floors.filter((floor) => floor.isCommon).map((floor) => floor.clearIn));
   ceilings.forEach((overIn) => {
-    const tall =
-      kinds.some((kind) => kind.heightIn > overIn) && floors.some((floor) => floor.clearIn > overIn);
-    if (tall) addRounded(uprightSpace(kinds, floors, fleet, overIn), UPRIGHT_TURNS);
+    const low = floors.filter((floor) => floor.clearIn > overIn);
+    if (low.length && kinds.some((kind) => kind.heightIn > overIn))
+      addRounded(spaceOf(kinds, low, fleet, upright(kinds, fleet, overIn)), FLAT_TURNS);
   });
   return spaces.map((space) => spaceTariff(space, kinds.length, fleet.decks.length));
 }

@@ -1,5 +1,6 @@
+import type { Columns } from './columns';
 import { SLACK, type Fleet } from './fleet';
-import type { Floor } from './floors';
+import { commonFloors, type Floor } from './floors';
 import type { Kind } from './kinds';
 import type { Axis } from './scales';
 import type { Tariff } from './tariff';
@@ -25,64 +26,30 @@ export interface Space {
   up: Axis;
 }
 
-/** The room for stacks on the main floor of the deck that holds most. */
-function mainStackRoomIn(floors: readonly Floor[]): number {
-  const volumes: number[] = [];
-  for (const { deckIndex, lengthIn, widthIn, stackRoomIn } of floors)
-    volumes[deckIndex] = (volumes[deckIndex] ?? 0) + lengthIn * widthIn * stackRoomIn;
-  const main = floors.reduce((best, floor) =>
-    (volumes[floor.deckIndex] - volumes[best.deckIndex] || floor.lengthIn - best.lengthIn) > 0 ? floor : best,
-  );
-  return Math.max(main.stackRoomIn, SLACK);
-}
-
-/** The floors that the axes are measured by, and the space with no piece in it yet. */
-function emptySpace(floors: readonly Floor[]): {
-  space: Space;
-  common: readonly Floor[];
-  widthIn: number;
-  lengthIn: number;
-} {
-  const hired = floors.filter((floor) => floor.isCommon);
-  const common = hired.length ? hired : floors;
-  const widthIn = Math.max(...common.map((floor) => floor.widthIn));
-  const lengthIn = Math.max(...common.map((floor) => floor.lengthIn));
-  const space: Space = {
-    legend: { indexes: [], counts: [], turned: [], floors, overhanging: [] },
-    across: { sizes: [], rooms: floors.map((floor) => floor.widthIn / widthIn) },
-    along: { sizes: [], rooms: floors.map((floor) => floor.lengthIn / lengthIn) },
-    up: { sizes: [], rooms: [] },
-  };
-  return { space, common, widthIn, lengthIn };
-}
-
-/** How one view of the job measures heights, as shares of a column that fills a floor. */
-interface Heights {
-  ofKind(kind: Kind): number;
-  ofRoom(roomIn: number): number;
-}
-
-function spaceOf(
+export function spaceOf(
   kinds: readonly Kind[],
   floors: readonly Floor[],
   fleet: Fleet,
-  heightsOn: (common: readonly Floor[]) => Heights,
+  columns: Columns,
 ): Space {
-  const { space, common, widthIn, lengthIn } = emptySpace(floors);
-  const { legend, across, along, up } = space;
-  const heights = heightsOn(common);
-  up.rooms = floors.map((floor) => heights.ofRoom(floor.stackRoomIn));
+  const common = commonFloors(floors);
+  const widthIn = Math.max(...common.map((floor) => floor.widthIn));
+  const lengthIn = Math.max(...common.map((floor) => floor.lengthIn));
+  const legend: Legend = { indexes: [], counts: [], turned: [], floors, overhanging: [] };
+  const across: Axis = { sizes: [], rooms: floors.map((floor) => floor.widthIn / widthIn) };
+  const along: Axis = { sizes: [], rooms: floors.map((floor) => floor.lengthIn / lengthIn) };
+  const up: Axis = { sizes: [], rooms: floors.map((floor) => columns.onFloor(floor.stackRoomIn)) };
   const sidesIn = Math.max(0, fleet.narrowestOpenIn - SLACK);
   for (let i = 0; i < kinds.length; i++) {
     const kind = kinds[i];
-    const height = heights.ofKind(kind);
+    const height = columns.shares[i];
     const sticksOut = kind.carries && kind.overhangs;
     if (height === 0 && !sticksOut) continue;
     if (sticksOut) {
       legend.overhanging.push(legend.indexes.length);
       across.rooms.push((kind.acrossIn + kind.playIn) / widthIn);
       along.rooms.push((kind.alongIn + kind.playIn) / lengthIn);
-      up.rooms.push(heights.ofRoom(fleet.stackRoomIn - kind.heightIn));
+      up.rooms.push(columns.onTopOf(i));
     }
     legend.indexes.push(i);
     legend.counts.push(kind.count);
@@ -97,35 +64,7 @@ function spaceOf(
     across.sizes.push(kind.alongIn / widthIn);
     along.sizes.push(kind.acrossIn / lengthIn);
   }
-  return space;
-}
-
-/** Every piece. One that may be stacked takes its own height, and any other a whole column. */
-export function wholeSpace(kinds: readonly Kind[], floors: readonly Floor[], fleet: Fleet): Space {
-  return spaceOf(kinds, floors, fleet, (common) => {
-    const columnIn = mainStackRoomIn(common);
-    return {
-      ofKind: ({ carries, rests, heightIn }) =>
-        (carries || rests) && heightIn < columnIn ? heightIn / columnIn : 1,
-      ofRoom: (roomIn) => roomIn / columnIn,
-    };
-  });
-}
-
-/** The pieces over `overIn` high of which no two fit one above the other, on the floors that are low enough. */
-export function uprightSpace(
-  kinds: readonly Kind[],
-  floors: readonly Floor[],
-  fleet: Fleet,
-  overIn: number,
-): Space {
-  const halfIn = fleet.stackRoomIn / 2;
-  const lowEnough = floors.filter((floor) => floor.clearIn > overIn);
-  return spaceOf(kinds, lowEnough, fleet, () => ({
-    ofKind: ({ carries, rests, heightIn }) =>
-      heightIn > overIn && (heightIn > halfIn || !(carries || rests)) ? 1 : 0,
-    ofRoom: (roomIn) => (roomIn > halfIn ? 1 : 0),
-  }));
+  return { legend, across, along, up };
 }
 
 /** The room that a unit of each kind in the legend takes, less what it adds by sticking out. */
