@@ -59,7 +59,8 @@ export function SignedInNavigator({ banner }: { banner: ReactNode }): ReactEleme
     <AppFrame key={companyId} banner={banner}>
       <Stack
         unstable_screenErrorBoundary={CrashScreen}
-        screenOptions={{ ...NO_HEADER, presentation: PRESENTATION }}
+        // From iOS 26 any rightward swipe would go back, and so would a drag that just missed a piece.
+        screenOptions={{ ...NO_HEADER, presentation: PRESENTATION, fullScreenGestureEnabled: false }}
         screenLayout={({ children }) => (
           <WhileFocused>
             <Scene>{children}</Scene>

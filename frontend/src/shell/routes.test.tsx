@@ -60,3 +60,14 @@ it.each(SCREENS)('renders %s', async (file, url, words) => {
   expect(router.getPathname()).toBe(initialUrl);
   expect(errors).not.toHaveBeenCalled();
 });
+
+it('goes back on a swipe from the edge only, so that a drag along the deck never leaves the load', async () => {
+  await signInTo('ours');
+  renderRouter(APP_DIR, { initialUrl: '/import' });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  let view = await screen.findByText('Open file');
+  while (!view.props.screenId) view = view.parent;
+  // From iOS 26, `isFullScreenSwipeEffectivelyEnabled` takes a value that is not given for true.
+  expect(String(view.props.fullScreenSwipeEnabled)).toBe('false');
+});
