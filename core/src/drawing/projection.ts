@@ -125,8 +125,8 @@ interface PartsDrawn {
 /** Page after page of a plan shows the same truck in the same place. */
 const lastDrawn = new WeakMap<Part[], PartsDrawn>();
 
-/** Parts of these roles never overlap, so that neighbours can be one shape. */
-const JOINED_ROLES: Role[] = ['wheel', 'hub', 'hold'];
+/** Neighbours in these roles never overlap, so they can be one shape. */
+const JOINED_ROLES: Role[] = ['rig', 'wheel', 'hub', 'hold'];
 
 function pathsOf(parts: Part[], projection: Projection): PartsDrawn['paths'] {
   const paths: PartsDrawn['paths'] = [];

@@ -74,11 +74,11 @@ function shapeToSvg(shape: Shape): string {
   return `<text class="${shape.role}" ${place}>${NEEDS_ESCAPE.test(shape.text) ? escape(shape.text) : shape.text}</text>`;
 }
 
-/** It shrinks to `shownHeight`, and takes its typeface from the page. */
-export function drawingToSvg(drawing: Drawing, shownHeight = drawing.height): string {
+/** It takes its inks and its typeface from the page. */
+export function drawingToSvg(drawing: Drawing): string {
   const { width, height, fontSize, description, shapes } = drawing;
   return (
-    `<svg width="${pixels((width * shownHeight) / height)}" height="${shownHeight}" viewBox="0 0 ${width} ${height}" role="img"` +
+    `<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}" role="img"` +
     ` aria-label="${escape(description)}" font-size="${fontSize}" text-anchor="middle">` +
     `${shapes.map(shapeToSvg).join('')}</svg>`
   );

@@ -18,17 +18,9 @@ const WIDTHS = Array.from({ length: 256 }, (_, code) => {
   return CLASSES.find(([letters]) => letters.includes(letter))?.[1] ?? (code < 128 ? COMMON_WIDTH : 0.78);
 });
 
-/** A plan's pages repeat their labels and figures, and Hermes looks text up faster than it walks it. */
-const measured = new Map<string, number>();
-const MOST_REMEMBERED = 4000;
-
 /** In regular Helvetica at a size of 1. No font can be measured here, so callers allow for their own. */
 export function textWidth(text: string): number {
-  const known = measured.get(text);
-  if (known !== undefined) return known;
   let width = 0;
   for (let i = 0, end = text.length; i < end; i++) width += WIDTHS[text.charCodeAt(i)] ?? WIDEST_LETTER;
-  if (measured.size >= MOST_REMEMBERED) measured.clear();
-  measured.set(text, width);
   return width;
 }

@@ -90,12 +90,16 @@ export function fieldGrid(fields: readonly Field[], split: keyof typeof FIELDS_A
 }
 
 export function picture(drawing: Drawing, caption?: string): Shrinking {
-  const above: Block = caption ? heading(caption) : { markup: '', height: 0 };
+  const above = caption ? heading(caption) : together();
+  // At once, so that a long plan does not keep every shape until its pages are broken.
+  const svg = drawingToSvg(drawing);
+  const height = above.height + SPACE.block + drawing.height;
   return (room) => {
-    const height = Math.min(drawing.height, room - above.height - SPACE.block);
-    return {
-      markup: above.markup + drawingToSvg(drawing, height),
-      height: above.height + SPACE.block + height,
-    };
+    if (height <= room) return { markup: above.markup + svg, height };
+    const shrunk = svg.replace(
+      '<svg',
+      `<svg style="width: auto; height: ${room - above.height - SPACE.block}px"`,
+    );
+    return { markup: above.markup + shrunk, height: room };
   };
 }

@@ -29,7 +29,7 @@ export const FONTS = {
 
 /** In pixels: the room above each block, and inside and around its parts. */
 export const SPACE = { block: 8, boxX: 8, boxY: 4, cellSides: 10, cellY: 2, rule: 1, heavyRule: 2 } as const;
-export const HEAD = { issuerWidth: 290, gap: 16, logoWidth: 130, logoHeight: 56, foot: 6, rule: 3 } as const;
+export const HEAD = { issuerWidth: 360, gap: 16, logoWidth: 130, logoHeight: 56, foot: 6, rule: 3 } as const;
 
 const font = ({ size, line, isBold }: Font): string =>
   `font-size: ${size}px; line-height: ${line}px; font-weight: ${isBold ? 700 : 400};`;
