@@ -4,9 +4,13 @@ import { IN_PER_FT, isOver, KG_PER_LB, LB_PER_TON, MM_PER_IN, TOLERANCE, type Un
 export function formatNumber(value: number, decimals = 0): string {
   const text = value.toFixed(decimals);
   // Most figures need no comma, and a plan's pages hold many thousands of them.
-  if (Math.abs(value) < 999) return text;
-  const [whole, fraction] = text.split('.');
-  return whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');
+  if (Math.abs(value) < 999 || !Number.isFinite(value)) return text;
+  let at = decimals > 0 ? text.length - decimals - 1 : text.length;
+  let grouped = text.slice(at);
+  for (const firstDigit = value < 0 ? 1 : 0; at - firstDigit > 3; at -= 3) {
+    grouped = `,${text.slice(at - 3, at)}${grouped}`;
+  }
+  return text.slice(0, at) + grouped;
 }
 
 /** "1 piece", "1,000 pieces". */
