@@ -9,7 +9,10 @@ import { circlePath, linePath, type Sheet } from './sheet';
 const CG_RADIUS = 5;
 const TICK = 4;
 export const BAND_THICKNESS = 5;
+/** In font sizes. */
 const LEAST_TICK_GAP = 4.4;
+/** With more ticks than this across the drawing, every other one has a figure. */
+const MOST_FIGURES = 8;
 
 /** The quartered disc that marks a centre of gravity. Returns the room that it takes. */
 export function drawCgMark(sheet: Sheet, x: number, y: number): Rect {
@@ -65,6 +68,7 @@ export function drawRuler(
     sheet.rect('band', { left, right: Math.max(right, left + 1), top: y - BAND_THICKNESS, bottom: y });
 
   let ticks = linePath([projection.x(0), y, projection.x(lengthIn), y]);
+  const figureStep = sheet.width / (projection.scale * unitIn * step) > MOST_FIGURES ? 2 * step : step;
   const first = Math.max(0, Math.ceil(-projection.x(0) / (projection.scale * unitIn * step)));
   for (
     let at = first * step;
@@ -72,9 +76,10 @@ export function drawRuler(
     at += step
   ) {
     const x = projection.x(at * unitIn);
+    ticks += linePath([x, y, x, y + TICK]);
+    if (at % figureStep > 0) continue;
     const text = at ? formatNumber(at) + sign : '0';
     const half = sheet.textWidth(text) / 2;
-    ticks += linePath([x, y, x, y + TICK]);
     if (x >= half && x + half <= sheet.width) sheet.text('note', text, x, textY);
   }
   sheet.path('dimension', ticks);

@@ -46,10 +46,10 @@ function levelsOf(report: LoadReport, { units }: ViewOptions): Levels {
   };
 }
 
-function drawLimit(sheet: Sheet, text: string, y: number): Rect {
+function drawLimit(sheet: Sheet, text: string, y: number, mayCoverCargo: boolean): Rect {
   const textY = y - sheet.rowHeight / 2;
   sheet.line('limit', 0, y, sheet.width, y);
-  sheet.rect('backing', sheet.textBounds(text, 0, textY, 'start'));
+  if (mayCoverCargo) sheet.rect('backing', sheet.textBounds(text, 0, textY, 'start'));
   return sheet.text('limitNote', text, 0, textY, 'start');
 }
 
@@ -106,7 +106,11 @@ export function drawSideView(report: LoadReport, options: ViewOptions): Drawing 
   }
 
   obstacles.push(drawCgMark(sheet, projection.x(report.cgFromFrontIn), projection.y(cgHeightIn(report))));
-  if (limit) obstacles.push(drawLimit(sheet, limit.text, limitY), ruleAt(sheet, limitY));
+  if (limit)
+    obstacles.push(
+      drawLimit(sheet, limit.text, limitY, projection.x(0) < sheet.textWidth(limit.text)),
+      ruleAt(sheet, limitY),
+    );
   obstacles.push(drawDimension(sheet, projection.y(peakIn), datumY));
   if (isBarge) {
     obstacles.push(drawDimension(sheet, datumY, keelY));

@@ -21,10 +21,15 @@ function fromKingpin(points: number[], kingpinIn: number): number[] {
   return points.map((value, i) => (i % 2 ? value : value + kingpinIn));
 }
 
-export function wheelsFromSide(axlesIn: number[], radius: number): Part[] {
+/** The tractor's and the trailer's, with the tyres together and the hubs together, so that each are one shape. */
+export function wheelsFromSide(kingpinIn: number, trailerAxlesIn: number[], trailerRadius: number): Part[] {
+  const wheels = [
+    ...AXLES_IN.map((x) => ({ x: kingpinIn + x, radius: TYRE_RADIUS_IN })),
+    ...trailerAxlesIn.map((x) => ({ x, radius: trailerRadius })),
+  ];
   return [
-    ...axlesIn.map((x): Part => ({ role: 'wheel', x, up: radius, radius })),
-    ...axlesIn.map((x): Part => ({ role: 'hub', x, up: radius, radius: radius * 0.42 })),
+    ...wheels.map(({ x, radius }): Part => ({ role: 'wheel', x, up: radius, radius })),
+    ...wheels.map(({ x, radius }): Part => ({ role: 'hub', x, up: radius, radius: radius * 0.42 })),
   ];
 }
 
@@ -42,10 +47,6 @@ export function tractorFromSide(kingpinIn: number): Part[] {
     slab('rig', kingpinIn - 66, kingpinIn - 60, 38, TRACTOR_HEIGHT_IN),
     { role: 'rig', points: fromKingpin(CAB, kingpinIn) },
     { role: 'glass', points: fromKingpin(WINDOW, kingpinIn) },
-    ...wheelsFromSide(
-      AXLES_IN.map((x) => kingpinIn + x),
-      TYRE_RADIUS_IN,
-    ),
   ];
 }
 

@@ -116,7 +116,7 @@ export function truckOutline(truck: Truck): Outline {
     ...tractorFromSide(kingpinIn),
     ...(hasGooseneck ? [gooseneck(noseIn, segments[0].heightIn)] : []),
     beam(hasGooseneck ? frame : [{ ...frame[0], startIn: noseIn }, ...frame.slice(1)]),
-    ...wheelsFromSide(axlesIn, radiusIn),
+    ...wheelsFromSide(kingpinIn, axlesIn, radiusIn),
     ...(enclosed ? box(truck) : []),
   ];
   // prettier-ignore

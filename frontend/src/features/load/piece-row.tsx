@@ -54,7 +54,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
         <View style={styles.line}>
           <NumberBadge number={row.number} lit={lit} />
           <View style={styles.piece}>
-            <Text variant="rowTitle" numberOfLines={2}>
+            <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
               {label}{' '}
               <Text variant="secondary" style={styles.description}>
                 {isolate(piece.description)}
@@ -95,6 +95,8 @@ const styles = StyleSheet.create({
     marginRight: sizes.target - spacing.md,
   },
   piece: { flex: 1 },
+  // A right-to-left mark would otherwise turn the whole line.
+  title: { textAlign: 'left', writingDirection: 'ltr' },
   description: { fontWeight: '400' },
   underPiece: { marginLeft: BADGE_WIDTH + spacing.sm },
   positions: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
