@@ -21,14 +21,19 @@ export function rectOf({ projection }: TopView, box: Box): Rect {
   return projection.rect(box.xIn, box.xIn + box.alongIn, box.yIn, box.yIn + box.acrossIn);
 }
 
-/** To lay over the top view, which then need not be drawn again for each step of a drag. */
-export function drawHeldPile(top: TopView, { pile, evaluation, breaches, guides }: HeldPile): Drawing {
+/**
+ * To lay over the top view, which then need not be drawn again for each step of a drag. `lifted` is the piece as that
+ * view shows it, to be blanked out.
+ */
+export function drawHeldPile(top: TopView, held: HeldPile, lifted: Box | null): Drawing {
+  const { pile, evaluation, breaches, guides } = held;
   const { projection, width, height } = top;
   const sheet = new Sheet(width, top.fontSize);
-  const held = new Set(pile.map(unitKey));
+  const inPile = new Set(pile.map(unitKey));
   const concerned = new Set(breaches.flatMap(({ units }) => units.map(unitKey)));
-  const boxes = evaluation.boxes.filter(({ key }) => held.has(key));
+  const boxes = evaluation.boxes.filter(({ key }) => inPile.has(key));
 
+  if (lifted) sheet.rect('backing', rectOf(top, lifted));
   const [xIn, yIn] = [guides?.xIn ?? null, guides?.yIn ?? null];
   if (xIn !== null) sheet.line('guide', projection.x(xIn), sheet.rowHeight, projection.x(xIn), height);
   if (yIn !== null) sheet.line('guide', 0, projection.y(yIn), width, projection.y(yIn));
@@ -37,7 +42,7 @@ export function drawHeldPile(top: TopView, { pile, evaluation, breaches, guides 
     sheet.rect(breaches.length ? 'faultyPiece' : role, rectOf(top, box));
   }
   for (const box of evaluation.boxes) {
-    if (concerned.has(box.key) && !held.has(box.key)) sheet.rect('faultyEdge', rectOf(top, box));
+    if (concerned.has(box.key) && !inPile.has(box.key)) sheet.rect('faultyEdge', rectOf(top, box));
   }
   const [cgX, cgY] = [projection.x(evaluation.cgFromFrontIn), projection.y(evaluation.cgFromLeftIn)];
   // Down to the ruler, which shows the band that it should lie in.

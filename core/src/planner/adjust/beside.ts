@@ -4,13 +4,14 @@ import {
   cgWindowOf,
   evaluateLoad,
   gravityOf,
+  memoised,
   poseOf,
   rulesOf,
   tiersOf,
   traitsOf,
   weightOf,
 } from '../../rules';
-import type { Box, Evaluation, Vehicle } from '../../rules';
+import type { Box, Evaluation, Gravity, Vehicle } from '../../rules';
 import { compareAims } from '../aims';
 import { idealCgIn } from '../stow';
 import { liftPile, pieceOf, placementsIn, setDown, type Heading, type Pile, type Spot } from './pile';
@@ -33,6 +34,30 @@ function headingsOf(input: PlanInput, pile: Pile): Heading[] {
   return turns.flatMap((turn) => ends.map((end) => ({ rotated: turn, reversed: end })));
 }
 
+/** A pile as one body, with its foot's corner at the front left of a deck. */
+interface Body {
+  heading: Heading;
+  heightIn: number;
+  own: Gravity;
+}
+
+/** By the cribbing, which is all that differs as a pile is tried on every load of a plan. */
+const knownBodies = memoised((_pile: Pile) => new Map<number, Body[]>());
+
+function bodiesOf(input: PlanInput, vehicle: Vehicle, pile: Pile): Body[] {
+  const known = knownBodies(pile);
+  const bodies =
+    known.get(vehicle.cribIn) ??
+    headingsOf(input, pile).map((heading) => {
+      const atOrigin = setDown(input, vehicle, [], pile, { ...heading, xIn: 0, yIn: 0, onTopOf: null });
+      const boxes = boxesOf(vehicle, atOrigin, rulesOf(input).pieces);
+      const heightIn = Math.max(...boxes.map((box) => box.placement.zIn + box.piece.heightIn));
+      return { heading, heightIn, own: gravityOf(boxes) };
+    });
+  known.set(vehicle.cribIn, bodies);
+  return bodies;
+}
+
 /** In each free place, the spot that best balances the load; the best first. */
 function candidatesFor(input: PlanInput, vehicle: Vehicle, boxes: readonly Box[], pile: Pile): Candidate[] {
   const { limits } = input;
@@ -48,10 +73,7 @@ function candidatesFor(input: PlanInput, vehicle: Vehicle, boxes: readonly Box[]
       )
     : [];
 
-  return headingsOf(input, pile).flatMap((heading) => {
-    const atOrigin = setDown(input, vehicle, [], pile, { ...heading, xIn: 0, yIn: 0, onTopOf: null });
-    const pileBoxes = boxesOf(vehicle, atOrigin, rulesOf(input).pieces);
-    const heightIn = Math.max(...pileBoxes.map((box) => box.placement.zIn + box.piece.heightIn));
+  return bodiesOf(input, vehicle, pile).flatMap(({ heading, heightIn, own }) => {
     const isLowEnough = (base: Box): boolean =>
       !isOver(base.topIn + heightIn, vehicle.stackLimitIn) &&
       !isOver(
@@ -65,7 +87,6 @@ function candidatesFor(input: PlanInput, vehicle: Vehicle, boxes: readonly Box[]
       .concat(roomsOnDeck(vehicle, limits, tiers.get(null) ?? [], foot, pose));
     if (!rooms.length) return [];
 
-    const own = gravityOf(pileBoxes);
     const cargoLb = aboard.cargoLb + own.cargoLb;
     const share = own.cargoLb / cargoLb;
     /** The load's centre of gravity with the pile's corner at 0. */

@@ -1,6 +1,6 @@
 import { isOver, TOLERANCE, unitKey } from '../../model';
 import type { Load, Placement, Plan, PlanInput, Stacked, UnitRef } from '../../model';
-import { evaluateLoad, loadFrom, memoised, vehicleUnder } from '../../rules';
+import { evaluateLoad, loadFrom, vehicleUnder } from '../../rules';
 import type { Evaluation, Permit, Warning } from '../../rules';
 import { inPlanOrder, truckLowerBoundOf } from '../assemble';
 import type { Refusal } from './refusal';
@@ -27,18 +27,23 @@ export function allowed(...changes: LoadChange[]): Outcome {
   return { refusal: null, changes };
 }
 
-const evaluations = memoised((input: PlanInput) =>
-  memoised((load: Load) => evaluateLoad(input, vehicleUnder(input, load), load.placements)),
-);
+const evaluations = new WeakMap<Load, Evaluation>();
 
 /** The load as it lies. */
 export function evaluationOf(input: PlanInput, load: Load): Evaluation {
-  return evaluations(input)(load);
+  // Each input has vehicles of its own.
+  const vehicle = vehicleUnder(input, load);
+  let evaluation = evaluations.get(load);
+  if (evaluation?.vehicle !== vehicle)
+    evaluations.set(load, (evaluation = evaluateLoad(input, vehicle, load.placements)));
+  return evaluation;
 }
 
 /** The load with other cargo, or other figures; it keeps its number and its flags. */
 export function restated(load: Load, evaluation: Evaluation): Load {
-  return { ...load, ...loadFrom(evaluation, load.index) };
+  const next = { ...load, ...loadFrom(evaluation, load.index) };
+  evaluations.set(next, evaluation);
+  return next;
 }
 
 export function isSameSpot(a: Placement, b: Placement): boolean {

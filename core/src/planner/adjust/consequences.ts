@@ -16,7 +16,7 @@ export function describeConsequences(input: PlanInput, change: LoadChange, units
   if (!after) return [`Load ${index} is left empty, and leaves the plan.`];
   const load = before ? `Load ${index}` : 'The new load';
   const permit = newPermit(input, change);
-  const shifts = formatCount(shifted.length, 'other piece shifts', 'other pieces shift');
+  const shifts = formatCount(shifted.length, 'piece shifts', 'pieces shift');
   return [
     ...(shifted.length ? [`${load} is restowed, and ${shifts}: ${namesOf(input, shifted)}.`] : []),
     ...(permit

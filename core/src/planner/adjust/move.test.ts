@@ -150,7 +150,7 @@ describe('a move', () => {
       [100, 90, 55, 900, { stackable }],
     ];
     const before = laidOut(job(rows), [broker('Step deck 53').id, at('A', 200, 3), at('B', 230, 5, 63, 'A')]);
-    expect(told(before, move(before, 'A', onNew(FLATBED)))).toContain('1 other piece shifts: B.');
+    expect(told(before, move(before, 'A', onNew(FLATBED)))).toContain('1 piece shifts: B.');
   });
 
   it('leaves the others where they lie if it can, and otherwise names those that shift', () => {
@@ -167,9 +167,7 @@ describe('a move', () => {
     );
     expect(told(before, move(before, 'B', 'A'))).toBe('');
     expect(placementOf(made(before, move(before, 'B', 'A')), 'A')).toEqual(at('A', 188, 3));
-    expect(told(before, move(before, 'C', 'A'))).toContain(
-      'Load 1 is restowed, and 1 other piece shifts: A.',
-    );
+    expect(told(before, move(before, 'C', 'A'))).toContain('Load 1 is restowed, and 1 piece shifts: A.');
   });
 
   it('tells of a new warning on either load, and can balance it away', () => {
@@ -181,7 +179,7 @@ describe('a move', () => {
     const outcome = move(before, 'B', onNew(FLATBED));
     expect(told(before, outcome)).toMatch(/Load 1 gets a warning\. The centre of gravity is at 8 %/);
     expect(told(before, allowed(...balancedChanges(before.input, outcome.changes!)!))).toBe(
-      'Load 1 is restowed, and 1 other piece shifts: A.',
+      'Load 1 is restowed, and 1 piece shifts: A.',
     );
 
     const long = stacked(job([[340, 96, 40, 41_000, { cgIn: 20, bearingIn: 200 }]]));

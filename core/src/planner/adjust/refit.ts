@@ -41,7 +41,8 @@ function handlingBar(
 ): Fault | undefined {
   const free = withFreeHandling(input);
   const freeVehicle = free && vehicleOf(free, vehicle.id, vehicle.kind === 'barge');
-  const fit = freeVehicle && stowBeside(free, freeVehicle, aboard, pile);
+  // A copy, since the ways that a pile may face are remembered with it.
+  const fit = freeVehicle && stowBeside(free, freeVehicle, aboard, [...pile]);
   return fit && isSound(fit) ? evaluateLoad(input, vehicle, placementsIn(fit)).faults[0] : undefined;
 }
 

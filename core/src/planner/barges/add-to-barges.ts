@@ -8,6 +8,7 @@ import { liesInWindow, windowOf } from '../balance/settle';
 import { contextOf, type Context } from '../context';
 import { isSpent, runToEnd, shareOf, startEffort } from '../effort';
 import { itemsByKey, unitOf, type Item } from '../packing/item';
+import { findSlot, PLAIN_STYLE } from '../packing/place';
 import { stowageOf } from '../packing/restow';
 import { admits } from '../packing/rig';
 import type { Stowage } from '../packing/stowage';
@@ -16,6 +17,8 @@ import { placeAboard } from './aboard';
 import { bargeStage, hasHope } from './barge-stage';
 import { hardestFirst } from './ranking';
 
+/** Fill barges runs between two frames, so it searches far less than Stack. */
+export const WORK_TO_FILL = 100_000;
 const SHARE_PER_PIECE = 0.3;
 /** With no more kinds of piece waiting than this, each is searched for even on a barge that looks full. */
 const FEW_KINDS = 3;
@@ -34,8 +37,13 @@ function isLevelAsItLies(context: Context, load: Stowage): boolean {
   return liesInWindow(load, windowOf(load)) && isAcceptable(context, load);
 }
 
+function hasPlace(stowage: Stowage, item: Item): boolean {
+  return findSlot(stowage, item, PLAIN_STYLE, 1);
+}
+
 function addBeside(context: Context, { stowage, isRestowed }: OpenBarge, item: Item): boolean {
-  const slots = isRestowed ? [] : levelSlots(context, stowage, item).slice(0, LEVEL_TRIES);
+  const slots =
+    isRestowed || !hasPlace(stowage, item) ? [] : levelSlots(context, stowage, item).slice(0, LEVEL_TRIES);
   return slots.some((slot) => addAt(context, stowage, item, slot, isLevelAsItLies));
 }
 
@@ -108,33 +116,39 @@ function addToOpen(
     return stowage ? { before, stowage, isRestowed: false } : [];
   });
 
-  const waiting = new Set(units.map((unit) => items.get(unitKey(unit))));
-  const ranking = runToEnd(
-    hardestFirst({ ...context, items: context.items.filter((item) => waiting.has(item)) }),
-  );
+  const waiting = new Set(units.map((unit) => items.get(unitKey(unit)) as Item));
+  // Most of a job's truck pieces have no free place, and are then not worth ranking.
+  const mayBoard = (item: Item): boolean => work > 0 || barges.some(({ stowage }) => hasPlace(stowage, item));
+  const tried = context.items.filter((item) => waiting.has(item) && mayBoard(item));
+  const ranking = runToEnd(hardestFirst({ ...context, items: tried }));
   const until = context.effort.work + work;
   let ashore = addInOrder(context, barges, ranking, until);
   // Easier pieces may be the ballast that brings a tall one under the bridge, or steadies the barge for it.
-  if (ashore.length < ranking.length) ashore = addInOrder(context, barges, ashore, until);
+  if (work > 0 && ashore.length < ranking.length) ashore = addInOrder(context, barges, ashore, until);
   const after = new Map(barges.map((barge) => [barge.before, stowed(context, barge)]));
-  return { filled: open.map((before) => after.get(before) ?? before), ashore: ashore.map(unitOf) };
+  const boarded = new Set(ranking);
+  for (const item of ashore) boarded.delete(item);
+  return {
+    filled: open.map((before) => after.get(before) ?? before),
+    ashore: [...waiting].filter((item) => !boarded.has(item)).map(unitOf),
+  };
 }
 
 /**
  * Adds units to the `open` barges, which must be sound, hardest first, and then to the `unused` hulls. Nothing aboard
- * moves unless that makes room, and nothing changes barge. A barge that takes nothing comes back as the same object.
+ * moves unless that makes room, and nothing changes barge. With no work to restow, it is only slid.
  */
 export function addToBarges(
   input: PlanInput,
   open: readonly Evaluation[],
   unused: readonly Hull[],
   units: readonly UnitRef[],
-  work: number,
+  workToRestow: number,
 ): Evaluation[] {
   if (!units.length) return [...open];
-  const { filled, ashore } = addToOpen(input, open, units, work);
+  const { filled, ashore } = addToOpen(input, open, units, workToRestow);
   if (!unused.length || !ashore.length) return filled;
   const fresh = contextOf(input, unused, ashore, [], startEffort());
-  const { layouts } = runToEnd(bargeStage(fresh, work));
+  const { layouts } = runToEnd(bargeStage(fresh, WORK_TO_FILL));
   return [...filled, ...layouts.map((layout) => evaluateLayout(fresh, layout)).filter(isSound)];
 }

@@ -1,9 +1,11 @@
 import { includedUnits, unitKey, type Load, type PlanInput, type Stacked } from '../../../model';
-import { evaluateLoad, findVehicle, remaining, unplannedUnits, vehicleUnder } from '../../../rules';
+import { evaluateLoad, findVehicle, remaining, vehicleUnder } from '../../../rules';
 import { lastIndexOf, restated } from '../change';
 import { offerFor, type FillOffer } from './offer';
-import { orAsRemembered, stowagesToRemember } from './fuller-barges';
-import { filledWith, keysAfloat, withBargesFilled, type Filled } from './load-barges';
+import { stowagesToRemember, withWaitingAboard } from './fuller-barges';
+import { filledWith, keysAfloat, type Filled } from './load-barges';
+
+const WORK_TO_OFFER = 10_000;
 
 export interface Fill extends Filled {
   added: number;
@@ -43,11 +45,12 @@ function trimmed(today: PlanInput, previous: Stacked | null): Stacked {
 /** Takes left-out pieces off every load, then adds units that have no place to the barges, hardest first. */
 export function fillBarges(today: PlanInput, previous: Stacked | null): Fill {
   const start = trimmed(today, previous);
-  const waiting = unplannedUnits(start.input, { loads: start.plan.loads, unassigned: [] });
-  const loads = withBargesFilled(today, start, waiting);
-  const filled = filledWith(start, orAsRemembered(today, start, loads, previous?.plan.fullerBarges));
+  const filled = filledWith(start, withWaitingAboard(today, start, previous?.plan.fullerBarges));
   const [before, after] = [start, filled.stacked].map(({ plan }) => keysAfloat(plan.loads));
   const added = [...after].filter((key) => !before.has(key)).length;
   const putAshore = before.size + added - after.size;
-  return { ...filled, added, putAshore, offer: offerFor(today, filled.stacked) };
+  // Stack has searched far harder for room for the truck pieces, unless a barge has since given some up.
+  const hasNewRoom = [...keysAfloat(previous?.plan.loads ?? [])].some((key) => !after.has(key));
+  const offer = offerFor(today, filled.stacked, hasNewRoom ? WORK_TO_OFFER : 0);
+  return { ...filled, added, putAshore, offer };
 }

@@ -1,5 +1,6 @@
 import { unitKey, type Load, type Plan, type PlanInput, type Stacked, type UnitRef } from '../../../model';
 import { evaluateLoad, findVehicle, loadFrom, remaining, rulesOf, unplannedUnits } from '../../../rules';
+import { WORK_TO_FILL } from '../../barges/add-to-barges';
 import { lastIndexOf, restated } from '../change';
 import { keysAfloat, withBargesFilled } from './load-barges';
 
@@ -48,19 +49,22 @@ function asRemembered(today: PlanInput, { input, plan }: Stacked, stowages: Stow
   return { input, plan: { ...plan, loads, lastLoadIndex: lastIndex } };
 }
 
-/** `filled`, or the remembered stowage where that takes all of its pieces and more. */
-export function orAsRemembered(
-  today: PlanInput,
-  start: Stacked,
-  filled: Load[],
-  stowages: Stowages = [],
-): Load[] {
-  if (!stowages.length) return filled;
+/**
+ * The barges with the units that have no place. If some are remembered aboard, the ways are tried in order of how much
+ * they disturb and cost: no search, the remembered stowage, and a search.
+ */
+export function withWaitingAboard(today: PlanInput, start: Stacked, stowages: Stowages = []): Load[] {
   const unplannedIn = (loads: Load[]): UnitRef[] => unplannedUnits(start.input, { loads, unassigned: [] });
-  const ashore = new Set(unplannedIn(filled).map(unitKey));
-  if (!unitsIn(stowages).some((unit) => ashore.has(unitKey(unit)))) return filled;
-  const remembered = asRemembered(today, start, stowages);
-  const restored = withBargesFilled(today, remembered, unplannedIn(remembered.plan.loads));
+  const fill = (stacked: Stacked, work: number): Load[] =>
+    withBargesFilled(today, stacked, unplannedIn(stacked.plan.loads), work);
+  const waiting = new Set(stowages.length ? unplannedIn(start.plan.loads).map(unitKey) : []);
+  if (!unitsIn(stowages).some((unit) => waiting.has(unitKey(unit)))) return fill(start, WORK_TO_FILL);
+
+  const quick = fill(start, 0);
+  const ashore = new Set(unplannedIn(quick).map(unitKey));
+  if (!ashore.size) return quick;
+  const restored = fill(asRemembered(today, start, stowages), WORK_TO_FILL);
   const left = unplannedIn(restored);
-  return left.length < ashore.size && left.every((unit) => ashore.has(unitKey(unit))) ? restored : filled;
+  const isBetter = left.length < ashore.size && left.every((unit) => ashore.has(unitKey(unit)));
+  return isBetter ? restored : fill(start, WORK_TO_FILL);
 }

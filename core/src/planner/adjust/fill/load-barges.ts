@@ -2,15 +2,12 @@ import { unitKey, type Load, type Plan, type PlanInput, type Stacked, type UnitR
 import { findVehicle, loadFrom, rulesOf, unitsLeft, unplannedUnits } from '../../../rules';
 import { withReasons } from '../../advice/unassigned';
 import { inPlanOrder, truckLowerBoundOf } from '../../assemble';
-import { addToBarges } from '../../barges/add-to-barges';
+import { addToBarges, WORK_TO_FILL } from '../../barges/add-to-barges';
 import { runToEnd } from '../../effort';
 import { isSound } from '../../stow';
 import { evaluationOf, lastIndexOf, restated, shiftedUnits } from '../change';
 import { placementsIn } from '../pile';
 import { mended } from '../refit';
-
-/** Fill barges runs between two frames, so it searches far less than Stack. */
-const WORK_TO_FILL = 100_000;
 
 export interface Filled {
   stacked: Stacked;
@@ -27,6 +24,7 @@ export function withBargesFilled(
   today: PlanInput,
   { input, plan }: Stacked,
   units: readonly UnitRef[],
+  workToRestow: number,
 ): Load[] {
   const hulls = rulesOf(input).hulls.filter(({ id }) => findVehicle(today, id, true));
   const loadOn = (id: string): Load | undefined =>
@@ -39,7 +37,7 @@ export function withBargesFilled(
   const waiting = [...unloaded.flatMap(placementsIn), ...units];
 
   let lastIndex = lastIndexOf(plan);
-  const barges = addToBarges(input, open, unused, waiting, WORK_TO_FILL)
+  const barges = addToBarges(input, open, unused, waiting, workToRestow)
     .sort(
       (a, b) => hulls.findIndex((hull) => hull === a.vehicle) - hulls.findIndex((hull) => hull === b.vehicle),
     )

@@ -31,12 +31,12 @@ function lightened(input: PlanInput, load: Load, afloat: Set<string>): Evaluatio
 }
 
 /** The plan with truck pieces moved aboard as well; null if none would fit. */
-export function offerFor(today: PlanInput, stacked: Stacked): FillOffer | null {
+export function offerFor(today: PlanInput, stacked: Stacked, workToRestow: number): FillOffer | null {
   const { input, plan } = stacked;
   let givers = plan.loads.filter((load) => load.carrier !== 'barge' && !load.locked);
   while (givers.length) {
     const offered = givers.flatMap((load) => load.placements);
-    const filled = withBargesFilled(today, stacked, offered);
+    const filled = withBargesFilled(today, stacked, offered, workToRestow);
     const afloat = keysAfloat(filled);
     const moved = afloat.size - keysAfloat(plan.loads).size;
     if (!moved) break;

@@ -23,7 +23,7 @@ interface Props {
   top: TopView;
 }
 
-function HeldPile({ grip, top }: Pick<Props, 'grip' | 'top'>): ReactElement | null {
+function HeldPile({ grip, box, top }: Pick<Props, 'grip' | 'box' | 'top'>): ReactElement | null {
   const held = useHeld(grip);
   // A spot that is refused for the plan's sake, and breaks no rule of its own, has nothing to point at.
   if (!held || (held.phase === 'refused' && held.trial.breaches.length === 0)) return null;
@@ -31,7 +31,7 @@ function HeldPile({ grip, top }: Pick<Props, 'grip' | 'top'>): ReactElement | nu
     <View aria-hidden style={styles.cover}>
       {held.phase !== 'refused' && <View style={[styles.cover, styles.veil]} />}
       <View testID="held-pile">
-        <DrawingSvg drawing={drawHeldPile(top, held.trial)} />
+        <DrawingSvg drawing={drawHeldPile(top, held.trial, held.phase === 'refused' ? null : box)} />
       </View>
     </View>
   );
@@ -52,7 +52,7 @@ export function DragLayer({ jobId, units, grip, box, top }: Props): ReactElement
   };
   return (
     <>
-      <HeldPile grip={grip} top={top} />
+      <HeldPile grip={grip} box={box} top={top} />
       <DragHandle rect={rectOf(top, box)} frame={top} onDrag={drag} onEnd={end} />
     </>
   );

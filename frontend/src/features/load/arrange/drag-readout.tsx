@@ -62,9 +62,6 @@ export function DragReadout(props: Props): ReactElement {
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, left: 0, right: 0, padding: spacing.xs, pointerEvents: 'none' },
   card: {
-    width: '100%',
-    maxWidth: sizes.sheet,
-    alignSelf: 'center',
     gap: 2,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
@@ -72,7 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     borderWidth: 1,
   },
-  figures: { flexDirection: 'row', gap: spacing.xs },
+  figures: { maxWidth: sizes.sheet, flexDirection: 'row', gap: spacing.xs },
   figure: { flex: 1 },
   value: { fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,5 @@
 import { formatCount, unitKey, type Stacked, type UnitRef, type Units } from '@truckload/core/model';
-import { describeConsequences, moveOptions, type MoveOption } from '@truckload/core/planner';
+import { describeConsequences, moveOptions, newWarnings, type MoveOption } from '@truckload/core/planner';
 import { vehicleOf, type Box, type LoadReport, type Vehicle } from '@truckload/core/rules';
 import { useCallback, type ReactElement } from 'react';
 
@@ -72,7 +72,10 @@ export function MoveChoices({ stacked, unit, units, onChoose }: Props): ReactEle
         options && open.length === 0 ? (
           <Banner tone="warning" message="Nothing else can take this piece. Each line says why." />
         ) : notes.length > 0 ? (
-          <Banner message={notes.join('\n')} />
+          <Banner
+            tone={source && newWarnings(input, source).length > 0 ? 'warning' : 'info'}
+            message={notes.join('\n')}
+          />
         ) : null
       }
       onChoose={onChoose}

@@ -1,7 +1,7 @@
 import { loadTitle, permitFlag, vehicleLine } from '@truckload/core/drawing';
 import { CARRIER_NAMES, formatCount, formatTons, formatWeight } from '@truckload/core/model';
 import type { PlanInput, Units } from '@truckload/core/model';
-import { describeRefusal, newWarnings, type LoadChange, type Outcome } from '@truckload/core/planner';
+import { describeRefusal, type LoadChange, type Outcome } from '@truckload/core/planner';
 import { carrierOf, type LoadReport, type Vehicle, type WarningRule } from '@truckload/core/rules';
 
 import { carrierTones, type PickerRow } from '@/ui';
@@ -49,9 +49,9 @@ export function loadNaming(report: LoadReport, units: Units): Naming {
   };
 }
 
-function chipsOf(input: PlanInput, change: LoadChange): PickerRow['chips'] {
+function chipsOf(change: LoadChange): PickerRow['chips'] {
   const permit = change.after && permitFlag(change.after);
-  const warnings = new Set(newWarnings(input, change).map(({ rule }) => WARNING_NAMES[rule]));
+  const warnings = new Set(change.after?.warnings.map(({ rule }) => WARNING_NAMES[rule]));
   const { length } = change.shifted;
   return [
     ...(permit ? [{ label: permit, tone: 'warning', icon: 'warning' } as const] : []),
@@ -66,5 +66,5 @@ function chipsOf(input: PlanInput, change: LoadChange): PickerRow['chips'] {
 export function optionRow(input: PlanInput, naming: Naming, outcome: Outcome, units: Units): PickerRow {
   return outcome.refusal
     ? { ...naming, refusal: describeRefusal(input, outcome.refusal, units) }
-    : { ...naming, refusal: null, chips: chipsOf(input, outcome.changes[0]) };
+    : { ...naming, refusal: null, chips: chipsOf(outcome.changes[0]) };
 }

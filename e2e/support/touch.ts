@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+const STEPS = 10;
+
+/** Real touches, which the browser may take for a scroll. The test needs `hasTouch`. */
+export async function fingersOn(page: Page) {
+  const device = await page.context().newCDPSession(page);
+  const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) =>
+    device.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({ ...point, id })),
+    });
+  const fingers = {
+    press: (...points: Point[]) => send('touchStart', points),
+    move: (...points: Point[]) => send('touchMove', points),
+    lift: () => send('touchEnd', []),
+    /** Through `at(0)` to `at(10)`, and stays down. */
+    async slide(at: (step: number) => Point[]) {
+      await fingers.press(...at(0));
+      for (let step = 1; step <= STEPS; step++) await fingers.move(...at(step));
+    },
+    async swipe(at: (step: number) => Point[]) {
+      await fingers.slide(at);
+      await fingers.lift();
+    },
+  };
+  return fingers;
+}
