@@ -31,7 +31,7 @@ function isolated<Row extends object>(rows: Row[], ...fields: (keyof Row)[]): Ro
 
 /** The same input if it needs no change, since the rules remember what they have worked out about it. */
 function isolatedInput(input: PlanInput): PlanInput {
-  const pieces = isolated(input.pieces, 'mark', 'description');
+  const pieces = isolated(input.pieces, 'mark', 'description', 'group');
   const equipment = isolated(input.equipment, 'description');
   const barges = isolated(input.barges, 'name');
   const isSame = pieces === input.pieces && equipment === input.equipment && barges === input.barges;

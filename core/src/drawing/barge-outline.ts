@@ -1,5 +1,4 @@
-import { IN_PER_FT } from '../model';
-import { boxImmersion } from '../model';
+import { boxImmersion, IN_PER_FT } from '../model';
 import type { Hull } from '../rules';
 import { slab, symmetric, type Outline, type Part } from './outline';
 
