@@ -82,6 +82,8 @@ function attempt(stacked: Stacked, load: Load, { kind, n, m, aftIn, rightIn }: E
     case 'end for end':
       return outcomeOf(tryEndForEnd(grip));
     case 'rest on': {
+      // Few pieces of a random job may rest on another, and one that does may come down.
+      const grip = gripOf(input, load, unitKey(load.placements.find(({ onTopOf }) => onTopOf) ?? unit));
       const outcomes = [...baseOptions(grip)].map(({ base, breach }) => {
         const outcome = outcomeOf(tryOn(grip, base && base.key));
         expect(outcome.refusal === null).toBe(breach === null);
@@ -128,7 +130,7 @@ it.each([
       }
     };
     const runs = fc.array(anyEdit, { minLength: 6, maxLength: 12 });
-    fc.assert(fc.property(jobs, runs, run), { seed: 18, numRuns: 50 });
+    fc.assert(fc.property(jobs, runs, run), { seed: 18, numRuns: 100 });
     expect([...kept].sort()).toEqual([...KINDS].sort());
   },
 );
