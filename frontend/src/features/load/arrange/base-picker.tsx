@@ -1,15 +1,13 @@
-import { formatSize, formatWeight, type Units } from '@truckload/core/model';
-import { baseOptions, type BaseOption, type Grip } from '@truckload/core/planner';
-import { describeViolation, type LoadReport } from '@truckload/core/rules';
+import { formatSize, formatWeight } from '@truckload/core/model';
+import { baseOptions, type BaseOption } from '@truckload/core/planner';
+import { describeViolation } from '@truckload/core/rules';
 import { useCallback, type ReactElement } from 'react';
 
 import { PickerList, Sheet, useSliced, type PickerRow } from '@/ui';
 
-interface Props {
-  grip: Grip;
-  report: LoadReport;
-  label: string;
-  units: Units;
+import type { Selection } from './use-arranging';
+
+interface Props extends Selection {
   /** With the `unitKey` of a piece, or null for the deck. */
   onChoose: (onTopOf: string | null) => void;
   onClose: () => void;

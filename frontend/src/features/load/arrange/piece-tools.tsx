@@ -1,6 +1,4 @@
-import type { Units } from '@truckload/core/model';
-import { tryEndForEnd, tryOn, tryTurned, type Grip } from '@truckload/core/planner';
-import type { LoadReport } from '@truckload/core/rules';
+import { tryEndForEnd, tryOn, tryTurned } from '@truckload/core/planner';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,14 +8,7 @@ import { BasePicker } from './base-picker';
 import { setHeld, useHeld } from './held';
 import { keep } from './keep';
 import { PositionSheet } from './position-sheet';
-
-interface Props {
-  jobId: string;
-  grip: Grip;
-  report: LoadReport;
-  label: string;
-  units: Units;
-}
+import type { Selection } from './use-arranging';
 
 interface ToolProps {
   icon: IconName;
@@ -38,7 +29,7 @@ function Tool({ icon, label, ...control }: ToolProps): ReactElement {
 }
 
 /** Why the last change was not kept. Its pile shows in red for as long as this does. */
-export function RefusalNote({ grip }: Pick<Props, 'grip'>): ReactElement | null {
+export function RefusalNote({ grip }: Pick<Selection, 'grip'>): ReactElement | null {
   const refusal = useHeld(grip, 'refused')?.refusal;
   if (!refusal) return null;
   return (
@@ -49,7 +40,7 @@ export function RefusalNote({ grip }: Pick<Props, 'grip'>): ReactElement | null 
 }
 
 /** All that can be done to the selected piece on its own load, but dragging it. */
-export function PieceTools(props: Props): ReactElement {
+export function PieceTools(props: Selection): ReactElement {
   const { jobId, grip } = props;
   const [sheet, setSheet] = useState<'base' | 'position' | null>(null);
   const close = (): void => setSheet(null);

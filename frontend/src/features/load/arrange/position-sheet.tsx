@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { positionsNote } from '@truckload/core/drawing';
-import { isOver, type Units } from '@truckload/core/model';
-import { tryAt, type Grip } from '@truckload/core/planner';
-import type { LoadReport } from '@truckload/core/rules';
+import { isOver } from '@truckload/core/model';
+import { tryAt } from '@truckload/core/planner';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -10,15 +9,11 @@ import { z } from 'zod';
 import { FieldRow, MeasureField, Sheet, SubmitBar, Text, useSubmit } from '@/ui';
 
 import { keep } from './keep';
+import type { Selection } from './use-arranging';
 
 const positionSchema = z.object({ xIn: z.number(), yIn: z.number() });
 
-interface Props {
-  jobId: string;
-  grip: Grip;
-  report: LoadReport;
-  label: string;
-  units: Units;
+interface Props extends Selection {
   onClose: () => void;
 }
 

@@ -1,9 +1,19 @@
-import { unitKey, type Load, type Stacked } from '@truckload/core/model';
+import { unitKey, type Load, type Stacked, type Units } from '@truckload/core/model';
 import { gripOf, type Grip } from '@truckload/core/planner';
+import type { LoadReport } from '@truckload/core/rules';
 import { useMemo } from 'react';
 
 import { whyNotByHand, type ReadyJob } from '@/stores/jobs';
 import { useStacking } from '@/stores/stacking';
+
+/** What the tools and their sheets know of the selected piece. */
+export interface Selection {
+  jobId: string;
+  grip: Grip;
+  report: LoadReport;
+  label: string;
+  units: Units;
+}
 
 interface Arranging {
   /** Null unless a piece is selected and may be moved about. */
