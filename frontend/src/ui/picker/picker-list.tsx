@@ -1,4 +1,4 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { memo, useState, type ComponentProps, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { FilterPills } from '../controls/choices';
@@ -65,16 +65,19 @@ export function PickerList<Option>(props: Props<Option>): ReactElement {
         contentContainerStyle={listContent}
         ListHeaderComponent={props.header}
         renderSectionHeader={({ section }) => <Heading style={styles.heading}>{section.title}</Heading>}
-        renderItem={({ item }) => <Row {...rowOf(item)} onPress={() => onChoose(item)} />}
+        renderItem={({ item }) => <Row option={item} rowOf={rowOf} onChoose={onChoose} />}
       />
     </>
   );
 }
 
-function Row({ chips = [], refusal, onPress, ...row }: PickerRow & { onPress: () => void }): ReactElement {
+type RowProps<Option> = Pick<Props<Option>, 'rowOf' | 'onChoose'> & { option: Option };
+
+function OptionRow<Option>({ option, rowOf, onChoose }: RowProps<Option>): ReactElement {
+  const { chips = [], refusal, ...row } = rowOf(option);
   if (refusal === null) {
     const meta = chips.length > 0 && chips.map((chip) => <Chip key={chip.label} {...chip} />);
-    return <ListRow {...row} meta={meta} onPress={onPress} />;
+    return <ListRow {...row} meta={meta} onPress={() => onChoose(option)} />;
   }
   const reason = (
     <Text tone="danger" style={styles.refusal}>
@@ -83,6 +86,9 @@ function Row({ chips = [], refusal, onPress, ...row }: PickerRow & { onPress: ()
   );
   return <ListRow {...row} icon="ban" tone="neutral" meta={reason} />;
 }
+
+/** The list draws its rows again as it fills its window. */
+const Row = memo(OptionRow) as typeof OptionRow;
 
 const styles = StyleSheet.create({
   pills: { paddingHorizontal: spacing.lg },
