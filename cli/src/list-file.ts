@@ -26,8 +26,6 @@ import type { Piece } from '@truckload/core/model';
 
 import type { ListOptions } from './list-flags';
 
-export type { ListOptions };
-
 interface RowRemark {
   row: number;
   reason: string;

@@ -1,10 +1,9 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { columnOf, LENGTH_UNITS, WEIGHT_UNITS } from '@truckload/core/lists';
 import { LONGER_EFFORT } from '@truckload/core/planner';
 
-import type { ListOptions } from '../list-file';
+import { LIST_FLAGS, LIST_USAGE, type ListOptions, listOptionsOf } from '../list-flags';
 
 const MAX_EFFORT = 1000;
 
@@ -18,13 +17,7 @@ Plans packing lists (.csv, .txt, .xlsx) on the open-deck starter trucks, or jobs
   --xlsx OUT.xlsx        also write the plan's workbook
   --bills OUT.html       also write its bills of lading
 
-To say what a list does not:
-  --length-unit ${LENGTH_UNITS.join('|')}
-  --weight-unit ${WEIGHT_UNITS.join('|')}
-  --decimal-mark point|comma
-  --weight-per each|line
-  --qty-column LETTER|none
-  --sheet NAME`;
+${LIST_USAGE}`;
 
 export interface StackOptions {
   files: string[];
@@ -35,24 +28,6 @@ export interface StackOptions {
   xlsxPath?: string;
   billsPath?: string;
   list: ListOptions;
-}
-
-function oneOf<Choice extends string>(
-  flag: string,
-  value: string | undefined,
-  choices: readonly Choice[],
-): Choice | undefined {
-  const choice = choices.find((candidate) => candidate === value?.toLowerCase());
-  if (value !== undefined && !choice)
-    throw new Error(`--${flag} must be one of ${choices.join(', ')}, not "${value}".`);
-  return choice;
-}
-
-function qtyColumn(value: string | undefined): ListOptions['columns'] {
-  if (value === undefined) return undefined;
-  if (value.toLowerCase() === 'none') return { qty: null };
-  if (/^[a-z]{1,2}$/i.test(value)) return { qty: columnOf(value) };
-  throw new Error(`--qty-column must be a column's letter or none, not "${value}".`);
 }
 
 function effortOf(value = '1'): number {
@@ -73,15 +48,10 @@ export function parseStackOptions(args: string[]): StackOptions {
       effort: text,
       xlsx: text,
       bills: text,
-      'length-unit': text,
-      'weight-unit': text,
-      'decimal-mark': text,
-      'weight-per': text,
-      'qty-column': text,
-      sheet: text,
+      ...LIST_FLAGS,
     },
   });
-  const { help, json, pieces, xlsx: xlsxPath, bills: billsPath, sheet } = values;
+  const { help, json, pieces, xlsx: xlsxPath, bills: billsPath } = values;
   if (!help && !files.length) throw new Error(USAGE);
   if ((xlsxPath || billsPath) && (pieces || files.length > 1)) {
     throw new Error('--xlsx and --bills write one plan: give one file, without --pieces.');
@@ -93,14 +63,14 @@ export function parseStackOptions(args: string[]): StackOptions {
       '--xlsx and --bills would overwrite the input or each other: give each a file of its own.',
     );
   }
-  const decimalMark = oneOf('decimal-mark', values['decimal-mark'], ['point', 'comma']);
-  const list: ListOptions = {
-    sheet,
-    columns: qtyColumn(values['qty-column']),
-    lengthUnit: oneOf('length-unit', values['length-unit'], LENGTH_UNITS),
-    weightUnit: oneOf('weight-unit', values['weight-unit'], WEIGHT_UNITS),
-    weightBasis: oneOf('weight-per', values['weight-per'], ['each', 'line']),
-    decimalMark: decimalMark && (decimalMark === 'point' ? '.' : ','),
+  return {
+    files,
+    help,
+    json,
+    pieces,
+    effort: effortOf(values.effort),
+    xlsxPath,
+    billsPath,
+    list: listOptionsOf(values),
   };
-  return { files, help, json, pieces, effort: effortOf(values.effort), xlsxPath, billsPath, list };
 }

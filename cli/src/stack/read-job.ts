@@ -5,7 +5,8 @@ import { isOnByDefault, STARTER_EQUIPMENT } from '@truckload/core/catalog';
 import { MAX_JOB_FILE_BYTES, planInputOfFile, readJobFile } from '@truckload/core/jobs';
 import { parsePlanInput, type Job, type PlanInput } from '@truckload/core/model';
 
-import { readListFile, type ListFile, type ListOptions } from '../list-file';
+import { readListFile, type ListFile } from '../list-file';
+import type { ListOptions } from '../list-flags';
 
 export interface JobToPlan {
   name: string;

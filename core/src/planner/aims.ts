@@ -13,7 +13,7 @@ const loadsThat =
     plan.loads.filter((load) => test(load, input)).length;
 
 const WARNINGS: Aim = {
-  noun: 'load with a warning',
+  noun: 'unbalanced load',
   count: loadsThat(
     (load, input) => evaluateLoad(input, vehicleUnder(input, load), load.placements).warnings.length > 0,
   ),

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { countTrucks, type PlanInput } from '../model';
-import { rulesOf, unitsLeft } from '../rules';
+import { countTrucks, type Piece, type Plan, type PlanInput } from '../model';
+import { inspectLoad, isOutOfLevel, rulesOf, unitsLeft } from '../rules';
 import { stack } from './stack';
 import { anyJob } from './testing/any-job';
 import { audit } from './testing/audit';
@@ -19,6 +19,24 @@ it('places each unit once, within every limit, with no new permit, and never bea
   });
 });
 
+it('plans a warning only for a lone piece, or for pieces that no broker can take', () => {
+  let shared = 0;
+  forAnyJob(6, 100, (job) => {
+    const input = { ...job, acceptWarnings: false };
+    const isHirable = ({ piece }: { piece: Piece }) =>
+      rulesOf(input)
+        .properSeats(piece)
+        .some((seat) => seat.truck.equipment.ownership === 'broker');
+    for (const load of stack(input).loads.filter(({ placements }) => placements.length > 1)) {
+      const report = inspectLoad(input, load, 'imperial');
+      expect(isOutOfLevel(report)).toBe(false);
+      if (load.carrier === 'barge' || report.boxes.some(isHirable)) expect(report.warnings).toEqual([]);
+      shared += 1;
+    }
+  });
+  expect(shared).toBeGreaterThan(100);
+});
+
 it('leaves a unit unassigned only when no truck that is left could take it', () => {
   forAnyJob(2, 60, (input) => {
     const { loads, unassigned } = stack(input);
@@ -31,8 +49,12 @@ it('leaves a unit unassigned only when no truck that is left could take it', () 
 it('never hires more trucks than first fit does', () => {
   forAnyJob(3, 60, (job) => {
     const input = { ...job, barges: [] };
-    const [first, searched] = [counts(stack(input, { effort: 0 })), counts(stack(input))];
-    if (!first.unassigned) expect(searched.broker).toBeLessThanOrEqual(first.broker);
+    const firstPlan = stack(input, { effort: 0 });
+    const [first, searched] = [counts(firstPlan), counts(stack(input))];
+    // Curing a warning comes before sparing a broker truck.
+    const warned = ({ loads }: Plan) =>
+      loads.some((load) => inspectLoad(input, load, 'imperial').warnings.length);
+    if (!first.unassigned && !warned(firstPlan)) expect(searched.broker).toBeLessThanOrEqual(first.broker);
     expect(searched.unassigned).toBeLessThanOrEqual(first.unassigned);
   });
 });

@@ -1,6 +1,6 @@
 import { compareNaturally, type Carrier, type Load, type PlanInput } from '../model';
 import { carrierOf, evaluateLoad, groupOfLoad, rulesOf, unitsLeft } from '../rules';
-import type { Evaluation, Vehicle } from '../rules';
+import type { Evaluation } from '../rules';
 import { truckLowerBound } from './bound/lower-bound';
 
 const CARRIER_ORDER: readonly Carrier[] = ['barge', 'own', 'broker'];
@@ -61,8 +61,13 @@ export function handToIdleOwn(input: PlanInput, kept: readonly Load[], fresh: Ev
 
 /** The bound for the pieces that these loads have on trucks. */
 export function truckLowerBoundOf(input: PlanInput, loads: readonly Load[]): number {
-  return truckLowerBound(
-    input,
-    loads.flatMap((load) => (load.carrier === 'barge' ? [] : load.placements)),
+  const trucks = loads.filter((load) => load.carrier !== 'barge');
+  // A load that was made by hand with an axle warning can beat the bound, which counts on none.
+  return Math.min(
+    trucks.length,
+    truckLowerBound(
+      input,
+      trucks.flatMap((load) => load.placements),
+    ),
   );
 }

@@ -31,3 +31,6 @@ export const PER_EXCHANGE = 2;
 export const PER_EJECTION_PAIR = 0.03;
 export const PER_GATHER = 0.9;
 export const PER_TRADE_PAIR = 0.08;
+export const PER_REPLACE = 3;
+export const PER_HOLE = 0.25;
+export const PER_SUM = 0.12;

@@ -33,6 +33,21 @@ function properSeatOf(input: PlanInput, truck: Truck, box: Box): Seat | undefine
   return rulesOf(input).properSeats(box.piece).find(isItsSeat);
 }
 
+/** Of the limits that a load breaks, those that its likeliest governor would not break alone in a proper seat, if any. */
+function needlessOf(
+  input: PlanInput,
+  { piece }: Box,
+  broken: (keyof Envelope)[],
+  pastAlone: (keyof Envelope)[],
+): (keyof Envelope)[] {
+  const seats = rulesOf(input).properSeats(piece);
+  const legal = allowanceOf(null, input.limits);
+  const spared = broken.filter(
+    (name) => pastAlone.includes(name) || seats.some((seat) => !isOver(seat[name], legal[name])),
+  );
+  return spared.length ? spared : broken;
+}
+
 /** Null within the legal limits. A load that breaks the permit rule still has its flag, under its likeliest piece. */
 export function permitOf(
   input: PlanInput,
@@ -57,7 +72,9 @@ export function permitOf(
     .sort((a, b) => a.misses - b.misses || b.alone.excess - a.alone.excess);
   const governor = candidates.find(({ box, alone }) => alone.breaks && properSeatOf(input, truck, box));
   const allowed = allowanceOf(governor?.alone ?? null, limits);
-  const past = excesses(governor?.alone ?? null);
+  const past = governor
+    ? excesses(governor.alone)
+    : needlessOf(input, candidates[0].box, excesses(null), excesses(candidates[0].alone));
   const faults = past
     // Cargo that spans too much makes the load too long as well, and one fault says it.
     .filter((name) => name !== 'spanIn' || !past.includes('lengthIn'))

@@ -11,7 +11,7 @@ export async function doWholeJob(file: number[]) {
   const { rows } = readList(sheets[chooseSheet(sheets).index], {});
   const input = parsePlanInput({
     equipment: STARTER_EQUIPMENT.filter(isOnByDefault),
-    barges: BUILTIN_BARGES.filter(({ lengthFt }) => lengthFt === 110),
+    barges: BUILTIN_BARGES.filter(({ name }) => name === 'Deck 110'),
     pieces: rows.filter(isGoodRow).map(({ piece }, i) => ({ id: `p${i + 1}`, ...piece })),
   });
   const plan = stack(input);

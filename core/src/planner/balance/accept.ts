@@ -6,7 +6,10 @@ import { findSlot, slot, type Style } from '../packing/place';
 import { reverse, takeRoom, weighIn, type Slot, type Stowage, type Surface } from '../packing/stowage';
 import { cgHeightOf, settles } from './settle';
 
-export function tallestOf(load: Stowage): number {
+export const FEW_AFLOAT = 12;
+const TRIES_AFLOAT = 3;
+
+function tallestOf(load: Stowage): number {
   let tallest = 0;
   for (let spot = load.last; spot !== null; spot = spot.previous)
     if (spot.peak > tallest) tallest = spot.peak;
@@ -16,7 +19,11 @@ export function tallestOf(load: Stowage): number {
 function floats(context: Context, load: Stowage, hull: Hull): boolean {
   context.effort.work += 2 * PER_BLOCK_VISITED * (load.count + 10);
   if (riverFaults(hull, load.cargoWeight, cgHeightOf(load), tallestOf(load)).length > 0) return false;
-  return settles(load, context.effort, context.warnings === 'avoided') || load.count === 1;
+  // A barge's pieces are tried once each, in rank order, so a few of them are worth more tries.
+  for (let tries = load.count > FEW_AFLOAT ? 1 : TRIES_AFLOAT; tries > 0; tries--) {
+    if (settles(load, context.effort, context.warnings === 'avoided')) return true;
+  }
+  return load.count === 1;
 }
 
 function hasHirable(load: Stowage): boolean {
@@ -69,4 +76,32 @@ export function add(context: Context, load: Stowage, item: Item, style: Style, r
   const hasRoom = findSlot(load, item, style, run);
   context.effort.work += PER_ADDITION_TRIED + PER_LOOK * (load.looks - looks);
   return hasRoom && addAt(context, load, item, slot);
+}
+
+/** Enough to outweigh the other terms of a style. */
+const AGAINST_LEAN = 100;
+/** A lean of less than this share of the width is left alone. */
+const LEVEL_ENOUGH = { truck: 0.05, barge: 0.015 };
+/** A load of more pieces than this is slow to settle, so it is kept level as it is packed. */
+export const SETTLES_QUICKLY = 24;
+
+/** Like `add`, but where the tightest place would unbalance the load, it tries the places furthest against the lean. */
+export function addEitherSide(context: Context, load: Stowage, item: Item, style: Style, run = 1): boolean {
+  const { vehicle } = load.rig.supply;
+  const { lengthIn, widthIn } = vehicle;
+  const isLevelled =
+    load.count > SETTLES_QUICKLY && (context.warnings === 'avoided' || vehicle.kind === 'barge');
+  slot.surface = null;
+  if (!isLevelled) {
+    if (add(context, load, item, style, run)) return true;
+    if (slot.surface === null || load.count < 2) return false;
+  }
+  const lean = load.momentAcross / load.cargoWeight / widthIn - 0.5;
+  const right = isLevelled && Math.abs(lean) < LEVEL_ENOUGH[vehicle.kind] ? 0 : AGAINST_LEAN * lean;
+  if (add(context, load, item, { ...style, right }, run)) return true;
+  const rear = (AGAINST_LEAN * (load.momentAlong / load.cargoWeight / lengthIn - 0.5) * widthIn) / lengthIn;
+  return (
+    slot.surface !== null &&
+    add(context, load, item, { ...style, right: AGAINST_LEAN * lean, rear, floorFirst: true }, run)
+  );
 }

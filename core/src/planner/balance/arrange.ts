@@ -12,8 +12,8 @@ import { PER_LOAD_EVALUATED, PER_PIECE_EVALUATED } from '../costs';
 import { drawPoint } from '../effort';
 import type { Stowage } from '../packing/stowage';
 import { layoutOf, placementsOf, type Layout } from './layout';
-import { isSteady, steer, steerInto, windowOf } from './settle';
-import { centre, measureTravel, slideBy } from './slide';
+import { AS_ONE, isSteady, MOST_SLID, steer, steerInto, windowOf } from './settle';
+import { centre, measureShift, measureTravel, slideBy } from './slide';
 
 /** Kept between the centre of gravity and the edge of its window, since no list gives exact weights. */
 const MARGIN_IN = 18;
@@ -25,27 +25,31 @@ export function idealCgIn({ lengthIn }: Vehicle, { fromIn, toIn }: CgWindow): nu
   return clamp(forAxlesIn, CG_BAND.from * lengthIn, CG_BAND.to * lengthIn);
 }
 
-function slideToward(layout: Layout, isAlong: boolean, target: number): void {
+function slideToward(layout: Layout, isAlong: boolean, target: number, isAsOne: boolean): void {
   const miss = target - (isAlong ? layout.cgAlong : layout.cgAcross);
-  const range = measureTravel(layout, isAlong, miss < 0);
+  const range = (isAsOne ? measureShift : measureTravel)(layout, isAlong, miss < 0);
   if (range > 0) slideBy(layout, isAlong, clamp(miss / range, -1, 1));
 }
 
-/** The load with its centre of gravity as near the ideal as it will go; `isTidy` first closes the gaps and centres each tier. */
-function aimedAtIdeal(context: Context, load: Stowage, window: CgWindow, isTidy: boolean): Layout {
+/** `tidy` closes the gaps and centres each tier; `asOne` lets no stack slide away from another. */
+type Manner = 'tidy' | 'asPacked' | 'asOne';
+
+/** The load with its centre of gravity as near the ideal as it will go. */
+function aimedAtIdeal(context: Context, load: Stowage, window: CgWindow, manner: Manner): Layout {
   const layout = layoutOf(load, context.effort);
   const { vehicle } = load.rig.supply;
-  const seed = drawPoint(context.effort);
+  const [isTidy, isAsOne] = [manner === 'tidy', manner === 'asOne'];
+  const seed = drawPoint(context.effort) + (isAsOne ? AS_ONE : 0);
   const idealIn = idealCgIn(vehicle, window);
   const nearIn = Math.max(0, Math.min(idealIn - window.fromIn, window.toIn - idealIn) / 2);
   // Mirrors come first, while every piece still lies on the floor that it was packed on.
   steer(layout, true, idealIn - nearIn, idealIn + nearIn, seed);
   if (isTidy) centre(layout, true);
-  slideToward(layout, true, idealIn);
+  slideToward(layout, true, idealIn, isAsOne);
   const middleIn = vehicle.widthIn / 2;
   if (isTidy) centre(layout, false);
   steer(layout, false, middleIn - window.sideIn / 3, middleIn + window.sideIn / 3, seed);
-  slideToward(layout, false, middleIn);
+  slideToward(layout, false, middleIn, isAsOne);
   return layout;
 }
 
@@ -55,7 +59,11 @@ function penaltyOf(layout: Layout, { fromIn, toIn, sideIn }: CgWindow, leans: bo
   const along = Math.max(fromIn - layout.cgAlong, layout.cgAlong - toIn) / lengthIn;
   const across = (Math.abs(layout.cgAcross - widthIn / 2) - sideIn) / widthIn;
   const counted = (excess: number): number => (excess > 1e-9 ? 1 + excess : 0);
-  return counted(along) + counted(across) + (leans && !isSteady(layout) ? 1 : 0);
+  return (
+    counted(along) +
+    counted(across) +
+    (leans && !isSteady(layout.rig, layout.blocks[layout.blocks.length - 1], layout.effort) ? 1 : 0)
+  );
 }
 
 /** Where the load's pieces ride: tidy and centred if that raises no warning, and otherwise as the search settled it. */
@@ -66,9 +74,9 @@ export function arrange(context: Context, load: Stowage): { layout: Layout; pena
     steerInto(layout, window, Math.max(0, load.settledBy));
     return layout;
   };
+  const manners: Manner[] = load.count > MOST_SLID ? ['asOne'] : ['tidy', 'asPacked', 'asOne'];
   const ways = [
-    (): Layout => aimedAtIdeal(context, load, window, true),
-    (): Layout => aimedAtIdeal(context, load, window, false),
+    ...manners.map((manner) => (): Layout => aimedAtIdeal(context, load, window, manner)),
     asSettled,
   ];
   let best = { layout: null as Layout | null, penalty: Infinity };

@@ -1,8 +1,11 @@
 import { PER_BLOCK_VISITED } from '../costs';
 import { SLACK } from '../packing/rig';
 import type { Block, Layout } from './layout';
+import { TOUCH } from './slide';
 
-const TOUCH = 1e-6;
+/** A mirror is worth making if it moves the centre of gravity between these shares of the way to the window. */
+const LEAST_GAIN = 0.01;
+const MOST_GAIN = 4;
 
 /** How far the block's own centre of gravity is past its middle, on the axis. */
 function shiftOf(block: Block, isAlong: boolean): number {
@@ -70,8 +73,8 @@ function findStrip(
 }
 
 /**
- * Mirrors a strip of the floor, picked by the three draws from `at`, if that brings the centre of gravity nearer by
- * `miss` or past it by less. Mirrors within mirrors reach every order of the strips.
+ * Mirrors a strip of the floor, picked by the three draws from `at`, if that moves the centre of gravity the way
+ * of `miss`. Mirrors within mirrors reach every order of the strips.
  */
 export function flipStrip(layout: Layout, isAlong: boolean, miss: number, at: number): boolean {
   if (isAlong && layout.reaches) return false;
@@ -104,7 +107,7 @@ export function flipStrip(layout: Layout, isAlong: boolean, miss: number, at: nu
       (pivot - (isAlong ? block.front + block.rear : block.left + block.right) - 2 * shift);
   }
   const gain = moment / (layout.cargoLb * miss);
-  if (gain < 0.01 || gain > 4) return false;
+  if (gain < LEAST_GAIN || gain > MOST_GAIN) return false;
   for (let i = 0; i < inStrip.length; i++) {
     const block = inStrip[i];
     const { front, left } = block;

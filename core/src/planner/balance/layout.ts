@@ -67,6 +67,7 @@ export function layoutOf(load: Stowage, effort: Effort): Layout {
       surface,
       turned: spot.turned,
       reversed: spot.reversed,
+      index: spot.index,
       foot: null,
       burden: item.weight,
       rearmost: surface.floor.slidesTo,

@@ -2,24 +2,44 @@ import { PER_BLOCK_PAIR, PER_BLOCK_VISITED } from '../costs';
 import type { Block, Layout } from './layout';
 
 /** Blocks that overlap by less than this only touch. */
-const TOUCH = 1e-6;
+export const TOUCH = 1e-6;
+
+/** How far the block could go if it were alone on what it rests on. */
+function roomOf(block: Block, isAlong: boolean, isBackward: boolean, widthIn: number): number {
+  const { below } = block;
+  if (!isAlong) {
+    // Cargo that is pushed one way spans no more than it did, so it may use all of a deck wider than it may be.
+    return isBackward
+      ? block.left - (below === null ? 0 : below.left)
+      : (below === null ? widthIn : below.right) - block.right;
+  }
+  if (isBackward) return block.front - (below === null ? block.surface.floor.x : below.front);
+  return (below === null ? block.rearmost : below.rear) - block.rear;
+}
+
+/** Like `measureTravel`, but all move as one, so that stacks which lean together stay together. */
+export function measureShift(layout: Layout, isAlong: boolean, isBackward: boolean): number {
+  const { blocks } = layout;
+  const { widthIn } = layout.rig.supply.vehicle;
+  let least = Infinity;
+  for (let i = 0; i < blocks.length; i++) {
+    const room = blocks[i].below === null ? roomOf(blocks[i], isAlong, isBackward, widthIn) : Infinity;
+    if (room < least) least = room > 0 ? room : 0;
+  }
+  for (let i = 0; i < blocks.length; i++) blocks[i].travel = blocks[i].below === null ? least : 0;
+  layout.effort.work += 2 * PER_BLOCK_VISITED * (blocks.length + 1);
+  return least;
+}
 
 /** Sets each block's edges, and its travel to the end of what it rests on. Returns the blocks, leading edge first. */
 function aimed({ blocks, rig }: Layout, isAlong: boolean, isBackward: boolean): Block[] {
-  // Cargo that is pushed one way spans no more than it did, so it may use all of a deck wider than it may be.
   const { widthIn } = rig.supply.vehicle;
   const queue: Block[] = [];
   for (let i = 0; i < blocks.length; i++) {
     const block = blocks[i];
-    const { below } = block;
     const start = isAlong ? block.front : block.left;
     const end = isAlong ? block.rear : block.right;
-    let room: number;
-    if (isBackward)
-      room =
-        start - (below === null ? (isAlong ? block.surface.floor.x : 0) : isAlong ? below.front : below.left);
-    else if (below === null) room = (isAlong ? block.rearmost : widthIn) - end;
-    else room = (isAlong ? below.rear : below.right) - end;
+    const room = roomOf(block, isAlong, isBackward, widthIn);
     const lead = isBackward ? -start : end;
     block.trail = isBackward ? -end : start;
     block.lead = lead;

@@ -1,4 +1,4 @@
-import { add, addAt } from '../balance/accept';
+import { addAt, addEitherSide, SETTLES_QUICKLY } from '../balance/accept';
 import { layoutOf } from '../balance/layout';
 import { levelSlots } from '../balance/level-slots';
 import { liesInWindow, steerInto, windowOf } from '../balance/settle';
@@ -6,15 +6,12 @@ import type { Context } from '../context';
 import { PER_ITEM_PACKED, PER_LOOK } from '../costs';
 import type { Item } from '../packing/item';
 import { findSlot, PLAIN_STYLE, type Style } from '../packing/place';
-import { emptyStowage, restowed, type Stowage } from '../packing/stowage';
+import { reopen, type Stowage } from '../packing/stowage';
 
 /** The heaviest pieces come first, so they are sent to both ends and sides in turn. */
 export const BARGE_STYLE: Style = { ...PLAIN_STYLE, rear: 0, outward: true };
-const LOW_BARGE_STYLE: Style = { ...BARGE_STYLE, floorFirst: true };
 /** Places tried for one piece, besides the tightest. */
 const LEVEL_TRIES = 3;
-/** Settling a load of more pieces than this is too slow to repeat for each that is added. */
-const SETTLES_QUICKLY = 24;
 
 /** The load with its pieces where they settle, so that it is level as it lies. */
 export function settledInPlace(context: Context, load: Stowage): Stowage {
@@ -26,17 +23,15 @@ export function settledInPlace(context: Context, load: Stowage): Stowage {
   steerInto(layout, window, load.settledBy);
   if (!load.leans)
     steerInto(layout, { fromIn: middle - along / 2, toIn: middle + along / 2, sideIn: window.sideIn / 2 }, 0);
-  const settled = restowed(emptyStowage(load.rig, context.minSide, load.isCareful), layout.blocks);
-  settled.settledBy = load.settledBy;
+  const settled = reopen(load, context.minSide, load.isCareful, layout.blocks);
   context.effort.work += load.count * (PER_ITEM_PACKED + PER_LOOK * load.count);
   return settled;
 }
 
 function addToBarge(context: Context, load: Stowage, item: Item): boolean {
-  if (add(context, load, item, BARGE_STYLE)) return true;
+  if (addEitherSide(context, load, item, BARGE_STYLE)) return true;
   // Where there is room, it was the balance, the stability or the bridge that refused.
   if (!findSlot(load, item, BARGE_STYLE, 1)) return false;
-  if (item.mayRest && add(context, load, item, LOW_BARGE_STYLE)) return true;
   return levelSlots(context, load, item)
     .slice(0, LEVEL_TRIES)
     .some((slot) => addAt(context, load, item, slot));

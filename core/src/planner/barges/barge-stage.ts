@@ -1,4 +1,4 @@
-import { isAcceptable } from '../balance/accept';
+import { FEW_AFLOAT, isAcceptable } from '../balance/accept';
 import { arrange } from '../balance/arrange';
 import type { Layout } from '../balance/layout';
 import type { Context } from '../context';
@@ -6,7 +6,7 @@ import { PER_ITEM_PACKED, PER_ITEM_VISITED } from '../costs';
 import { isPauseDue, isSpent, shareOf, type Steps } from '../effort';
 import type { Item } from '../packing/item';
 import { admits } from '../packing/rig';
-import { emptyStowage, itemsAboard, restowed, spotsOf, type Spot, type Stowage } from '../packing/stowage';
+import { itemsAboard, reopen, spotsOf, type Spot, type Stowage } from '../packing/stowage';
 import { attempt } from '../search/attempt';
 import { openLoad } from '../search/open-load';
 import { fewerLoads } from '../trucks/fewer-loads';
@@ -14,8 +14,10 @@ import { bestLoad } from '../trucks/finish';
 import { placeAboard } from './aboard';
 import { hardestFirst } from './ranking';
 
-/** No stowage is found past this share of the floor. */
+/** No stowage of many pieces is found past this share of the floor. */
 const FULLEST = 0.92;
+/** Harder pieces that take no more of the floor than this leave room worth trying. */
+const AMPLE = 0.55;
 /** Each piece that does not fit gets this share of the work that is left, so the hardest get the most. */
 const SHARE_PER_PIECE = 0.08;
 
@@ -33,7 +35,10 @@ function placeOrOpen(context: Context, loads: Stowage[], item: Item): boolean {
 
 export function hasHope(loads: readonly Stowage[], item: Item): boolean {
   const spareWeight = loads.reduce((spare, load) => spare + load.spareWeight, 0);
-  const spareFloor = loads.reduce((spare, load) => spare + load.rig.area * FULLEST - load.cargoBulk, 0);
+  const spareFloor = loads.reduce(
+    (spare, load) => spare + load.rig.area * (load.count < FEW_AFLOAT ? 1 : FULLEST) - load.cargoBulk,
+    0,
+  );
   return (
     item.weight <= spareWeight && item.bulk <= spareFloor && loads.some((load) => admits(load.rig, item))
   );
@@ -69,7 +74,7 @@ function inPlaceOf(context: Context, load: Stowage, spot: Spot, item: Item): Sto
   const positions = spotsOf(load).map((other) =>
     other === spot ? { ...spot, item, turned, reversed: false } : other,
   );
-  const traded = restowed(emptyStowage(load.rig, context.minSide, false), positions);
+  const traded = reopen(load, context.minSide, false, positions);
   context.effort.work += 4 * PER_ITEM_PACKED * load.count;
   return isAcceptable(context, traded) ? traded : null;
 }
@@ -77,6 +82,7 @@ function inPlaceOf(context: Context, load: Stowage, spot: Spot, item: Item): Sto
 /** Restowing can open a place that a skipped piece would fit, and then it is that piece's, not an easier one's. */
 function* giveHardestTheirDue(context: Context, ranking: readonly Item[], loads: Stowage[]): Steps<Item[]> {
   const ranks = new Map(ranking.map((item, rank) => [item, rank]));
+  const isHarder = (item: Item, than: Item): boolean => (ranks.get(item) ?? 0) < (ranks.get(than) ?? 0);
   const aboard = new Set(loads.flatMap(itemsAboard));
   const ashore: Item[] = [];
   const takesEasierPlace = (item: Item, load: Stowage, at: number): boolean => {
@@ -84,8 +90,7 @@ function* giveHardestTheirDue(context: Context, ranking: readonly Item[], loads:
     for (let spot = load.last; spot !== null; spot = spot.previous) {
       if (spot.below !== null || spot.carries || spot.item.area < item.area || spot.item.kind === item.kind)
         continue;
-      const traded =
-        (ranks.get(spot.item) ?? 0) > (ranks.get(item) ?? 0) && inPlaceOf(context, load, spot, item);
+      const traded = isHarder(item, spot.item) && inPlaceOf(context, load, spot, item);
       if (!traded) continue;
       aboard.delete(spot.item);
       loads[at] = traded;
@@ -93,13 +98,40 @@ function* giveHardestTheirDue(context: Context, ranking: readonly Item[], loads:
     }
     return false;
   };
+  const clearsEasier = (item: Item, load: Stowage, at: number): boolean => {
+    const spots = spotsOf(load);
+    const staying = new Set<Spot | null>();
+    let area = 0;
+    for (const spot of spots.filter((other) => isHarder(other.item, item))) {
+      for (let under: Spot | null = spot; under !== null; under = under.below) staying.add(under);
+      area += spot.item.area;
+    }
+    context.effort.work += 2 * PER_ITEM_VISITED * load.count;
+    if (staying.size === load.count || area > AMPLE * load.rig.area || !admits(load.rig, item)) return false;
+    const cleared = [
+      reopen(
+        load,
+        context.minSide,
+        !load.leans && load.isCareful,
+        spots.filter((spot) => staying.has(spot)),
+      ),
+    ];
+    context.effort.work += 2 * PER_ITEM_PACKED * staying.size;
+    if (!placeAboard(context, cleared, item)) return false;
+    for (const spot of spots) if (!staying.has(spot)) aboard.delete(spot.item);
+    loads[at] = cleared[0];
+    return true;
+  };
   for (const item of ranking) {
     if (isPauseDue(context.effort)) yield;
     if (aboard.has(item)) continue;
     const isTwin = item.kind === ashore[ashore.length - 1]?.kind;
     if (
       isTwin ||
-      !(placeOrOpen(context, loads, item) || loads.some((load, at) => takesEasierPlace(item, load, at)))
+      !(
+        placeOrOpen(context, loads, item) ||
+        loads.some((load, at) => takesEasierPlace(item, load, at) || clearsEasier(item, load, at))
+      )
     )
       ashore.push(item);
   }

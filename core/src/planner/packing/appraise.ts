@@ -2,7 +2,7 @@ import type { Item } from './item';
 import { SLACK, type Rig } from './rig';
 
 /** Stacks are seldom perfect, so this much of a stackable piece's footprint counts as if it took floor. */
-const UNSTACKED = 0.3;
+const UNSTACKED = 0.45;
 /** How full a well-packed floor is. */
 const GOOD_FILL = 0.9;
 /** Permit pieces have fewer loads to go to. */
@@ -49,8 +49,9 @@ export function appraise(items: readonly Item[], rigs: readonly Rig[], minSide: 
   const forFloor = (floorNeed * floorNeed) / (floorNeed * floorNeed + payloadNeed * payloadNeed) || 0;
   for (const item of items) {
     item.share = forFloor * item.share + ((1 - forFloor) * item.weight) / payload;
-    // To the power 1.25, so that a piece outbids two of half its size. Math.pow differs between engines; sqrt does not.
-    item.worth = item.share * Math.sqrt(Math.sqrt(item.share)) + (item.needsPermit ? PERMIT_WORTH : 0);
+    // To the power 1.125, so that a piece outbids two of half its size. Math.pow differs between engines; sqrt does not.
+    item.worth =
+      item.share * Math.sqrt(Math.sqrt(Math.sqrt(item.share))) + (item.needsPermit ? PERMIT_WORTH : 0);
     item.value = item.worth;
   }
 }

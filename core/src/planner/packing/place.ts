@@ -8,6 +8,8 @@ import { takeRoom, weighIn, type Slot, type Stowage, type Surface } from './stow
 export interface Style {
   /** How far back the piece ends. */
   rear: number;
+  /** How far to the right the space starts. */
+  right: number;
   /** The size of the space. */
   space: number;
   /** The narrower of the two gaps left in the space. */
@@ -24,6 +26,7 @@ export interface Style {
 
 export const PLAIN_STYLE: Style = {
   rear: 0.1,
+  right: 0,
   space: 0.001,
   gap: 1,
   lowRoof: 1,
@@ -80,7 +83,7 @@ export function findSlotOn(
   run: number,
 ): boolean {
   const { length, width, height, weight, mayTurn } = item;
-  const { rear: forRear, space: forSpace, gap: forGap, lowRoof: forRoom } = style;
+  const { rear: forRear, right: forRight, space: forSpace, gap: forGap, lowRoof: forRoom } = style;
   const overhang = stowage.rig.overhang;
   let best: Space | null = null;
   let bestSurface = first;
@@ -103,7 +106,8 @@ export function findSlotOn(
       const fitsStraight = length <= along && width <= across;
       const fitsTurned = width <= along && length <= across && mayTurn;
       if (!fitsStraight && !fitsTurned) continue;
-      const cost = forSpace * along * across + forRoom * surface.stackRoom + forRear * x;
+      const cost =
+        forSpace * along * across + forRoom * surface.stackRoom + forRear * x + forRight * space.y0;
       // Written out for each way round, since a loop over the two costs as much as the sums.
       let score = Infinity;
       let turns = false;

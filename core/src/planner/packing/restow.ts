@@ -2,7 +2,7 @@ import { TOLERANCE } from '../../model';
 import type { Box } from '../../rules';
 import type { Item } from './item';
 import type { Rig } from './rig';
-import { emptyStowage, restowed, type Position, type Stowage } from './stowage';
+import { emptyStowage, restow, type Position, type Stowage } from './stowage';
 
 /** Whether a box of a sound load also lies within the rig, which may be built round another governing piece. */
 function liesOn(rig: Rig, box: Box, { item, front, left, surface: { floor } }: Position): boolean {
@@ -39,9 +39,11 @@ export function stowageOf(
       reversed: box.pose.reversed,
       below: positions.get(box.base) ?? null,
       surface: { floor },
+      index: positions.size,
     };
     if (!liesOn(rig, box, position)) return null;
     positions.set(box, position);
   }
-  return restowed(emptyStowage(rig, minSide, isCareful), [...positions.values()]);
+  const stowage = emptyStowage(rig, minSide, isCareful);
+  return restow(stowage, [...positions.values()]).length ? null : stowage;
 }

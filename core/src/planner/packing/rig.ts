@@ -128,6 +128,8 @@ export function legalRig(supply: Supply, truck: Truck, limits: LegalLimits): Rig
 export function governedRig(supply: Supply, seat: Seat, kind: number, limits: LegalLimits): Rig {
   const { truck } = seat;
   const allowed = allowanceOf(seat, limits);
+  // A piece that is legal only by the last hair of the tolerance leaves none for a rider.
+  if (!seat.breaks) allowed.grossLb = seat.grossLb;
   // Cargo may span less than the load's length. Behind a piece past the tail that cuts the front of the deck off.
   // On a long trailer it is kept to one segment, where it can slide as a whole.
   const isLongTrailer = allowed.lengthIn === truck.lengthIn && isOver(truck.lengthIn, allowed.spanIn);

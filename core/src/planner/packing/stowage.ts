@@ -1,4 +1,5 @@
 import { MAX_SLENDERNESS, raisePeaks, type Column } from '../../rules';
+import type { Hole } from './hole';
 import type { Item } from './item';
 import { SLACK, type Floor, type Rig } from './rig';
 import { carve, type Space } from './spaces';
@@ -68,6 +69,9 @@ export interface Stowage extends Cargo {
   momentAcross: number;
   /** Whether some stack is too slender to stand alone. */
   leans: boolean;
+  /** The search's note of its holes, made when `holesAt` was its last spot. */
+  holes: Hole | null;
+  holesAt: Spot | null;
   /** Spaces narrower than this are of no use to any piece. */
   minSide: number;
   /** The work of packing it, in spaces looked at. */
@@ -108,6 +112,8 @@ export function emptyStowage(rig: Rig, minSide: number, isCareful: boolean): Sto
     momentAlong: 0,
     momentAcross: 0,
     leans: false,
+    holes: null,
+    holesAt: null,
     minSide,
     looks: 0,
   };
@@ -221,7 +227,7 @@ export function seatFirst(stowage: Stowage, item: Item, segment: Floor['segment'
   const surface = surfaceOf(stowage, segment);
   const { x, y, width } = surface.floor;
   const spare = width - (turned ? item.length : item.width);
-  occupy(stowage, item, surface, x, spare < 0 ? y + spare / 2 : y, turned);
+  occupy(stowage, item, surface, x, spare < -SLACK ? y + spare / 2 : y, turned);
 }
 
 /** In the order that they were placed, so each base comes before what rests on it. */
@@ -239,7 +245,7 @@ export function snapshotOf({ rig, last, isCareful, settledBy }: Cargo): Cargo {
   return { rig, last, isCareful, settledBy };
 }
 
-/** What `restowed` needs to know of a spot, or of anything else that says where an item lies. */
+/** Where an item lies: a spot, or one that has been moved. */
 export interface Position {
   item: Item;
   front: number;
@@ -248,24 +254,47 @@ export interface Position {
   reversed: boolean;
   below: Position | null;
   surface: Pick<Surface, 'floor'>;
+  /** The number that those resting on it know it by. */
+  index: number;
 }
 
-/** A load with items at the given places, ready to take more. Each base must come before what rests on it. */
-export function restowed(empty: Stowage, positions: readonly Position[]): Stowage {
-  const tops = new Map<Position, Surface | null>();
-  for (const position of positions) {
+/**
+ * Puts items at the given places on an empty load; each base must come before what rests on it.
+ * Leaves out `without` and all that it carries, and returns those, `without` first.
+ */
+export function restow(
+  stowage: Stowage,
+  positions: readonly Position[],
+  without: Position | null = null,
+): Item[] {
+  const tops: (Surface | null)[] = [];
+  const loose: Item[] = [];
+  for (let i = 0; i < positions.length; i++) {
+    const position = positions[i];
     const { item, below } = position;
-    const surface = below ? (tops.get(below) as Surface) : surfaceOf(empty, position.surface.floor.segment);
-    const spot = occupy(empty, item, surface, position.front, position.left, position.turned);
-    if (position.reversed) reverse(empty, spot);
-    if (empty.tops?.base === spot) tops.set(position, empty.tops);
+    const surface = below === null ? surfaceOf(stowage, position.surface.floor.segment) : tops[below.index];
+    tops[position.index] = null;
+    if (surface === null || position === without) {
+      loose.push(item);
+      continue;
+    }
+    const spot = weighIn(stowage, item, surface, position.front, position.left, position.turned);
+    if (position.reversed) reverse(stowage, spot);
+    takeRoom(stowage, spot);
+    if (stowage.tops !== null && stowage.tops.base === spot) tops[position.index] = stowage.tops;
   }
-  return empty;
+  return loose;
 }
 
-/** The same cargo in the same places, ready to take more. */
-export function reopen(cargo: Cargo, minSide: number): Stowage {
-  const stowage = restowed(emptyStowage(cargo.rig, minSide, cargo.isCareful), spotsOf(cargo));
+/** The cargo on its rig again, ready to take more: in the same places, or at `positions`. */
+export function reopen(
+  cargo: Cargo,
+  minSide: number,
+  isCareful = cargo.isCareful,
+  positions: readonly Position[] = spotsOf(cargo),
+): Stowage {
+  const stowage = emptyStowage(cargo.rig, minSide, isCareful);
+  restow(stowage, positions);
   stowage.settledBy = cargo.settledBy;
   return stowage;
 }

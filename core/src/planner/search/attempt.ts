@@ -1,5 +1,6 @@
 import { rebook, type Context } from '../context';
 import { PER_ATTEMPT, PER_ITEM_ATTEMPTED } from '../costs';
+import type { Memory } from '../cover/memory';
 import type { Steps } from '../effort';
 import type { Item } from '../packing/item';
 import { itemsAboard, reopen, snapshotOf, type Stowage } from '../packing/stowage';
@@ -13,6 +14,7 @@ export interface Attempt {
   instead?: Stowage;
   pool: Item[];
   allowance?: Partial<Allowance>;
+  memory?: Memory | null;
 }
 
 /** An allowance of one load like this one, for an attempt that takes it apart. */
@@ -34,6 +36,7 @@ export function* attempt(context: Context, loads: Stowage[], change: Attempt, un
     loads: trying,
     pool: [...change.pool],
     allowance: { own: 0, broker: 0, permits: Infinity, ...change.allowance },
+    memory: change.memory ?? null,
     unopened: new Set(),
   };
   const succeeded = yield* absorb(search, items, until);

@@ -1,5 +1,6 @@
 import { add } from '../balance/accept';
-import { PER_EJECTION_PAIR, PER_EXCHANGE, PER_ITEM_PACKED, PER_ITEM_VISITED } from '../costs';
+import { PER_EJECTION_PAIR, PER_EXCHANGE, PER_ITEM_PACKED } from '../costs';
+import { remember } from '../cover/memory';
 import { drawPoint } from '../effort';
 import type { Item } from '../packing/item';
 import { PLAIN_STYLE } from '../packing/place';
@@ -7,12 +8,15 @@ import { admits, type Rig } from '../packing/rig';
 import type { Stowage } from '../packing/stowage';
 import { cannotFit } from './cannot-fit';
 import { chooseGovernor, chooseRig, governorOf } from './choose-rig';
+import { commit } from './commit';
 import { chooseEjected, type Ejection } from './ejection';
-import { SLOT_MASK, type Search } from './search';
-import { CROWDED, packTrial, type Leeway } from './trial';
+import { partnerFor, SLOT_MASK, type Search } from './search';
+import { CROWDED, noLeeway, packTrial } from './trial';
 
 /** A set of items is given up after failing this often. */
-const PATIENCE = 2;
+const PATIENCE = 3;
+/** Repacking seldom makes room with nothing ejected, so it is mostly not tried. */
+const SKIPS_INSERTION = 0.9;
 
 const ejection: Ejection = {
   weightOver: 0,
@@ -22,7 +26,7 @@ const ejection: Ejection = {
   first: null,
   second: null,
 };
-const leeway: Leeway = { spare: 0, dropped: null };
+const leeway = noLeeway();
 
 /** Repacks the load on `rig` with the entrants and without the ejected; more may drop out, up to `spare` in value. */
 function repack(
@@ -33,6 +37,7 @@ function repack(
   entrant: Item,
   partner: Item | null,
   spare: number,
+  isLow: boolean,
 ): Stowage | null {
   const { first, second } = ejection;
   const isNewRig = rig !== load.rig;
@@ -66,35 +71,22 @@ function repack(
     items = partner;
   }
   leeway.spare = spare;
+  leeway.entrant = entrant;
   leeway.dropped = dropped;
   search.context.effort.work += PER_ITEM_PACKED;
   const isHopeless = first !== null && cannotFit(rig, items);
   const packed = isHopeless
     ? null
-    : packTrial(search.context, rig, governor, items, leeway, isNewRig ? null : load);
+    : packTrial(search.context, rig, governor, items, leeway, isNewRig ? null : load, isLow);
   if (packed === null) search.failures[hash & SLOT_MASK] += isHopeless ? PATIENCE : 1;
   else search.failures[packed.cargoHash & SLOT_MASK] = 0;
   return packed;
 }
 
-/** Puts the repacked load in place, sends what dropped out to the pool, and tops the load up from it. */
-function accept(search: Search, index: number, packed: Stowage, entrant: Item, partner: Item | null): void {
-  const { loads, pool, context } = search;
-  const { rig } = packed;
-  search.allowance.permits += Number(loads[index].rig.governor !== null) - Number(rig.governor !== null);
-  loads[index].rig.supply.left += 1;
-  rig.supply.left -= 1;
-  loads[index] = packed;
-  let waiting = 0;
-  for (let i = 0, count = pool.length; i < count; i++) {
-    const item = pool[i];
-    if (item === entrant || item === partner) continue;
-    if (packed.cargoBulk + item.bulk > rig.area || !add(context, packed, item, PLAIN_STYLE))
-      pool[waiting++] = item;
-  }
-  for (let item = leeway.dropped; item !== null; item = item.next) pool[waiting++] = item;
-  pool.length = waiting;
-  context.effort.work += PER_ITEM_VISITED * (waiting + 4);
+function hasAnyWorthUpTo(load: Stowage, value: number): boolean {
+  let spot = load.last;
+  while (spot !== null && spot.item.value > value) spot = spot.previous;
+  return spot !== null;
 }
 
 /** Tries to get one or two waiting items onto a load, in exchange for items of no more value. */
@@ -112,6 +104,7 @@ export function exchange(search: Search, index: number): void {
   if (mayJoin && add(context, load, entrant, PLAIN_STYLE)) {
     pool[pick] = pool[pool.length - 1];
     pool.pop();
+    remember(search.memory, load);
     return;
   }
 
@@ -123,15 +116,11 @@ export function exchange(search: Search, index: number): void {
     if (rig === null) return;
   }
 
-  const hasPartner = pool.length > 1 && draws[at + 4] < parameters.bringsPartner;
-  let partner = hasPartner
-    ? pool[(pick + 1 + ((draws[at + 5] * (pool.length - 1)) | 0)) % pool.length]
-    : null;
-  if (partner !== null && partner.group !== 0 && entrant.group !== 0 && partner.group !== entrant.group)
-    partner = null;
+  const partner = draws[at + 4] < parameters.bringsPartner ? partnerFor(pool, pick, draws[at + 5]) : null;
   const payload = context.warnings === 'avoided' ? rig.cleanPayload : rig.payload;
   // A little value may be lost, which lets pieces of nearly one size change places.
   const spare = (entrant.value + (partner === null ? 0 : partner.value)) * (1 + 0.02 * draws[at + 6]);
+  if (rig === load.rig && draws[at + 9] < SKIPS_INSERTION && !hasAnyWorthUpTo(load, spare)) return;
   // Some of the free floor is always in scraps, so more must leave than the sums say.
   const scraps = rig.area > load.cargoBulk ? (rig.area - load.cargoBulk) * draws[at + 7] * 0.2 : 0;
   ejection.weightOver = load.cargoWeight + entrant.weight + (partner === null ? 0 : partner.weight) - payload;
@@ -155,6 +144,10 @@ export function exchange(search: Search, index: number): void {
     if (ejection.first === null && entrant.share * load.count < 2 * load.cargoShare) return;
     if (draws[at + 8] < parameters.leavesToPacking) ejection.first = ejection.second = null;
   }
-  const packed = repack(search, load, rig, governor, entrant, partner, spare);
-  if (packed !== null) accept(search, index, packed, entrant, partner);
+  leeway.didFit = false;
+  let packed = repack(search, load, rig, governor, entrant, partner, spare, false);
+  // Pieces that fit but do not balance may do so unstacked, where they can go to both ends.
+  if (packed === null && leeway.didFit)
+    packed = repack(search, load, rig, governor, entrant, partner, spare, true);
+  if (packed !== null) commit(search, index, packed, entrant, partner, leeway.dropped);
 }

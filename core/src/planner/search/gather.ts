@@ -1,6 +1,8 @@
 import { PER_GATHER, PER_TRADE_PAIR } from '../costs';
+import { remember } from '../cover/memory';
 import { drawPoint } from '../effort';
 import type { Item } from '../packing/item';
+import { admits } from '../packing/rig';
 import type { Stowage } from '../packing/stowage';
 import { repackWith } from './pack-all';
 import { SLOT_MASK, type Search } from './search';
@@ -8,6 +10,10 @@ import { CROWDED } from './trial';
 
 /** The trade found by `findTrade`; reused, to spare an allocation a move. */
 const trade: { given: Item | null; returned: Item | null } = { given: null, returned: null };
+
+function mayMove(item: Item, from: Stowage, to: Stowage): boolean {
+  return item.kind !== from.rig.governor?.kind && admits(to.rig, item);
+}
 
 /** Finds the untried trade that moves the most to the taker, and leaves it fuller than the giver was. */
 function findTrade(taker: Stowage, giver: Stowage, takerBulk: number, failures: Uint8Array): boolean {
@@ -23,6 +29,7 @@ function findTrade(taker: Stowage, giver: Stowage, takerBulk: number, failures: 
     const item = spot.item;
     const share = item.share;
     if (share <= most || (item.group !== 0 && takerGroup !== 0 && item.group !== takerGroup)) continue;
+    if (taker.rig !== giver.rig && !mayMove(item, giver, taker)) continue;
     const { weight, bulk, hash } = item;
     if (weight <= takerWeight && bulk <= takerBulk && failures[(taker.cargoHash + hash) & mask] === 0) {
       most = share;
@@ -44,6 +51,7 @@ function findTrade(taker: Stowage, giver: Stowage, takerBulk: number, failures: 
         failures[(giver.cargoHash - hashMoved) & mask] > 0
       )
         continue;
+      if (taker.rig !== giver.rig && !mayMove(back, taker, giver)) continue;
       most = share - back.share;
       trade.given = item;
       trade.returned = back;
@@ -89,4 +97,6 @@ export function gather(search: Search): void {
   if (!fuller || !emptier) return;
   loads[takerAt] = fuller;
   loads[giverAt] = emptier;
+  remember(search.memory, fuller);
+  remember(search.memory, emptier);
 }

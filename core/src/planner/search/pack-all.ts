@@ -7,9 +7,9 @@ import { place, type Style } from '../packing/place';
 import type { Rig } from '../packing/rig';
 import type { Stowage } from '../packing/stowage';
 import { cannotFit } from './cannot-fit';
-import { packTrial, type Leeway } from './trial';
+import { noLeeway, packTrial } from './trial';
 
-const leeway: Leeway = { spare: 0, dropped: null };
+const leeway = noLeeway();
 
 function packEvery(
   context: Context,

@@ -2,8 +2,17 @@ import { DRAW_MASK } from '../effort';
 import type { Item } from '../packing/item';
 import { occupy, surfaceOf, type Stowage } from '../packing/stowage';
 
+/** The favoured item is queued as if it were up to this much larger again. */
+const MOST_FAVOUR = 2;
+
 /** Relinks the items, largest first by one of five measures, with noise that keeps identical pieces together. */
-export function shuffled(items: Item | null, draws: number[], at: number, widestFirst: number): Item | null {
+export function shuffled(
+  items: Item | null,
+  draws: number[],
+  at: number,
+  widestFirst: number,
+  favoured: Item | null,
+): Item | null {
   const measure = draws[at];
   const byWidth = (measure * 100) % 1 < widestFirst;
   const noise = draws[at + 1] * 0.5;
@@ -15,9 +24,10 @@ export function shuffled(items: Item | null, draws: number[], at: number, widest
     items = item.next;
     let size = item.area;
     if (byWidth) size *= item.shortSide;
-    else if (measure < 0.3) size = item.value;
+    else if (measure < 0.4) size = item.value;
     else if (measure < 0.5) size = item.longSide * item.longSide;
     else if (measure < 0.7) size *= item.weight;
+    if (item === favoured) size *= 1 + MOST_FAVOUR * draws[at + 3];
     const priority = size * (1 + noise * draws[(at + stride * item.kind) & mask]);
     item.priority = priority;
     if (head === null || head.priority <= priority) {

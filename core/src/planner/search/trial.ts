@@ -18,6 +18,14 @@ export interface Leeway {
   spare: number;
   /** Linked by `next`. */
   dropped: Item | null;
+  /** The item that the trial is for. It is packed early, and may not be left behind. */
+  entrant: Item | null;
+  /** Set where the items were packed, whether or not the load was then acceptable. */
+  didFit: boolean;
+}
+
+export function noLeeway(): Leeway {
+  return { spare: 0, dropped: null, entrant: null, didFit: false };
 }
 
 /** Trials never overlap, so they share one style, which spares an allocation each. */
@@ -25,7 +33,7 @@ const style: Style = { ...PLAIN_STYLE };
 
 /**
  * Packs the linked items, which must be free to share a truck, in a chance order and style. It gives up as soon as more
- * is dropped than `leeway` allows, or if the load is not acceptable.
+ * is dropped than `leeway` allows, or if the load is not acceptable. `isLow` fills the floor before it stacks.
  * `parent` is the load that most of them come from, if it is on the same rig.
  */
 export function packTrial(
@@ -55,8 +63,12 @@ export function packTrial(
   const isCrowded = parent !== null && parent.count > CROWDED;
   if (isCrowded && governor === null && draws[at + 4] < 0.7)
     items = keepOneEnd(stowage, parent, items, 2 * draws[at + 5] - 1);
-  let queue = shuffled(items, draws, at + 7, parameters.widestFirst);
-  if (rig.overhang === 0 && !isLow && draws[at + 6] < (isCrowded ? parameters.fillsCrowdedFromFront : 0.3)) {
+  let queue = shuffled(items, draws, at + 7, parameters.widestFirst, leeway.entrant);
+  if (
+    rig.overhang === 0 &&
+    !isLow &&
+    draws[at + 6] < (isCrowded ? parameters.fillsCrowdedFromFront : parameters.fillsFromFront)
+  ) {
     const turns = 1 << ((at >> 2) & 15);
     for (let floor = stowage.floors; floor !== null; floor = floor.nextSurface)
       queue = fillFromFront(stowage, floor, queue, style, turns);
@@ -70,11 +82,12 @@ export function packTrial(
       for (let twin = queue; twin !== null && twin.kind === item.kind; twin = twin.next) run += 1;
     }
     if (place(stowage, item, style, run)) continue;
-    spare -= item.value;
+    spare -= item === leeway.entrant ? Infinity : item.value;
     item.next = leeway.dropped;
     leeway.dropped = item;
   }
   const { count } = stowage;
   effort.work += PER_TRIAL + count * (PER_ITEM_PACKED + count * PER_PAIR_PACKED) + stowage.looks * PER_LOOK;
+  leeway.didFit = spare >= 0;
   return spare >= 0 && isAcceptable(context, stowage) ? stowage : null;
 }

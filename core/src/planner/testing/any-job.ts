@@ -14,21 +14,37 @@ const size = (min: number, max: number, edges: number[]) =>
       .map(([edge, hair]) => edge + hair),
   );
 
-const piece = fc.record({
-  lengthIn: fc.oneof(size(12, 200, [48, 96, 192]), size(100, 800, [288, 576, 636])),
-  widthIn: fc.oneof(size(8, 70, [34, 51]), size(40, 150, [92, 98, 102])),
-  heightIn: fc.oneof(size(4, 50, [30, 47]), size(30, 180, [98, 118, 136])),
-  weightLb: fc.oneof(
-    whole(20, 4000),
-    whole(20, 4000),
-    whole(2000, 30_000),
-    whole(20_000, 190_000),
-    fc.constantFrom(24_000, 48_000),
-  ),
-  qty: fc.oneof(whole(1, 2), whole(1, 9)),
-  stackable: fc.boolean(),
-  included: fc.oneof({ weight: 9, arbitrary: fc.constant(true) }, fc.constant(false)),
-});
+/** Absent three times in four. */
+const seldom = <Value>(arbitrary: fc.Arbitrary<Value>) =>
+  fc.oneof({ weight: 3, arbitrary: fc.constant(undefined) }, arbitrary);
+
+const piece = fc
+  .record({
+    lengthIn: fc.oneof(size(12, 200, [48, 96, 192]), size(100, 800, [288, 576, 636])),
+    widthIn: fc.oneof(size(8, 70, [34, 51]), size(40, 150, [92, 98, 102])),
+    heightIn: fc.oneof(size(4, 50, [30, 47]), size(30, 180, [98, 118, 136])),
+    weightLb: fc.oneof(
+      whole(20, 4000),
+      whole(20, 4000),
+      whole(2000, 30_000),
+      whole(20_000, 190_000),
+      fc.constantFrom(24_000, 48_000),
+    ),
+    qty: fc.oneof(whole(1, 2), whole(1, 9)),
+    stackable: fc.boolean(),
+    included: fc.oneof({ weight: 9, arbitrary: fc.constant(true) }, fc.constant(false)),
+    tier: seldom(fc.constantFrom('top', 'bottom')),
+    mayTurn: seldom(fc.constant(false)),
+    cribbed: seldom(fc.constant(false)),
+    cgPercent: seldom(whole(10, 90)),
+    bearingPercent: seldom(whole(30, 95)),
+    group: seldom(fc.constantFrom('1', '2', '10')),
+  })
+  .map(({ cgPercent, bearingPercent, ...row }) => ({
+    ...row,
+    cgIn: cgPercent && (row.lengthIn * cgPercent) / 100,
+    bearingIn: bearingPercent && (row.lengthIn * bearingPercent) / 100,
+  }));
 
 const truck = fc
   .record({
@@ -38,6 +54,9 @@ const truck = fc
     wider: fc.constantFrom(0, 0, 0, -6, 18),
     stretch: fc.constantFrom(1, 1, 1, 0.8, 1.5),
     lighter: whole(0, 12_000),
+    levellers: seldom(fc.constant(true)),
+    maxOverhangIn: seldom(fc.constantFrom(0, 48, 200)),
+    axles: seldom(fc.record({ trailerLimitLb: fc.constantFrom(20_000, 40_000, 42_000) })),
   })
   .map(({ preset, wider, stretch, lighter, ...rest }) => ({
     ...preset,
@@ -50,7 +69,7 @@ const truck = fc
 const withIds = <Row>(rows: Row[], prefix: string) =>
   rows.map((row, i) => ({ ...row, id: `${prefix}${i}`, mark: `${prefix}${i}` }));
 
-/** Random pieces, fleets, barges, limits and clearances. */
+/** Random pieces, handling rules, fleets, barges, rivers, limits and clearances. */
 export const anyJob = fc
   .record({
     pieces: fc.array(piece, { minLength: 1, maxLength: 18, size: 'max' }),
@@ -64,6 +83,9 @@ export const anyJob = fc
       { maxLength: 3 },
     ),
     hasBarges: fc.boolean(),
+    acceptWarnings: seldom(fc.constant(true)),
+    lowestBridgeFt: seldom(whole(12, 30)),
+    deepestDraftFt: seldom(whole(2, 6)),
     limits: fc.oneof(
       fc.constant(DEFAULT_LIMITS),
       fc.record({
@@ -71,6 +93,7 @@ export const anyJob = fc
         heightIn: whole(150, 174),
         lengthIn: whole(480, 780),
         grossLb: whole(70_000, 110_000),
+        bargeStackIn: whole(100, 300),
       }),
     ),
     clearance: fc.record({

@@ -1,10 +1,12 @@
 import { truckLowerBound } from '../bound/lower-bound';
 import type { Context } from '../context';
 import { PER_ITEM_BOUNDED } from '../costs';
+import { emptyMemory, remember } from '../cover/memory';
 import { isSpent, shareOf, type Steps } from '../effort';
 import { unitOf, type Item } from '../packing/item';
 import { itemsAboard, type Stowage } from '../packing/stowage';
 import { attempt } from '../search/attempt';
+import { revalue, worthAboard } from '../search/revalue';
 
 /** What is kept back from the broker loads, to see whether an own truck can be spared instead. */
 const SHARE_FOR_OWN = 0.06;
@@ -14,8 +16,8 @@ export function boundOf(context: Context, items: readonly Item[]): number {
   return truckLowerBound(context.input, items.map(unitOf));
 }
 
-export function weakestOf(loads: readonly Stowage[]): Stowage {
-  const worths = loads.map((load) => itemsAboard(load).reduce((worth, item) => worth + item.worth, 0));
+function weakestOf(loads: readonly Stowage[]): Stowage {
+  const worths = loads.map(worthAboard);
   return loads[worths.indexOf(Math.min(...worths))];
 }
 
@@ -28,6 +30,7 @@ export function* fewerLoads(
   onFewer?: () => void,
 ): Steps {
   const { effort, supplies } = context;
+  const memory = emptyMemory();
   function* empty(candidates: Stowage[], own: number, limit: number): Steps<boolean> {
     // A piece that has a warning alone seldom finds a load to share.
     const clean = candidates.filter((load) => load.settledBy >= 0);
@@ -35,13 +38,15 @@ export function* fewerLoads(
     const emptied = yield* attempt(
       context,
       loads,
-      { without, pool: itemsAboard(without), allowance: { own } },
+      { without, pool: itemsAboard(without), allowance: { own }, memory },
       limit,
     );
     if (emptied) onFewer?.();
     return emptied;
   }
   while (!isSpent(effort, until)) {
+    revalue(loads, effort);
+    for (const load of loads) remember(memory, load);
     const hired = loads.filter((load) => load.rig.isBroker);
     const hasIdleOwn = supplies.some(({ left }) => left > 0 && left < Infinity);
     const mayShrink = loads.length > fewest;

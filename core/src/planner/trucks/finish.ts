@@ -8,7 +8,7 @@ import { isPauseDue, isSpent, shareOf, type Steps } from '../effort';
 import type { Item } from '../packing/item';
 import { findSlotOn, PLAIN_STYLE, type Style } from '../packing/place';
 import type { Rig } from '../packing/rig';
-import { emptyStowage, itemsAboard, restowed, spotsOf, type Stowage } from '../packing/stowage';
+import { itemsAboard, reopen, spotsOf, type Stowage } from '../packing/stowage';
 import { seatedAlone } from '../search/open-load';
 import { packAll, packInOrder } from '../search/pack-all';
 import { OVER_HEIGHT } from '../../rules';
@@ -30,15 +30,22 @@ function heightOf(load: Stowage): number {
   return height;
 }
 
-/** Stack's aims for one load's rig, in order; less is better. Its warnings come between the first two and the rest. */
-function rigAims(rig: Rig, items: readonly Item[]): number[] {
-  const seat = rig.governor?.seat;
-  return [
+function isOverHeight({ governor }: Rig): boolean {
+  return governor !== null && (governor.seat.breaks & OVER_HEIGHT) !== 0;
+}
+
+/** Stack's aims for a load's rig, in order; less is better. Its warnings come between the first two and the rest. */
+function rigAimsAmong(rigs: readonly Rig[], items: readonly Item[]): (rig: Rig) => number[] {
+  const tareOf = (rig: Rig): number => rig.supply.vehicle.tareLb;
+  // Over-height rigs compete for lightness as one, and among them the lowest deck wins.
+  const overHeightTare = Math.min(...rigs.filter(isOverHeight).map(tareOf));
+  const longest = Math.max(...items.map((item) => item.longSide));
+  return (rig) => [
     Number(rig.isBroker),
-    Number(Boolean(seat?.breaks)),
-    Number(items.some((item) => item.longSide > rig.reachesFrom)),
-    seat && seat.breaks & OVER_HEIGHT ? seat.heightIn : 0,
-    rig.supply.vehicle.tareLb,
+    Number(Boolean(rig.governor?.seat.breaks)),
+    Number(longest > rig.reachesFrom),
+    ...(isOverHeight(rig) ? [overHeightTare, rig.governor?.seat.heightIn ?? 0] : [tareOf(rig), 0]),
+    tareOf(rig),
   ];
 }
 
@@ -64,8 +71,10 @@ export function unstacked(context: Context, load: Stowage): Stowage {
     const spots = spotsOf(load);
     if (spots.some((spot) => spot.item === item && spot.carries)) continue;
     // Without the piece a neighbour may lose its prop, so steadiness is tested afresh.
-    const lower = restowed(
-      emptyStowage(load.rig, context.minSide, false),
+    const lower = reopen(
+      load,
+      context.minSide,
+      false,
       spots.filter((spot) => spot.item !== item),
     );
     context.effort.work += 2 * PER_ITEM_PACKED * spots.length;
@@ -113,15 +122,14 @@ export function* bestLoad(
   until: number,
 ): Steps<Stowage | null> {
   const { effort } = context;
-  let best = known && candidateOf(context, known, rigAims(known.rig, items));
-  const ranked = rigs
-    .map((rig) => ({ rig, aims: rigAims(rig, items) }))
-    .sort((a, b) => compareAims(a.aims, b.aims));
+  const rigAims = rigAimsAmong(known ? [known.rig, ...rigs] : rigs, items);
+  let best = known && candidateOf(context, known, rigAims(known.rig));
+  const ranked = rigs.map((rig) => ({ rig, aims: rigAims(rig) })).sort((a, b) => compareAims(a.aims, b.aims));
   const isClean = (): boolean => best !== null && best.load.settledBy >= 0;
   const isStacked = (): boolean => best !== null && spotsOf(best.load).some((spot) => spot.below !== null);
   for (let i = 0; i < ranked.length; i++) {
     const { rig, aims } = ranked[i];
-    const order = best && isClean() ? compareAims(aims, rigAims(best.load.rig, items)) : -1;
+    const order = best && isClean() ? compareAims(aims, rigAims(best.load.rig)) : -1;
     if (order > 0) break;
     if (order === 0 && !isStacked() && rig.floors.length === 1 && items.length > 1) continue;
     const limit = shareOf(effort, until, 1 / Math.min(3, ranked.length - i));

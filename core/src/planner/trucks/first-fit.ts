@@ -1,4 +1,4 @@
-import { add } from '../balance/accept';
+import { addEitherSide } from '../balance/accept';
 import { allGovernedRigs, type Context } from '../context';
 import { PER_ITEM_VISITED } from '../costs';
 import { isPauseDue, type Steps } from '../effort';
@@ -37,7 +37,8 @@ export function* firstFit(
     const from = at;
     while (
       at < loads.length &&
-      (item.weight > loads[at].spareWeight || !add(context, loads[at], item, PLAIN_STYLE, runEnd - i))
+      (item.weight > loads[at].spareWeight ||
+        !addEitherSide(context, loads[at], item, PLAIN_STYLE, runEnd - i))
     )
       at += 1;
     effort.work += PER_ITEM_VISITED * (30 + at - from);

@@ -1,13 +1,16 @@
 import { allGovernedRigs, rigsFor, withWarnings, type Context } from '../context';
-import { isSpent, shareOf, type Steps } from '../effort';
+import { isSpent, random, shareOf, type Effort, type Steps } from '../effort';
 import type { Item } from '../packing/item';
-import { emptyStowage, itemsAboard, restowed, spotsOf, type Stowage } from '../packing/stowage';
+import { itemsAboard, reopen, type Stowage } from '../packing/stowage';
 import { attempt } from '../search/attempt';
 import { firstFit } from './first-fit';
 
 const ANY_OWN = { own: Infinity };
 /** Of the work that is left, for each try. */
 const SHARE_PER_TRY = 0.12;
+/** A trade's work for each load, and how many may gain nothing before trading stops. */
+const WORK_PER_TRADE = 600;
+const MOST_MISSES = 150;
 
 /** Tries to make room for each stranded piece, smallest first, on the own trucks in use or idle. */
 function* makeRoom(
@@ -28,41 +31,45 @@ function* makeRoom(
   return left;
 }
 
-/** Leaves a large piece behind wherever two stranded ones can ride in its place. */
-function* tradeOneForTwo(context: Context, loads: Stowage[], stranded: Item[], until: number): Steps<Item[]> {
-  const { effort } = context;
-  const tried = new Set<number>();
-  while (stranded.length > 1 && !isSpent(effort, until)) {
-    const [largest] = loads
-      .flatMap(itemsAboard)
-      .filter(({ kind }) => !tried.has(kind))
-      .sort((a, b) => b.share - a.share);
-    if (!largest) break;
-    const without = loads.find((load) => itemsAboard(load).includes(largest)) as Stowage;
-    const coming = stranded.filter(({ kind }) => kind !== largest.kind).slice(0, 2);
-    const pool = [...itemsAboard(without).filter((item) => item !== largest), ...coming];
-    const isTraded =
-      coming.length === 2 &&
-      (yield* attempt(
-        context,
-        loads,
-        { without, pool, allowance: ANY_OWN },
-        shareOf(effort, until, SHARE_PER_TRY),
-      ));
-    if (!isTraded) {
-      tried.add(largest.kind);
-      continue;
-    }
-    const waiting = [...stranded.filter((item) => !coming.includes(item)), largest];
-    stranded = (yield* firstFit(context, waiting, loads, false)).sort((a, b) => a.share - b.share);
-  }
-  return stranded;
+/** One of the items, which are smallest first; more likely a small one. */
+function likelySmall(items: readonly Item[], effort: Effort): Item {
+  return items[Math.floor(random(effort) * random(effort) * items.length)];
 }
 
-function loosened(context: Context, load: Stowage): Stowage {
-  const copy = restowed(emptyStowage(load.rig, context.minSide, false), spotsOf(load));
-  copy.settledBy = load.settledBy;
-  return copy;
+/** Leaves pieces behind wherever more can ride in their place, and trades like for like to get there. */
+function* tradeForMore(context: Context, loads: Stowage[], stranded: Item[], until: number): Steps<Item[]> {
+  const { effort } = context;
+  const smallestFirst = (a: Item, b: Item): number => a.share - b.share || a.kind - b.kind;
+  for (
+    let misses = 0;
+    stranded.length > 1 && loads.length && misses < MOST_MISSES && !isSpent(effort, until);
+    misses++
+  ) {
+    const without = loads[Math.floor(random(effort) * loads.length)];
+    const cargo = itemsAboard(without);
+    const going = likelySmall(cargo.sort(smallestFirst).reverse(), effort);
+    stranded.sort(smallestFirst);
+    const coming = [...new Set([likelySmall(stranded, effort), likelySmall(stranded, effort)])];
+    if (coming.length === 1 && coming[0].share >= going.share && random(effort) < 0.5) continue;
+    const change = {
+      without,
+      pool: [...cargo.filter((item) => item !== going), ...coming],
+      allowance: ANY_OWN,
+    };
+    if (
+      !(yield* attempt(context, loads, change, Math.min(until, effort.work + WORK_PER_TRADE * loads.length)))
+    )
+      continue;
+    const before = stranded.length;
+    stranded = yield* firstFit(
+      context,
+      [...stranded.filter((item) => !coming.includes(item)), going],
+      loads,
+      false,
+    );
+    if (stranded.length < before) misses = 0;
+  }
+  return stranded;
 }
 
 /**
@@ -84,10 +91,11 @@ export function* placeMost(
   const lenient = context.warnings === 'avoided' ? withWarnings(context, 'acceptedWithoutBroker') : context;
   if (lenient !== context) {
     stranded = yield* makeRoom(context, loads, stranded, shareOf(effort, until, 0.3));
-    if (stranded.length) loads.splice(0, loads.length, ...loads.map((load) => loosened(context, load)));
+    if (stranded.length)
+      loads.splice(0, loads.length, ...loads.map((load) => reopen(load, context.minSide, false)));
   }
   stranded = yield* firstFit(lenient, stranded, loads);
   stranded = yield* makeRoom(lenient, loads, stranded, shareOf(effort, until, 0.5));
-  stranded = yield* tradeOneForTwo(lenient, loads, stranded, shareOf(effort, until, 0.7));
+  stranded = yield* tradeForMore(lenient, loads, stranded, shareOf(effort, until, 0.7));
   return [...hopeless, ...(yield* makeRoom(lenient, loads, stranded, until))];
 }

@@ -1,6 +1,7 @@
 import { arrange } from '../balance/arrange';
 import type { Layout } from '../balance/layout';
 import { allGovernedRigs, governedRigs, rebook, type Context } from '../context';
+import { coverWithFullLoads } from '../cover/full-cover';
 import { isPauseDue, shareOf, type Steps } from '../effort';
 import type { Item } from '../packing/item';
 import { itemsAboard, reopen, type Cargo, type Stowage } from '../packing/stowage';
@@ -14,6 +15,7 @@ import { placeMost } from './place-most';
 /** How the work is divided; what a step does not use passes to the next. */
 const SHARE_FOR_STRANDED = 0.6;
 const SHARE_FOR_WARNINGS = 0.04;
+const SHARE_FOR_COVER = 0.6;
 const SHARE_FOR_PERMITS = 0.05;
 /** A small job's count of loads settles early, so its permits can have more. */
 const SMALL_JOB = 100;
@@ -89,6 +91,7 @@ export function* truckStage(
       shared,
       shareOf(effort, searchEnd, unplaced.length ? 0.5 : SHARE_FOR_WARNINGS),
     );
+  yield* coverWithFullLoads(context, shared, fewest, shareOf(effort, searchEnd, SHARE_FOR_COVER));
   const permitsEnd = shareOf(effort, searchEnd, acceptsWarnings ? 1 - SHARE_FOR_WARNINGS : 1);
   const mayMergePermits = shared.filter((load) => load.rig.governor).length > 1;
   const permitsShare = !mayMergePermits
