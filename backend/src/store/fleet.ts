@@ -110,13 +110,11 @@ export async function writeEntries(
       })),
     )
     .onConflict((conflict) =>
-      conflict
-        .columns(['companyId', 'key'])
-        .doUpdateSet((row) => ({
-          stamp,
-          payload: row.ref('excluded.payload'),
-          history: row.ref('excluded.history'),
-        })),
+      conflict.columns(['companyId', 'key']).doUpdateSet((row) => ({
+        stamp,
+        payload: row.ref('excluded.payload'),
+        history: row.ref('excluded.history'),
+      })),
     )
     .execute();
   const lost = losses.map(({ device, ...edit }) => ({

@@ -27,13 +27,11 @@ const KINDS: PieceFilter[] = [
 /** All, then each group in its natural order, then the kinds that narrow this list. */
 export function filtersFor(pieces: readonly Piece[]): PieceFilter[] {
   const groups = [...new Set(pieces.flatMap(({ group }) => group || []))];
-  const byGroup = (groups.length > MAX_GROUP_FILTERS ? [] : groups)
-    .sort(compareNaturally)
-    .map((name) => ({
-      key: `group ${name}`,
-      label: groupLabel(name),
-      matches: ({ group }: Piece) => group === name,
-    }));
+  const byGroup = (groups.length > MAX_GROUP_FILTERS ? [] : groups).sort(compareNaturally).map((name) => ({
+    key: `group ${name}`,
+    label: groupLabel(name),
+    matches: ({ group }: Piece) => group === name,
+  }));
   const kinds = KINDS.filter(({ matches }) => pieces.some(matches) && !pieces.every(matches));
   return [ALL_PIECES, ...byGroup, ...kinds];
 }
