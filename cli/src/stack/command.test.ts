@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { STARTER_EQUIPMENT } from '@truckload/core/catalog';
+import { BUILTIN_BARGES, STARTER_EQUIPMENT } from '@truckload/core/catalog';
 import { afterAll, expect, it } from 'vitest';
 
 const folder = mkdtempSync(join(tmpdir(), 'truckload-stack-'));
@@ -103,4 +103,13 @@ it('prints one line of JSON a job, and the same plans on Hermes as on Node', () 
     onNode.map((plan) => plan.loads.flatMap((load: { placements: [] }) => load.placements).length),
   ).toEqual([60, 3]);
   expect(onHermes).toEqual(onNode);
+});
+
+it('says which barge cannot sail, and keeps that out of the plan', () => {
+  const [barge] = BUILTIN_BARGES;
+  const job = { ...JOB, pieces: pieces.slice(0, 2), barges: [barge], lowestBridgeFt: 3 };
+  const { stdout, stderr, status } = run('stack', saved('river.json', job), '--json');
+  expect(status).toBe(0);
+  expect(stderr).toContain(`Plant: ${barge.name} can't sail, even empty.`);
+  expect(JSON.parse(stdout).loads).not.toContainEqual(expect.objectContaining({ carrier: 'barge' }));
 });

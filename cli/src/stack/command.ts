@@ -1,3 +1,4 @@
+import { stoppedTow } from '@truckload/core/jobs';
 import type { Plan, PlanInput } from '@truckload/core/model';
 import { stack } from '@truckload/core/planner';
 
@@ -28,6 +29,10 @@ export async function stackCommand(args: string[], engine: Engine = planOnNode):
   const { files, json, xlsxPath, billsPath } = options;
   const sources: JobToPlan[] = [];
   for (const file of files) sources.push(await namingFile(file, () => readJob(file, options.list)));
+  for (const { name, input, job } of sources) {
+    const stopped = stoppedTow(input, job?.units ?? 'imperial');
+    if (stopped) console.error(`${name}: ${stopped.message}`);
+  }
   const plans = await engine(
     sources.map(({ input }) => input),
     options.effort,
