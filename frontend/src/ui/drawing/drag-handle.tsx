@@ -17,7 +17,7 @@ interface Props {
   frame: { width: number; height: number };
   /** In pixels from where the drag started, rightwards and downwards. */
   onDrag: (x: number, y: number) => void;
-  /** `isDropped` is false if a second finger or the system took the touch. */
+  /** `isDropped` is false if the system took the touch or, off iOS, a second finger came down. */
   onEnd: (isDropped: boolean) => void;
 }
 
