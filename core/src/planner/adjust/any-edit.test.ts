@@ -5,6 +5,7 @@ import { countTrucks, unitKey, type Load, type PlanInput, type Stacked } from '.
 import { checkPlan, isOutOfLevel } from '../../rules';
 import { stack } from '../stack';
 import { anyJob } from '../testing/any-job';
+import { audit } from '../testing/audit';
 import { balancedChanges, balanceLoad } from './balance-load';
 import { allowed, evaluationOf, shiftedUnits, type Outcome } from './change';
 import { trailerOptions } from './change-trailer';
@@ -25,6 +26,10 @@ function bargeTroubles(stacked: Stacked) {
     return [...barge.faults, ...(isOutOfLevel(barge) ? barge.warnings : [])];
   });
 }
+
+/** Fill barges leaves the pieces that it puts ashore out of the plan, for the next Stack. */
+const loadFaults = ({ input, plan }: Stacked) =>
+  audit(input, plan).filter((fault) => fault !== 'not every unit is in the plan once');
 
 const anyRiverJob = fc
   .tuple(anyJob, fc.option(fc.integer({ min: 12, max: 28 })), fc.option(fc.integer({ min: 2, max: 6 })))
@@ -116,10 +121,8 @@ it.each([
         kept.add(edit.kind);
         stacked = made(stacked, outcome);
         const { plan } = stacked;
-        expect([checkPlan(input, plan), bargeTroubles(stacked)]).toEqual([[], []]);
-        // The bound is for plans with no warning, and a hand may add one.
-        if (plan.loads.every((load) => !evaluationOf(input, load).warnings.length))
-          expect(plan.truckLowerBound).toBeLessThanOrEqual(countTrucks(plan));
+        expect([checkPlan(input, plan), audit(input, plan), bargeTroubles(stacked)]).toEqual([[], [], []]);
+        expect(plan.truckLowerBound).toBeLessThanOrEqual(countTrucks(plan));
         for (const { index, before, after, shifted } of outcome.changes) {
           expect(retired.has(index)).toBe(false);
           if (!after) retired.add(index);
@@ -138,7 +141,7 @@ it.each([
 it('leaves every barge sound through Fill barges, and takes back a piece that is switched off and on', () => {
   let restowed = 0;
   const run = (input: PlanInput, n: number) => {
-    const before = { input, plan: stack(input) };
+    const before = { input, plan: stack(input, { effort: 0 }) };
     const draft = fillBarges(input, null).stacked;
     expect([bargeTroubles(before), bargeTroubles(draft)]).toEqual([[], []]);
     fc.pre(afloat(before).length > 0);
@@ -147,7 +150,7 @@ it('leaves every barge sound through Fill barges, and takes back a piece that is
     const off = fillBarges(without(input, pieceId), before);
     const on = fillBarges(input, off.stacked);
     for (const { stacked } of [off, on, off.offer ?? off, on.offer ?? on])
-      expect(bargeTroubles(stacked)).toEqual([]);
+      expect([bargeTroubles(stacked), loadFaults(stacked)]).toEqual([[], []]);
     restowed += off.restowed.length + on.restowed.length;
 
     const were = new Set(afloat(before).map(unitKey));
@@ -156,6 +159,6 @@ it('leaves every barge sound through Fill barges, and takes back a piece that is
     const countOf = (stacked: Stacked) => afloat(stacked).filter((unit) => unit.pieceId === pieceId).length;
     expect(countOf(on.stacked)).toBeGreaterThanOrEqual(countOf(before));
   };
-  fc.assert(fc.property(anyRiverJob, fc.nat(999), run), { seed: 14, numRuns: 60 });
+  fc.assert(fc.property(anyRiverJob, fc.nat(999), run), { seed: 14, numRuns: 150 });
   expect(restowed).toBeGreaterThan(5);
 });
