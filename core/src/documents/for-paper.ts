@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 
-import { isolate } from '../drawing';
-import type { PlanInput } from '../model';
+import { isolate, type PlanInput } from '../model';
 import type { Stationery } from './paper';
 import { chosenLoadsLabel, OUT_OF_DATE, type Paperwork } from './paperwork';
 

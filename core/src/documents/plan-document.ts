@@ -1,5 +1,5 @@
-import { bookingLine, isolate, loadTitle } from '../drawing';
-import { formatNumber, groupLabel, type Piece } from '../model';
+import { bookingLine, loadTitle } from '../drawing';
+import { formatNumber, groupLabel, isolate, type Piece } from '../model';
 import { groupOfLoad } from '../rules';
 import { describeLoad, type DescribedLoad } from './described-load';
 import { forPaper, stationeryOf } from './for-paper';

@@ -30,6 +30,17 @@ async function partOf(paperwork: Paperwork, path: string) {
 }
 
 describe('the workbook', () => {
+  it('writes a right-to-left mark as it was typed, so that a look-up finds it', async () => {
+    const drum = piece('مضخة', [100, 90, 20], 900, { qty: 3, stackable: true });
+    const base = at(drum.id, 238, 6, 4);
+    const top = { ...base, unitNo: 2, zIn: 28, onTopOf: `${drum.id}#1` };
+    const stacked = oneLoad('starter-flatbed-48', [drum], [base, top]);
+    stacked.plan.unassigned.push({ pieceId: drum.id, unitNo: 3, reason: '' });
+    const sheets = await sheetsOf(paperworkWith({ stacked }));
+    expect(records(sheets.Placements)[1]['On top of']).toBe('مضخة #1');
+    expect(records(sheets.Unassigned)[0].Piece).toBe('مضخة #3');
+  });
+
   it('gives each load its figures as numbers, under heads with units', async () => {
     expect(records((await sheetsOf(paperworkWith())).Loads)).toMatchObject([
       { Load: 1, Carrier: 'Barge', 'Gross (lb)': 204_000, 'Draft (ft)': 2.1, 'Air clearance (ft)': 15.2 },

@@ -15,7 +15,6 @@ export type { Drawing, Palette, Rect, Shape, Span, ViewOptions } from './shapes'
 export { drawSideView } from './side-view';
 export { bearingPressure, surveyFigures } from './survey';
 export { drawingToSvg, SVG_STYLE } from './svg';
-export { isolate, ISOLATE_END, ISOLATE_START, isolatedLabel } from './text-direction';
 export { textWidth, WIDEST_LETTER } from './text-width';
 export { drawOverview, drawThumbnail } from './thumbnail';
 export { drawTopView, type TopView } from './top-view';

@@ -1,9 +1,9 @@
+import { isolate, unisolated } from '../model';
 import type { Box } from '../rules';
 import type { Sighting } from './projection';
 import { centreOf, heightOf, uncoveredParts, widthOf } from './rects';
 import type { Rect } from './shapes';
 import type { Sheet } from './sheet';
-import { isolate, isolatedLabel } from './text-direction';
 
 const PADDING = 1;
 const TWO_LINES = 2.2;
@@ -43,7 +43,7 @@ function writeLabel(sheet: Sheet, piece: Sighting, number: string, parts: Rect[]
   const isSelected = piece.role === 'selectedPiece';
   const numberRole = isSelected ? 'selectedText' : 'number';
   const markRole = isSelected ? 'selectedText' : 'mark';
-  const mark = isolatedLabel(piece.box);
+  const mark = piece.box.label;
   const numberWidth = sheet.textWidth(number);
   const markWidth = sheet.textWidth(mark);
   const lineWidth = numberWidth + MARK_GAP + markWidth;
@@ -60,7 +60,7 @@ function writeLabel(sheet: Sheet, piece: Sighting, number: string, parts: Rect[]
   const { x, y } = centreOf(part);
   const isCut =
     !twoLines && !oneLine && mark.length > SHORTEST_TAIL && heightOf(part) >= TWO_LINES * lineHeight;
-  const secondLine = twoLines ? mark : isCut && tailOf(sheet, piece.box.label, widthOf(part));
+  const secondLine = twoLines ? mark : isCut && tailOf(sheet, unisolated(mark), widthOf(part));
   if (secondLine) {
     sheet.text(numberRole, number, x, y - lineHeight / 2);
     sheet.text(markRole, secondLine, x, y + lineHeight / 2);

@@ -2,7 +2,6 @@ import { formatFeet, formatLength, formatNumber, IN_PER_FT, isOver, KG_PER_LB, M
 import type { Units } from '../model';
 import { MAX_LIST_DEG, MAX_TRIM, MIN_GM_FT, type LoadReport } from '../rules';
 import { breaks, offCentre, type Figure } from './figures';
-import { isolatedLabel } from './text-direction';
 
 const M_PER_FT = (IN_PER_FT * MM_PER_IN) / 1000;
 
@@ -60,7 +59,7 @@ export function surveyFigures(report: LoadReport, units: Units): Figure[] {
     figure(
       'Heaviest bearing',
       `${formatNumber(Math.ceil(heaviestBearing.lbPerSqFt * scale - 1e-6))} ${pressureUnit}`,
-      `under ${isolatedLabel(heaviestBearing.box)}`,
+      `under ${heaviestBearing.box.label}`,
     ),
   ];
 }

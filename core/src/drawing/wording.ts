@@ -6,13 +6,13 @@ import {
   formatSize,
   formatWeight,
   HANDLING_FIELDS,
+  isolate,
   isOver,
   type Load,
   type Piece,
   type Units,
 } from '../model';
 import { LIMIT_WORDS, cribUnder, tieDownsOf, type Box, type LoadReport, type TieDowns } from '../rules';
-import { isolate, isolatedLabel } from './text-direction';
 
 export function loadTitle(load: Pick<Load, 'index'>): string {
   return `Load ${load.index}`;
@@ -102,14 +102,12 @@ export function loadingRows(report: LoadReport, units: Units, stacks = tieDownsO
   return report.boxes.map((box, i) => ({
     number: i + 1,
     box,
-    label: isolatedLabel(box),
+    label: box.label,
     size: formatSize(box.piece, units),
     weight: formatWeight(box.piece.weightLb, units),
     fromFront: formatLength(box.xIn, units),
     fromLeft: isOver(0, box.yIn) ? `${formatLength(-box.yIn, units)} overhang` : formatLength(box.yIn, units),
-    restsOn: box.base
-      ? `No. ${numbers.get(box.base.key)} (${isolatedLabel(box.base)})`
-      : floorName(report, box),
+    restsOn: box.base ? `No. ${numbers.get(box.base.key)} (${box.base.label})` : floorName(report, box),
     baseNumber: box.base ? numbers.get(box.base.key) : undefined,
     turned: box.placement.rotated,
     remarks: remarksOn(box, units),

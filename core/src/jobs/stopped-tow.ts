@@ -1,4 +1,4 @@
-import type { PlanInput, Units } from '../model';
+import { isolate, type PlanInput, type Units } from '../model';
 import { describeViolation, emptyBargeFault, hullOf } from '../rules';
 
 export interface StoppedTow {
@@ -12,7 +12,9 @@ export interface StoppedTow {
 export function stoppedTow(input: PlanInput, units: Units): StoppedTow | null {
   const lines = input.barges.flatMap((barge) => {
     const fault = emptyBargeFault(hullOf(barge, input));
-    return fault ? `${barge.name} can't sail, even empty. ${describeViolation(input, fault, units)}.` : [];
+    return fault
+      ? `${isolate(barge.name)} can't sail, even empty. ${describeViolation(input, fault, units)}.`
+      : [];
   });
   if (lines.length === 0) return null;
   return { isWhole: lines.length === input.barges.length, message: [...new Set(lines)].join('\n') };

@@ -13,3 +13,4 @@ export * from './plan';
 export * from './plan-input';
 export * from './ranges';
 export * from './rows';
+export * from './text-direction';

@@ -12,6 +12,7 @@ import {
 } from './fields';
 import { formatNumber } from './format';
 import { isOver } from './measures';
+import { isolate } from './text-direction';
 
 const MAX_QTY = 999;
 export const MAX_PIECES = 1000;
@@ -96,9 +97,10 @@ export function unitKey(unit: UnitRef): string {
   return `${unit.pieceId}#${unit.unitNo}`;
 }
 
-/** The mark, with the unit's number where the row has several: "CW-1 #3". */
+/** The mark, with the unit's number where the row has several: "CW-1 #3". It is safe to join into a sentence. */
 export function unitLabel(piece: Piece, unitNo: number): string {
-  return piece.qty > 1 ? `${piece.mark} #${unitNo}` : piece.mark;
+  const mark = isolate(piece.mark);
+  return piece.qty > 1 ? `${mark} #${unitNo}` : mark;
 }
 
 export function includedUnits(pieces: readonly Piece[]): UnitRef[] {

@@ -1,6 +1,7 @@
 import { escape } from 'html-escaper';
 
-import { ISOLATE_END, ISOLATE_START, textWidth, WIDEST_LETTER } from '../../drawing';
+import { textWidth, WIDEST_LETTER } from '../../drawing';
+import { ISOLATE_END, ISOLATE_START } from '../../model';
 import type { Font } from './style';
 
 const SPECIAL = new RegExp(`[&<>${ISOLATE_START}${ISOLATE_END}]`);

@@ -1,5 +1,5 @@
 import { bearingPressure, driverNotes } from '../../drawing';
-import { CARRIER_NAMES, describeHandling, RULE_FIELDS, type Units } from '../../model';
+import { CARRIER_NAMES, describeHandling, RULE_FIELDS, unisolated, type Units } from '../../model';
 import { groupOfLoad, STABILITY_NOTE, traitsOf } from '../../rules';
 import type { Box, LoadReport } from '../../rules';
 import { warningsOf } from '../described-load';
@@ -66,7 +66,7 @@ export function placementColumns(units: Units): Column<Placed>[] {
     inches('From left', ({ box }) => box.yIn),
     inches('Above deck', ({ box }) => box.placement.zIn),
     ['Turned', ({ box }) => yesNo(box.placement.rotated)],
-    ['On top of', ({ box }) => box.base?.label ?? null],
+    ['On top of', ({ box }) => (box.base ? unisolated(box.base.label) : null)],
     ['End for end', ({ box }) => yesNo(box.pose.reversed)],
     ['Group', ({ box }) => traitsOf(box.piece).group],
     ['Handling', ({ box }) => describeHandling(box.piece, units, RULE_FIELDS).join(', ')],

@@ -1,5 +1,5 @@
 import { TIER_WORDS } from '../../lists/figures/handling-words';
-import { HANDLING_FIELDS, type Handling, type Piece, type Units } from '../../model';
+import { HANDLING_FIELDS, unisolated, type Handling, type Piece, type Units } from '../../model';
 import type { StrandedUnit, UnreadRow } from '../paperwork';
 import { exact, measuresIn, yesNo, type Column, type Measures } from './measures';
 
@@ -38,7 +38,7 @@ export function listColumns(pieces: readonly Piece[], units: Units): Column<Piec
 }
 
 export const STRANDED_COLUMNS: Column<StrandedUnit>[] = [
-  ['Piece', ({ label }) => label],
+  ['Piece', ({ label }) => unisolated(label)],
   ['Description', ({ piece }) => piece.description],
   ['Reason', ({ reason }) => reason],
 ];

@@ -231,3 +231,28 @@ describe('a move', () => {
     ]);
   });
 });
+
+it('does not call a plan the fewest possible when axle warnings took it under the bound', () => {
+  const equipment = [broker('Flatbed 48', { axles: { trailerLimitLb: 24_000 } })];
+  // Three go on a truck with no warning, and four within its payload.
+  let now = stacked(job([[50, 50, 50, 12_000, { qty: 16 }]], { equipment }));
+  expect(now.plan.loads).toHaveLength(6);
+  for (const unit of now.plan.loads[5].placements) {
+    const { index } = now.plan.loads.find(({ placements }) => placements.length < 4)!;
+    now = made(now, moveUnit(now, unit, { kind: 'load', index }));
+  }
+  expect([now.plan.loads.length, now.plan.truckLowerBound]).toEqual([5, 4]);
+});
+
+it('keeps a right-to-left mark from turning the figures in a refusal', () => {
+  const before = stacked(
+    job(
+      [
+        [103, 30, 20, 200, { mark: 'مضخة' }],
+        [474, 73, 20, 200],
+      ],
+      flatbed,
+    ),
+  );
+  expect(told(before, move(before, 'A', 'B'))).toContain('There is no room for \u2068مضخة\u2069 (');
+});

@@ -1,4 +1,4 @@
-import { formatNumber, type Equipment, type Load, type Piece, type Units } from '../../model';
+import { formatNumber, isolate, type Equipment, type Load, type Piece, type Units } from '../../model';
 import { runToEnd, type Steps } from '../effort';
 import { describeHindrance, hindranceOf, type Hindrance } from './ashore';
 import { describeCures } from './cures';
@@ -93,7 +93,7 @@ export function* advising(situation: Situation, options: AdviceOptions): Steps<A
       if (!hindrances.has(piece)) hindrances.set(piece, hindranceOf(situation, piece));
       const hindrance = hindrances.get(piece);
       if (hindrance) {
-        const text = describeHindrance(hindrance, units, piece.mark);
+        const text = describeHindrance(hindrance, units, isolate(piece.mark));
         note(all, hindrance.fault.rule, { subject: 'ashore', text, settings: [] }, piece, count, load);
       }
       yield;
@@ -115,8 +115,8 @@ export function adviceTitle({ subject, piece, count, loadIndexes }: Advice, with
   const many =
     subject === 'ashore'
       ? `${formatNumber(count)} pieces left ashore`
-      : `${formatNumber(count)} × ${piece.mark}`;
-  const name = count > 1 ? many : piece.mark;
+      : `${formatNumber(count)} × ${isolate(piece.mark)}`;
+  const name = count > 1 ? many : isolate(piece.mark);
   if (!withLoads || !loadIndexes.length) return name;
   const named = [...loadIndexes].sort((a, b) => a - b).slice(0, MOST_LOADS_NAMED);
   const more = loadIndexes.length > named.length ? ` and ${loadIndexes.length - named.length} more` : '';

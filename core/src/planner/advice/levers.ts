@@ -3,6 +3,7 @@ import {
   formatLength,
   formatWeight,
   groupLabel,
+  isolate,
   KG_PER_LB,
   MM_PER_IN,
   TOLERANCE,
@@ -102,7 +103,7 @@ export function handlingLevers(piece: Piece, others: readonly Piece[], units: Un
     if (marked) levers.push(without('tier', marked, units));
   }
   if (group === null) return levers;
-  const mixed = once('group', `if ${groupLabel(group)} could share a truck with another group`, {
+  const mixed = once('group', `if ${isolate(groupLabel(group))} could share a truck with another group`, {
     piece: (other) => ({ ...other, group: null }),
   });
   return [mixed, ...levers];

@@ -1,4 +1,5 @@
-import { isolate, type LoadingRow } from '@truckload/core/drawing';
+import type { LoadingRow } from '@truckload/core/drawing';
+import { isolate } from '@truckload/core/model';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,5 @@
 import type { PieceChange } from '@truckload/core/jobs';
-import { formatLength, isOver, pieceSchema, type Piece, type Units } from '@truckload/core/model';
+import { formatLength, isolate, isOver, pieceSchema, type Piece, type Units } from '@truckload/core/model';
 import { z } from 'zod';
 
 const yesOrNo = z.enum(['keep', 'yes', 'no']);
@@ -55,7 +55,7 @@ function faultIn(field: TypedField, form: ManyForm, pieces: Piece[], units: Unit
   if (error) return error.issues[0].message;
   const short = typeof typed === 'number' && pieces.find(({ lengthIn }) => isOver(typed, lengthIn));
   return short
-    ? `must be within each piece, and ${short.mark} is ${formatLength(short.lengthIn, units)} long`
+    ? `must be within each piece, and ${isolate(short.mark)} is ${formatLength(short.lengthIn, units)} long`
     : undefined;
 }
 

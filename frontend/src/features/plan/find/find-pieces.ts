@@ -1,4 +1,12 @@
-import { unitKey, unitLabel, type Load, type Piece, type Stacked, type UnitRef } from '@truckload/core/model';
+import {
+  unisolated,
+  unitKey,
+  unitLabel,
+  type Load,
+  type Piece,
+  type Stacked,
+  type UnitRef,
+} from '@truckload/core/model';
 
 export interface FoundPiece {
   key: string;
@@ -10,7 +18,9 @@ export interface FoundPiece {
 
 /** Marks are typed loosely: "cw1" finds "CW-1". */
 function squeeze(text: string): string {
-  return text.toLowerCase().replace(/[\s\-_./]/g, '');
+  return unisolated(text)
+    .toLowerCase()
+    .replace(/[\s\-_./]/g, '');
 }
 
 /** Lower is a closer match; null is none. */

@@ -1,5 +1,5 @@
-import { bookingLine, isolate, loadFigures, loadTitle, type LoadFigure } from '@truckload/core/drawing';
-import { formatCount, groupLabel, type Units } from '@truckload/core/model';
+import { bookingLine, loadFigures, loadTitle, type LoadFigure } from '@truckload/core/drawing';
+import { formatCount, groupLabel, isolate, type Units } from '@truckload/core/model';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

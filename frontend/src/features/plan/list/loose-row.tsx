@@ -1,4 +1,4 @@
-import { describeHandling, formatSize, formatWeight, unitLabel } from '@truckload/core/model';
+import { describeHandling, formatSize, formatWeight, isolate, unitLabel } from '@truckload/core/model';
 import type { Stacked, UnitRef, Units } from '@truckload/core/model';
 import { explainUnassigned, type Advice } from '@truckload/core/planner';
 import type { ReactElement } from 'react';
@@ -26,7 +26,7 @@ export function LooseRow({ jobId, stacked, advice, loose, units, onMove }: Props
     isUnassigned && advice.find((entry) => entry.subject === 'unassigned' && entry.piece.id === piece.id);
   const [first] = loose.units;
   const firstLabel = unitLabel(piece, first.unitNo);
-  const name = loose.units.length > 1 ? `${loose.units.length} × ${piece.mark}` : firstLabel;
+  const name = loose.units.length > 1 ? `${loose.units.length} × ${isolate(piece.mark)}` : firstLabel;
   return (
     <Card tone={reason ? 'danger' : 'warning'} style={styles.card}>
       <View style={styles.head}>

@@ -1,6 +1,7 @@
-import { gearNeeded, isolate } from '@truckload/core/drawing';
+import { gearNeeded } from '@truckload/core/drawing';
 import {
   formatNumber,
+  isolate,
   unitKey,
   type Carrier,
   type Piece,

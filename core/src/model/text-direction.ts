@@ -1,5 +1,3 @@
-import type { Box } from '../rules';
-
 /** Unicode's own `<bdi>` and `</bdi>`. */
 export const ISOLATE_START = '\u2068';
 export const ISOLATE_END = '\u2069';
@@ -11,11 +9,10 @@ const MAY_TURN =
 
 /** A user's text, made safe to join: right-to-left letters would otherwise turn the figures beside them. */
 export function isolate(text: string): string {
-  return MAY_TURN.test(text) ? ISOLATE_START + text.replace(ISOLATES, '') + ISOLATE_END : text;
+  return MAY_TURN.test(text) ? ISOLATE_START + unisolated(text) + ISOLATE_END : text;
 }
 
-/** A unit's label, with its mark isolated from its number. */
-export function isolatedLabel({ piece: { mark }, label }: Box): string {
-  const isolated = isolate(mark);
-  return isolated === mark ? label : isolated + label.slice(mark.length);
+/** For where the text is a value and not part of a line: a cell, a search, a cut. */
+export function unisolated(text: string): string {
+  return text.replace(ISOLATES, '');
 }
