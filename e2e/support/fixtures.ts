@@ -38,6 +38,8 @@ export const test = base.extend<Fixtures>({
       if (account) await signIn(page, account);
       return page;
     });
+    // The app refreshes by itself, so a test's route may be in mid-request when its browser closes.
+    await Promise.all(pages.map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
     await Promise.all(pages.map((page) => page.context().close()));
   },
 });
