@@ -7,7 +7,7 @@ import { itemsOf, type Item } from './packing/item';
 import { withoutOutdone } from './packing/outdone';
 import { admits, bargeRig, governedRig, legalRig, type Rig, type Supply } from './packing/rig';
 import { emptyStowage, seatFirst, type Cargo, type Stowage } from './packing/stowage';
-import { MIXED_PARAMETERS, PLAIN_PARAMETERS, type SearchParameters } from './search/parameters';
+import { parametersFor, type SearchParameters } from './search/parameters';
 
 /** Which loads may have a warning: none, those of pieces that no broker can take, or any. */
 export type WarningPolicy = 'avoided' | 'acceptedWithoutBroker' | 'accepted';
@@ -18,7 +18,6 @@ export interface Context {
   effort: Effort;
   items: Item[];
   minSide: number;
-  longestSide: number;
   /** Whether there are stacks, or several kinds of deck. */
   isMixed: boolean;
   parameters: SearchParameters;
@@ -63,14 +62,16 @@ export function contextOf(
     );
   const rigs = allRigs.filter((rig) => best.includes(rig) || isNeeded(rig));
   const isMixed = rigs.length > 1 || items.some((item) => item.mayRest);
-  const context: Context = {
+  if (vehicles[0]?.kind === 'truck') markPermits(items, rigs);
+  appraise(items, rigs, minSide);
+  effort.work += PER_ITEM_PREPARED * items.length + PER_RIG_MADE * vehicles.length;
+  return {
     input,
     effort,
     items,
     minSide,
-    longestSide,
     isMixed,
-    parameters: isMixed ? MIXED_PARAMETERS : PLAIN_PARAMETERS,
+    parameters: parametersFor(isMixed, items),
     warnings: input.acceptWarnings ? 'accepted' : 'avoided',
     supplies,
     allRigs,
@@ -78,17 +79,13 @@ export function contextOf(
     allGoverned: new Map(),
     governed: items.map(() => null),
   };
-  if (vehicles[0]?.kind === 'truck') markPermits(context);
-  appraise(items, rigs, minSide);
-  effort.work += PER_ITEM_PREPARED * items.length + PER_RIG_MADE * vehicles.length;
-  return context;
 }
 
-function markPermits(context: Context): void {
-  const hired = context.rigs.filter((rig) => rig.isBroker);
-  for (const item of context.items) {
+function markPermits(items: readonly Item[], rigs: readonly Rig[]): void {
+  const hired = rigs.filter((rig) => rig.isBroker);
+  for (const item of items) {
     const isLegalByBroker = hired.some((rig) => admits(rig, item));
-    item.needsPermit = !isLegalByBroker && !context.rigs.some((rig) => admits(rig, item));
+    item.needsPermit = !isLegalByBroker && !rigs.some((rig) => admits(rig, item));
     item.isHirable = isLegalByBroker;
   }
 }

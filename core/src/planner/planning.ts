@@ -24,10 +24,10 @@ const SHARE_FOR_LAST_BARGE = 0.12;
 /** Work by piece count, between which it is interpolated. The planner's speed targets on Hermes set these. */
 const WORK_BY_PIECES = [
   [0, 50_000],
-  [20, 820_000],
-  [100, 1_600_000],
-  [500, 1_600_000],
-  [1000, 3_100_000],
+  [20, 900_000],
+  [60, 1_950_000],
+  [500, 1_950_000],
+  [1000, 4_000_000],
 ];
 
 export function defaultWork(input: PlanInput): number {

@@ -40,6 +40,16 @@ export interface Layout {
   effort: Effort;
 }
 
+/** As with a spot, Hermes makes this twice as fast from constants. */
+function blankBlock(): Block {
+  // prettier-ignore
+  return {
+    front: 0, rear: 0, left: 0, right: 0, bottom: 0, peak: 0, level: 0, carries: false, below: null, previous: null,
+    item: null as never, surface: null as never, turned: false, reversed: false, index: 0,
+    foot: null, burden: 0, rearmost: 0, mayReverse: true, trail: 0, lead: 0, near: 0, far: 0, travel: 0,
+  };
+}
+
 /** Holds a long piece to the way that it reaches. */
 function limitReach(rig: Rig, block: Block): void {
   const way = reachesOn(rig, block.item).find(({ floor }) => floor === block.surface.floor);
@@ -52,32 +62,22 @@ export function layoutOf(load: Stowage, effort: Effort): Layout {
   const blocks = new Array<Block>(count);
   for (let spot = load.last; spot !== null; spot = spot.previous) {
     const { item, surface } = spot;
-    blocks[spot.index] = {
-      front: spot.front,
-      rear: spot.rear,
-      left: spot.left,
-      right: spot.right,
-      bottom: spot.bottom,
-      peak: surface.elevation + item.height,
-      level: spot.level,
-      carries: false,
-      below: null,
-      previous: null,
-      item,
-      surface,
-      turned: spot.turned,
-      reversed: spot.reversed,
-      index: spot.index,
-      foot: null,
-      burden: item.weight,
-      rearmost: surface.floor.slidesTo,
-      mayReverse: true,
-      trail: 0,
-      lead: 0,
-      near: 0,
-      far: 0,
-      travel: 0,
-    };
+    const block = blankBlock();
+    block.front = spot.front;
+    block.rear = spot.rear;
+    block.left = spot.left;
+    block.right = spot.right;
+    block.bottom = spot.bottom;
+    block.peak = surface.elevation + item.height;
+    block.level = spot.level;
+    block.item = item;
+    block.surface = surface;
+    block.turned = spot.turned;
+    block.reversed = spot.reversed;
+    block.index = spot.index;
+    block.burden = item.weight;
+    block.rearmost = surface.floor.slidesTo;
+    blocks[spot.index] = block;
   }
   let reaches = false;
   for (let i = 0; i < count; i++) {

@@ -7,6 +7,7 @@ import { PER_ITEM_PACKED, PER_LOOK } from '../costs';
 import type { Item } from '../packing/item';
 import { findSlot, PLAIN_STYLE, type Style } from '../packing/place';
 import { reopen, type Stowage } from '../packing/stowage';
+import { openLoad } from '../search/open-load';
 
 /** The heaviest pieces come first, so they are sent to both ends and sides in turn. */
 export const BARGE_STYLE: Style = { ...PLAIN_STYLE, rear: 0, outward: true };
@@ -42,4 +43,11 @@ export function placeAboard(context: Context, loads: Stowage[], item: Item): boo
   const at = loads.findIndex((load) => addToBarge(context, load, item));
   if (at >= 0 && loads[at].count > SETTLES_QUICKLY) loads[at] = settledInPlace(context, loads[at]);
   return at >= 0;
+}
+
+export function placeOrOpen(context: Context, loads: Stowage[], item: Item): boolean {
+  if (placeAboard(context, loads, item)) return true;
+  const load = context.supplies.some(({ left }) => left > 0) ? openLoad(context, item) : null;
+  if (load) loads.push(load);
+  return load !== null;
 }

@@ -1,6 +1,7 @@
 import { MAX_SLENDERNESS, raisePeaks, type Column } from '../../rules';
 import type { Hole } from './hole';
 import type { Item } from './item';
+import type { Raising } from './lean';
 import { SLACK, type Floor, type Rig } from './rig';
 import { carve, type Space } from './spaces';
 
@@ -18,6 +19,7 @@ export interface Surface {
   stackRoom: number;
   /** The height that may be added before some piece beneath needs a neighbour to lean on. */
   steadyRoom: number;
+  raising: Raising | null;
   /** The weight that may still rest directly on it. */
   bears: number;
   nextSurface: Surface | null;
@@ -91,22 +93,19 @@ export function emptyStowage(rig: Rig, minSide: number, isCareful: boolean): Sto
       headroom: floor.headroom + SLACK,
       stackRoom: floor.stackRoom + SLACK,
       steadyRoom: Infinity,
+      raising: null,
       bears: Infinity,
       nextSurface: floors,
     };
   }
+  // Constants first, which Hermes sets all at once.
   return {
-    rig,
     last: null,
-    isCareful,
     settledBy: -1,
-    floors,
     tops: null,
     count: 0,
-    spareWeight: isCareful ? rig.cleanPayload : rig.payload,
     cargoWeight: 0,
     cargoBulk: 0,
-    cargoHash: rig.emptyHash,
     cargoShare: 0,
     cargoGroup: 0,
     momentAlong: 0,
@@ -114,8 +113,22 @@ export function emptyStowage(rig: Rig, minSide: number, isCareful: boolean): Sto
     leans: false,
     holes: null,
     holesAt: null,
-    minSide,
     looks: 0,
+    rig,
+    isCareful,
+    floors,
+    spareWeight: isCareful ? rig.cleanPayload : rig.payload,
+    cargoHash: rig.emptyHash,
+    minSide,
+  };
+}
+
+/** Hermes fills a literal of constants twice as fast as it builds a large one of variables. */
+function blankSpot(): Spot {
+  // prettier-ignore
+  return {
+    front: 0, rear: 0, left: 0, right: 0, bottom: 0, peak: 0, level: 0, carries: false, below: null, previous: null,
+    item: null as never, surface: null as never, turned: false, reversed: false, index: 0,
   };
 }
 
@@ -132,23 +145,20 @@ export function weighIn(
   const across = turned ? item.length : item.width;
   const { weight, height, cgShift } = item;
   const { elevation } = surface;
-  const spot: Spot = {
-    front: x,
-    rear: x + along,
-    left: y,
-    right: y + across,
-    bottom: elevation + item.crib,
-    peak: elevation + height,
-    level: surface.floor.x,
-    carries: false,
-    below: surface.base,
-    previous: stowage.last,
-    item,
-    surface,
-    turned,
-    reversed: false,
-    index: stowage.count++,
-  };
+  const spot = blankSpot();
+  spot.front = x;
+  spot.rear = x + along;
+  spot.left = y;
+  spot.right = y + across;
+  spot.bottom = elevation + item.crib;
+  spot.peak = elevation + height;
+  spot.level = surface.floor.x;
+  spot.below = surface.base;
+  spot.previous = stowage.last;
+  spot.item = item;
+  spot.surface = surface;
+  spot.turned = turned;
+  spot.index = stowage.count++;
   stowage.last = spot;
   stowage.cargoWeight += weight;
   stowage.momentAlong += weight * (x + along / 2 + (turned ? 0 : cgShift));
@@ -197,6 +207,7 @@ export function takeRoom(stowage: Stowage, spot: Spot): void {
     headroom: room,
     stackRoom: room,
     steadyRoom: (ownRoom < surface.steadyRoom ? ownRoom : surface.steadyRoom) - height,
+    raising: null,
     bears: weight + ROUNDING,
     nextSurface: stowage.tops,
   };

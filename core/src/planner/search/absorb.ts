@@ -1,10 +1,11 @@
 import { PER_ITEM_VISITED, PER_SWEEP } from '../costs';
 import { recombine } from '../cover/recombine';
-import { isPauseDue, isSpent, type Steps } from '../effort';
+import { isPauseDue, isSpent, random, type Steps } from '../effort';
 import type { Item } from '../packing/item';
 import { exchange } from './exchange';
 import { gather } from './gather';
 import { open } from './open';
+import { refresh } from './refresh';
 import { LOADS_SCANNED, replace } from './replace';
 import type { Search } from './search';
 
@@ -22,6 +23,8 @@ const WORK_PER_FORGETTING = 1_000_000;
 /** A search that has been stuck for this long recombines the loads that it has met, with this much work. */
 const WORK_PER_RECOMBINING = 130_000;
 const WORK_TO_RECOMBINE = 35_000;
+/** Loads of more pieces than this seldom complement each other. */
+const MOST_RECOMBINED = 12;
 /** A larger pool gets no more replacements a sweep. */
 const MOST_REPLACED = 10;
 
@@ -45,7 +48,8 @@ function sweepOn(search: Search, sweep: Sweep, until: number): void {
   const replacesPerItem = parameters.replaces / (count < LOADS_SCANNED ? count : LOADS_SCANNED);
   let { index, replaces, gathers } = sweep;
   for (; index < count && pool.length > 0 && effort.work < until; index++) {
-    exchange(search, index);
+    if (parameters.refreshes === 0 || random(effort) >= parameters.refreshes || !refresh(search, index))
+      exchange(search, index);
     replaces += replacesPerItem * (pool.length < MOST_REPLACED ? pool.length : MOST_REPLACED);
     for (; replaces >= 1 && pool.length > 0 && effort.work < until; replaces--) replace(search);
     for (gathers += parameters.gathers; gathers >= 1; gathers--) gather(search);
@@ -79,13 +83,18 @@ export function* absorb(search: Search, items: readonly Item[], until: number): 
     for (const item of pool) {
       if (item.lastWaited !== sweeps - 1) item.waitingSince = sweeps;
       item.lastWaited = sweeps;
-      item.worth += LEARNING * item.share;
+      if (parameters.learnsWorth) item.worth += LEARNING * item.share;
       const size = item.share + GAIN_BY_MEAN * (meanShare - item.share);
       item.value += gain * size * (1 + IMPATIENCE * (sweeps - item.waitingSince));
     }
     effort.work += PER_SWEEP + PER_ITEM_VISITED * pool.length;
     if (search.allowance.own + search.allowance.broker > 0) open(search);
-    if (search.memory !== null && effort.work > recombineAt && pool.length) {
+    if (
+      search.memory !== null &&
+      items.length <= MOST_RECOMBINED * loads.length &&
+      effort.work > recombineAt &&
+      pool.length
+    ) {
       yield* recombine(search, search.memory, items, Math.min(until - effort.work, WORK_TO_RECOMBINE));
       recombineAt = effort.work + WORK_PER_RECOMBINING;
     }

@@ -5,8 +5,8 @@ import type { Item } from '../packing/item';
 import { admits } from '../packing/rig';
 import type { Stowage } from '../packing/stowage';
 import { repackWith } from './pack-all';
+import { CROWDED } from './parameters';
 import { SLOT_MASK, type Search } from './search';
-import { CROWDED } from './trial';
 
 /** The trade found by `findTrade`; reused, to spare an allocation a move. */
 const trade: { given: Item | null; returned: Item | null } = { given: null, returned: null };

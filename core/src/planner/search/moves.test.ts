@@ -15,6 +15,7 @@ import { cannotFit } from './cannot-fit';
 import { exchange } from './exchange';
 import { gather } from './gather';
 import { open } from './open';
+import { refresh } from './refresh';
 import { replace } from './replace';
 import { revalue } from './revalue';
 import type { Search } from './search';
@@ -101,6 +102,11 @@ describe('exchange', () => {
   });
 });
 
+it('refresh repacks a load from its own pieces and the whole pool', () => {
+  const search = searchOf(inFile([300, 100, 250, 25]), ['AB'], 'CD');
+  expect(after(search, () => refresh(search, 0))).toEqual(['ACD', 'B']);
+});
+
 it('gather makes the fuller of two loads fuller', () => {
   const state = after(searchOf(inFile([300, 200, 230, 110]), ['AB', 'CD'], ''), gather, 200);
   expect(state.sort()).toEqual(['', 'AC', 'BD']);
@@ -143,7 +149,9 @@ it('every move keeps each unit once, on loads that the rules pass with no warnin
       const before = stateOf(search).join();
       for (let turn = 0; turn < 60 && search.pool.length && search.loads.length; turn++) {
         search.pool[0].value *= 1.3;
-        [replace, gather, () => exchange(search, turn % search.loads.length)][turn % 3](search);
+        [replace, gather, () => exchange(search, turn % search.loads.length), () => refresh(search, 0)][
+          turn % 4
+        ](search);
       }
       changed += Number(stateOf(search).join() !== before);
       const all = [...search.loads.flatMap(itemsAboard), ...search.pool];

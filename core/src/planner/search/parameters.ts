@@ -1,8 +1,15 @@
+import type { Item } from '../packing/item';
+
+/** A load of more pieces than this is crowded. */
+export const CROWDED = 10;
+
 /** How the search goes about a job. */
 export interface SearchParameters {
   /** For each sweep over the loads: replacements for each waiting item, and gathers for each load. */
   replaces: number;
   gathers: number;
+  /** The chance that a load's turn is a refresh and not an exchange. */
+  refreshes: number;
   /** The chance that an exchange tries another rig, brings a second item, and lets the packing choose what is ejected. */
   changesRig: number;
   bringsPartner: number;
@@ -14,12 +21,15 @@ export interface SearchParameters {
   /** What a waiting item gains each sweep, as a share of its size, and what it keeps of that for the next attempt. */
   gain: number;
   keepsValue: number;
+  /** Whether an item's worth is learned from how the search fares, where its size says too little. */
+  learnsWorth: boolean;
 }
 
 /** One layer on one kind of deck. */
 export const PLAIN_PARAMETERS: SearchParameters = {
-  replaces: 1,
+  replaces: 0.5,
   gathers: 1.5,
+  refreshes: 0.15,
   changesRig: 0,
   bringsPartner: 0.6,
   leavesToPacking: 0.15,
@@ -28,12 +38,24 @@ export const PLAIN_PARAMETERS: SearchParameters = {
   widestFirst: 0,
   gain: 0.05,
   keepsValue: 0,
+  learnsWorth: false,
+};
+
+/** The same with many pieces a load, which lie too tightly to be pushed apart. */
+export const CROWDED_PARAMETERS: SearchParameters = {
+  ...PLAIN_PARAMETERS,
+  replaces: 0,
+  gathers: 0.5,
+  refreshes: 0.8,
+  bringsPartner: 0.9,
+  fillsCrowdedFromFront: 0.8,
 };
 
 /** With stacks or several kinds of deck, sums say little of what fits, so more is left to trial. */
 export const MIXED_PARAMETERS: SearchParameters = {
   replaces: 0.7,
   gathers: 0.3,
+  refreshes: 0.2,
   changesRig: 0.35,
   bringsPartner: 0.85,
   leavesToPacking: 0.3,
@@ -42,4 +64,11 @@ export const MIXED_PARAMETERS: SearchParameters = {
   widestFirst: 0.5,
   gain: 0.14,
   keepsValue: 0.9,
+  learnsWorth: true,
 };
+
+export function parametersFor(isMixed: boolean, items: readonly Item[]): SearchParameters {
+  if (isMixed) return MIXED_PARAMETERS;
+  const loads = items.reduce((sum, item) => sum + item.share, 0);
+  return items.length > CROWDED * loads ? CROWDED_PARAMETERS : PLAIN_PARAMETERS;
+}

@@ -7,10 +7,8 @@ import type { Item } from '../packing/item';
 import { place, PLAIN_STYLE, type Style } from '../packing/place';
 import type { Rig } from '../packing/rig';
 import type { Stowage } from '../packing/stowage';
+import { CROWDED } from './parameters';
 import { keepOneEnd, shuffled } from './queue';
-
-/** A load of more pieces than this is crowded, and is often repacked only in part. */
-export const CROWDED = 10;
 
 /** What a trial may leave behind, and what it did. */
 export interface Leeway {

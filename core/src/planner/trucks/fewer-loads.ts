@@ -9,7 +9,7 @@ import { attempt } from '../search/attempt';
 import { revalue, worthAboard } from '../search/revalue';
 
 /** What is kept back from the broker loads, to see whether an own truck can be spared instead. */
-const SHARE_FOR_OWN = 0.06;
+const SHARE_FOR_OWN = 0.03;
 
 export function boundOf(context: Context, items: readonly Item[]): number {
   context.effort.work += PER_ITEM_BOUNDED * items.length;
@@ -45,7 +45,7 @@ export function* fewerLoads(
     return emptied;
   }
   while (!isSpent(effort, until)) {
-    revalue(loads, effort);
+    if (context.parameters.learnsWorth) revalue(loads, effort);
     for (const load of loads) remember(memory, load);
     const hired = loads.filter((load) => load.rig.isBroker);
     const hasIdleOwn = supplies.some(({ left }) => left > 0 && left < Infinity);
