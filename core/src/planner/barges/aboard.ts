@@ -1,4 +1,4 @@
-import { addAt, addEitherSide, SETTLES_QUICKLY } from '../balance/accept';
+import { addAt, addEitherSide, FEW_AFLOAT, SETTLES_QUICKLY } from '../balance/accept';
 import { layoutOf } from '../balance/layout';
 import { levelSlots } from '../balance/level-slots';
 import { liesInWindow, steerInto, windowOf } from '../balance/settle';
@@ -6,11 +6,14 @@ import type { Context } from '../context';
 import { PER_ITEM_PACKED, PER_LOOK } from '../costs';
 import type { Item } from '../packing/item';
 import { findSlot, PLAIN_STYLE, type Style } from '../packing/place';
+import { admits } from '../packing/rig';
 import { reopen, type Stowage } from '../packing/stowage';
 import { openLoad } from '../search/open-load';
 
 /** The heaviest pieces come first, so they are sent to both ends and sides in turn. */
 export const BARGE_STYLE: Style = { ...PLAIN_STYLE, rear: 0, outward: true };
+/** No stowage of many pieces is found past this share of the floor. */
+const FULLEST = 0.92;
 /** Places tried for one piece, besides the tightest. */
 const LEVEL_TRIES = 3;
 
@@ -50,4 +53,16 @@ export function placeOrOpen(context: Context, loads: Stowage[], item: Item): boo
   const load = context.supplies.some(({ left }) => left > 0) ? openLoad(context, item) : null;
   if (load) loads.push(load);
   return load !== null;
+}
+
+/** Whether the sums leave the item any chance aboard. */
+export function hasHope(loads: readonly Stowage[], item: Item): boolean {
+  const spareWeight = loads.reduce((spare, load) => spare + load.spareWeight, 0);
+  const spareFloor = loads.reduce(
+    (spare, load) => spare + load.rig.area * (load.count < FEW_AFLOAT ? 1 : FULLEST) - load.cargoBulk,
+    0,
+  );
+  return (
+    item.weight <= spareWeight && item.bulk <= spareFloor && loads.some((load) => admits(load.rig, item))
+  );
 }

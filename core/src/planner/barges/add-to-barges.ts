@@ -13,8 +13,8 @@ import { stowageOf } from '../packing/restow';
 import { admits } from '../packing/rig';
 import type { Stowage } from '../packing/stowage';
 import { attempt } from '../search/attempt';
-import { placeAboard } from './aboard';
-import { bargeStage, hasHope } from './barge-stage';
+import { hasHope, placeAboard } from './aboard';
+import { bargeStage } from './barge-stage';
 import { hardestFirst } from './ranking';
 
 /** Fill barges runs between two frames, so it searches far less than Stack. */

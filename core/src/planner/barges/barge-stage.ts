@@ -1,4 +1,3 @@
-import { FEW_AFLOAT } from '../balance/accept';
 import { arrange } from '../balance/arrange';
 import type { Layout } from '../balance/layout';
 import type { Context } from '../context';
@@ -9,29 +8,16 @@ import { itemsAboard, type Stowage } from '../packing/stowage';
 import { attempt } from '../search/attempt';
 import { fewerLoads } from '../trucks/fewer-loads';
 import { bestLoad } from '../trucks/finish';
-import { placeOrOpen } from './aboard';
+import { hasHope, placeOrOpen } from './aboard';
 import { giveHardestTheirDue } from './precedence';
 import { hardestFirst } from './ranking';
 
-/** No stowage of many pieces is found past this share of the floor. */
-const FULLEST = 0.92;
 /** Each piece that does not fit gets this share of the work that is left, so the hardest get the most. */
 const SHARE_PER_PIECE = 0.08;
 
 export interface BargeStage {
   layouts: Layout[];
   ashore: Item[];
-}
-
-export function hasHope(loads: readonly Stowage[], item: Item): boolean {
-  const spareWeight = loads.reduce((spare, load) => spare + load.spareWeight, 0);
-  const spareFloor = loads.reduce(
-    (spare, load) => spare + load.rig.area * (load.count < FEW_AFLOAT ? 1 : FULLEST) - load.cargoBulk,
-    0,
-  );
-  return (
-    item.weight <= spareWeight && item.bulk <= spareFloor && loads.some((load) => admits(load.rig, item))
-  );
 }
 
 /** Goes down the ranking, and stows everything afresh before it gives up on a piece. */

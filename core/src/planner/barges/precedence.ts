@@ -1,4 +1,4 @@
-import { isAcceptable } from '../balance/accept';
+import { FEW_AFLOAT, isAcceptable } from '../balance/accept';
 import { windowOf } from '../balance/settle';
 import type { Context } from '../context';
 import { PER_ITEM_PACKED, PER_ITEM_VISITED } from '../costs';
@@ -6,13 +6,15 @@ import { isPauseDue, type Steps } from '../effort';
 import type { Item } from '../packing/item';
 import { admits } from '../packing/rig';
 import { itemsAboard, reopen, spotsOf, type Spot, type Stowage } from '../packing/stowage';
-import { placeAboard, placeOrOpen } from './aboard';
+import { packAll } from '../search/pack-all';
+import { hasHope, placeAboard, placeOrOpen } from './aboard';
 
 /** Harder pieces that take no more of the floor than this leave room worth trying. */
 const AMPLE = 0.55;
 /** Easier pieces put ashore to level a barge for a harder one, and passes down the ranking. */
 const MOST_SHED = 8;
 const MOST_PASSES = 3;
+const PACKING_TRIES = 10;
 
 /** Whether an item comes after the one that wants a place. */
 type IsEasier = (item: Item) => boolean;
@@ -103,7 +105,13 @@ function atEasiersCost(context: Context, load: Stowage, item: Item, isEasier: Is
       spots.filter((spot) => staying.has(spot)),
     ),
   ];
-  return placeAboard(context, cleared, item) ? cleared[0] : null;
+  if (placeAboard(context, cleared, item)) return cleared[0];
+  const isWorthRepacking = staying.size < FEW_AFLOAT && hasHope(cleared, item);
+  let packed: Stowage | null = null;
+  for (let tries = isWorthRepacking ? PACKING_TRIES : 0; !packed && tries > 0; tries--) {
+    packed = packAll(context, load.rig, [item, ...itemsAboard(cleared[0])]);
+  }
+  return packed;
 }
 
 /**
