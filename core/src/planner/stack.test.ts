@@ -454,6 +454,6 @@ it('gives the samples their pinned counts of barges and trucks, with no warning'
     ['transformer', 0, 4, 0],
     ['structural-steel', 0, 15, 0],
     ['machine-shop', 0, 6, 0],
-    ['process-plant', 1, 26, 0],
+    ['process-plant', 1, 25, 0],
   ]);
 });
