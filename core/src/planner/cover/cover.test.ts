@@ -1,11 +1,13 @@
 import { expect, it } from 'vitest';
 
 import { countTrucks } from '../../model';
+import { governedRigs, startLoad } from '../context';
 import { runToEnd, startEffort } from '../effort';
+import { place, PLAIN_STYLE } from '../packing/place';
 import { itemsAboard } from '../packing/stowage';
 import { stack } from '../stack';
 import { audit } from '../testing/audit';
-import { judged, marksOf, packed, searchOf, truckContext } from '../testing/contexts';
+import { itemsMarked, judged, marksOf, packed, searchOf, truckContext } from '../testing/contexts';
 import { broker, job, type Row } from '../testing/jobs';
 import { choosePatterns } from './choose-patterns';
 import { fullPatterns } from './full-patterns';
@@ -70,12 +72,34 @@ it('finds thirty loads that are each full to the pound and the inch', () => {
 
 it('recombines loads that were never on the road together, and takes off what they hold twice', () => {
   const rows = [300, 270, 250, 320, 100].map((length): Row => [length, 102, 60, 2000, { mayTurn: false }]);
-  const context = truckContext(job(rows, { equipment: [broker('Flatbed 48')] }));
+  const context = truckContext(job(rows, { equipment: [broker('Flatbed 48')], acceptWarnings: true }));
   const search = searchOf(context, ['AC', 'B', 'E'], 'D');
   const memory = emptyMemory();
-  for (const marks of ['AB', 'CD', 'DE']) remember(memory, packed(context, marks));
+  for (const marks of ['AB', 'CD', 'DE']) remember({ memory, context }, packed(context, marks));
   runToEnd(recombine(search, memory, context.items, 5000));
   expect(search.pool).toEqual([]);
   expect(marksOf(search.loads.flatMap(itemsAboard))).toBe('ABCDE');
+  expect(search.loads.flatMap((load) => judged(context, load).faults)).toEqual([]);
+});
+
+it('gives up a permit load that the cover leaves empty', () => {
+  const rows: Row[] = [
+    [200, 130, 60, 2000],
+    [200, 120, 60, 2000],
+    [100, 96, 60, 900],
+  ];
+  const context = truckContext(job(rows, { equipment: [broker('Flatbed 48')], acceptWarnings: true }));
+  const governedBy = (marks: string) => {
+    const [governor, ...riders] = itemsMarked(context, marks);
+    const load = startLoad(context, governedRigs(context, governor)[0], governor);
+    for (const rider of riders) place(load, rider, PLAIN_STYLE, 1);
+    return load;
+  };
+  const search = { ...searchOf(context, [], 'C'), loads: [governedBy('B'), governedBy('A')] };
+  const memory = emptyMemory();
+  remember({ memory, context }, governedBy('ABC'));
+  runToEnd(recombine(search, memory, context.items, 5000));
+  expect(search.pool).toEqual([]);
+  expect(search.loads.map(({ count }) => count)).not.toContain(0);
   expect(search.loads.flatMap((load) => judged(context, load).faults)).toEqual([]);
 });

@@ -1,8 +1,10 @@
+import type { Context } from '../context';
 import { PER_SUM } from '../costs';
 import type { Effort } from '../effort';
 import type { Item } from '../packing/item';
 import type { Supply } from '../packing/rig';
 import { snapshotOf, type Cargo, type Stowage } from '../packing/stowage';
+import type { Search } from '../search/search';
 import type { Column, Demand, Entry, Fleet } from './set-cover';
 
 /** The good loads that a search has met, by their hashes. */
@@ -23,8 +25,13 @@ export function emptyMemory(): Memory {
   return { fresh: new Map(), columns: new Map(), demands: [], fleets: new Map() };
 }
 
-export function remember(memory: Memory | null, load: Stowage): void {
-  if (memory === null || load.count === 0 || memory.columns.has(load.cargoHash)) return;
+/** A load with a warning that could not be avoided is no model for another. */
+export function isWorthRepeating({ warnings }: Context, load: Cargo): boolean {
+  return load.last !== null && (load.settledBy >= 0 || warnings === 'accepted');
+}
+
+export function remember({ memory, context }: Pick<Search, 'memory' | 'context'>, load: Stowage): void {
+  if (memory === null || !isWorthRepeating(context, load) || memory.columns.has(load.cargoHash)) return;
   memory.fresh.set(load.cargoHash, snapshotOf(load));
 }
 

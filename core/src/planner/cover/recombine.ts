@@ -4,7 +4,7 @@ import { isSpent, type Steps } from '../effort';
 import type { Item } from '../packing/item';
 import { itemsAboard, reopen, snapshotOf, spotsOf, type Cargo } from '../packing/stowage';
 import type { Search } from '../search/search';
-import { columnOf, recall, type Memory } from './memory';
+import { columnOf, isWorthRepeating, recall, type Memory } from './memory';
 import { coverDemands, settlePrices, type Column, type Demand } from './set-cover';
 import { trim } from './trim';
 
@@ -34,14 +34,22 @@ function offer(columns: readonly Column<Cargo>[], demands: readonly Demand[]): v
 }
 
 /** Puts the cargoes in the place of the search's loads, with its own items dealt out to them by kind. */
-function adopt({ context, loads, pool }: Search, cargoes: readonly Cargo[]): void {
+function adopt({ context, loads, pool, allowance, unopened }: Search, cargoes: readonly Cargo[]): void {
+  // An emptied load has lost its governing piece too, so its truck is opened afresh.
+  for (const { rig, last } of cargoes) if (last === null) allowance[rig.isBroker ? 'broker' : 'own'] += 1;
+  unopened.clear();
   const twins: Item[][] = [];
   for (const item of [...pool, ...loads.flatMap(itemsAboard)]) (twins[item.kind] ??= []).push(item);
-  const adopted = cargoes.map((cargo) => {
-    const positions = spotsOf(cargo).map((spot) => ({ ...spot, item: twins[spot.item.kind].pop() as Item }));
-    context.effort.work += 3 * PER_ITEM_PACKED * positions.length;
-    return reopen(cargo, context.minSide, cargo.isCareful, positions);
-  });
+  const adopted = cargoes
+    .filter(({ last }) => last !== null)
+    .map((cargo) => {
+      const positions = spotsOf(cargo).map((spot) => ({
+        ...spot,
+        item: twins[spot.item.kind].pop() as Item,
+      }));
+      context.effort.work += 3 * PER_ITEM_PACKED * positions.length;
+      return reopen(cargo, context.minSide, cargo.isCareful, positions);
+    });
   rebook(loads, adopted);
   loads.splice(0, loads.length, ...adopted);
   pool.splice(0, pool.length, ...twins.flat());
@@ -70,7 +78,10 @@ export function* recombine(search: Search, memory: Memory, items: readonly Item[
   const start = loads.map((load) => columnOf(memory, snapshotOf(load), effort));
   const demands = memory.demands.filter(Boolean);
   yield* settlePrices(columns, demands, loads.length + 1, effort);
-  let offered = [...promising(columns, loads.length), ...start];
+  let offered = [
+    ...promising(columns, loads.length),
+    ...start.filter(({ load }) => isWorthRepeating(context, load)),
+  ];
   effort.work += 25 * PER_SUM * columns.length;
   const end = Math.max(until, effort.work + work / 3);
   while (!isSpent(effort, end)) {

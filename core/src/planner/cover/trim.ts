@@ -7,6 +7,10 @@ import { packAll } from '../search/pack-all';
 
 const PACKING_TRIES = 6;
 
+function sizeOf({ last }: Cargo): number {
+  return last === null ? 0 : last.index + 1;
+}
+
 /** The cargo less one piece of the kind, on the same truck or another broker's; null if no acceptable load is found. */
 function withoutOne(context: Context, cargo: Cargo, kind: number): Cargo | null {
   const { rig } = cargo;
@@ -41,7 +45,8 @@ export function trim(context: Context, loads: Cargo[], counts: readonly number[]
     for (let spot = load.last; spot !== null; spot = spot.previous) (holders[spot.item.kind] ??= []).push(at);
   });
   for (let kind = 0; kind < holders.length; kind++) {
-    const untried = new Set(holders[kind]);
+    // The load of fewest pieces first, since it may be emptied.
+    const untried = new Set(holders[kind]?.sort((a, b) => sizeOf(loads[a]) - sizeOf(loads[b]) || a - b));
     for (let surplus = (holders[kind]?.length ?? 0) - counts[kind]; surplus > 0;) {
       const [at] = untried;
       const lighter = withoutOne(context, loads[at], kind);

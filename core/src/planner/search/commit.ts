@@ -31,6 +31,6 @@ export function commit(
   }
   for (let item = ejected; item !== null; item = item.next) pool[waiting++] = item;
   pool.length = waiting;
-  remember(search.memory, packed);
+  remember(search, packed);
   context.effort.work += PER_ITEM_VISITED * (waiting + 4);
 }

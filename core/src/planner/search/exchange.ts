@@ -105,7 +105,7 @@ export function exchange(search: Search, index: number): void {
   if (mayJoin && add(context, load, entrant, PLAIN_STYLE)) {
     pool[pick] = pool[pool.length - 1];
     pool.pop();
-    remember(search.memory, load);
+    remember(search, load);
     return;
   }
 

@@ -97,6 +97,6 @@ export function gather(search: Search): void {
   if (!fuller || !emptier) return;
   loads[takerAt] = fuller;
   loads[giverAt] = emptier;
-  remember(search.memory, fuller);
-  remember(search.memory, emptier);
+  remember(search, fuller);
+  remember(search, emptier);
 }

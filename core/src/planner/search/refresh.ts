@@ -34,7 +34,7 @@ export function refresh(search: Search, index: number): boolean {
   const packed = packTrial(context, load.rig, null, items, leeway, load);
   if (packed === null) return true;
   loads[index] = packed;
-  remember(search.memory, packed);
+  remember(search, packed);
   pool.length = 0;
   for (let item = leeway.dropped as Item | null; item !== null; item = item.next) pool.push(item);
   return true;

@@ -46,7 +46,7 @@ export function* fewerLoads(
   }
   while (!isSpent(effort, until)) {
     if (context.parameters.learnsWorth) revalue(loads, effort);
-    for (const load of loads) remember(memory, load);
+    for (const load of loads) remember({ memory, context }, load);
     const hired = loads.filter((load) => load.rig.isBroker);
     const hasIdleOwn = supplies.some(({ left }) => left > 0 && left < Infinity);
     const mayShrink = loads.length > fewest;
