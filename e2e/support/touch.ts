@@ -17,7 +17,13 @@ export async function fingersOn(page: Page) {
     });
   const fingers = {
     press: (...points: Point[]) => send('touchStart', points),
-    move: (...points: Point[]) => send('touchMove', points),
+    /** The browser hands a move to the page with its next frame, and the page has drawn it by the one after. */
+    async move(...points: Point[]) {
+      await send('touchMove', points);
+      await page.evaluate(
+        () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+      );
+    },
     lift: () => send('touchEnd', []),
     /** Through `at(0)` to `at(10)`, and stays down. */
     async slide(at: (step: number) => Point[]) {
