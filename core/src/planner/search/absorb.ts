@@ -19,10 +19,9 @@ const GAIN_BY_MEAN = 0.5;
 const SWEEPS_PER_FADE = 20;
 const FADE = 0.05;
 /** After this much work the table of failures is too full to tell one set from another. */
-const WORK_PER_FORGETTING = 1_000_000;
-/** A search that has been stuck for this long recombines the loads that it has met, with this much work. */
-const WORK_PER_RECOMBINING = 130_000;
-const WORK_TO_RECOMBINE = 35_000;
+const WORK_PER_FORGETTING = 400_000;
+/** Recombining gets this share of the work that was done before it. */
+const SHARE_TO_RECOMBINE = 0.28;
 /** Loads of more pieces than this seldom complement each other. */
 const MOST_RECOMBINED = 12;
 /** A larger pool gets no more replacements a sweep. */
@@ -66,7 +65,7 @@ export function* absorb(search: Search, items: readonly Item[], until: number): 
   const sweep: Sweep = { index: 0, replaces: 0, gathers: 0 };
   let forgetAt = effort.work + WORK_PER_FORGETTING;
   let sweeps = 0;
-  let recombineAt = effort.work + WORK_PER_RECOMBINING;
+  let recombineAt = effort.work + parameters.recombinesAfter;
   let meanShare = 0;
   for (const item of items) {
     item.value = item.worth + parameters.keepsValue * (item.value - item.worth);
@@ -95,8 +94,13 @@ export function* absorb(search: Search, items: readonly Item[], until: number): 
       effort.work > recombineAt &&
       pool.length
     ) {
-      yield* recombine(search, search.memory, items, Math.min(until - effort.work, WORK_TO_RECOMBINE));
-      recombineAt = effort.work + WORK_PER_RECOMBINING;
+      yield* recombine(
+        search,
+        search.memory,
+        items,
+        Math.min(until - effort.work, SHARE_TO_RECOMBINE * parameters.recombinesAfter),
+      );
+      recombineAt = effort.work + parameters.recombinesAfter;
     }
     if (++sweeps % SWEEPS_PER_FADE) continue;
     for (const item of items) item.value += (item.worth - item.value) * FADE;

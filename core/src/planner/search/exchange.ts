@@ -11,7 +11,7 @@ import { chooseGovernor, chooseRig, governorOf } from './choose-rig';
 import { commit } from './commit';
 import { chooseEjected, type Ejection } from './ejection';
 import { CROWDED } from './parameters';
-import { MOST_LOSS, partnerFor, SLOT_MASK, type Search } from './search';
+import { partnerFor, SLOT_MASK, type Search } from './search';
 import { noLeeway, packTrial } from './trial';
 
 /** A set of items is given up after failing this often. */
@@ -119,7 +119,8 @@ export function exchange(search: Search, index: number): void {
 
   const partner = draws[at + 4] < parameters.bringsPartner ? partnerFor(pool, pick, draws[at + 5]) : null;
   const payload = context.warnings === 'avoided' ? rig.cleanPayload : rig.payload;
-  const spare = (entrant.value + (partner === null ? 0 : partner.value)) * (1 + MOST_LOSS * draws[at + 6]);
+  const spare =
+    (entrant.value + (partner === null ? 0 : partner.value)) * (1 + parameters.mostLoss * draws[at + 6]);
   if (rig === load.rig && draws[at + 9] < SKIPS_INSERTION && !hasAnyWorthUpTo(load, spare)) return;
   // Some of the free floor is always in scraps, so more must leave than the sums say.
   const scraps = rig.area > load.cargoBulk ? (rig.area - load.cargoBulk) * draws[at + 7] * 0.2 : 0;

@@ -21,23 +21,29 @@ export interface SearchParameters {
   /** What a waiting item gains each sweep, as a share of its size, and what it keeps of that for the next attempt. */
   gain: number;
   keepsValue: number;
+  /** The share of what it brings that a move may lose, which lets pieces of nearly one size change places. */
+  mostLoss: number;
+  /** The work for which a search is stuck before it recombines the loads that it has met. */
+  recombinesAfter: number;
   /** Whether an item's worth is learned from how the search fares, where its size says too little. */
   learnsWorth: boolean;
 }
 
 /** One layer on one kind of deck. */
 export const PLAIN_PARAMETERS: SearchParameters = {
-  replaces: 0.5,
-  gathers: 1.5,
-  refreshes: 0.15,
+  replaces: 0.4,
+  gathers: 1.8,
+  refreshes: 0,
   changesRig: 0,
-  bringsPartner: 0.6,
+  bringsPartner: 0.8,
   leavesToPacking: 0.15,
   fillsFromFront: 0.3,
   fillsCrowdedFromFront: 0.9,
   widestFirst: 0,
-  gain: 0.05,
+  gain: 0.06,
   keepsValue: 0,
+  mostLoss: 0.05,
+  recombinesAfter: 90_000,
   learnsWorth: false,
 };
 
@@ -49,6 +55,8 @@ export const CROWDED_PARAMETERS: SearchParameters = {
   refreshes: 0.8,
   bringsPartner: 0.9,
   fillsCrowdedFromFront: 0.8,
+  gain: 0.05,
+  mostLoss: 0.02,
 };
 
 /** With stacks or several kinds of deck, sums say little of what fits, so more is left to trial. */
@@ -64,6 +72,8 @@ export const MIXED_PARAMETERS: SearchParameters = {
   widestFirst: 0.5,
   gain: 0.14,
   keepsValue: 0.9,
+  mostLoss: 0.02,
+  recombinesAfter: 130_000,
   learnsWorth: true,
 };
 

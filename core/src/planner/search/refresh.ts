@@ -2,7 +2,7 @@ import { remember } from '../cover/memory';
 import { PER_ITEM_VISITED } from '../costs';
 import { random } from '../effort';
 import type { Item } from '../packing/item';
-import { MOST_LOSS, type Search } from './search';
+import type { Search } from './search';
 import { noLeeway, packTrial } from './trial';
 
 /** A larger pool costs the packing more than its choice gains. */
@@ -29,7 +29,7 @@ export function refresh(search: Search, index: number): boolean {
     items = spot.item;
   }
   context.effort.work += PER_ITEM_VISITED * (load.count + 8 * pool.length);
-  leeway.spare = value * (1 + (MOST_LOSS * random(context.effort)) / pool.length);
+  leeway.spare = value * (1 + (context.parameters.mostLoss * random(context.effort)) / pool.length);
   leeway.dropped = null;
   const packed = packTrial(context, load.rig, null, items, leeway, load);
   if (packed === null) return true;

@@ -6,9 +6,6 @@ import type { Stowage } from '../packing/stowage';
 /** Masks the hash of a rig and its items down to a slot of `failures`. */
 export const SLOT_MASK = 0x3ffff;
 
-/** A move may lose this share of what it brings, which lets pieces of nearly one size change places. */
-export const MOST_LOSS = 0.02;
-
 /** How many more loads of each sort a search may have than it starts with. An own truck may stand in for a broker's. */
 export interface Allowance {
   own: number;
