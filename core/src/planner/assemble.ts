@@ -1,5 +1,5 @@
 import { compareNaturally, type Carrier, type Load, type PlanInput } from '../model';
-import { carrierOf, evaluateLoad, groupOfLoad, rulesOf, unitsLeft } from '../rules';
+import { carrierOf, evaluateLoad, groupOfLoad, memoised, vehicleUnder, rulesOf, unitsLeft } from '../rules';
 import type { Evaluation } from '../rules';
 import { truckLowerBound } from './bound/lower-bound';
 
@@ -59,15 +59,19 @@ export function handToIdleOwn(input: PlanInput, kept: readonly Load[], fresh: Ev
   }
 }
 
-/** The bound for the pieces that these loads have on trucks. */
+const acceptingWarnings = memoised((input: PlanInput): PlanInput => ({ ...input, acceptWarnings: true }));
+
+/**
+ * The bound for the pieces that these loads have on trucks. It counts on loads with no warning, so trucks that a hand
+ * has given one can meet it and still not be the fewest. They are then held to the bound for any legal plan.
+ */
 export function truckLowerBoundOf(input: PlanInput, loads: readonly Load[]): number {
   const trucks = loads.filter((load) => load.carrier !== 'barge');
-  // A load that was made by hand with an axle warning can beat the bound, which counts on none.
-  return Math.min(
-    trucks.length,
-    truckLowerBound(
-      input,
-      trucks.flatMap((load) => load.placements),
-    ),
-  );
+  const units = trucks.flatMap((load) => load.placements);
+  const bound = truckLowerBound(input, units);
+  const isWarnedByHand = (load: Load): boolean =>
+    Boolean(load.adjusted) &&
+    evaluateLoad(input, vehicleUnder(input, load), load.placements).warnings.length > 0;
+  const isInDoubt = bound >= trucks.length && trucks.some(isWarnedByHand);
+  return Math.min(trucks.length, isInDoubt ? truckLowerBound(acceptingWarnings(input), units) : bound);
 }

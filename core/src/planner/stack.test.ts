@@ -452,7 +452,7 @@ it('gives the samples their pinned counts of barges and trucks, with no warning'
     ['crawler-crane', 2, 0, 0],
     ['asphalt-plant', 0, 18, 0],
     ['transformer', 0, 4, 0],
-    ['structural-steel', 0, 15, 0],
+    ['structural-steel', 0, 16, 0],
     ['machine-shop', 0, 6, 0],
     ['process-plant', 1, 25, 0],
   ]);

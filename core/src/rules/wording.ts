@@ -5,6 +5,7 @@ import {
   formatTons,
   formatWeight,
   IN_PER_FT,
+  isolate,
   isOver,
   unitLabel,
 } from '../model';
@@ -95,7 +96,7 @@ export function describeViolation(input: PlanInput, violation: Violation, units:
     limit,
     units,
     names: pieces.map((piece, i) => (piece ? unitLabel(piece, violation.units[i].unitNo) : 'A piece')),
-    groups: pieces.map((piece) => piece?.group ?? ''),
+    groups: pieces.map((piece) => isolate(piece?.group ?? '')),
     length: [formatLength(value, units, limit), formatLength(limit, units)],
     weight: [formatWeight(value, units, limit), formatWeight(limit, units)],
     feet: [inFeet, formatFeet(limit, units)],

@@ -1,6 +1,6 @@
 import { countTrucks, isOver, TOLERANCE, unitKey } from '../../model';
 import type { Load, Placement, Plan, PlanInput, Stacked, UnitRef } from '../../model';
-import { evaluateLoad, loadFrom, memoised, vehicleUnder } from '../../rules';
+import { evaluateLoad, loadFrom, vehicleUnder } from '../../rules';
 import type { Evaluation, Permit, Warning } from '../../rules';
 import { inPlanOrder, truckLowerBoundOf } from '../assemble';
 import type { Refusal } from './refusal';
@@ -104,21 +104,6 @@ function unitsAfloat(loads: readonly Load[]): string {
     .join('\n');
 }
 
-const acceptingWarnings = memoised((input: PlanInput): PlanInput => ({ ...input, acceptWarnings: true }));
-
-/**
- * Stack's bound counts on loads with no warning. Trucks that a hand has given one can meet it and still not be the
- * fewest, so they are then held to the bound for any legal plan.
- */
-export function boundByHand(input: PlanInput, loads: readonly Load[]): number {
-  const bound = truckLowerBoundOf(input, loads);
-  const trucks = loads.filter((load) => load.carrier !== 'barge');
-  const isInDoubt =
-    bound === trucks.length &&
-    trucks.some((load) => load.adjusted && evaluationOf(input, load).warnings.length > 0);
-  return isInDoubt ? truckLowerBoundOf(acceptingWarnings(input), loads) : bound;
-}
-
 /** The plan with the changes made, and their loads marked as adjusted. */
 export function withChanges({ input, plan }: Stacked, changes: readonly LoadChange[]): Plan {
   const gone = changes.flatMap(({ before }) => before ?? []);
@@ -132,7 +117,7 @@ export function withChanges({ input, plan }: Stacked, changes: readonly LoadChan
   const count = (some: Load[]): number => some.reduce((sum, load) => sum + load.placements.length, 0);
   if (count(gone) === count(made) && unitsAfloat(gone) === unitsAfloat(made)) {
     const reachesBound = loads.length < plan.loads.length && countTrucks(next) <= plan.truckLowerBound;
-    return reachesBound ? { ...next, truckLowerBound: boundByHand(input, loads) } : next;
+    return reachesBound ? { ...next, truckLowerBound: truckLowerBoundOf(input, loads) } : next;
   }
   // Other pieces go by road now, so what Stack found for the trucks no longer holds.
   const placed = new Set(made.flatMap((load) => load.placements.map(unitKey)));
@@ -141,6 +126,6 @@ export function withChanges({ input, plan }: Stacked, changes: readonly LoadChan
   return {
     ...next,
     unassigned: plan.unassigned.filter((unit) => !placed.has(unitKey(unit))),
-    truckLowerBound: boundByHand(input, loads),
+    truckLowerBound: truckLowerBoundOf(input, loads),
   };
 }

@@ -74,7 +74,7 @@ export function fillFromFront(
     const across = space.y1 - space.y0;
     const { spareWeight } = stowage;
     const sizeWorth = 3 / queue.priority;
-    let looks = 7;
+    let looks = 7 + stowage.count * 0.5;
     let best: Item | null = null;
     let beforeBest: Item | null = null;
     let bestFit = -Infinity;

@@ -1,11 +1,11 @@
 import { unitKey, type Load, type Plan, type PlanInput, type Stacked, type UnitRef } from '../../../model';
 import { findVehicle, loadFrom, rulesOf, unitsLeft, unplannedUnits } from '../../../rules';
 import { withReasons } from '../../advice/unassigned';
-import { inPlanOrder } from '../../assemble';
+import { inPlanOrder, truckLowerBoundOf } from '../../assemble';
 import { addToBarges, WORK_TO_FILL } from '../../barges/add-to-barges';
 import { runToEnd } from '../../effort';
 import { isSound } from '../../stow';
-import { boundByHand, evaluationOf, lastIndexOf, restated, shiftedUnits } from '../change';
+import { evaluationOf, lastIndexOf, restated, shiftedUnits } from '../change';
 import { placementsIn } from '../pile';
 import { mended } from '../refit';
 
@@ -77,7 +77,7 @@ export function filledWith({ input, plan: before }: Stacked, loads: Load[]): Fil
   };
   const waiting = unplannedUnits(input, { loads, unassigned: [] }).filter(isStillUnassigned);
   const unassigned = runToEnd(withReasons(input, loads, waiting));
-  const plan: Plan = { loads, unassigned, truckLowerBound: boundByHand(input, loads), elapsedMs: 0 };
+  const plan: Plan = { loads, unassigned, truckLowerBound: truckLowerBoundOf(input, loads), elapsedMs: 0 };
   if (lastIndexOf(before) > lastIndexOf(plan)) plan.lastLoadIndex = lastIndexOf(before);
   if (before.fullerBarges) plan.fullerBarges = before.fullerBarges;
   return { stacked: { input, plan }, restowed: restowedBarges(before.loads, loads) };
