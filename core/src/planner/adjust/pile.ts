@@ -1,5 +1,6 @@
 import { unitKey, type Piece, type Placement, type PlanInput, type UnitRef } from '../../model';
 import { cribUnder, lowestFirst, poseOf, rulesOf, type Evaluation, type Vehicle } from '../../rules';
+import { asStored } from '../balance/layout';
 
 /** A unit and all that rests on it, the unit first and each base before what it carries. */
 export type Pile = readonly Placement[];
@@ -39,11 +40,6 @@ function quartersOf({ rotated, reversed }: Heading): number {
   return Number(rotated) + (reversed ? 2 : 0);
 }
 
-/** As the planner stores positions. */
-function rounded(inches: number): number {
-  return Math.round(inches * 1000) / 1000 + 0;
-}
-
 /** The pile's placements with its foot at the spot. It turns as one body, and takes the vehicle's cribbing. */
 export function setDown(
   input: PlanInput,
@@ -71,9 +67,9 @@ export function setDown(
     const placement: Placement = {
       pieceId: from.pieceId,
       unitNo: from.unitNo,
-      xIn: rounded(spot.xIn + (now.alongIn - after.alongIn) / 2 + cos * aftIn - sin * rightIn),
-      yIn: rounded(spot.yIn + (now.acrossIn - after.acrossIn) / 2 + sin * aftIn + cos * rightIn),
-      zIn: rounded((tops.get(onTopOf) ?? 0) + cribUnder(piece, vehicle)),
+      xIn: asStored(spot.xIn + (now.alongIn - after.alongIn) / 2 + cos * aftIn - sin * rightIn),
+      yIn: asStored(spot.yIn + (now.acrossIn - after.acrossIn) / 2 + sin * aftIn + cos * rightIn),
+      zIn: asStored((tops.get(onTopOf) ?? 0) + cribUnder(piece, vehicle)),
       rotated,
       onTopOf,
     };

@@ -107,7 +107,7 @@ export function layoutOf(load: Stowage, effort: Effort): Layout {
 }
 
 /** A thousandth of an inch keeps stored plans short, and is within what the rigs' slack leaves of the tolerance. */
-function rounded(inches: number): number {
+export function asStored(inches: number): number {
   return Math.round(inches * 1000) / 1000 + 0;
 }
 
@@ -117,9 +117,9 @@ export function placementsOf({ rig, blocks }: Layout): Placement[] {
     const placement: Placement = {
       pieceId: item.piece.id,
       unitNo: item.unitNo,
-      xIn: rounded(front + airIn),
-      yIn: rounded(left + airIn),
-      zIn: rounded(bottom),
+      xIn: asStored(front + airIn),
+      yIn: asStored(left + airIn),
+      zIn: asStored(bottom),
       rotated: turned,
       onTopOf: below && keyOf(below.item),
     };
