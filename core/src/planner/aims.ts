@@ -1,5 +1,5 @@
 import { countTrucks, type Load, type Plan, type PlanInput } from '../model';
-import { evaluateLoad, vehicleUnder } from '../rules';
+import { evaluateAsItLies } from '../rules';
 
 /** One of Stack's aims: something to have few of. */
 export interface Aim {
@@ -14,9 +14,7 @@ const loadsThat =
 
 const WARNINGS: Aim = {
   noun: 'unbalanced load',
-  count: loadsThat(
-    (load, input) => evaluateLoad(input, vehicleUnder(input, load), load.placements).warnings.length > 0,
-  ),
+  count: loadsThat((load, input) => evaluateAsItLies(input, load).warnings.length > 0),
 };
 const UNASSIGNED: Aim = { noun: 'unassigned piece', count: (plan) => plan.unassigned.length };
 const BARGES: Aim = { noun: 'barge', count: loadsThat((load) => load.carrier === 'barge') };

@@ -1,5 +1,13 @@
 import { compareNaturally, type Carrier, type Load, type PlanInput } from '../model';
-import { carrierOf, evaluateLoad, groupOfLoad, memoised, vehicleUnder, rulesOf, unitsLeft } from '../rules';
+import {
+  carrierOf,
+  evaluateAsItLies,
+  evaluateLoad,
+  groupOfLoad,
+  memoised,
+  rulesOf,
+  unitsLeft,
+} from '../rules';
 import type { Evaluation } from '../rules';
 import { truckLowerBound } from './bound/lower-bound';
 
@@ -70,8 +78,7 @@ export function truckLowerBoundOf(input: PlanInput, loads: readonly Load[]): num
   const units = trucks.flatMap((load) => load.placements);
   const bound = truckLowerBound(input, units);
   const isWarnedByHand = (load: Load): boolean =>
-    Boolean(load.adjusted) &&
-    evaluateLoad(input, vehicleUnder(input, load), load.placements).warnings.length > 0;
+    Boolean(load.adjusted) && evaluateAsItLies(input, load).warnings.length > 0;
   const isInDoubt = bound >= trucks.length && trucks.some(isWarnedByHand);
   return Math.min(trucks.length, isInDoubt ? truckLowerBound(acceptingWarnings(input), units) : bound);
 }

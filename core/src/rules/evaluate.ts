@@ -6,7 +6,7 @@ import { boxesOf, gravityOf, inLoadingOrder, type Box, type Gravity } from './bo
 import { deckFaults, groupFault, payloadFault, riverFaults } from './check/deck';
 import { stackFaults } from './check/stacks';
 import { envelopeOf, type Envelope } from './envelope';
-import { rulesOf } from './job-rules';
+import { rulesOf, vehicleUnder } from './job-rules';
 import { permitOf, type Permit } from './permit';
 import { carrierOf, type Hull, type Vehicle } from './vehicle';
 import type { Fault, Warning } from './violation';
@@ -91,6 +91,11 @@ export function evaluateLoad(
 /** Whether a barge that carries more than one piece lists or trims too far, which nothing may leave it doing. */
 export function isOutOfLevel({ boxes, warnings }: Evaluation): boolean {
   return boxes.length > 1 && warnings.some(({ rule }) => rule === 'list' || rule === 'trim');
+}
+
+/** A plan's load, on its own vehicle. */
+export function evaluateAsItLies(input: PlanInput, load: Load): Evaluation {
+  return evaluateLoad(input, vehicleUnder(input, load), load.placements);
 }
 
 /** The evaluated cargo as a plan's load. */

@@ -1,8 +1,7 @@
 import { IN_PER_FT, isOver, type Limits, type Load, type PlanInput, type Units } from '../model';
 import { needsMoreThanTandem } from './axles';
 import type { Box } from './boxes';
-import { evaluateLoad, type Evaluation } from './evaluate';
-import { vehicleUnder } from './job-rules';
+import { evaluateAsItLies, type Evaluation } from './evaluate';
 import { describePermit, describeViolation } from './wording';
 
 /** All that screens and paper say about a load, with its sentences in the units asked for. */
@@ -44,7 +43,7 @@ function heaviestBearingOf(boxes: readonly Box[]): LoadReport['heaviestBearing']
 
 export function inspectLoad(input: PlanInput, load: Load, units: Units): LoadReport {
   const { limits } = input;
-  const evaluation = evaluateLoad(input, vehicleUnder(input, load), load.placements);
+  const evaluation = evaluateAsItLies(input, load);
   const { vehicle, permit, envelope } = evaluation;
   return {
     ...evaluation,

@@ -1,5 +1,5 @@
 import { includedUnits, unitKey, type Load, type PlanInput, type Stacked } from '../../../model';
-import { evaluateLoad, findVehicle, remaining, vehicleUnder } from '../../../rules';
+import { evaluateAsItLies, findVehicle, remaining } from '../../../rules';
 import { lastIndexOf, restated } from '../change';
 import { offerFor, type FillOffer } from './offer';
 import { stowagesToRemember, withWaitingAboard } from './fuller-barges';
@@ -34,9 +34,7 @@ function trimmed(today: PlanInput, previous: Stacked | null): Stacked {
     .map((load) => ({ ...load, placements: remaining(load.placements, (key) => included.has(key)) }))
     .filter((load) => load.placements.length);
   const input = snapshotFor(today, previous, kept);
-  const loads = kept.map((load) =>
-    restated(load, evaluateLoad(input, vehicleUnder(input, load), load.placements)),
-  );
+  const loads = kept.map((load) => restated(load, evaluateAsItLies(input, load)));
   const { plan } = previous;
   const fullerBarges = stowagesToRemember(today, plan);
   return { input, plan: { ...plan, loads, lastLoadIndex: lastIndexOf(plan), fullerBarges } };
